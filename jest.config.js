@@ -1,0 +1,39 @@
+const NEEDS_BABEL = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@reduxjs/toolkit',
+  'immer',
+  'react-redux',
+  'react-error-boundary',
+  'uuid',
+];
+
+const shared = {
+  testMatch: ['**/__tests__/**/*.test.[jt]s?(x)'],
+  transformIgnorePatterns: [`node_modules/(?!(${NEEDS_BABEL.join('|')})/)`],
+};
+
+module.exports = {
+  testTimeout: 30_000,
+  projects: [
+    {
+      ...shared,
+      displayName: 'node',
+      roots: [
+        'packages/contract',
+        'packages/demo-erp',
+        'packages/erp-check',
+        'scripts',
+      ],
+    },
+    {
+      ...shared,
+      // The app on its phone files, with each native library mocked at its own boundary.
+      displayName: 'phone',
+      preset: '@react-native/jest-preset',
+      roots: ['src', 'test', 'packages/ui', 'packages/core', 'packages/apps'],
+      setupFiles: ['<rootDir>/test/native/install.js'],
+    },
+  ],
+};

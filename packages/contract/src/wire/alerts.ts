@@ -1,0 +1,26 @@
+import * as z from 'zod';
+import {cursor, id, instant, listOf} from './values';
+
+export const alertKindSchema = z.enum(['approvalRouted', 'requestDecided']);
+export type AlertKind = z.infer<typeof alertKindSchema>;
+
+export const alertSchema = z.object({
+  id,
+  kind: alertKindSchema,
+  refId: id.describe('The approval item or the request.'),
+  title: z.string(),
+  body: z.string(),
+  createdAt: instant,
+});
+export type Alert = z.infer<typeof alertSchema>;
+
+export const alertFeedSchema = listOf(alertSchema).extend({
+  cursor: cursor.describe('The `after` of the next call.'),
+});
+
+export const deviceSchema = z.object({
+  token: z.string().min(1).max(4096),
+  platform: z.enum(['android', 'ios', 'web']),
+  kinds: z.array(alertKindSchema).describe('The alerts that the user wants.'),
+});
+export type DeviceRegistration = z.infer<typeof deviceSchema>;
