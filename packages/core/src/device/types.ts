@@ -48,7 +48,7 @@ export interface KeyPins {
 }
 
 export interface PickedFile {
-  /** Temporary: pass it to `Files.keep` before relying on it. */
+  /** Temporary: pass it to `Files.keep`, which takes it away. */
   uri: string;
   name: string;
   type: string;
@@ -75,7 +75,7 @@ export interface Files {
   ): Promise<FormData>;
 }
 
-/** Each resolves to undefined when the user cancels. */
+/** Each resolves to undefined when the user cancels, and rejects with a `PickerError`. */
 export interface Pickers {
   /** A PDF or an image. */
   document(): Promise<PickedFile | undefined>;

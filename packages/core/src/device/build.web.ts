@@ -1,0 +1,3 @@
+import type {Build} from './types';
+
+export const build: Build = {platform: 'web', allowsLoopbackHttp: true};

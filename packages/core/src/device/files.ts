@@ -1,0 +1,79 @@
+import {fromByteArray} from 'base64-js';
+import {
+  discard,
+  erase,
+  fs,
+  locationOf,
+  makeFolder,
+  nameFromDisk,
+  onDisk,
+  places,
+  prepareDisk,
+  uriOf,
+} from './disk';
+import {createTurns} from './pacing';
+import type {Files} from './types';
+
+const stored = (path: string) => onDisk(places.files, path);
+
+// In turn, so that a removal also takes what was still being written when it was asked for.
+const takeTurn = createTurns();
+
+function storeWhole(
+  path: string,
+  fill: (location: string) => Promise<unknown>,
+) {
+  return takeTurn(async () => {
+    const target = stored(path);
+    const scratch = `${places.halfWritten}/file`;
+    await prepareDisk();
+    await makeFolder(places.halfWritten);
+    try {
+      await fill(scratch);
+      await makeFolder(target.slice(0, target.lastIndexOf('/')));
+      // iOS refuses to move onto a file.
+      await erase(target);
+      await fs.mv(scratch, target);
+    } catch (error) {
+      await discard(scratch);
+      throw error;
+    }
+  });
+}
+
+export const files: Files = {
+  write: (path, bytes) =>
+    storeWhole(path, scratch =>
+      fs.writeFile(scratch, fromByteArray(new Uint8Array(bytes)), 'base64'),
+    ),
+  async keep(picked, path) {
+    const source = locationOf(picked.uri);
+    await storeWhole(path, scratch => fs.cp(source, scratch));
+    await discard(source);
+  },
+  async size(path) {
+    const stat = await fs.stat(stored(path)).catch(() => undefined);
+    return stat?.type === 'file' ? stat.size : undefined;
+  },
+  async list(folder) {
+    const location = stored(folder);
+    return (await fs.exists(location))
+      ? (await fs.ls(location)).map(nameFromDisk)
+      : [];
+  },
+  remove: path =>
+    takeTurn(async () => {
+      await erase(stored(path));
+      await erase(onDisk(places.sharedCopies, path));
+    }),
+  uri: async path => uriOf(stored(path)),
+  async toForm(part, {path, name, type}) {
+    // Android would report a missing part as a network error, which reads as "may have arrived".
+    if ((await files.size(path)) === undefined) {
+      throw new Error(`There is no file at "${path}".`);
+    }
+    const form = new FormData();
+    form.append(part, {uri: uriOf(stored(path)), name, type});
+    return form;
+  },
+};

@@ -1,0 +1,92 @@
+import {createStore, delMany, get, keys, set} from 'idb-keyval';
+import {createTurns} from './pacing';
+import {segmentsOf} from './paths';
+import type {Files} from './types';
+
+const blobs = createStore('companion-files', 'files');
+const takeTurn = createTurns();
+
+// One address per file, revoked when the file is replaced or removed.
+const addresses = new Map<string, string>();
+
+function revoke(key: string) {
+  URL.revokeObjectURL(addresses.get(key) ?? '');
+  addresses.delete(key);
+}
+
+const keyOf = (path: string) =>
+  segmentsOf(path)
+    .map(name => `/${name}`)
+    .join('');
+
+async function put(path: string, blob: Blob) {
+  await set(keyOf(path), blob, blobs);
+  revoke(keyOf(path));
+}
+
+export async function readBlob(path: string): Promise<Blob> {
+  const blob = await get<Blob>(keyOf(path), blobs);
+  if (!blob) {
+    throw new Error(`There is no file at "${path}".`);
+  }
+  return blob;
+}
+
+// Only the latest pick is held, as a phone clears its temporary files.
+let latestPick: {uri: string; blob: Blob} | undefined;
+
+export function holdPicked(blob: Blob): string {
+  releasePicked();
+  latestPick = {uri: URL.createObjectURL(blob), blob};
+  return latestPick.uri;
+}
+
+function releasePicked() {
+  URL.revokeObjectURL(latestPick?.uri ?? '');
+  latestPick = undefined;
+}
+
+export const files: Files = {
+  write: (path, bytes) => takeTurn(() => put(path, new Blob([bytes]))),
+  keep: ({uri, type}, path) =>
+    takeTurn(async () => {
+      if (latestPick?.uri !== uri) {
+        throw new Error('The picked file is gone.');
+      }
+      // A File only points at the original, which may change or go.
+      await put(path, new Blob([await latestPick.blob.arrayBuffer()], {type}));
+      releasePicked();
+    }),
+  size: async path => (await get<Blob>(keyOf(path), blobs))?.size,
+  async list(folder) {
+    const prefix = `${keyOf(folder)}/`;
+    const names = (await keys<string>(blobs))
+      .filter(key => key.startsWith(prefix))
+      .map(key => key.slice(prefix.length).replace(/\/.*/s, ''));
+    return [...new Set(names)];
+  },
+  remove: path =>
+    takeTurn(async () => {
+      const prefix = `${keyOf(path)}/`;
+      const doomed = (await keys<string>(blobs)).filter(key =>
+        `${key}/`.startsWith(prefix),
+      );
+      await delMany(doomed, blobs);
+      doomed.forEach(revoke);
+    }),
+  uri: path =>
+    takeTurn(async () => {
+      const key = keyOf(path);
+      const blob = await get<Blob>(key, blobs);
+      if (blob && !addresses.has(key)) {
+        addresses.set(key, URL.createObjectURL(blob));
+      }
+      // As on a phone, a missing file has an address that does not load.
+      return addresses.get(key) ?? 'data:,';
+    }),
+  async toForm(part, {path, name, type}) {
+    const form = new FormData();
+    form.append(part, new File([await readBlob(path)], name, {type}));
+    return form;
+  },
+};

@@ -1,0 +1,49 @@
+import {fromByteArray} from 'base64-js';
+import {createMMKV} from 'react-native-mmkv';
+import {erase, places} from './disk';
+import {onceSucceeded} from './pacing';
+import {secrets} from './secrets';
+import type {OpenKeyValueStore} from './types';
+
+// From polyfills.ts.
+declare const crypto: {getRandomValues(bytes: Uint8Array): Uint8Array};
+
+const KEY_NAME = 'storage-key';
+// MMKV takes the key as text of at most 32 bytes, which is 24 bytes in base64.
+const KEY_BYTES = 24;
+
+// A failed read rejects. Only a keychain that answers "no such item" leads to a new key.
+const encryptionKey = onceSucceeded(async () => {
+  const stored = await secrets.read(KEY_NAME);
+  if (stored !== undefined) {
+    return stored;
+  }
+  // Under another key, old files would pass MMKV's checksum and read as noise.
+  await erase(places.stores);
+  const key = fromByteArray(crypto.getRandomValues(new Uint8Array(KEY_BYTES)));
+  await secrets.write(KEY_NAME, key);
+  return key;
+});
+
+export const openKeyValueStore: OpenKeyValueStore = async name => {
+  const store = createMMKV({
+    id: name,
+    path: places.stores,
+    encryptionKey: await encryptionKey(),
+    encryptionType: 'AES-256',
+    // The default discards the whole file when its checksum is wrong.
+    recoveryStrategy: 'recover-on-error',
+  });
+  return {
+    get: key => store.getString(key),
+    set: (key, value) => store.set(key, value),
+    remove(key) {
+      // A removal is appended to the file, so it can fail too, and then only returns false.
+      if (!store.remove(key) && store.contains(key)) {
+        throw new Error(`Could not remove "${key}" from "${name}".`);
+      }
+    },
+    keys: () => store.getAllKeys(),
+    clear: () => store.clearAll(),
+  };
+};

@@ -1,0 +1,53 @@
+import {
+  ACCESSIBLE,
+  getAllGenericPasswordServices,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+} from 'react-native-keychain';
+import {fs, makeFolder, places, prepareDisk} from './disk';
+import {createTurns, onceSucceeded} from './pacing';
+import type {Secrets} from './types';
+
+const PREFIX = 'com.companion.approvals.';
+
+// iOS keeps an app's keychain items after it is uninstalled.
+const clearLeftovers = onceSucceeded(async () => {
+  await prepareDisk();
+  if (await fs.exists(places.installMark)) {
+    return;
+  }
+  const services = await getAllGenericPasswordServices();
+  for (const service of services.filter(name => name.startsWith(PREFIX))) {
+    await resetGenericPassword({service});
+  }
+  await makeFolder(places.installMark);
+});
+
+// iOS writes by deleting and inserting, so a read in between would find nothing.
+const takeTurn = createTurns();
+const inTurn = <T>(task: () => Promise<T>) =>
+  takeTurn(() => clearLeftovers().then(task));
+
+export const secrets: Secrets = {
+  read: name =>
+    inTurn(async () => {
+      const found = await getGenericPassword({service: PREFIX + name});
+      return found ? found.password : undefined;
+    }),
+  write: (name, value) =>
+    inTurn(async () => {
+      const stored = await setGenericPassword(name, value, {
+        service: PREFIX + name,
+        // Background work runs while the phone is locked.
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+      });
+      if (!stored) {
+        throw new Error(`The keychain did not store "${name}".`);
+      }
+    }),
+  remove: name =>
+    inTurn(async () => {
+      await resetGenericPassword({service: PREFIX + name});
+    }),
+};

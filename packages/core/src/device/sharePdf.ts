@@ -1,0 +1,28 @@
+import Share from 'react-native-share';
+import {
+  erase,
+  fs,
+  makeFolder,
+  onDisk,
+  places,
+  prepareDisk,
+  uriOf,
+} from './disk';
+import {pdfFileName} from './paths';
+import type {SharePdf} from './types';
+
+export const sharePdf: SharePdf = async (path, name) => {
+  // Android's receiver reads the copy after the sheet has closed. So it stays until the next
+  // share, the next start, or the removal of its original.
+  const folder = onDisk(places.sharedCopies, path);
+  const copy = `${folder}/${pdfFileName(name)}`;
+  await prepareDisk();
+  await erase(places.sharedCopies);
+  await makeFolder(folder);
+  await fs.cp(onDisk(places.files, path), copy);
+  await Share.open({
+    url: uriOf(copy),
+    type: 'application/pdf',
+    failOnCancel: false,
+  });
+};
