@@ -7,6 +7,7 @@ const NEEDS_BABEL = [
   'react-redux',
   'react-error-boundary',
   'uuid',
+  '@iconify-icons',
 ];
 
 const shared = {

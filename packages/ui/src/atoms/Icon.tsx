@@ -1,0 +1,40 @@
+import {memo, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+import Svg, {parse} from 'react-native-svg';
+import {icons, type IconName} from '../theme/icons';
+import type {Tone} from '../theme/palettes';
+import {usePalette} from '../theme/theme';
+
+const shapes: Partial<Record<IconName, ReactNode>> = {};
+const shapesOf = (name: IconName) =>
+  (shapes[name] ??= parse(`<svg>${icons[name].body}</svg>`)?.children);
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: Tone;
+  color?: string;
+}
+
+/** Decoration only: the text or control beside it carries the meaning. */
+export const Icon = memo(function IconShape({
+  name,
+  size = 16,
+  tone,
+  color,
+}: IconProps) {
+  const palette = usePalette();
+  return (
+    <Svg
+      aria-hidden
+      viewBox="0 0 16 16"
+      width={size}
+      height={size}
+      style={styles.icon}
+      color={color ?? (tone ? palette[tone].text : palette.muted)}>
+      {shapesOf(name)}
+    </Svg>
+  );
+});
+
+const styles = StyleSheet.create({icon: {flexShrink: 0}});

@@ -1,0 +1,4 @@
+import {defineTranslations} from './defineTranslations';
+import en from './en.json';
+
+export const t = defineTranslations('ui', {en});

@@ -1,0 +1,43 @@
+import type {PropsWithChildren} from 'react';
+import {View} from 'react-native';
+import {Icon} from '../atoms/Icon';
+import {Touchable} from '../atoms/Touchable';
+import {radius, space} from '../theme/metrics';
+import type {Tone} from '../theme/palettes';
+import {themedStyles, usePalette} from '../theme/theme';
+
+/** A row of a list: a status stripe, lines of text, and a chevron. It is read out as its text. */
+export function Card({
+  tone,
+  onPress,
+  children,
+}: PropsWithChildren<{tone: Tone; onPress(): void}>) {
+  const styles = useStyles();
+  const borderStartColor = usePalette()[tone].strong;
+  return (
+    <Touchable
+      testID="card"
+      onPress={() => onPress()}
+      style={[styles.card, {borderStartColor}]}>
+      <View style={styles.lines}>{children}</View>
+      <Icon name="forward" size={14} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({surface, shadow}) => ({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    marginHorizontal: space.m,
+    marginTop: 10,
+    padding: space.m,
+    paddingEnd: space.s,
+    borderRadius: radius.card,
+    borderStartWidth: 7,
+    backgroundColor: surface,
+    boxShadow: shadow,
+  },
+  lines: {flex: 1, gap: space.xs},
+}));

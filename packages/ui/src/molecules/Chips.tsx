@@ -1,0 +1,87 @@
+import {ScrollView, View} from 'react-native';
+import {Text} from '../atoms/Text';
+import {Touchable} from '../atoms/Touchable';
+import {radius, space} from '../theme/metrics';
+import type {Tone} from '../theme/palettes';
+import {themedStyles, usePalette} from '../theme/theme';
+
+export interface ChipOption<Value> {
+  value: Value;
+  label: string;
+  tone?: Tone;
+  count?: number;
+}
+
+interface ChipsProps<Value> {
+  label: string;
+  options: ChipOption<Value>[];
+  selected: Value | undefined;
+  onSelect(value: Value): void;
+}
+
+/** One choice among a few. The chips fill the width, and scroll when they need more. */
+export function Chips<Value extends string>({
+  label,
+  options,
+  selected,
+  onSelect,
+}: ChipsProps<Value>) {
+  const styles = useStyles();
+  const palette = usePalette();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      aria-label={label}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.row}>
+      {options.map(({value, tone = 'primary', count, ...option}) => {
+        const isSelected = value === selected;
+        const text =
+          count === undefined
+            ? option.label
+            : `${option.label} ${count.toLocaleString('en')}`;
+        return (
+          <Touchable
+            key={value}
+            role="radio"
+            aria-checked={isSelected}
+            aria-label={text}
+            onPress={() => onSelect(value)}
+            style={styles.target}>
+            <View
+              style={[
+                styles.chip,
+                isSelected && {
+                  backgroundColor: palette[tone].fill,
+                  borderColor: palette[tone].strong,
+                },
+              ]}>
+              <Text
+                variant={isSelected ? 'label' : 'small'}
+                tone={isSelected ? tone : 'muted'}
+                centered>
+                {text}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(({line}) => ({
+  scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.l},
+  row: {flexGrow: 1, gap: 6, paddingHorizontal: space.l},
+  target: {flexGrow: 1, justifyContent: 'center'},
+  chip: {
+    paddingHorizontal: 10,
+    paddingVertical: 7,
+    borderWidth: 2,
+    borderRadius: radius.pill,
+    borderColor: line,
+  },
+}));

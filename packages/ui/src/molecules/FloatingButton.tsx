@@ -1,0 +1,37 @@
+import {Icon} from '../atoms/Icon';
+import {Touchable} from '../atoms/Touchable';
+import {space} from '../theme/metrics';
+import {themedStyles, usePalette} from '../theme/theme';
+
+/** The round "new" button over the corner of a list. */
+export function FloatingButton({
+  label,
+  onPress,
+}: {
+  label: string;
+  onPress(): void;
+}) {
+  return (
+    <Touchable
+      aria-label={label}
+      onPress={() => onPress()}
+      style={useStyles().button}>
+      <Icon name="plus" size={26} color={usePalette().onSolid} />
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles(({solid, shadow}) => ({
+  button: {
+    position: 'absolute',
+    end: space.l,
+    bottom: space.l,
+    width: 56,
+    height: 56,
+    borderRadius: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: solid,
+    boxShadow: shadow,
+  },
+}));

@@ -1,0 +1,39 @@
+import {t} from '../i18n';
+import type {SelectOption} from '../platform/pickerChoice';
+import {PickerControl} from '../platform/PickerControl';
+import {Field, useFieldStyles, type FieldProps} from './Field';
+
+export interface SelectProps extends FieldProps {
+  options: SelectOption[];
+  /** One that is not among the options reads as "Choose…". */
+  value: string;
+  onChange(value: string): void;
+  /** For a filter, whose options say what it is. */
+  hideLabel?: boolean;
+}
+
+export function Select({
+  label,
+  hint,
+  error,
+  options,
+  value,
+  onChange,
+  hideLabel,
+}: SelectProps) {
+  const field = useFieldStyles();
+  const chosen = options.find(option => option.value === value);
+  const shown = chosen ?? {value: '', label: t('choose')};
+  return (
+    <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
+      <PickerControl
+        label={label}
+        shown={shown.label}
+        options={chosen ? options : [shown, ...options]}
+        value={shown.value}
+        onChange={onChange}
+        style={[field.frame, Boolean(error) && field.invalid]}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,47 @@
+import type {PropsWithChildren} from 'react';
+import {StyleSheet} from 'react-native';
+import {Emblem} from '../atoms/Emblem';
+import {Column} from '../atoms/Stack';
+import {Text} from '../atoms/Text';
+import type {IconName} from '../theme/icons';
+import {space} from '../theme/metrics';
+import type {Tone} from '../theme/palettes';
+
+interface PlacardProps {
+  icon: IconName;
+  title: string;
+  message?: string;
+  tone?: Tone;
+}
+
+/** Stands where content would be: says why there is none, and what to do next. */
+export function Placard({
+  icon,
+  title,
+  message,
+  tone,
+  children,
+}: PropsWithChildren<PlacardProps>) {
+  return (
+    <Column style={styles.placard}>
+      <Emblem icon={icon} tone={tone} size={76} />
+      <Text role="heading" variant="title" centered>
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text tone="muted" centered>
+          {message}
+        </Text>
+      )}
+      {children}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  placard: {
+    alignItems: 'center',
+    paddingHorizontal: space.m,
+    paddingVertical: space.xl,
+  },
+});

@@ -1,0 +1,80 @@
+import type {PropsWithChildren, ReactNode} from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type ScrollViewProps,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {radius, space} from '../theme/metrics';
+import {themedStyles} from '../theme/theme';
+
+/** The frame of a screen: clear of the notch in landscape, and of the keyboard. */
+export function Screen({
+  footer,
+  children,
+}: PropsWithChildren<{footer?: ReactNode}>) {
+  const styles = useStyles();
+  const {left, right, bottom} = useSafeAreaInsets();
+  return (
+    // Edge to edge, Android no longer resizes the window, so both platforms need the padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
+      {children}
+      {footer ? (
+        <View
+          style={[styles.footer, {paddingBottom: Math.max(bottom, space.m)}]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A screen's scrolling body of panels. */
+export function Page({
+  centered,
+  ...props
+}: ScrollViewProps & {centered?: boolean; ref?: React.Ref<ScrollView>}) {
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[
+        styles.page,
+        {paddingBottom: bottom + space.l},
+        centered && [styles.centered, {paddingTop: top + space.l}],
+      ]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = themedStyles(({page, surface, shadow}) => ({
+  screen: {flex: 1, backgroundColor: page},
+  page: {
+    width: '100%',
+    maxWidth: 720,
+    alignSelf: 'center',
+    gap: space.m,
+    padding: space.m,
+  },
+  centered: {
+    flexGrow: 1,
+    maxWidth: 480,
+    justifyContent: 'center',
+    gap: space.l,
+    padding: space.xl,
+  },
+  footer: {
+    gap: space.s,
+    padding: space.m,
+    borderTopStartRadius: radius.card,
+    borderTopEndRadius: radius.card,
+    backgroundColor: surface,
+    boxShadow: shadow,
+  },
+}));

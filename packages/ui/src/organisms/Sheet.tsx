@@ -1,0 +1,133 @@
+import {
+  useEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
+import {
+  AccessibilityInfo,
+  Animated,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Row} from '../atoms/Stack';
+import {Text} from '../atoms/Text';
+import {t} from '../i18n';
+import {IconButton} from '../molecules/IconButton';
+import {radius, space} from '../theme/metrics';
+import {themedStyles} from '../theme/theme';
+
+const RISE = 48;
+
+interface SheetProps {
+  title: string;
+  /** From the close button, the backdrop, or Android's back button. */
+  onClose(): void;
+  footer?: ReactNode;
+}
+
+/** Open for as long as it is rendered. */
+export function Sheet({
+  title,
+  onClose,
+  footer,
+  children,
+}: PropsWithChildren<SheetProps>) {
+  const styles = useStyles();
+  const {top, bottom} = useSafeAreaInsets();
+  const [translateY] = useState(() => new Animated.Value(RISE));
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(reduced =>
+      Animated.timing(translateY, {
+        toValue: 0,
+        duration: reduced ? 0 : 140,
+        useNativeDriver: true,
+      }).start(),
+    );
+  }, [translateY]);
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, {paddingTop: top + space.s}]}>
+        <Animated.View
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.sheet,
+            {
+              paddingBottom: Math.max(bottom, space.l),
+              transform: [{translateY}],
+            },
+          ]}>
+          <View style={styles.grip} />
+          <Row style={styles.bar}>
+            <Text
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              tone="neutral"
+              label={t('close')}
+              onPress={onClose}
+            />
+          </Row>
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.body}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </Animated.View>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({scrim, surface, line}) => ({
+  scrim: {flex: 1, justifyContent: 'flex-end', backgroundColor: scrim},
+  sheet: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: 560,
+    alignSelf: 'center',
+    borderTopStartRadius: radius.sheet,
+    borderTopEndRadius: radius.sheet,
+    backgroundColor: surface,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: space.s,
+    borderRadius: 2,
+    backgroundColor: line,
+  },
+  bar: {paddingStart: space.l, paddingEnd: space.xs},
+  title: {flex: 1},
+  body: {gap: space.m, paddingHorizontal: space.l, paddingVertical: space.xs},
+  footer: {gap: space.s, paddingHorizontal: space.l, paddingTop: space.m},
+}));

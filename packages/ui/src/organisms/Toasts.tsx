@@ -1,0 +1,98 @@
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {
+  type ToastConfig,
+  type ToastConfigParams,
+} from 'react-native-toast-message';
+import {Icon} from '../atoms/Icon';
+import {Text} from '../atoms/Text';
+import {Button} from '../molecules/Button';
+import {announce} from '../platform/announce';
+import type {IconName} from '../theme/icons';
+import {radius, space} from '../theme/metrics';
+import type {Tone} from '../theme/palettes';
+import {themedStyles, usePalette} from '../theme/theme';
+
+const ABOVE_FOOTER = 84;
+
+interface ToastContent {
+  message: string;
+  tone?: Tone;
+  icon?: IconName;
+  action?: {label: string; onPress(): void};
+}
+
+/** Shows a passing message, and speaks it. */
+export function showToast(content: ToastContent) {
+  announce(content.message);
+  Toast.show({
+    type: 'message',
+    visibilityTime: content.action ? 7000 : 4000,
+    props: content,
+  });
+}
+
+export const hideToast = () => Toast.hide();
+
+function ToastCard({message, tone = 'success', icon, action}: ToastContent) {
+  const styles = useStyles();
+  const {fill, strong} = usePalette()[tone];
+  const act = () => {
+    hideToast();
+    action?.onPress();
+  };
+  return (
+    <View
+      testID="toast"
+      style={[styles.toast, {backgroundColor: fill, borderColor: strong}]}>
+      <Icon
+        name={icon ?? (tone === 'success' ? 'approve' : 'info')}
+        tone={tone}
+        size={20}
+      />
+      <Text
+        variant="label"
+        tone={tone}
+        maxFontSizeMultiplier={1.4}
+        style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Button look="plain" tone={tone} label={action.label} onPress={act} />
+      )}
+    </View>
+  );
+}
+
+// The library only slides a toast away, where a screen reader would still find it.
+const config: ToastConfig = {
+  message: ({isVisible, props}: ToastConfigParams<ToastContent>) =>
+    isVisible && <ToastCard {...props} />,
+  success: () => null,
+};
+
+export function Toasts() {
+  return (
+    <Toast
+      config={config}
+      position="bottom"
+      bottomOffset={useSafeAreaInsets().bottom + ABOVE_FOOTER}
+    />
+  );
+}
+
+const useStyles = themedStyles(({shadow}) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    width: '93%',
+    maxWidth: 520,
+    minHeight: 54,
+    paddingStart: space.m,
+    borderWidth: 2,
+    borderRadius: radius.card,
+    boxShadow: shadow,
+  },
+  message: {flex: 1, paddingVertical: space.s},
+}));

@@ -1,0 +1,47 @@
+import {Picker} from '@react-native-picker/picker';
+import {StyleSheet, View} from 'react-native';
+import {Icon} from '../atoms/Icon';
+import {Text} from '../atoms/Text';
+import {choiceStyles, type PickerControlProps} from './pickerChoice';
+
+// The system's picker lies unseen over our own text, which can wrap and follows the theme.
+export function PickerControl({
+  label,
+  shown,
+  options,
+  value,
+  onChange,
+  style,
+}: PickerControlProps) {
+  return (
+    <View style={[style, choiceStyles.face]}>
+      <Text aria-hidden tone={value ? undefined : 'muted'}>
+        {shown}
+      </Text>
+      <Icon name="down" />
+      <Picker
+        aria-label={label}
+        accessibilityLabel={label}
+        prompt={label}
+        selectedValue={value}
+        onValueChange={next => onChange(next)}
+        style={styles.unseen}>
+        {options.map(option => (
+          <Picker.Item key={option.value} {...option} />
+        ))}
+      </Picker>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Not zero, because screen readers skip a view with no opacity.
+  unseen: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    start: 0,
+    end: 0,
+    opacity: 0.01,
+  },
+});
