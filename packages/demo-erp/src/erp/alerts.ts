@@ -1,0 +1,50 @@
+import {randomUUID} from 'node:crypto';
+import {type Alert, PAGE_SIZE} from '@companion/contract';
+import type {AccountName} from './accounts';
+import {readCursor, writeCursor} from './paging';
+import {nowIn, type World} from './world';
+
+export function wakeAlertListeners(world: World) {
+  [...world.alertListeners].forEach(wake => wake());
+}
+
+export function raiseAlert(
+  world: World,
+  account: AccountName,
+  alert: Omit<Alert, 'id' | 'createdAt'>,
+) {
+  world.desks[account].alerts.push({
+    ...alert,
+    id: randomUUID(),
+    createdAt: nowIn(world),
+  });
+  wakeAlertListeners(world);
+}
+
+export function alertsAfter(
+  world: World,
+  account: AccountName,
+  after?: string,
+) {
+  const {alerts} = world.desks[account];
+  let start = Math.max(0, alerts.length - PAGE_SIZE);
+  if (after) {
+    const [epoch, seen] = readCursor(after, /^(\S+) (\d+)$/);
+    start = epoch === world.epoch ? Math.min(Number(seen), alerts.length) : 0;
+  }
+  const items = alerts.slice(start, start + PAGE_SIZE);
+  return {items, cursor: writeCursor(world.epoch, start + items.length)};
+}
+
+/** Resolves at the next alert for anyone, at a reset, or when the time is up. */
+export function nextAlert(world: World, ms: number) {
+  return new Promise<void>(resolve => {
+    const wake = () => {
+      clearTimeout(timer);
+      world.alertListeners.delete(wake);
+      resolve();
+    };
+    const timer = setTimeout(wake, ms);
+    world.alertListeners.add(wake);
+  });
+}

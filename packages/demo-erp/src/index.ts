@@ -1,0 +1,1 @@
+export {buildErp} from './buildErp';

@@ -1,0 +1,17 @@
+const {join} = require('node:path');
+const {buildSync} = require('esbuild');
+
+/** Bundles the demo ERP into one file that plain Node starts quickly. */
+exports.bundleServer = outfile =>
+  buildSync({
+    entryPoints: [join(__dirname, '../packages/demo-erp/src/main.ts')],
+    outfile,
+    bundle: true,
+    platform: 'node',
+    target: 'node20',
+    // oidc-provider names its models after their classes.
+    keepNames: true,
+    external: ['@fontsource/*'],
+    banner: {js: '#!/usr/bin/env node'},
+    logLevel: 'error',
+  });
