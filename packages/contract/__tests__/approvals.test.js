@@ -24,6 +24,16 @@ describe('search', () => {
     },
   );
 
+  test.each([
+    ['lukasz', 'Łukasz'],
+    ['SOREN', 'Søren'],
+    ['strauss', 'Strauß'],
+    ['YILMAZ', 'Yılmaz'],
+    ['ΚΩΣ', 'Κώστας'],
+  ])('%s finds %s', (query, requesterName) => {
+    expect(searchFor(query)({...item, requesterName})).toBe(true);
+  });
+
   test.each(['%%', 'P_', '.*', 'PO-2027 14', '14 Zoë'])(
     '%j does not',
     query => {

@@ -3,7 +3,7 @@ import moment from 'moment';
 const ISO_DATE = 'YYYY-MM-DD';
 
 // UTC has no clock changes, so a date here is the same day on every phone.
-const dayOf = (date: string) => moment.utc(date, ISO_DATE, true);
+const dayOf = (date: string) => moment.utc(date, ISO_DATE, 'en', true);
 
 export const isCalendarDate = (date: string) => dayOf(date).isValid();
 

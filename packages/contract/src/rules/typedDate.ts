@@ -29,6 +29,7 @@ function dateOf(year = '', month = '', day = ''): DateReading {
 
 function namedDate(year = '', name = '', day = ''): DateReading {
   const index = moment
+    .localeData('en')
     .months()
     .findIndex(month => month.toLowerCase().startsWith(name));
   return index < 0
