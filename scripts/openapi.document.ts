@@ -178,6 +178,7 @@ const PDF_DOWNLOAD = {
   responses: {
     200: {description: 'The whole file.', content: {'application/pdf': {}}},
     404: answer('NotFound'),
+    409: answer('Conflict'),
     ...ANY_CALL,
   },
 };
