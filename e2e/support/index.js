@@ -1,0 +1,38 @@
+const {test: base, expect} = require('@playwright/test');
+const {startDemoErp} = require('../../test/demoErp');
+const {watchForProblems} = require('./browser');
+const {PREVIEW_DIR} = require('./preview');
+const {chooseAccount, connect, setOffline, signIn} = require('./steps');
+
+const test = base.extend({
+  erp: [
+    // Playwright reads a fixture's needs from this pattern.
+    // eslint-disable-next-line no-empty-pattern
+    async ({}, use) => {
+      const erp = await startDemoErp({preview: PREVIEW_DIR});
+      await use(erp);
+      await erp.stop();
+    },
+    {scope: 'worker'},
+  ],
+  baseURL: ({erp}, use) => use(erp.origin),
+  office: [
+    async ({erp}, use) => {
+      await erp.office.reset();
+      await use(erp.office);
+    },
+    {auto: true},
+  ],
+  setOffline: ({page, office}, use) =>
+    use(offline => setOffline(page, office, offline)),
+  problems: [
+    async ({context}, use) => {
+      const problems = watchForProblems(context);
+      await use(problems);
+      expect(problems).toEqual([]);
+    },
+    {auto: true},
+  ],
+});
+
+module.exports = {chooseAccount, connect, expect, signIn, test};

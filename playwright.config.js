@@ -1,0 +1,12 @@
+const {defineConfig} = require('@playwright/test');
+const {launchOptions, PHONE} = require('./e2e/support/browser');
+
+module.exports = defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.js',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  expect: {timeout: 10_000},
+  use: {...PHONE, launchOptions, screenshot: 'only-on-failure'},
+});

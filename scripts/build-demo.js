@@ -1,0 +1,8 @@
+const {join} = require('node:path');
+const {buildPreview} = require('./build-demo.preview');
+const {bundleServer} = require('./build-demo.server');
+
+const DIST = join(__dirname, '../dist');
+
+bundleServer(join(DIST, 'demo.cjs'));
+buildPreview(join(DIST, 'preview'));
