@@ -26,6 +26,7 @@ export {Toggle} from './molecules/Toggle';
 export {CardList, type CardListProps} from './organisms/CardList';
 export {ConfirmSheet} from './organisms/ConfirmSheet';
 export {HeaderPanel} from './organisms/HeaderPanel';
+export {Panes} from './organisms/Panes';
 export {Placard} from './organisms/Placard';
 export {Page, Screen} from './organisms/Screen';
 export {Sheet} from './organisms/Sheet';

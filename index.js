@@ -1,0 +1,6 @@
+import {AppRegistry} from 'react-native';
+import {name} from './app.json';
+import {App, listenInBackground} from './src/App';
+
+AppRegistry.registerComponent(name, () => App);
+listenInBackground();

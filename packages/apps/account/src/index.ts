@@ -1,0 +1,21 @@
+import type {AppModule} from '@companion/core';
+import {t} from './i18n';
+import {BlockedScreen} from './screens/BlockedScreen';
+import {CompanyConnectScreen} from './screens/CompanyConnectScreen';
+import {ProfileScreen} from './screens/ProfileScreen';
+import {SignInScreen} from './screens/SignInScreen';
+
+export const accountModule: AppModule = {
+  name: 'account',
+  gates: {
+    connect: CompanyConnectScreen,
+    signIn: SignInScreen,
+    blocked: BlockedScreen,
+  },
+  tab: {
+    name: 'Profile',
+    label: t('profile.title'),
+    icon: 'person',
+    component: ProfileScreen,
+  },
+};

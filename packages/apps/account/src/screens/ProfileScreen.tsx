@@ -1,0 +1,38 @@
+import {useServices, useSession} from '@companion/core';
+import {
+  Emblem,
+  Fact,
+  HeaderPanel,
+  Page,
+  Panel,
+  Row,
+  Screen,
+  Text,
+} from '@companion/ui';
+import {SignOutButton} from '../components/SignOutButton';
+import {t} from '../i18n';
+
+export function ProfileScreen() {
+  const {employee, companyName} = useServices();
+  const {modules} = useSession();
+  return (
+    <Screen>
+      <HeaderPanel title={t('profile.title')} />
+      <Page>
+        <Panel>
+          <Row gap="m">
+            <Emblem icon="person" size={52} />
+            <Text variant="title">{employee.displayName}</Text>
+          </Row>
+          <Fact label={t('profile.number')} value={employee.number} />
+          <Fact label={t('profile.company')} value={companyName} />
+        </Panel>
+        {modules.map(
+          ({name, ProfileSection}) =>
+            ProfileSection && <ProfileSection key={name} />,
+        )}
+        <SignOutButton />
+      </Page>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import {
+  describeFailure,
+  useAttempt,
+  useSession,
+  useSessionState,
+} from '@companion/core';
+import {Button, Notice, Page, Placard, Screen} from '@companion/ui';
+import {t} from '../i18n';
+
+export function SignInScreen() {
+  const session = useSession();
+  const state = useSessionState();
+  const {busy, failure, attempt} = useAttempt();
+  if (state.phase !== 'signIn') {
+    return null;
+  }
+  const {company, endedBy} = state;
+
+  return (
+    <Screen>
+      <Page centered>
+        <Placard
+          icon="lock"
+          title={company.name}
+          message={t('signIn.message')}
+        />
+        {failure && (
+          <Notice
+            announced
+            tone="danger"
+            message={
+              failure.kind === 'signedOut'
+                ? t('signIn.refused')
+                : describeFailure(failure)
+            }
+          />
+        )}
+        {endedBy && !failure && (
+          <Notice announced message={describeFailure(endedBy)} />
+        )}
+        <Button
+          look="solid"
+          label={t('signIn.action')}
+          busy={busy}
+          onPress={() => attempt(() => session.signIn())}
+        />
+        <Button
+          look="plain"
+          label={t('signIn.otherCompany')}
+          disabled={busy}
+          onPress={() => session.leaveCompany()}
+        />
+      </Page>
+    </Screen>
+  );
+}

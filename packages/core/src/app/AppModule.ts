@@ -1,0 +1,40 @@
+import type {IconName} from '@companion/ui';
+import type {Slice} from '@reduxjs/toolkit';
+import type {ComponentType} from 'react';
+import type {Routes, ScreenProps, TabRoutes} from '../navigation/routes';
+import type {ErpClient} from '../network/ErpClient';
+import type {AppThunk, RootState} from '../session/workspace';
+
+export interface ModuleTab {
+  name: keyof TabRoutes;
+  label: string;
+  icon: IconName;
+  component: ComponentType;
+  selectCount?(state: RootState): number;
+  /** Home opens on the first tab that says yes. */
+  opensFirst?(): AppThunk<boolean>;
+}
+
+/** All that the app knows of a feature. */
+export interface AppModule {
+  name: string;
+  tab?: ModuleTab;
+  screens?: {[Name in keyof Routes]?: ComponentType<ScreenProps<Name>>};
+  /** Shown in place of Home when nobody is signed in, or the ERP blocks the app. */
+  gates?: Record<'connect' | 'signIn' | 'blocked', ComponentType>;
+  slices?: Pick<Slice, 'reducerPath' | 'reducer'>[];
+  /** Mounted for as long as someone is signed in and screens can be opened. */
+  Resident?: ComponentType;
+  ProfileSection?: ComponentType;
+  /** Names what a sign-out would lose, such as "2 drafts". */
+  selectUnsent?(state: RootState): string | undefined;
+
+  /** Loads what is stored and begins any standing work. It runs in the background task too. */
+  start?(): AppThunk;
+  /** One round of catching up: after sign-in, and in the background task. */
+  sync?(): AppThunk<Promise<unknown>>;
+  /** Deletes files that can be fetched again. */
+  makeRoom?(): AppThunk<Promise<void>>;
+  /** Last calls to the ERP, with a client that outlives the session. Nobody waits for them. */
+  beforeSignOut?(client: ErpClient): AppThunk<Promise<unknown>>;
+}

@@ -1,0 +1,222 @@
+import type * as z from 'zod';
+import type {ErpClient} from '../network/ErpClient';
+import type {Failure} from '../network/failure';
+import type {AppThunk, RootState} from '../session/workspace';
+import {erpClock} from '../time/erpClock';
+import {cacheKeyOf, copiesApi, entryAt, loaders, type Copy} from './copiesApi';
+import {passingResources, storedPagesSchema} from './CopyShelf';
+import {selectStaleSince, type Topic} from './staleness';
+
+const DEFAULT_MAX_AGE_MS = 60_000;
+// A fetch can join one that was asked for too early, or be overtaken by a patch.
+const MAX_FETCHES = 3;
+
+interface Definition<Arg, Value> {
+  name: string;
+  topic: Topic;
+  /** Checks what comes back from storage. */
+  schema: z.ZodType<Value>;
+  /** A reply with a `nextCursor` is one page of a list. */
+  load(client: ErpClient, arg: Arg, cursor?: string): Promise<Value>;
+  /** How old a copy may be before a visit refreshes it. */
+  maxAgeMs?: number;
+  /** Not kept between runs. */
+  passing?: boolean;
+}
+
+interface Freshening {
+  /** Even if nothing says that it is stale. */
+  force?: boolean;
+  /** Every loaded page, for a list that is scrolled far down. Otherwise it shrinks to its first. */
+  allPages?: boolean;
+}
+
+const {copy: endpoint} = copiesApi.endpoints;
+
+/** Something that the ERP has and the phone keeps a copy of. `Arg` must be plain JSON. */
+export function defineResource<Value extends object, Arg = void>({
+  name,
+  topic,
+  schema,
+  load,
+  maxAgeMs = DEFAULT_MAX_AGE_MS,
+  passing,
+}: Definition<Arg, Value>) {
+  loaders.set(name, load);
+  if (passing) {
+    passingResources.add(name);
+  }
+  const pagesSchema = storedPagesSchema(schema);
+  const keyOf = (arg: Arg) => cacheKeyOf({name, arg});
+  const selectPages = (state: RootState, arg: Arg) =>
+    entryAt<Value>(state, keyOf(arg))?.data?.pages;
+
+  // A reply that is still on its way is dropped, so it cannot undo this.
+  const upsert = (arg: Arg, pages: Copy<Value>[]) =>
+    copiesApi.util.upsertQueryEntries([
+      {
+        endpointName: 'copy',
+        arg: {name, arg},
+        value: {
+          pages,
+          pageParams: [
+            null,
+            ...pages.slice(0, -1).map(page => page.nextCursor ?? null),
+          ],
+        },
+      },
+    ]);
+
+  const replace =
+    (arg: Arg, pages: Copy<Value>[]): AppThunk =>
+    (dispatch, _, {shelf}) => {
+      if (!passing) {
+        shelf.write(keyOf(arg), pages);
+      }
+      dispatch(upsert(arg, pages));
+    };
+
+  /** What the phone has, from memory or storage. It changes nothing. */
+  const peek =
+    (arg: Arg): AppThunk<Copy<Value>[] | undefined> =>
+    (_, getState, {shelf}) =>
+      selectPages(getState(), arg) ?? shelf.read(keyOf(arg), pagesSchema);
+
+  /** Brings a stored copy into memory. */
+  const restore =
+    (arg: Arg, peeked?: Copy<Value>[]): AppThunk =>
+    (dispatch, getState) => {
+      const stored = selectPages(getState(), arg)
+        ? undefined
+        : (peeked ?? dispatch(peek(arg)));
+      if (stored) {
+        dispatch(upsert(arg, stored));
+      }
+    };
+
+  /** Keeps it in memory until the returned function is called. */
+  const hold =
+    (arg: Arg, peeked?: Copy<Value>[]): AppThunk<() => void> =>
+    dispatch => {
+      dispatch(restore(arg, peeked));
+      return dispatch(endpoint.initiate({name, arg})).unsubscribe;
+    };
+
+  /** Fetches it if it is missing, stale or old. Resolves to the failure, if there is one. */
+  const freshen =
+    (
+      arg: Arg,
+      {force, allPages = false}: Freshening = {},
+    ): AppThunk<Promise<Failure | undefined>> =>
+    async (dispatch, getState, {sequence}) => {
+      dispatch(restore(arg));
+      const first = () => selectPages(getState(), arg)?.[0];
+      const {askedAt = 0, fetchedAt = Infinity} = first() ?? {};
+      const isOld = !allPages && erpClock.now() - fetchedAt >= maxAgeMs;
+      const wanted = force
+        ? sequence.next()
+        : Math.max(
+            sequence.start,
+            selectStaleSince(getState(), topic),
+            isOld ? askedAt + 1 : 0,
+          );
+
+      for (
+        let fetches = 0;
+        fetches < MAX_FETCHES && (first()?.askedAt ?? 0) < wanted;
+        fetches++
+      ) {
+        const {isError} = await dispatch(
+          endpoint.initiate(
+            {name, arg},
+            {
+              subscribe: false,
+              forceRefetch: true,
+              refetchCachedPages: allPages,
+            },
+          ),
+        );
+        if (isError) {
+          return entryAt(getState(), keyOf(arg))?.error ?? {kind: 'cancelled'};
+        }
+      }
+      return undefined;
+    };
+
+  const loadMore =
+    (arg: Arg): AppThunk<Promise<void>> =>
+    async (dispatch, getState) => {
+      const entry = entryAt(getState(), keyOf(arg));
+      if (entry?.status === 'pending' && !entry.direction) {
+        await dispatch(
+          copiesApi.util.getRunningQueryThunk('copy', {name, arg}),
+        );
+      }
+      if (selectPages(getState(), arg)?.at(-1)?.nextCursor) {
+        await dispatch(
+          endpoint.initiate(
+            {name, arg},
+            {subscribe: false, direction: 'forward'},
+          ),
+        );
+      }
+    };
+
+  /** Takes a value from another call's reply as the current copy. */
+  const put =
+    (arg: Arg, value: Value): AppThunk =>
+    (dispatch, _, {sequence}) =>
+      dispatch(
+        replace(arg, [
+          {
+            value,
+            askedAt: sequence.next(),
+            fetchedAt: erpClock.now(),
+            unreadable: 0,
+          },
+        ]),
+      );
+
+  /** Rewrites each page of a copy, if there is one. */
+  const patch =
+    (arg: Arg, change: (value: Value, pageIndex: number) => Value): AppThunk =>
+    dispatch => {
+      const pages = dispatch(peek(arg));
+      if (pages) {
+        dispatch(
+          replace(
+            arg,
+            pages.map((page, index) => ({
+              ...page,
+              value: change(page.value, index),
+            })),
+          ),
+        );
+      }
+    };
+
+  /** Every argument that there is a copy for. */
+  const knownArgs =
+    (): AppThunk<Arg[]> =>
+    (_, getState, {shelf}) =>
+      [...new Set([...Object.keys(getState().copies.queries), ...shelf.keys()])]
+        .filter(key => key.startsWith(`${name}/`))
+        .map(key => JSON.parse(key.slice(name.length + 1)));
+
+  return {
+    topic,
+    keyOf,
+    selectPages,
+    peek,
+    hold,
+    freshen,
+    loadMore,
+    put,
+    patch,
+    knownArgs,
+  };
+}
+
+export type Resource<Value extends object, Arg> = ReturnType<
+  typeof defineResource<Value, Arg>
+>;

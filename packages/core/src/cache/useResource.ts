@@ -1,0 +1,114 @@
+import {NavigationContext} from '@react-navigation/native';
+import {useCallback, useContext, useEffect, useMemo, useRef} from 'react';
+import type {Failure} from '../network/failure';
+import {useAppDispatch, useAppSelector} from '../session/hooks';
+import {entryAt, type Copy} from './copiesApi';
+import type {Resource} from './defineResource';
+import {selectStaleSince} from './staleness';
+
+const RETRY_EVERY_MS = 15_000;
+
+export interface ResourceView<Value> {
+  /** The copy, or a list's first page. Undefined until the phone has one. */
+  value: Value | undefined;
+  pages: Copy<Value>[] | undefined;
+  /** Why the last refresh failed. Any copy stays on show. */
+  failure: Failure | undefined;
+  /** Why the next page failed to load. */
+  moreFailure: Failure | undefined;
+  refresh(): Promise<unknown>;
+  loadMore(): void;
+  /** Tells it whether a refresh has to keep the pages after the first. */
+  setScrolledFar(isFar: boolean): void;
+}
+
+/**
+ * Shows what the phone has in the first render, and refreshes it while the screen is in front.
+ * Pass `active: false` for a part of the screen that is hidden.
+ */
+export function useResource<Value extends object, Arg>(
+  resource: Resource<Value, Arg>,
+  given: Arg,
+  {active = true} = {},
+): ResourceView<Value> {
+  const dispatch = useAppDispatch();
+  const navigation = useContext(NavigationContext);
+  const key = resource.keyOf(given);
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- equal keys mean equal arguments
+  const arg = useMemo(() => given, [key]);
+  const peeked = useMemo(
+    () => dispatch(resource.peek(arg)),
+    [dispatch, resource, arg],
+  );
+  const pages =
+    useAppSelector(state => entryAt<Value>(state, key)?.data?.pages) ?? peeked;
+  const error = useAppSelector(state => entryAt(state, key)?.error);
+  const failedOnMore = useAppSelector(state =>
+    Boolean(error && entryAt(state, key)?.direction),
+  );
+  const staleSince = useAppSelector(state =>
+    active ? selectStaleSince(state, resource.topic) : 0,
+  );
+  const isScrolledFar = useRef(false);
+
+  useEffect(
+    () => dispatch(resource.hold(arg, peeked)),
+    [dispatch, resource, arg, peeked],
+  );
+
+  // Listening for focus, rather than rendering on it, keeps a return to a list from redrawing it.
+  useEffect(() => {
+    if (!active) {
+      return;
+    }
+    const freshen = () => {
+      if (navigation?.isFocused() ?? true) {
+        void dispatch(resource.freshen(arg, {allPages: isScrolledFar.current}));
+      }
+    };
+    freshen();
+    return navigation?.addListener('focus', freshen);
+  }, [dispatch, navigation, resource, arg, active, staleSince]);
+
+  const refresh = useCallback(
+    () =>
+      dispatch(
+        resource.freshen(arg, {force: true, allPages: isScrolledFar.current}),
+      ),
+    [dispatch, resource, arg],
+  );
+  const loadMore = useCallback(
+    () => dispatch(resource.loadMore(arg)),
+    [dispatch, resource, arg],
+  );
+  const setScrolledFar = useCallback((isFar: boolean) => {
+    isScrolledFar.current = isFar;
+  }, []);
+
+  // Nothing tells the app when a captive portal lets it through, or a server recovers.
+  const failure = failedOnMore ? undefined : error;
+  const shouldRetry =
+    active && failure !== undefined && failure.kind !== 'refused';
+  useEffect(() => {
+    const timer = shouldRetry
+      ? setInterval(
+          () => (navigation?.isFocused() ?? true) && refresh(),
+          RETRY_EVERY_MS,
+        )
+      : undefined;
+    return () => clearInterval(timer);
+  }, [shouldRetry, navigation, refresh]);
+
+  return useMemo(
+    () => ({
+      value: pages?.[0]?.value,
+      pages,
+      failure,
+      moreFailure: failedOnMore ? error : undefined,
+      refresh,
+      loadMore,
+      setScrolledFar,
+    }),
+    [pages, failure, failedOnMore, error, refresh, loadMore, setScrolledFar],
+  );
+}

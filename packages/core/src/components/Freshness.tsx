@@ -1,0 +1,40 @@
+import {Notice, Text} from '@companion/ui';
+import {t} from '../i18n';
+import {describeFailure} from '../network/describeFailure';
+import type {Failure} from '../network/failure';
+import {useOnline} from '../network/useOnline';
+import {formatTime} from '../time/format';
+import {useNow} from '../time/useNow';
+
+interface FreshnessProps {
+  fetchedAt: number;
+  failure?: Failure;
+  onRetry?(): void;
+}
+
+/** Says how old a copy is, but only when it cannot be refreshed. */
+export function Freshness({fetchedAt, failure, onRetry}: FreshnessProps) {
+  const isOnline = useOnline();
+  const now = useNow();
+  if (isOnline && !failure) {
+    return null;
+  }
+  const isOffline = !isOnline || failure?.kind === 'offline';
+  return (
+    <Notice
+      tone={isOffline ? 'neutral' : 'waiting'}
+      icon={isOffline ? 'offline' : 'alert'}
+      message={t(isOffline ? 'freshness.offline' : 'freshness.failed', {
+        time: formatTime(fetchedAt, now),
+      })}
+      action={
+        isOnline && onRetry ? {label: t('retry'), onPress: onRetry} : undefined
+      }>
+      {failure && !isOffline && (
+        <Text variant="small" tone="waiting">
+          {describeFailure(failure)}
+        </Text>
+      )}
+    </Notice>
+  );
+}

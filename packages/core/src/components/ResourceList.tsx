@@ -1,0 +1,103 @@
+import {
+  CardList,
+  Notice,
+  space,
+  Spinner,
+  type CardListProps,
+} from '@companion/ui';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {ResourceView} from '../cache/useResource';
+import {t} from '../i18n';
+import {describeFailure} from '../network/describeFailure';
+import {useOnline} from '../network/useOnline';
+import {Freshness} from './Freshness';
+import {Loading} from './Loading';
+
+const FAR_DOWN = 1500;
+
+interface ResourceListProps<Row> extends Pick<
+  CardListProps<Row>,
+  'renderItem' | 'keyExtractor' | 'aria-label'
+> {
+  view: ResourceView<unknown>;
+  /** The view's rows, with whatever the phone adds to them. */
+  rows: Row[];
+  /** Shown once it is known that there are no rows. */
+  empty: ReactElement;
+  /** Notices above the first row. */
+  notices?: ReactNode;
+}
+
+/** A list of the ERP's rows, in each of its states: cached, loading, empty, failed, or with more to come. */
+export function ResourceList<Row>({
+  view,
+  rows,
+  empty,
+  notices,
+  ...list
+}: ResourceListProps<Row>) {
+  const {pages, failure, moreFailure, refresh, loadMore, setScrolledFar} = view;
+  const isOnline = useOnline();
+  const first = pages?.[0];
+  const unreadable =
+    pages?.reduce((sum, page) => sum + page.unreadable, 0) ?? 0;
+  const hasMore = Boolean(pages?.at(-1)?.nextCursor);
+
+  return (
+    <>
+      {first && (failure || !isOnline) && (
+        <View style={styles.inset}>
+          <Freshness
+            fetchedAt={first.fetchedAt}
+            failure={failure}
+            onRetry={refresh}
+          />
+        </View>
+      )}
+      <CardList
+        {...list}
+        data={rows}
+        onRefresh={refresh}
+        onEndReached={hasMore && !moreFailure ? loadMore : undefined}
+        onScroll={({nativeEvent}) =>
+          setScrolledFar(nativeEvent.contentOffset.y > FAR_DOWN)
+        }
+        ListHeaderComponent={
+          notices || unreadable > 0 ? (
+            <View style={styles.inset}>
+              {notices}
+              {unreadable > 0 && (
+                <Notice
+                  tone="waiting"
+                  message={t('unreadable', {count: unreadable})}
+                />
+              )}
+            </View>
+          ) : undefined
+        }
+        ListEmptyComponent={
+          first && !hasMore && unreadable === 0 ? empty : undefined
+        }
+        ListFooterComponent={
+          <View style={styles.inset}>
+            {!first && <Loading {...view} />}
+            {moreFailure ? (
+              <Notice
+                tone="waiting"
+                message={describeFailure(moreFailure)}
+                action={{label: t('retry'), onPress: loadMore}}
+              />
+            ) : (
+              hasMore && <Spinner />
+            )}
+          </View>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: {gap: space.s, paddingHorizontal: space.m, paddingTop: 10},
+});

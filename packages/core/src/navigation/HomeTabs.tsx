@@ -1,0 +1,74 @@
+import {Tab, TabBar} from '@companion/ui';
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {memo, useState, type ReactElement} from 'react';
+import type {ModuleTab} from '../app/AppModule';
+import {CrashBoundary} from '../components/CrashBoundary';
+import {t} from '../i18n';
+import {useAppDispatch, useAppSelector, useSession} from '../session/hooks';
+import {appNavigation, type TabRoutes} from './routes';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const SCREEN_OPTIONS = {headerShown: false};
+
+const useTabs = () => useSession().modules.flatMap(({tab}) => tab ?? []);
+
+const HomeTab = memo(function CountedTab({
+  tab: {name, label, icon, selectCount},
+  selected,
+}: {
+  tab: ModuleTab;
+  selected: boolean;
+}) {
+  const count = useAppSelector(state => selectCount?.(state) ?? 0);
+  return (
+    <Tab
+      icon={icon}
+      label={label}
+      fullLabel={count > 0 ? t('tabWithCount', {label, total: count}) : label}
+      count={count}
+      selected={selected}
+      onPress={() => appNavigation.navigate('Home', {screen: name})}
+    />
+  );
+});
+
+function HomeTabBar({index}: {index: number}) {
+  return (
+    <TabBar>
+      {useTabs().map((tab, position) => (
+        <HomeTab key={tab.name} tab={tab} selected={position === index} />
+      ))}
+    </TabBar>
+  );
+}
+
+const tabBar = ({state}: BottomTabBarProps) => (
+  <HomeTabBar index={state.index} />
+);
+const guarded = ({children}: {children: ReactElement}) => (
+  <CrashBoundary>{children}</CrashBoundary>
+);
+
+export function HomeTabs() {
+  const dispatch = useAppDispatch();
+  const tabs = useTabs();
+  const [first] = useState(() =>
+    tabs.find(({opensFirst}) => opensFirst && dispatch(opensFirst())),
+  );
+  return (
+    <Tabs.Navigator
+      initialRouteName={first?.name}
+      backBehavior="initialRoute"
+      screenOptions={SCREEN_OPTIONS}
+      tabBar={tabBar}
+      screenLayout={guarded}>
+      {tabs.map(({name, component}) => (
+        <Tabs.Screen key={name} name={name} component={component} />
+      ))}
+    </Tabs.Navigator>
+  );
+}

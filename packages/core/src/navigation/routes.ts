@@ -1,0 +1,28 @@
+import type {RequestKind} from '@companion/contract';
+import {
+  createNavigationContainerRef,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+
+export type TabRoutes = Record<
+  'Approvals' | 'Requests' | 'Notifications' | 'Profile',
+  undefined
+>;
+
+/** Every screen that one module can open in another. */
+export type Routes = {
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+  ApprovalDetail: {id: string};
+  PdfViewer: {id: string};
+  RequestDetail: {id: string};
+  RequestForm: {kind: RequestKind; localId: string};
+};
+
+export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
+  Routes,
+  Name
+>;
+
+/** For opening a screen from outside one, such as from a toast or an alert. */
+export const appNavigation = createNavigationContainerRef<Routes>();

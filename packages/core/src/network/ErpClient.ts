@@ -1,0 +1,107 @@
+import {
+  routes,
+  type Route,
+  type RouteInput,
+  type RouteReply,
+} from '@companion/contract';
+import {files} from '../device/files';
+import {failureOf, type Block} from './failure';
+import {expectSuccess, readReply, type WithUnreadable} from './readReply';
+import {routeUrl, type RouteParts} from './routeUrl';
+import type {Incoming, Outgoing, Transfer, Transport} from './Transport';
+
+export interface SessionTies extends Pick<Outgoing, 'lifetime'> {
+  onErpTime?(time: number): void;
+  onBlocked?(block: Block): void;
+}
+
+interface Connection extends SessionTies, Pick<Outgoing, 'accessToken'> {
+  transport: Transport;
+  baseUrl(): string;
+}
+
+/** Calls one company's ERP as one employee. Every failure is an `ErpError`. */
+export class ErpClient {
+  constructor(private readonly connection: Connection) {}
+
+  call<R extends Route>(
+    route: R,
+    input: RouteInput<R>,
+    {signal}: Transfer = {},
+  ) {
+    const parts = input as RouteParts;
+    return this.exchange(
+      {
+        url: routeUrl(this.connection.baseUrl(), route, parts),
+        method: route.method,
+        data: parts.body,
+        signal,
+      },
+      reply => this.read(route, reply),
+    ) as Promise<WithUnreadable<RouteReply<R>>>;
+  }
+
+  /** Sends a stored file under an id of our own, so that sending it again is harmless. */
+  async upload(
+    file: {id: string; path: string; name: string; type: string},
+    transfer: Transfer = {},
+  ) {
+    const route = routes.uploadFile;
+    return this.exchange(
+      {
+        url: routeUrl(this.connection.baseUrl(), route, {
+          params: {id: file.id},
+        }),
+        method: route.method,
+        data: await files.toForm(route.filePart, file),
+        // Only the platform knows the multipart boundary.
+        headers: {'Content-Type': false},
+        // Listening to progress is what lets a slow upload outlast the 30 seconds.
+        onProgress: () => {},
+        ...transfer,
+      },
+      reply => readReply(reply, route.reply),
+    );
+  }
+
+  download(url: string, type: string, transfer: Required<Transfer>) {
+    return this.exchange(
+      {
+        url,
+        wantsBytes: true,
+        headers: {Accept: `${type}, application/problem+json`},
+        ...transfer,
+      },
+      reply => {
+        expectSuccess(reply);
+        return reply.bytes;
+      },
+    );
+  }
+
+  private read(route: Route, reply: Incoming) {
+    if (!route.reply) {
+      return expectSuccess(reply);
+    }
+    const value = readReply(reply, route.reply);
+    // Only now is it certain that the ERP answered, and not a portal with a clock of its own.
+    this.connection.onErpTime?.(Date.parse(reply.header('date') ?? ''));
+    return value;
+  }
+
+  private async exchange<Value>(
+    request: Outgoing,
+    read: (reply: Incoming) => Value,
+  ) {
+    const {transport, accessToken, lifetime, onBlocked} = this.connection;
+    try {
+      return read(await transport.send({...request, accessToken, lifetime}));
+    } catch (error) {
+      const {kind} = failureOf(error);
+      if (kind === 'mobileDisabled' || kind === 'accountInactive') {
+        onBlocked?.(kind);
+      }
+      throw error;
+    }
+  }
+}

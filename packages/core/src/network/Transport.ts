@@ -1,0 +1,171 @@
+import axios, {
+  isAxiosError,
+  type AxiosProgressEvent,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+} from 'axios';
+import {Buffer} from 'buffer';
+import {ErpError, failureOf} from './failure';
+import {parseUrl, type Trust} from './Trust';
+import {watchCall} from './watchCall';
+
+/** Gives a usable access token. Told which one was rejected, it gives another. */
+type AccessTokenSource = (rejected?: string) => Promise<string>;
+
+declare module 'axios' {
+  interface AxiosRequestConfig {
+    accessToken?: AccessTokenSource;
+    rejectedToken?: string;
+  }
+}
+
+export interface Transfer {
+  signal?: AbortSignal;
+  /** May throw an `ErpError` to stop the transfer. */
+  onProgress?(bytes: number, total: number | undefined): void;
+}
+
+export interface Outgoing extends Transfer {
+  url: string;
+  method?: string;
+  data?: unknown;
+  headers?: AxiosRequestConfig['headers'];
+  wantsBytes?: boolean;
+  accessToken?: AccessTokenSource;
+  /** Its pins are built into the app, so there is nowhere to renew them from. */
+  toResolver?: boolean;
+  /** Ends every call of one session. */
+  lifetime?: AbortSignal;
+}
+
+export interface Incoming {
+  status: number;
+  header(name: string): string | undefined;
+  text(): string;
+  bytes: ArrayBuffer;
+}
+
+const BEARER = 'Bearer ';
+
+// XHR would otherwise send cookies, and on Android keep a disk cache that outlives sign-out.
+const http = axios.create({
+  withCredentials: false,
+  headers: {
+    Accept: 'application/json, application/problem+json',
+    'Cache-Control': 'no-store',
+  },
+  transformResponse: body => body,
+  validateStatus: () => true,
+});
+
+http.interceptors.request.use(async config => {
+  if (config.accessToken) {
+    config.headers.Authorization =
+      BEARER + (await config.accessToken(config.rejectedToken));
+  }
+  return config;
+});
+
+http.interceptors.response.use(response => {
+  const {config, status} = response;
+  return status === 401 && config.accessToken && !config.rejectedToken
+    ? http.request({
+        ...config,
+        rejectedToken: String(config.headers.Authorization).slice(
+          BEARER.length,
+        ),
+      })
+    : response;
+});
+
+function toIncoming({
+  status,
+  headers,
+  data,
+}: AxiosResponse<ArrayBuffer | string>): Incoming {
+  return {
+    status,
+    header: name => headers[name]?.toString(),
+    text: () =>
+      typeof data === 'string' ? data : Buffer.from(data).toString(),
+    bytes: typeof data === 'string' ? new ArrayBuffer(0) : data,
+  };
+}
+
+/** The one door to the network: listed origins only, pinned, and never silent for over 30 seconds. */
+export class Transport {
+  constructor(
+    private readonly trust: Trust,
+    /** Fetches the company's pins again, and says whether they changed. */
+    private readonly renewPins: () => Promise<boolean>,
+  ) {}
+
+  async send(request: Outgoing): Promise<Incoming> {
+    try {
+      return await this.attempt(request);
+    } catch (error) {
+      if (
+        failureOf(error).kind === 'pinMismatch' &&
+        !request.toResolver &&
+        (await this.renewPins())
+      ) {
+        return this.attempt(request);
+      }
+      throw error;
+    }
+  }
+
+  private async attempt({
+    url: address,
+    method,
+    data,
+    headers,
+    accessToken,
+    wantsBytes,
+    signal,
+    lifetime,
+    onProgress,
+  }: Outgoing) {
+    const url = await this.trust.admit(address);
+    const watch = watchCall([signal, lifetime]);
+    const progress = ({loaded, total}: AxiosProgressEvent) => {
+      watch.heard();
+      try {
+        onProgress?.(loaded, total);
+      } catch (error) {
+        watch.stop(failureOf(error));
+      }
+    };
+    try {
+      const response = await http.request<ArrayBuffer | string>({
+        method,
+        data,
+        headers,
+        accessToken,
+        url: url.href,
+        signal: watch.signal,
+        responseType: wantsBytes ? 'arraybuffer' : 'text',
+        ...(onProgress && {
+          [wantsBytes ? 'onDownloadProgress' : 'onUploadProgress']: progress,
+        }),
+      });
+      this.trust.noteAnswer(url);
+      // XHR always follows redirects. The API has none, so whoever answered is not the ERP.
+      const answeredFrom = response.request?.responseURL;
+      if (answeredFrom && parseUrl(answeredFrom)?.origin !== url.origin) {
+        watch.stop({kind: 'offline'});
+      }
+      watch.throwIfStopped();
+      return toIncoming(response);
+    } catch (error) {
+      watch.throwIfStopped();
+      throw isAxiosError(error)
+        ? new ErpError({
+            kind: this.trust.hasWrongKey(url) ? 'pinMismatch' : 'offline',
+          })
+        : error;
+    } finally {
+      watch.end();
+    }
+  }
+}

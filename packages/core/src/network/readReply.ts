@@ -1,0 +1,77 @@
+import {problemSchema, REASONS} from '@companion/contract';
+import type * as z from 'zod';
+import {parseJson} from '../storage/json';
+import {erpClock} from '../time/erpClock';
+import {ErpError, type Failure} from './failure';
+import type {Incoming} from './Transport';
+
+const NETWORK_LOGIN_REQUIRED = 511;
+const LONGEST_RETRY_AFTER_MS = 3_600_000;
+
+// A problem's `item` or `request` is a bonus. A broken one must not hide the reason.
+const lenientProblem = problemSchema.extend({
+  item: problemSchema.shape.item.catch(undefined),
+  request: problemSchema.shape.request.catch(undefined),
+});
+
+function retryAfterMs(header = '') {
+  const wait = /^\d+$/.test(header)
+    ? Number(header) * 1000
+    : Date.parse(header) - erpClock.now();
+  return wait > 0 ? Math.min(wait, LONGEST_RETRY_AFTER_MS) : undefined;
+}
+
+function failureIn({status, header, text}: Incoming): Failure {
+  if (status < 400 || status === NETWORK_LOGIN_REQUIRED) {
+    return {kind: 'offline'};
+  }
+  if (status >= 500 || status === 429 || status === 408) {
+    return {kind: 'busy', retryAfterMs: retryAfterMs(header('retry-after'))};
+  }
+  if (status === 401) {
+    return {kind: 'unauthorized'};
+  }
+  const problem = lenientProblem.safeParse(parseJson(text())).data;
+  const reason = problem?.reason;
+  return status === 403 &&
+    (reason === REASONS.mobileDisabled || reason === REASONS.accountInactive)
+    ? {kind: reason}
+    : {kind: 'refused', status, problem};
+}
+
+export function expectSuccess(reply: Incoming) {
+  if (reply.status < 200 || reply.status > 299) {
+    throw new ErpError(failureIn(reply));
+  }
+}
+
+/** How many rows of a list were left out because they broke their schema. */
+export type WithUnreadable<Value> = Value & {unreadable?: number};
+
+export function readReply<Value>(
+  reply: Incoming,
+  schema: z.ZodType<Value>,
+): Value {
+  expectSuccess(reply);
+  const json = parseJson(reply.text());
+  if (json === undefined) {
+    // A captive portal's page, or half a reply.
+    throw new ErpError({kind: 'offline'});
+  }
+  const whole = schema.safeParse(json);
+  if (whole.success) {
+    return whole.data;
+  }
+
+  const brokenRows = new Set(
+    whole.error.issues.map(({path}) =>
+      path[0] === 'items' ? path[1] : undefined,
+    ),
+  );
+  if (brokenRows.has(undefined)) {
+    throw new ErpError({kind: 'malformed'});
+  }
+  const list = json as {items: unknown[]};
+  const items = list.items.filter((_, index) => !brokenRows.has(index));
+  return {...schema.parse({...list, items}), unreadable: brokenRows.size};
+}

@@ -1,0 +1,49 @@
+import {connectivity} from '../device/connectivity';
+import {ErpError, type Failure} from './failure';
+
+const SILENCE_LIMIT_MS = 30_000;
+
+/** Aborts a call that falls silent, loses its connection or is no longer wanted, and remembers why. */
+export function watchCall(owners: (AbortSignal | undefined)[]) {
+  const controller = new AbortController();
+  let stoppedBy: Failure | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const stop = (failure: Failure) => {
+    stoppedBy ??= failure;
+    controller.abort();
+  };
+  // Android reports a timeout as a network error, so the limit is kept here.
+  const heard = () => {
+    clearTimeout(timer);
+    timer = setTimeout(() => stop({kind: 'timeout'}), SILENCE_LIMIT_MS);
+  };
+  const check = () => {
+    if (owners.some(owner => owner?.aborted)) {
+      stop({kind: 'cancelled'});
+    } else if (!connectivity.current().online) {
+      stop({kind: 'offline'});
+    }
+  };
+
+  const unsubscribe = connectivity.subscribe(check);
+  owners.forEach(owner => owner?.addEventListener('abort', check));
+  heard();
+  check();
+
+  return {
+    signal: controller.signal,
+    stop,
+    heard,
+    throwIfStopped() {
+      if (stoppedBy) {
+        throw new ErpError(stoppedBy);
+      }
+    },
+    end() {
+      clearTimeout(timer);
+      unsubscribe();
+      owners.forEach(owner => owner?.removeEventListener('abort', check));
+    },
+  };
+}

@@ -1,0 +1,65 @@
+import type {Company} from '@companion/contract';
+import {ErpClient, type SessionTies} from '../network/ErpClient';
+import {failureOf} from '../network/failure';
+import type {Transport} from '../network/Transport';
+import type {CompanyLink} from './CompanyLink';
+import {refreshTokens, revokeTokens, type Tokens} from './tokenEndpoint';
+
+/** One sign-in's tokens, and the clients that use them. */
+export class Access {
+  readonly company: () => Company;
+  /** Set once it is known whose tokens these are. */
+  keeper?: {store(tokens: Tokens): Promise<void>; onRefused(): void};
+  private readonly transport: Transport;
+  private refreshing?: Promise<void>;
+
+  constructor(
+    link: CompanyLink,
+    public tokens: Tokens,
+  ) {
+    this.company = link.follow();
+    this.transport = link.transport;
+  }
+
+  client = (ties?: SessionTies) =>
+    new ErpClient({
+      ...ties,
+      transport: this.transport,
+      baseUrl: () => this.company().apiBaseUrl,
+      accessToken: this.accessToken,
+    });
+
+  async revoke() {
+    await this.refreshing?.catch(() => {});
+    await revokeTokens(this.transport, this.company().signIn, this.tokens);
+  }
+
+  // One refresh at a time: a provider revokes the whole chain if a refresh token is used twice.
+  private accessToken = async (rejected?: string) => {
+    const {accessToken, refreshToken, expiresAt = Infinity} = this.tokens;
+    if (accessToken === rejected || (refreshToken && expiresAt <= Date.now())) {
+      this.refreshing ??= this.refresh().finally(() => {
+        this.refreshing = undefined;
+      });
+    }
+    await this.refreshing;
+    return this.tokens.accessToken;
+  };
+
+  private async refresh() {
+    try {
+      this.tokens = await refreshTokens(
+        this.transport,
+        this.company().signIn,
+        this.tokens,
+      );
+    } catch (error) {
+      if (failureOf(error).kind === 'signedOut') {
+        this.keeper?.onRefused();
+      }
+      throw error;
+    }
+    // The old token is spent. If the keychain fails, this run goes on and the next one signs in.
+    await this.keeper?.store(this.tokens).catch(() => {});
+  }
+}

@@ -1,0 +1,25 @@
+import {createContext, useContext, useSyncExternalStore} from 'react';
+import {useDispatch, useSelector} from 'react-redux';
+import type {Session} from './Session';
+import type {AppDispatch, RootState, Services} from './workspace';
+
+export const SessionContext = createContext<Session | undefined>(undefined);
+
+export function useSession() {
+  const session = useContext(SessionContext);
+  if (!session) {
+    throw new Error('useSession needs the app around it.');
+  }
+  return session;
+}
+
+export function useSessionState() {
+  const {subscribe, getState} = useSession();
+  return useSyncExternalStore(subscribe, getState);
+}
+
+export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
+export const useAppSelector = useSelector.withTypes<RootState>();
+
+export const useServices = (): Services =>
+  useAppDispatch()((_dispatch, _getState, services) => services);

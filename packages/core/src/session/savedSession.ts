@@ -1,0 +1,45 @@
+import {companySchema, employeeSchema} from '@companion/contract';
+import * as z from 'zod';
+import {openKeyValueStore} from '../device/keyValue';
+import {secrets} from '../device/secrets';
+import {parseJson, readStored, tryToStore} from '../storage/json';
+import {tokensSchema, type Tokens} from './tokenEndpoint';
+
+const TOKENS = 'session';
+
+const settingSchemas = {
+  company: companySchema,
+  /** What the resolver was asked for. */
+  lookupKey: z.string(),
+  employee: employeeSchema,
+  clockOffset: z.number(),
+  /** An owner whose sign-out has begun and not finished. */
+  erasing: z.string(),
+};
+type Settings = {
+  [Name in keyof typeof settingSchemas]: z.infer<(typeof settingSchemas)[Name]>;
+};
+const schemas: {[Name in keyof Settings]: z.ZodType<Settings[Name]>} =
+  settingSchemas;
+
+const savedTokensSchema = tokensSchema.extend({employeeId: z.string()});
+
+/** What the session keeps between runs: tokens in the keychain, the rest beside the app's data. */
+export async function openSavedSession() {
+  const store = await openKeyValueStore('settings');
+  return {
+    get: <Name extends keyof Settings>(name: Name) =>
+      readStored(store, name, schemas[name]),
+    set: <Name extends keyof Settings>(
+      name: Name,
+      value: Settings[Name] | undefined,
+    ) => tryToStore(store, name, value),
+    readTokens: async () =>
+      savedTokensSchema.safeParse(parseJson(await secrets.read(TOKENS))).data,
+    writeTokens: (employeeId: string, tokens: Tokens) =>
+      secrets.write(TOKENS, JSON.stringify({...tokens, employeeId})),
+    removeTokens: () => secrets.remove(TOKENS),
+  };
+}
+
+export type SavedSession = Awaited<ReturnType<typeof openSavedSession>>;

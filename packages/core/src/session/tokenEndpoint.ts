@@ -1,0 +1,101 @@
+import type {SignInSettings} from '@companion/contract';
+import * as z from 'zod';
+import type {Authorization} from '../device/types';
+import {ErpError} from '../network/failure';
+import {readReply} from '../network/readReply';
+import {formEncode} from '../network/routeUrl';
+import type {Transport} from '../network/Transport';
+import {parseJson} from '../storage/json';
+
+export const tokensSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+  /** By the phone's clock. */
+  expiresAt: z.number().optional(),
+});
+export type Tokens = z.infer<typeof tokensSchema>;
+
+const grantSchema = z.object({
+  access_token: z.string().min(1),
+  refresh_token: z.string().nullish(),
+  expires_in: z.coerce.number().positive().optional().catch(undefined),
+});
+const deadGrantSchema = z.object({error: z.literal('invalid_grant')});
+
+const post = (
+  transport: Transport,
+  url: string,
+  {clientId}: SignInSettings,
+  fields: Record<string, unknown>,
+) =>
+  transport.send({
+    url,
+    method: 'POST',
+    headers: {'Content-Type': 'application/x-www-form-urlencoded'},
+    data: formEncode({...fields, client_id: clientId}),
+  });
+
+/** Trades a code or a refresh token for tokens. Only a refusal is `signedOut`. */
+async function requestTokens(
+  transport: Transport,
+  settings: SignInSettings,
+  grant: Record<string, string>,
+): Promise<Tokens> {
+  const reply = await post(transport, settings.tokenEndpoint, settings, grant);
+  // Providers refuse with a 400 or 401, whose body may be empty, or with another status and `invalid_grant`.
+  if (
+    reply.status === 400 ||
+    reply.status === 401 ||
+    deadGrantSchema.safeParse(parseJson(reply.text())).success
+  ) {
+    throw new ErpError({kind: 'signedOut'});
+  }
+  if (reply.status > 401 && reply.status < 500 && reply.status !== 429) {
+    // Passed on as a refusal, it would fail the decision that was waiting for the token.
+    throw new ErpError({kind: 'busy'});
+  }
+  const granted = readReply(reply, grantSchema);
+  return {
+    accessToken: granted.access_token,
+    refreshToken: granted.refresh_token ?? grant.refresh_token,
+    expiresAt: granted.expires_in && Date.now() + granted.expires_in * 1000,
+  };
+}
+
+export const redeemCode = (
+  transport: Transport,
+  settings: SignInSettings,
+  granted: Extract<Authorization, {outcome: 'granted'}>,
+) =>
+  requestTokens(transport, settings, {
+    grant_type: 'authorization_code',
+    code: granted.code,
+    code_verifier: granted.codeVerifier,
+    redirect_uri: granted.redirectUri,
+  });
+
+export async function refreshTokens(
+  transport: Transport,
+  settings: SignInSettings,
+  {refreshToken}: Tokens,
+) {
+  if (!refreshToken) {
+    throw new ErpError({kind: 'signedOut'});
+  }
+  return requestTokens(transport, settings, {
+    grant_type: 'refresh_token',
+    refresh_token: refreshToken,
+  });
+}
+
+export async function revokeTokens(
+  transport: Transport,
+  settings: SignInSettings,
+  {refreshToken, accessToken}: Tokens,
+) {
+  if (settings.revocationEndpoint) {
+    await post(transport, settings.revocationEndpoint, settings, {
+      token: refreshToken ?? accessToken,
+    });
+  }
+}

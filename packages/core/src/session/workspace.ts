@@ -1,0 +1,109 @@
+import type {Employee} from '@companion/contract';
+import {
+  combineSlices,
+  configureStore,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {AppState} from 'react-native';
+import type {AppModule} from '../app/AppModule';
+import {copiesApi} from '../cache/copiesApi';
+import {CopyShelf, keepCopies} from '../cache/CopyShelf';
+import {markAllStale, stalenessSlice} from '../cache/staleness';
+import {connectivity} from '../device/connectivity';
+import type {ErpClient} from '../network/ErpClient';
+import type {Stores} from '../storage/ownerStorage';
+import {Sequence} from './Sequence';
+
+/** Each module adds its own slices to this, by declaration merging. */
+export interface RootState {
+  copies: ReturnType<typeof copiesApi.reducer>;
+  staleness: ReturnType<typeof stalenessSlice.reducer>;
+}
+
+/** What a thunk can reach. All of it belongs to one employee at one company. */
+export interface Services {
+  /** Names this employee at this company, and is the folder of their files. */
+  owner: string;
+  companyName: string;
+  employee: Employee;
+  client: ErpClient;
+  stores: Stores;
+  shelf: CopyShelf;
+  sequence: Sequence;
+  /** Aborts when the session ends. */
+  lifetime: AbortSignal;
+  /** True while the ERP refuses this account, or all mobile access. */
+  isBlocked(): boolean;
+  /** Calls the listener on foreground, on reconnect, and when a block lifts. */
+  onWake(listener: () => void): void;
+  /** Deletes what can be fetched again. */
+  makeRoom(): Promise<void>;
+}
+
+export type AppThunk<Result = void> = ThunkAction<
+  Result,
+  RootState,
+  Services,
+  UnknownAction
+>;
+export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
+
+type Given = Omit<Services, 'shelf' | 'sequence' | 'onWake' | 'makeRoom'>;
+
+/** A store of its own for each sign-in, so that nothing late can reach the next person's. */
+export function createWorkspace(given: Given, modules: AppModule[]) {
+  const wakeListeners: (() => void)[] = [];
+  const sequence = new Sequence();
+  const services: Services = {
+    ...given,
+    sequence,
+    shelf: new CopyShelf(given.stores.copies, sequence),
+    onWake: listener => wakeListeners.push(listener),
+    async makeRoom() {
+      await Promise.all(
+        modules.map(({makeRoom}) => makeRoom && dispatch(makeRoom())),
+      );
+    },
+  };
+
+  const store = configureStore({
+    reducer: combineSlices(
+      copiesApi,
+      stalenessSlice,
+      ...modules.flatMap(({slices = []}) => slices),
+    ),
+    // The development checks walk every cached row on every action.
+    middleware: defaults =>
+      defaults({
+        thunk: {extraArgument: services},
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(copiesApi.middleware, keepCopies(services.shelf)),
+    enhancers: defaults => defaults({autoBatch: {type: 'tick'}}),
+    devTools: false,
+  });
+  const dispatch = store.dispatch as unknown as AppDispatch;
+  const getState = store.getState as unknown as () => RootState;
+
+  function wake() {
+    dispatch(markAllStale());
+    wakeListeners.forEach(listener => listener());
+  }
+  const foreground = AppState.addEventListener(
+    'change',
+    status => status === 'active' && wake(),
+  );
+  const stopWatchingConnection = connectivity.subscribe(
+    () => connectivity.current().online && wake(),
+  );
+  given.lifetime.addEventListener('abort', () => {
+    foreground.remove();
+    stopWatchingConnection();
+  });
+
+  return {services, store, dispatch, getState, wake};
+}
+
+export type Workspace = ReturnType<typeof createWorkspace>;

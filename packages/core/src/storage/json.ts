@@ -1,0 +1,32 @@
+import type * as z from 'zod';
+import type {KeyValueStore} from '../device/types';
+
+/** Undefined if it is not JSON. */
+export function parseJson(text: string | undefined): unknown {
+  try {
+    return JSON.parse(text ?? '');
+  } catch {
+    return undefined;
+  }
+}
+
+/** Undefined if it is missing or damaged. */
+export const readStored = <Value>(
+  store: KeyValueStore,
+  key: string,
+  schema: z.ZodType<Value>,
+) => schema.safeParse(parseJson(store.get(key))).data;
+
+/** For what can be lost without harm. Returns whether it was stored. */
+export function tryToStore(store: KeyValueStore, key: string, value: unknown) {
+  try {
+    if (value === undefined) {
+      store.remove(key);
+    } else {
+      store.set(key, JSON.stringify(value));
+    }
+    return true;
+  } catch {
+    return false;
+  }
+}

@@ -1,0 +1,16 @@
+import {createApp} from '@companion/core';
+import {accountModule} from '@companion/account';
+import {approvalsModule} from '@companion/approvals';
+import {notificationsModule} from '@companion/notifications';
+import {requestsModule} from '@companion/requests';
+import {resolver} from './app.config';
+
+/** In the order of their tabs. */
+export const modules = [
+  approvalsModule,
+  requestsModule,
+  notificationsModule,
+  accountModule,
+];
+
+export const {App, listenInBackground} = createApp(resolver, modules);

@@ -1,0 +1,86 @@
+// Runs the whole app on its phone files, against the demo ERP.
+import {createApp} from '@companion/core';
+import {
+  act,
+  configure,
+  fireEvent,
+  render,
+  screen,
+} from '@testing-library/react-native';
+import {modules} from '../src/App';
+import {startDemoErp} from './demoErp';
+import {phone} from './native/phone';
+
+configure({asyncUtilTimeout: 10_000});
+
+export const press = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, {name}));
+export const openTab = name => press(new RegExp(`^${name}`), 'tab');
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+export const setOnline = online =>
+  act(async () => phone.setConnection({online}));
+export const foreground = () => act(async () => phone.setAppState('active'));
+
+/** Call it at the top of a test file. Each test gets a new phone and a freshly seeded ERP. */
+export function setUpApp() {
+  let running;
+  const app = {
+    /** Starts the app from what the phone has stored. */
+    async launch(resolver = {url: `${app.erp.origin}/resolver`, pins: []}) {
+      running = createApp(resolver, modules);
+      app.session = running.session;
+      running.listenInBackground();
+      render(<running.App />);
+      await act(running.session.start);
+    },
+    /** Ends the app with no chance to tidy up. */
+    kill() {
+      const stored = phone.snapshot();
+      if (running) {
+        screen.unmount();
+        running.session.stop();
+        running = undefined;
+      }
+      phone.restore(stored);
+    },
+    async restart() {
+      app.kill();
+      await app.launch();
+    },
+    async connect(code = 'DEMO') {
+      await type('Company code or server address', code);
+      await press('Continue');
+    },
+    /** From the Sign In screen. */
+    async signIn(account) {
+      phone.onLogin(() => app.erp.logIn(account));
+      await press('Sign in');
+    },
+    /** From a fresh install to Home. */
+    async open(account = 'Approver') {
+      await app.launch();
+      await app.connect();
+      await app.signIn(account);
+      await screen.findByRole('tab', {name: /^Requests/});
+    },
+  };
+
+  beforeAll(async () => {
+    // Replies from a real server arrive when they will, not inside `act`.
+    global.IS_REACT_ACT_ENVIRONMENT = false;
+    app.erp = await startDemoErp();
+    app.office = app.erp.office;
+  });
+  beforeEach(async () => {
+    phone.reset();
+    await app.office.reset();
+  });
+  // The testing library has unmounted the app by now.
+  afterEach(() => {
+    running?.session.stop();
+    running = undefined;
+  });
+  afterAll(() => app.erp.stop());
+  return app;
+}
