@@ -11,7 +11,8 @@ exports.bundleServer = outfile =>
     target: 'node20',
     // oidc-provider names its models after their classes.
     keepNames: true,
-    external: ['@fontsource/*'],
+    // These read data files from their own folders, so they are the package's dependencies.
+    external: ['@fontsource/*', 'fontkit', 'pdfkit'],
     banner: {js: '#!/usr/bin/env node'},
     logLevel: 'error',
   });

@@ -34,7 +34,12 @@ interface ServerOptions extends Defaults {
 /** Starts the whole demo on loopback and gives its origin. */
 export async function startServer({port, preview, ...defaults}: ServerOptions) {
   const signIn = createSignInService();
-  const {app, erp} = buildErp({...defaults, tokens: signIn.tokens});
+  const {app, erp} = buildErp({
+    ...defaults,
+    tokens: signIn.tokens,
+    // Loaded at the first PDF, so that the demo starts quickly.
+    print: async document => (await import('./pdf/print')).print(document),
+  });
   // A web page elsewhere could otherwise reach the controls by pointing its own name here.
   app.addHook('onRequest', async request => {
     if (!LOOPBACK_NAMES.includes(request.hostname)) {
