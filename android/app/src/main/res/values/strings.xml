@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Companion</string>
+    <string name="app_name">Approvals</string>
 </resources>
