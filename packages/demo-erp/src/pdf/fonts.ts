@@ -3,12 +3,6 @@ import {create, type Font} from 'fontkit';
 
 export type Weight = 400 | 600;
 
-export interface Face {
-  file: string;
-  bytes: Buffer;
-  font: Font;
-}
-
 /** In order of preference. Each is read when a character first needs it. */
 const filesFor = (weight: Weight) => [
   ...['latin', 'latin-ext', 'vietnamese', 'cyrillic', 'greek'].map(
@@ -18,41 +12,41 @@ const filesFor = (weight: Weight) => [
   'sawarabi-gothic/files/sawarabi-gothic-japanese-400',
 ];
 
-const faces = new Map<string, Face>();
+const fonts = new Map<string, Font>();
 
-function faceIn(file: string) {
-  let face = faces.get(file);
-  if (!face) {
-    const bytes = readFileSync(
-      require.resolve(`@fontsource/${file}-normal.woff`),
-    );
-    face = {file, bytes, font: create(bytes) as Font};
-    faces.set(file, face);
-  }
-  return face;
+function fontIn(file: string) {
+  const font =
+    fonts.get(file) ??
+    (create(
+      readFileSync(require.resolve(`@fontsource/${file}-normal.woff`)),
+    ) as Font);
+  fonts.set(file, font);
+  return font;
 }
 
-const hasGlyph = ({font}: Face, character: string) =>
-  font.hasGlyphForCodePoint(character.codePointAt(0) ?? 0);
+// An Arabic phrase keeps its spaces, because it is laid out right to left as a whole.
+const PIECES = /\p{sc=Arabic}(?:[\s\p{M}]*\p{sc=Arabic})*|./gsu;
 
 /** Text cut into stretches of one font each. What no font has becomes a question mark. */
 export function runsOf(text: string, weight: Weight) {
   const files = filesFor(weight);
-  const runs: {face: Face; text: string}[] = [];
-  // Spaces between Arabic words stay in their run, which is laid out right to left as a whole.
-  const pieces = text
-    .normalize()
-    .match(/\p{sc=Arabic}(?:[\s\p{M}]*\p{sc=Arabic})*|./gsu);
-  for (const piece of pieces ?? []) {
-    const file = files.find(name => hasGlyph(faceIn(name), piece));
-    const face = faceIn(file ?? files[0] ?? '');
+  const runs: {font: Font; text: string}[] = [];
+  for (const piece of text.normalize().match(PIECES) ?? []) {
+    const file = files.find(name =>
+      fontIn(name).hasGlyphForCodePoint(piece.codePointAt(0) ?? 0),
+    );
+    const font = fontIn(file ?? files[0] ?? '');
     const shown = file ? piece : '?';
     const last = runs.at(-1);
-    if (last?.face === face) {
+    if (last?.font === font) {
       last.text += shown;
     } else {
-      runs.push({face, text: shown});
+      runs.push({font, text: shown});
     }
   }
-  return runs;
+  // Naming features, even none, makes pdfkit shape a run whole and not word by word.
+  return runs.map(run => ({
+    ...run,
+    features: /\p{sc=Arabic}/u.test(run.text) ? [] : undefined,
+  }));
 }

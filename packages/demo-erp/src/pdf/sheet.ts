@@ -16,6 +16,9 @@ export const RIGHT = 547;
 export const TOP = 60;
 export const BOTTOM = 770;
 
+/** A line may end after a hyphen, and every 20 characters in a longer word. */
+const WORDS = / ?(?:[^ -]{1,20}-?|-)/gu;
+
 export interface TextStyle {
   size?: number;
   weight?: Weight;
@@ -39,14 +42,11 @@ export class Sheet {
 
   private measure(text: string, {size = 10.5, weight = 400}: TextStyle) {
     const runs = runsOf(text, weight).map(run => {
+      // pdfkit takes a parsed font, though its types do not say so.
       const select = () =>
-        this.pdf
-          .registerFont(run.face.file, run.face.bytes)
-          .font(run.face.file)
-          .fontSize(size);
-      // Naming features makes pdfkit shape the run whole, and not word by word.
-      const width = select().widthOfString(run.text, {features: []});
-      return {text: run.text, select, width};
+        this.pdf.font(run.font as unknown as Buffer).fontSize(size);
+      const width = select().widthOfString(run.text, {features: run.features});
+      return {...run, select, width};
     });
     return {runs, width: runs.reduce((sum, run) => sum + run.width, 0)};
   }
@@ -61,7 +61,7 @@ export class Sheet {
         .text(run.text, cursor, y, {
           lineBreak: false,
           baseline: 'alphabetic',
-          features: [],
+          features: run.features,
         });
       cursor += run.width;
     }
@@ -69,8 +69,7 @@ export class Sheet {
 
   wrap(text: string, width: number, style: TextStyle = {}) {
     const lines: string[] = [];
-    // A word too long for any line is cut every 20 characters.
-    for (const word of text.replace(/\s+/g, ' ').match(/ ?\S{1,20}/gu) ?? []) {
+    for (const word of text.replace(/\s+/g, ' ').match(WORDS) ?? []) {
       const longer = `${lines.at(-1)}${word}`;
       if (lines.length > 0 && this.measure(longer, style).width <= width) {
         lines[lines.length - 1] = longer;
