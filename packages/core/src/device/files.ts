@@ -73,7 +73,9 @@ export const files: Files = {
       throw new Error(`There is no file at "${path}".`);
     }
     const form = new FormData();
-    form.append(part, {uri: uriOf(stored(path)), name, type});
+    // React Native's stand-in for a Blob: the native side streams the file.
+    const file = {uri: uriOf(stored(path)), name, type} as unknown as Blob;
+    form.append(part, file);
     return form;
   },
 };

@@ -9,7 +9,6 @@ import notifee, {
 } from '@notifee/react-native';
 import {t} from 'i18next';
 import {Linking, Platform} from 'react-native';
-import {onceSucceeded} from './pacing';
 import {createTaps} from './taps';
 import type {Notifier} from './types';
 
@@ -32,14 +31,19 @@ async function handleEvent({type, detail}: Event) {
   }
 }
 
+let listensInForeground = false;
+
 // Only once there is a screen: Android has no initial notification without one.
-const listenInForeground = onceSucceeded(async () => {
-  notifee.onForegroundEvent(handleEvent);
+async function collectTaps() {
+  if (!listensInForeground) {
+    listensInForeground = true;
+    notifee.onForegroundEvent(handleEvent);
+  }
   const initial = await notifee.getInitialNotification();
   if (initial) {
     reportTap(initial.notification);
   }
-});
+}
 
 const allows = async ({authorizationStatus}: NotificationSettings) =>
   authorizationStatus >= AuthorizationStatus.AUTHORIZED &&
@@ -82,7 +86,7 @@ export const notifier: Notifier = {
   // Android has no such number: its launchers count the notifications.
   setBadge: count => notifee.setBadgeCount(count),
   onTap(listener) {
-    listenInForeground().catch(() => {});
+    collectTaps().catch(() => {});
     return taps.subscribe(listener);
   },
   listenInBackground: () => notifee.onBackgroundEvent(handleEvent),

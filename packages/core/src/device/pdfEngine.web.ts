@@ -1,4 +1,8 @@
-import {getDocument, PDFWorker} from 'pdfjs-dist/legacy/build/pdf.mjs';
+import {
+  getDocument,
+  PDFWorker,
+  VerbosityLevel,
+} from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
 import {onceSucceeded} from './pacing';
 
@@ -35,6 +39,7 @@ class BundledAssets {
 // One worker outlives every document, so opening one needs no network.
 const worker = PDFWorker.create({
   port: new Worker(workerUrl, {type: 'module'}),
+  verbosity: VerbosityLevel.ERRORS,
 });
 
 export const loadPdf = (data: ArrayBuffer, password?: string) =>
@@ -44,4 +49,5 @@ export const loadPdf = (data: ArrayBuffer, password?: string) =>
     worker,
     BinaryDataFactory: BundledAssets,
     isEvalSupported: false,
+    verbosity: VerbosityLevel.ERRORS,
   });
