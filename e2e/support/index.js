@@ -7,7 +7,6 @@ const {chooseAccount, connect, setOffline, signIn} = require('./steps');
 const test = base.extend({
   erp: [
     // Playwright reads a fixture's needs from this pattern.
-    // eslint-disable-next-line no-empty-pattern
     async ({}, use) => {
       const erp = await startDemoErp({preview: PREVIEW_DIR});
       await use(erp);

@@ -44,9 +44,9 @@ export function BackOffice() {
             In the app, type the company code <kbd>DEMO</kbd>
           </li>
           <li>
-            Sign in as <b>Approver</b> to decide, or as <b>Employee</b> to ask
+            Sign in as the <b>Approver</b> or the <b>Employee</b>
           </li>
-          <li>Open a document, read its PDF, and approve or reject it</li>
+          <li>Decide a document, or ask for leave</li>
         </ol>
         {state && (
           <>

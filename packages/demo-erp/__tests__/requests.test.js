@@ -174,3 +174,16 @@ test('an upload is stored once, within its limit', async () => {
     ),
   ).toMatchObject({status: 'pending'});
 });
+
+test('a withdrawal may name a content type for its empty body', async () => {
+  const reply = await app.inject({
+    method: 'POST',
+    url: '/api/requests/employee-expense-pending/withdrawal',
+    headers: {
+      authorization: 'Bearer employee',
+      'content-type': 'application/x-www-form-urlencoded',
+      'content-length': '0',
+    },
+  });
+  expect(reply.json().status).toBe('withdrawn');
+});

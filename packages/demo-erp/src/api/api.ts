@@ -35,6 +35,10 @@ export async function api(app: FastifyInstance, {erp}: {erp: Erp}) {
   app.decorateRequest('account');
   app.addHook('onRequest', async request => {
     request.setDecorator('account', await authenticate(erp, request));
+    // Phones name a content type even for a POST with no body, which Fastify would refuse.
+    if (request.headers['content-length'] === '0') {
+      delete request.headers['content-type'];
+    }
   });
   const accountOf = (request: FastifyRequest) =>
     request.getDecorator<AccountName>('account');

@@ -28,8 +28,8 @@ const page = (heading: string, body: string) => `<!doctype html>
 <main>${LOGO}<h1>${heading}</h1>${body}</main></html>`;
 
 const CHOICES: [AccountName, label: string, about: string][] = [
-  ['approver', 'Approver', 'has documents to decide'],
-  ['employee', 'Employee', 'asks for leave and files claims'],
+  ['approver', 'Approver', 'decides documents'],
+  ['employee', 'Employee', 'files requests'],
   ['inactive', 'Inactive account', 'has left the company'],
 ];
 
