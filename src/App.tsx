@@ -1,7 +1,7 @@
 import {createApp} from '@companion/core';
 import {accountModule} from '@companion/account';
 import {approvalsModule} from '@companion/approvals';
-import {notificationsModule} from '@companion/notifications';
+import {notificationsModule, pollingChannel} from '@companion/notifications';
 import {requestsModule} from '@companion/requests';
 import {resolver} from './app.config';
 
@@ -9,7 +9,7 @@ import {resolver} from './app.config';
 export const modules = [
   approvalsModule,
   requestsModule,
-  notificationsModule,
+  notificationsModule(pollingChannel),
   accountModule,
 ];
 

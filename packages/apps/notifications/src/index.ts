@@ -1,13 +1,30 @@
 import type {AppModule} from '@companion/core';
-import {Screen} from '@companion/ui';
+import type {OpenPushChannel} from './api/PushChannel';
+import {AlertOpener} from './components/AlertOpener';
+import {AlertSettings} from './components/AlertSettings';
 import {t} from './i18n';
+import {NotificationsScreen} from './screens/NotificationsScreen';
+import {alertsSlice, selectUnreadCount} from './state/alertsSlice';
+import {catchUp, removeDevice, startDelivery} from './state/delivery';
 
-export const notificationsModule: AppModule = {
+export {pollingChannel} from './api/pollingChannel';
+export type {OpenPushChannel};
+
+export const notificationsModule = (
+  openChannel: OpenPushChannel,
+): AppModule => ({
   name: 'notifications',
   tab: {
     name: 'Notifications',
     label: t('tab'),
     icon: 'bell',
-    component: Screen,
+    component: NotificationsScreen,
+    selectCount: selectUnreadCount,
   },
-};
+  slices: [alertsSlice],
+  Resident: AlertOpener,
+  ProfileSection: AlertSettings,
+  start: () => startDelivery(openChannel),
+  sync: catchUp,
+  beforeSignOut: removeDevice,
+});

@@ -1,0 +1,32 @@
+import type {Alert} from '@companion/contract';
+import type {Services} from '@companion/core';
+
+type Unsubscribe = () => void;
+
+/** What an alert is about. */
+export type AlertTarget = Pick<Alert, 'kind' | 'refId'>;
+
+export interface PushMessage
+  extends
+    Omit<Alert, 'id' | 'createdAt'>,
+    Partial<Pick<Alert, 'id' | 'createdAt'>> {
+  /** From before this phone signed in: listed as read, and not announced. */
+  isHistory?: boolean;
+}
+
+/** How one employee's alerts reach this phone. */
+export interface PushChannel {
+  requestPermission(): Promise<boolean>;
+  getDeviceToken(): Promise<string>;
+  /** Give messages that came together in one call. It resolves once they are stored and shown. */
+  onMessage(
+    listener: (...messages: PushMessage[]) => Promise<void>,
+  ): Unsubscribe;
+  /** Each tap once, including one from before anyone listened. A tap on a summary has no target. */
+  onOpen(listener: (target?: AlertTarget) => void): Unsubscribe;
+  /** For a channel that has to ask. Called after sign-in and in the background task. */
+  catchUp?(): Promise<void>;
+}
+
+/** Called each time a session begins. */
+export type OpenPushChannel = (services: Services) => PushChannel;

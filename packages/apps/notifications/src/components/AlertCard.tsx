@@ -1,0 +1,31 @@
+import {formatTime, useAppDispatch, useNow} from '@companion/core';
+import {Badge, Card, IconLine, Row, Text} from '@companion/ui';
+import {memo} from 'react';
+import {t} from '../i18n';
+import type {AlertRecord} from '../state/alertsSlice';
+import {KINDS} from '../state/kinds';
+import {openAlert} from '../state/openAlert';
+
+export const AlertCard = memo(function Alert({alert}: {alert: AlertRecord}) {
+  const dispatch = useAppDispatch();
+  const {kind, title, body, createdAt, read} = alert;
+  const time = formatTime(createdAt, useNow());
+  return (
+    <Card
+      tone={read ? 'neutral' : 'primary'}
+      onPress={() => dispatch(openAlert(alert))}>
+      <Row wrap spread>
+        <Text variant={read ? 'body' : 'strong'} numberOfLines={3}>
+          {title}
+        </Text>
+        {!read && <Badge tone="primary" label={t('unread')} />}
+      </Row>
+      {body !== '' && (
+        <Text variant="small" numberOfLines={3}>
+          {body}
+        </Text>
+      )}
+      <IconLine icon={KINDS[kind].icon} text={t(`${kind}.when`, {time})} />
+    </Card>
+  );
+});

@@ -1,0 +1,51 @@
+import {alertKindSchema} from '@companion/contract';
+import {
+  describeFailure,
+  notifier,
+  useAppDispatch,
+  useAppSelector,
+  useAttempt,
+} from '@companion/core';
+import {Notice, Panel, Text, Toggle} from '@companion/ui';
+import {t} from '../i18n';
+import {checkPermission, setWanted} from '../state/delivery';
+
+export function AlertSettings() {
+  const dispatch = useAppDispatch();
+  const muted = useAppSelector(({alerts}) => alerts.muted);
+  const isPermitted = useAppSelector(({alerts}) => alerts.isPermitted);
+  const {failure, attempt} = useAttempt();
+  const openSettings = () =>
+    attempt(async () => {
+      await notifier.openSettings();
+      dispatch(checkPermission());
+    });
+
+  return (
+    <Panel title={t('settings.title')}>
+      {!isPermitted && (
+        <Notice
+          tone="waiting"
+          icon="bell"
+          message={t('settings.denied')}
+          action={{label: t('settings.open'), onPress: openSettings}}
+        />
+      )}
+      {alertKindSchema.options.map(kind => (
+        <Toggle
+          key={kind}
+          role="switch"
+          label={t(`${kind}.setting`)}
+          value={!muted.includes(kind)}
+          onChange={isOn => attempt(() => dispatch(setWanted(kind, isOn)))}
+        />
+      ))}
+      {failure && (
+        <Notice announced tone="danger" message={describeFailure(failure)} />
+      )}
+      <Text variant="small" tone="muted">
+        {t('settings.hint')}
+      </Text>
+    </Panel>
+  );
+}

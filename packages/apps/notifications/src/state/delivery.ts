@@ -1,0 +1,94 @@
+import {alertKindSchema, routes, type AlertKind} from '@companion/contract';
+import {
+  notifier,
+  readStored,
+  tryToStore,
+  withRoom,
+  type AppThunk,
+  type ErpClient,
+  type Services,
+} from '@companion/core';
+import * as z from 'zod';
+import {keepRegistered} from '../api/keepRegistered';
+import type {OpenPushChannel, PushChannel} from '../api/PushChannel';
+import {changed, selectWantedKinds} from './alertsSlice';
+import {loadRecords, receive} from './records';
+
+const MUTED = 'alerts/muted';
+const HAS_ASKED = 'alerts/asked';
+
+const deliveries = new WeakMap<
+  Services,
+  {channel: PushChannel; register(): void}
+>();
+
+export const channelOf = (services: Services) =>
+  deliveries.get(services)?.channel;
+
+export const startDelivery =
+  (openChannel: OpenPushChannel): AppThunk =>
+  (dispatch, getState, services) => {
+    const {stores, lifetime, onWake} = services;
+    const muted = readStored(stores.notes, MUTED, z.array(alertKindSchema));
+    dispatch(changed({muted: muted ?? []}));
+    dispatch(loadRecords());
+
+    const channel = openChannel(services);
+    const stopListening = channel.onMessage((...messages) =>
+      dispatch(receive(messages)),
+    );
+    lifetime.addEventListener('abort', () => stopListening());
+    deliveries.set(services, {
+      channel,
+      register: keepRegistered(services, channel, () =>
+        selectWantedKinds(getState()),
+      ),
+    });
+    onWake(() => dispatch(checkPermission()));
+  };
+
+export const catchUp = (): AppThunk<Promise<void>> => async (_, __, services) =>
+  channelOf(services)?.catchUp?.();
+
+export const removeDevice =
+  (client: ErpClient): AppThunk<Promise<void>> =>
+  async (_, __, services) => {
+    const token = await channelOf(services)?.getDeviceToken();
+    if (token) {
+      await client.call(routes.removeDevice, {params: {token}});
+    }
+  };
+
+/** Rejects, and changes nothing, if the choice cannot be stored. */
+export const setWanted =
+  (kind: AlertKind, isWanted: boolean): AppThunk<Promise<void>> =>
+  (dispatch, getState, services) =>
+    withRoom(services, () => {
+      const others = getState().alerts.muted.filter(other => other !== kind);
+      const muted = isWanted ? others : [...others, kind];
+      services.stores.notes.set(MUTED, JSON.stringify(muted));
+      dispatch(changed({muted}));
+      deliveries.get(services)?.register();
+    });
+
+export const checkPermission = (): AppThunk => dispatch => {
+  notifier.isPermitted().then(
+    isPermitted => dispatch(changed({isPermitted})),
+    () => {},
+  );
+};
+
+/** Once for each sign-in: Android would show its prompt again at the next start. */
+export const askPermission =
+  (): AppThunk<Promise<void>> => async (dispatch, _, services) => {
+    const {notes} = services.stores;
+    if (!readStored(notes, HAS_ASKED, z.boolean())) {
+      await channelOf(services)
+        ?.requestPermission()
+        .then(
+          () => tryToStore(notes, HAS_ASKED, true),
+          () => {},
+        );
+    }
+    dispatch(checkPermission());
+  };

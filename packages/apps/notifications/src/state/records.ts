@@ -1,0 +1,118 @@
+import {MAX_COMMENT_LENGTH, MAX_TITLE_LENGTH} from '@companion/contract';
+import {
+  erpClock,
+  markStale,
+  notifier,
+  readStored,
+  safeName,
+  tryToStore,
+  uniqueById,
+  type AppThunk,
+} from '@companion/core';
+import * as z from 'zod';
+import type {AlertTarget, PushMessage} from '../api/PushChannel';
+import {showAlert, showSummary, SUMMARY_ID} from '../api/systemNotifications';
+import {
+  changed,
+  recordSchema,
+  selectUnreadCount,
+  type AlertRecord,
+} from './alertsSlice';
+import {KINDS} from './kinds';
+
+const RECORDS = 'alerts/records';
+const MAX_RECORDS = 100;
+// More than this at once become one summary.
+const MAX_NOTIFICATIONS = 3;
+
+const clip = (text: string, length: number) =>
+  [...text].slice(0, length).join('');
+
+const toRecord = ({
+  kind,
+  refId,
+  title,
+  body,
+  id = safeName(kind, refId, title, body),
+  createdAt = new Date(erpClock.now()).toISOString(),
+  isHistory = false,
+}: PushMessage): AlertRecord => ({
+  id,
+  kind,
+  refId,
+  title: clip(title, MAX_TITLE_LENGTH),
+  body: clip(body, MAX_COMMENT_LENGTH),
+  createdAt,
+  read: isHistory,
+});
+
+const newestFirst = (one: AlertRecord, other: AlertRecord) =>
+  Date.parse(other.createdAt) - Date.parse(one.createdAt);
+
+export const loadRecords =
+  (): AppThunk =>
+  (dispatch, _, {stores}) => {
+    const records = readStored(stores.notes, RECORDS, z.array(recordSchema));
+    dispatch(changed({records: records ?? []}));
+  };
+
+const save =
+  (records: AlertRecord[]): AppThunk =>
+  (dispatch, _, {stores}) => {
+    tryToStore(stores.notes, RECORDS, records);
+    dispatch(changed({records}));
+  };
+
+export const receive =
+  (messages: PushMessage[]): AppThunk<Promise<void>> =>
+  async (dispatch, getState, {owner, lifetime}) => {
+    const {records: known, muted} = getState().alerts;
+    const fresh = uniqueById(messages.map(toRecord)).filter(
+      ({id}) => !known.some(record => record.id === id),
+    );
+    if (fresh.length === 0 || lifetime.aborted) {
+      return;
+    }
+    const records = [...[...fresh].reverse(), ...known]
+      .sort(newestFirst)
+      .slice(0, MAX_RECORDS);
+    dispatch(save(records));
+
+    // One that fell off the end is an old one, come again.
+    const news = fresh.filter(alert => !alert.read && records.includes(alert));
+    if (news.length > 0) {
+      dispatch(markStale(...news.flatMap(({kind}) => KINDS[kind].topics)));
+    }
+    const wanted = news.filter(({kind}) => !muted.includes(kind));
+    await Promise.allSettled(
+      wanted.length > MAX_NOTIFICATIONS
+        ? [showSummary(owner, selectUnreadCount(getState()))]
+        : wanted.map(alert => showAlert(owner, alert)),
+    );
+  };
+
+/** The alerts about one thing, or all of them. Their notifications go too. */
+export const markRead =
+  (target?: AlertTarget): AppThunk =>
+  (dispatch, getState) => {
+    const {records} = getState().alerts;
+    const ids = records
+      .filter(
+        ({read, kind, refId}) =>
+          !read &&
+          (!target || (kind === target.kind && refId === target.refId)),
+      )
+      .map(({id}) => id);
+    if (ids.length === 0) {
+      return;
+    }
+    dispatch(
+      save(
+        records.map(record =>
+          ids.includes(record.id) ? {...record, read: true} : record,
+        ),
+      ),
+    );
+    const gone = selectUnreadCount(getState()) ? ids : [...ids, SUMMARY_ID];
+    void Promise.allSettled(gone.map(id => notifier.dismiss(id)));
+  };
