@@ -37,6 +37,7 @@ export {
   useSession,
   useSessionState,
 } from './session/hooks';
+export {perSession} from './session/perSession';
 export type {AppThunk, RootState, Services} from './session/workspace';
 export {readStored, tryToStore} from './storage/json';
 export {safeName} from './storage/ownerStorage';

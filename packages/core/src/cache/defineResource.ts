@@ -1,9 +1,18 @@
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import type * as z from 'zod';
 import type {ErpClient} from '../network/ErpClient';
 import type {Failure} from '../network/failure';
 import type {AppThunk, RootState} from '../session/workspace';
 import {erpClock} from '../time/erpClock';
-import {cacheKeyOf, copiesApi, entryAt, loaders, type Copy} from './copiesApi';
+import {
+  cacheKeyOf,
+  copiesApi,
+  entryAt,
+  loaders,
+  type CacheEntry,
+  type Copy,
+} from './copiesApi';
 import {passingResources, storedPagesSchema} from './CopyShelf';
 import {selectStaleSince, type Topic} from './staleness';
 
@@ -203,7 +212,21 @@ export function defineResource<Value extends object, Arg = void>({
         .filter(key => key.startsWith(`${name}/`))
         .map(key => JSON.parse(key.slice(name.length + 1)));
 
+  /** Every page that is in memory, whatever its argument. The same array until one of them changes. */
+  const selectAllPages = createSelector(
+    (state: RootState) => state.copies.queries,
+    queries =>
+      Object.keys(queries).flatMap(
+        key =>
+          (key.startsWith(`${name}/`) &&
+            (queries[key] as CacheEntry<Value>).data?.pages) ||
+          [],
+      ),
+    {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
+  );
+
   return {
+    selectAllPages,
     topic,
     keyOf,
     selectPages,

@@ -38,6 +38,11 @@ export interface Services {
   isBlocked(): boolean;
   /** Calls the listener on foreground, on reconnect, and when a block lifts. */
   onWake(listener: () => void): void;
+  /** Calls the listener whenever the selected value changes, until the session ends. */
+  watch<Value>(
+    select: (state: RootState) => Value,
+    listener: (value: Value, before: Value) => void,
+  ): void;
   /** Deletes what can be fetched again. */
   makeRoom(): Promise<void>;
 }
@@ -50,7 +55,10 @@ export type AppThunk<Result = void> = ThunkAction<
 >;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 
-type Given = Omit<Services, 'shelf' | 'sequence' | 'onWake' | 'makeRoom'>;
+type Given = Omit<
+  Services,
+  'shelf' | 'sequence' | 'onWake' | 'watch' | 'makeRoom'
+>;
 
 /** A store of its own for each sign-in, so that nothing late can reach the next person's. */
 export function createWorkspace(given: Given, modules: AppModule[]) {
@@ -61,6 +69,17 @@ export function createWorkspace(given: Given, modules: AppModule[]) {
     sequence,
     shelf: new CopyShelf(given.stores.copies, sequence),
     onWake: listener => wakeListeners.push(listener),
+    watch(select, listener) {
+      let value = select(getState());
+      const unsubscribe = store.subscribe(() => {
+        const before = value;
+        value = select(getState());
+        if (value !== before) {
+          listener(value, before);
+        }
+      });
+      given.lifetime.addEventListener('abort', unsubscribe);
+    },
     async makeRoom() {
       await Promise.all(
         modules.map(({makeRoom}) => makeRoom && dispatch(makeRoom())),
