@@ -21,6 +21,7 @@ export {PickerError} from './device/PickerError';
 export {pickers} from './device/pickers';
 export {sharePdf} from './device/sharePdf';
 export type {PdfViewHandle, PickedFile} from './device/types';
+export {MAX_ZOOM, MIN_ZOOM, withinZoomRange} from './device/zoom';
 export {formatBytes} from './i18n/formatBytes';
 export {appNavigation, type ScreenProps} from './navigation/routes';
 export {retryDelay} from './network/backoff';

@@ -1,12 +1,45 @@
 import type {AppModule} from '@companion/core';
-import {Screen} from '@companion/ui';
+import {toastOutcomes} from './components/toasts';
+import {t} from './i18n';
+import {freePdfSpace} from './pdfs/pdfCache';
+import {pdfIndexSlice} from './pdfs/pdfIndexSlice';
+import {ApprovalDetailScreen} from './screens/ApprovalDetailScreen';
+import {ApprovalsScreen} from './screens/ApprovalsScreen';
+import {PdfViewerScreen} from './screens/PdfViewerScreen';
+import {keepApprovalsCurrent, syncApprovals} from './state/keepCurrent';
+import {outboxSlice} from './state/outboxSlice';
+import {
+  selectOpenCount,
+  selectPendingCopy,
+  selectPendingRows,
+  selectQueuedCount,
+} from './state/selectors';
 
 export const approvalsModule: AppModule = {
   name: 'approvals',
   tab: {
     name: 'Approvals',
-    label: 'Approvals',
+    label: t('title'),
     icon: 'inbox',
-    component: Screen,
+    component: ApprovalsScreen,
+    selectCount: selectOpenCount,
+    opensFirst:
+      () =>
+      (_, getState, {employee}) =>
+        selectPendingCopy(getState())
+          ? selectPendingRows(getState(), 0).length > 0
+          : employee.isApprover,
   },
+  screens: {ApprovalDetail: ApprovalDetailScreen, PdfViewer: PdfViewerScreen},
+  slices: [outboxSlice, pdfIndexSlice],
+  selectUnsent(state) {
+    const count = selectQueuedCount(state);
+    return count > 0 ? t('unsent', {count}) : undefined;
+  },
+  start: () => dispatch => {
+    dispatch(keepApprovalsCurrent());
+    dispatch(toastOutcomes());
+  },
+  sync: syncApprovals,
+  makeRoom: () => freePdfSpace(),
 };

@@ -25,6 +25,8 @@ interface ResourceListProps<Row> extends Pick<
   rows: Row[];
   /** Shown once it is known that there are no rows. */
   empty: ReactElement;
+  /** The rows are all there is to show, though the view has no copy. */
+  standsAlone?: boolean;
   /** Notices above the first row. */
   notices?: ReactNode;
 }
@@ -35,6 +37,7 @@ export function ResourceList<Row>({
   rows,
   empty,
   notices,
+  standsAlone,
   ...list
 }: ResourceListProps<Row>) {
   const {pages, failure, moreFailure, refresh, loadMore, setScrolledFar} = view;
@@ -77,11 +80,13 @@ export function ResourceList<Row>({
           ) : undefined
         }
         ListEmptyComponent={
-          first && !hasMore && unreadable === 0 ? empty : undefined
+          (first || standsAlone) && !hasMore && unreadable === 0
+            ? empty
+            : undefined
         }
         ListFooterComponent={
           <View style={styles.inset}>
-            {!first && <Loading {...view} />}
+            {!first && !standsAlone && <Loading {...view} />}
             {moreFailure ? (
               <Notice
                 tone="waiting"

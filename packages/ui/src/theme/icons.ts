@@ -9,6 +9,7 @@ import camera from '@iconify-icons/bi/camera-fill';
 import check from '@iconify-icons/bi/check-lg';
 import clock from '@iconify-icons/bi/clock-fill';
 import close from '@iconify-icons/bi/x-lg';
+import comment from '@iconify-icons/bi/chat-left-text-fill';
 import company from '@iconify-icons/bi/building-fill';
 import copy from '@iconify-icons/bi/copy';
 import document from '@iconify-icons/bi/file-earmark-text-fill';
@@ -49,6 +50,7 @@ export const icons = {
   check,
   clock,
   close,
+  comment,
   company,
   copy,
   document,

@@ -1,0 +1,122 @@
+import type {ApprovalItem} from '@companion/contract';
+import {
+  appNavigation,
+  formatDay,
+  formatTime,
+  STATUS_LOOK,
+  useAppSelector,
+  useNow,
+} from '@companion/core';
+import {Badge, Card, IconLine, Row, space, Text} from '@companion/ui';
+import {memo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {t} from '../i18n';
+import {selectCachedPdf} from '../pdfs/pdfIndexSlice';
+import {isQueued, isShownAsFailed} from '../state/decision';
+import {selectDecision} from '../state/outboxSlice';
+import {selectItem} from '../state/selectors';
+import {RefusalNotice} from './RefusalNotice';
+import {standingOf} from './standing';
+import {amountOf, laterFate, ownComment} from './wording';
+
+interface ApprovalCardProps {
+  row: ApprovalItem;
+  /** For a list that mixes tabs. */
+  namesStatus?: boolean;
+}
+
+export const ApprovalCard = memo(function ApprovalRow({
+  row,
+  namesStatus,
+}: ApprovalCardProps) {
+  const now = useNow();
+  const item = useAppSelector(state => selectItem(state, row.id) ?? row);
+  const decision = useAppSelector(state => selectDecision(state, row.id));
+  const isSending = useAppSelector(state => state.outbox.sending === row.id);
+  const isReadyOffline = useAppSelector(
+    state =>
+      item.status === 'pending' &&
+      (!item.pdfUrl || selectCachedPdf(state, item) !== undefined),
+  );
+
+  const standing = standingOf(item, decision, isSending, now);
+  const status = STATUS_LOOK[item.status];
+  const amount = amountOf(item);
+  const comment = ownComment(item);
+  const fate = laterFate(item);
+
+  return (
+    <>
+      <Card
+        tone={standing.tone}
+        onPress={() => appNavigation.navigate('ApprovalDetail', {id: item.id})}>
+        <Row wrap spread>
+          <Text variant="strong">{item.docNumber}</Text>
+          {amount && (
+            <Text variant="title" tone="primary">
+              {amount}
+            </Text>
+          )}
+        </Row>
+        <Text variant="small" numberOfLines={2}>
+          {item.subject
+            ? t('typeAndSubject', {type: item.docType, subject: item.subject})
+            : item.docType}
+        </Text>
+        <Row wrap spread>
+          <IconLine icon="person" text={item.requesterName} numberOfLines={2} />
+          {(namesStatus || standing.label !== status.label) && (
+            <Badge {...standing} />
+          )}
+        </Row>
+        <Row wrap spread>
+          <IconLine
+            icon="calendar"
+            text={t('card.routed', {day: formatDay(item.routedAt, now)})}
+          />
+          {decision && isQueued(decision) ? (
+            <IconLine
+              icon="send"
+              tone="primary"
+              text={t(`card.queued.${decision.action}`)}
+            />
+          ) : item.status === 'pending' ? (
+            isReadyOffline && (
+              <IconLine icon="saved" text={t('card.readyOffline')} />
+            )
+          ) : (
+            item.decidedAt && (
+              <IconLine
+                icon={status.icon}
+                tone={status.tone}
+                text={t('statusAt', {
+                  status: status.label,
+                  time: formatTime(item.decidedAt, now),
+                })}
+              />
+            )
+          )}
+        </Row>
+        {comment ? (
+          <IconLine icon="comment" text={comment} numberOfLines={2} />
+        ) : null}
+        {fate && <IconLine {...fate} />}
+      </Card>
+      {decision && isShownAsFailed(decision) && (
+        <View style={styles.failure}>
+          <RefusalNotice decision={decision} />
+        </View>
+      )}
+    </>
+  );
+});
+
+export const renderCard = ({item}: {item: ApprovalItem}) => (
+  <ApprovalCard row={item} />
+);
+
+export const idOf = ({id}: ApprovalItem) => id;
+
+const styles = StyleSheet.create({
+  failure: {marginHorizontal: space.m, marginTop: space.xs},
+});

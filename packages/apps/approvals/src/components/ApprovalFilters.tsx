@@ -1,0 +1,66 @@
+import {
+  MAX_SEARCH_LENGTH,
+  MIN_SEARCH_LENGTH,
+  textLength,
+  type ApprovalTab,
+} from '@companion/contract';
+import {STATUS_LOOK, useAppSelector} from '@companion/core';
+import {Chips, SearchField} from '@companion/ui';
+import {useState} from 'react';
+import {useDebouncedCallback} from 'use-debounce';
+import {t} from '../i18n';
+import {selectTabCounts} from '../state/selectors';
+
+const SEARCH_DELAY_MS = 300;
+const TABS = ['pending', 'approved', 'rejected'] as const;
+
+interface ApprovalFiltersProps {
+  /** Undefined while a search covers all three. */
+  tab: ApprovalTab | undefined;
+  onTab(tab: ApprovalTab): void;
+  onSearch(query: string | undefined): void;
+}
+
+/** The typed text lives here, so that a keystroke draws nothing but the field. */
+export function ApprovalFilters({tab, onTab, onSearch}: ApprovalFiltersProps) {
+  const counts = useAppSelector(selectTabCounts);
+  const [text, setText] = useState('');
+  const searchSoon = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
+
+  const type = (typed: string) => {
+    setText(typed);
+    if (textLength(typed) >= MIN_SEARCH_LENGTH) {
+      searchSoon(typed.trim());
+    } else {
+      searchSoon.cancel();
+      onSearch(undefined);
+    }
+  };
+  const choose = (chosen: ApprovalTab) => {
+    type('');
+    onTab(chosen);
+  };
+
+  return (
+    <>
+      <SearchField
+        label={t('search.label')}
+        placeholder={t('search.placeholder')}
+        maxLength={MAX_SEARCH_LENGTH}
+        value={text}
+        onChangeText={type}
+      />
+      <Chips
+        label={t('tabs')}
+        options={TABS.map(value => ({
+          value,
+          label: STATUS_LOOK[value].label,
+          tone: STATUS_LOOK[value].tone,
+          count: counts?.[value],
+        }))}
+        selected={tab}
+        onSelect={choose}
+      />
+    </>
+  );
+}

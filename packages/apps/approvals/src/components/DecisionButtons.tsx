@@ -1,0 +1,40 @@
+import type {DecisionAction} from '@companion/contract';
+import {Button, hideToast, Row} from '@companion/ui';
+import type {Review} from '../hooks/useReview';
+import {t} from '../i18n';
+import {isQueued} from '../state/decision';
+
+export const ACTION_LOOK = {
+  approve: {tone: 'success', icon: 'approve'},
+  reject: {tone: 'danger', icon: 'reject'},
+} as const;
+
+export const offersDecision = ({item, decision}: Review) =>
+  item?.status === 'pending' && !isQueued(decision);
+
+export function DecisionButtons({
+  disabled,
+  onChoose,
+}: {
+  disabled: boolean;
+  onChoose(action: DecisionAction): void;
+}) {
+  const choose = (action: DecisionAction) => {
+    hideToast();
+    onChoose(action);
+  };
+  return (
+    <Row wrap>
+      {(['reject', 'approve'] as const).map(action => (
+        <Button
+          key={action}
+          grow
+          {...ACTION_LOOK[action]}
+          label={t(`action.${action}`)}
+          disabled={disabled}
+          onPress={() => choose(action)}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,129 @@
+import {
+  commentProblem,
+  MAX_COMMENT_LENGTH,
+  textLength,
+  type ApprovalItem,
+  type DecisionAction,
+} from '@companion/contract';
+import {describeFailure, useAppDispatch, useAttempt} from '@companion/core';
+import {
+  Button,
+  Column,
+  Notice,
+  Row,
+  Sheet,
+  Text,
+  TextField,
+} from '@companion/ui';
+import {useState} from 'react';
+import type {Review} from '../hooks/useReview';
+import {t} from '../i18n';
+import {keepComment, keptComment} from '../state/comments';
+import {decide} from '../state/outbox';
+import {ACTION_LOOK} from './DecisionButtons';
+import {ChangedNotice} from './ReviewNotices';
+import {amountOf} from './wording';
+
+interface DecisionSheetProps {
+  item: ApprovalItem;
+  review: Review;
+  action: DecisionAction;
+  /** The decision is stored by now. */
+  onQueued(): void;
+  onClose(): void;
+}
+
+export function DecisionSheet({
+  item,
+  review: {canDecide, hasChanged, openLatest},
+  action,
+  onQueued,
+  onClose,
+}: DecisionSheetProps) {
+  const dispatch = useAppDispatch();
+  const {busy, failure, attempt} = useAttempt();
+  const [comment, setComment] = useState(() => dispatch(keptComment(item.id)));
+  const problem = commentProblem(action, comment);
+  const length = textLength(comment);
+
+  const type = (text: string) => {
+    setComment(text);
+    dispatch(keepComment(item.id, text));
+  };
+  const confirm = () =>
+    attempt(async () => {
+      if (await dispatch(decide(item, action, comment))) {
+        onQueued();
+      }
+    });
+  const openNewVersion = () => {
+    openLatest();
+    onClose();
+  };
+
+  return (
+    <Sheet
+      title={t(`sheet.title.${action}`, {number: item.docNumber})}
+      onClose={onClose}
+      footer={
+        <Button
+          {...ACTION_LOOK[action]}
+          label={t(`sheet.confirm.${action}`)}
+          disabled={problem !== undefined || !(canDecide || busy)}
+          onPress={confirm}
+        />
+      }>
+      {hasChanged && <ChangedNotice onOpen={openNewVersion} />}
+      {item.status !== 'pending' && (
+        <Notice
+          announced
+          tone="waiting"
+          message={t(
+            item.status === 'withdrawn'
+              ? 'refusal.withdrawn'
+              : 'refusal.alreadyDecided',
+          )}
+        />
+      )}
+      {failure && (
+        <Notice announced tone="danger" message={describeFailure(failure)} />
+      )}
+      <Column gap="xs">
+        {item.amount && (
+          <Text variant="heading" tone="primary">
+            {amountOf(item)}
+          </Text>
+        )}
+        <Text tone="muted">
+          {t('sheet.from', {type: item.docType, name: item.requesterName})}
+        </Text>
+      </Column>
+      <Column gap="xs">
+        <TextField
+          multiline
+          label={t('sheet.comment')}
+          value={comment}
+          onChangeText={type}
+          autoFocus={action === 'reject'}
+          error={
+            problem === 'tooLong'
+              ? t('sheet.tooLong', {
+                  limit: MAX_COMMENT_LENGTH.toLocaleString('en'),
+                })
+              : undefined
+          }
+        />
+        <Row wrap spread>
+          <Text variant="small" tone="muted">
+            {t(`sheet.hint.${action}`)}
+          </Text>
+          <Text
+            variant="small"
+            tone={problem === 'tooLong' ? 'danger' : 'muted'}>
+            {t('sheet.count', {length, limit: MAX_COMMENT_LENGTH})}
+          </Text>
+        </Row>
+      </Column>
+    </Sheet>
+  );
+}

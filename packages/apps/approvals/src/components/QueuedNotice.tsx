@@ -1,0 +1,47 @@
+import {
+  describeFailure,
+  useAppDispatch,
+  useAppSelector,
+  useAttempt,
+  useOnline,
+} from '@companion/core';
+import {Notice, Text} from '@companion/ui';
+import {t} from '../i18n';
+import type {Decision} from '../state/decision';
+import {cancelDecision} from '../state/outbox';
+
+/** A decision that is on the phone and not yet with the ERP. */
+export function QueuedNotice({
+  decision: {itemId, action, comment, attempted},
+}: {
+  decision: Decision;
+}) {
+  const dispatch = useAppDispatch();
+  const {failure, attempt} = useAttempt();
+  const isOnline = useOnline();
+  const holdup = useAppSelector(state => state.outbox.holdup);
+  const problem = failure ?? (isOnline ? holdup : undefined);
+  const details = [
+    problem && describeFailure(problem),
+    comment && t('yourComment', {comment}),
+  ].filter(Boolean);
+  return (
+    <Notice
+      icon="send"
+      message={t(`queued.${action}`)}
+      action={
+        attempted
+          ? undefined
+          : {
+              label: t('queued.cancel'),
+              onPress: () => attempt(() => dispatch(cancelDecision(itemId))),
+            }
+      }>
+      {details.map(detail => (
+        <Text key={detail} variant="small" tone="primary">
+          {detail}
+        </Text>
+      ))}
+    </Notice>
+  );
+}

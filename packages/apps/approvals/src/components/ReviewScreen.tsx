@@ -1,0 +1,60 @@
+import type {DecisionAction} from '@companion/contract';
+import {useAppDispatch} from '@companion/core';
+import {HeaderPanel, Screen} from '@companion/ui';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import type {Review} from '../hooks/useReview';
+import {t} from '../i18n';
+import {DecisionButtons, offersDecision} from './DecisionButtons';
+import {DecisionSheet} from './DecisionSheet';
+import {toastQueued} from './toasts';
+
+interface ReviewScreenProps {
+  review: Review;
+  actions?: ReactNode;
+}
+
+/** The frame that Approval Detail and the PDF Viewer share, with the way to decide. */
+export function ReviewScreen({
+  review,
+  actions,
+  children,
+}: PropsWithChildren<ReviewScreenProps>) {
+  const dispatch = useAppDispatch();
+  const navigation = useNavigation();
+  const [action, setAction] = useState<DecisionAction>();
+  const {item} = review;
+
+  const returnToList = () => {
+    setAction(undefined);
+    navigation.dispatch(StackActions.popToTop());
+    if (item && action) {
+      dispatch(toastQueued(item, action));
+    }
+  };
+
+  return (
+    <Screen
+      footer={
+        offersDecision(review) && (
+          <DecisionButtons disabled={!review.canDecide} onChoose={setAction} />
+        )
+      }>
+      <HeaderPanel
+        title={item?.docNumber ?? t('detail.title')}
+        onBack={navigation.goBack}
+        actions={actions}
+      />
+      {children}
+      {item && action && (
+        <DecisionSheet
+          item={item}
+          review={review}
+          action={action}
+          onQueued={returnToList}
+          onClose={() => setAction(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,106 @@
+import {searchFor, type ApprovalItem} from '@companion/contract';
+import {
+  describeFailure,
+  ResourceList,
+  rowsOf,
+  uniqueById,
+  useAppDispatch,
+  useResource,
+  type AppThunk,
+} from '@companion/core';
+import {Notice, Placard, Text, useAnnouncement} from '@companion/ui';
+import {memo, useMemo} from 'react';
+import {approvalDetail, historyList, searchResults} from '../api/resources';
+import {t} from '../i18n';
+import {selectSightings} from '../state/selectors';
+import {ApprovalCard, idOf} from './ApprovalCard';
+
+const renderMatch = ({item}: {item: ApprovalItem}) => (
+  <ApprovalCard row={item} namesStatus />
+);
+
+/** Matches among what is in memory, and if asked among everything in storage too. */
+const searchPhone =
+  (query: string, inStorage: boolean): AppThunk<ApprovalItem[]> =>
+  (dispatch, getState) => {
+    const items = [...selectSightings(getState()).values()].map(
+      ({item}) => item,
+    );
+    if (inStorage) {
+      items.push(
+        ...dispatch(historyList.knownArgs()).flatMap(tab =>
+          rowsOf(dispatch(historyList.peek(tab))),
+        ),
+        ...dispatch(approvalDetail.knownArgs()).flatMap(
+          id => dispatch(approvalDetail.peek(id))?.[0]?.value ?? [],
+        ),
+      );
+    }
+    return uniqueById(items)
+      .filter(searchFor(query))
+      .sort(
+        (one, other) => Date.parse(other.routedAt) - Date.parse(one.routedAt),
+      );
+  };
+
+/** The phone's own matches show at once, and the ERP's replace them. */
+export const SearchPane = memo(function SearchResults({
+  query,
+}: {
+  query: string;
+}) {
+  const dispatch = useAppDispatch();
+  const view = useResource(searchResults, query);
+  const {pages, value, failure, refresh} = view;
+  const isPhoneOnly = !pages && failure !== undefined;
+  const rows = useMemo(
+    () => (pages ? rowsOf(pages) : dispatch(searchPhone(query, isPhoneOnly))),
+    [dispatch, pages, query, isPhoneOnly],
+  );
+  const summary =
+    value &&
+    t('search.count', {
+      count: value.total,
+      total: value.total.toLocaleString('en'),
+    });
+  useAnnouncement(summary);
+
+  return (
+    <ResourceList
+      view={view}
+      rows={rows}
+      standsAlone={isPhoneOnly}
+      keyExtractor={idOf}
+      renderItem={renderMatch}
+      empty={
+        <Placard
+          icon="search"
+          tone="neutral"
+          title={t('search.none', {query})}
+          message={t('search.noneHint')}
+        />
+      }
+      notices={
+        isPhoneOnly ? (
+          <Notice
+            announced
+            tone="neutral"
+            icon="offline"
+            message={
+              failure.kind === 'offline'
+                ? t('search.offline')
+                : t('search.failed', {reason: describeFailure(failure)})
+            }
+            action={{label: t('retry'), onPress: refresh}}
+          />
+        ) : (
+          rows.length > 0 && (
+            <Text variant="label" tone="muted">
+              {summary ?? t('search.searching')}
+            </Text>
+          )
+        )
+      }
+    />
+  );
+});

@@ -1,0 +1,41 @@
+import {useAppSelector, useResource} from '@companion/core';
+import {useState} from 'react';
+import {approvalDetail} from '../api/resources';
+import {selectDecision} from '../state/outboxSlice';
+import {selectCanDecide, selectItem, selectSightings} from '../state/selectors';
+
+/** An item as one screen shows it: the version first shown stays until the user opens a newer one. */
+export function useReview(id: string) {
+  const view = useResource(approvalDetail, id);
+  const stored = view.pages?.[0];
+  const latest = useAppSelector(state =>
+    stored && stored.askedAt > (selectSightings(state).get(id)?.at ?? -1)
+      ? stored.value
+      : selectItem(state, id),
+  );
+  const [reviewed, setReviewed] = useState(latest);
+  // Once it is decided there is nothing left to review, so the final version shows.
+  const hasChanged =
+    reviewed !== undefined &&
+    latest?.status === 'pending' &&
+    latest.version !== reviewed.version;
+  if (latest && !hasChanged && latest !== reviewed) {
+    setReviewed(latest);
+  }
+  const item = hasChanged ? reviewed : (latest ?? reviewed);
+  const decision = useAppSelector(state => selectDecision(state, id));
+  const canDecide = useAppSelector(
+    state => item !== undefined && selectCanDecide(state, item),
+  );
+
+  return {
+    view,
+    item,
+    decision,
+    hasChanged,
+    canDecide,
+    openLatest: () => setReviewed(latest),
+  };
+}
+
+export type Review = ReturnType<typeof useReview>;

@@ -1,0 +1,142 @@
+import {MAX_PDF_BYTES, type ApprovalItem} from '@companion/contract';
+import {
+  connectivity,
+  erpClock,
+  failureOf,
+  files,
+  perSession,
+  withRoom,
+} from '@companion/core';
+import {selectOpenIds, selectPendingRows} from '../state/selectors';
+import {bytesIn, CACHE_BYTES} from './eviction';
+import {fetchPdf} from './fetchPdf';
+import {
+  cachePdf,
+  forgetPdfs,
+  freePdfSpace,
+  pathOf,
+  reconcilePdfs,
+  selectPendingKeys,
+} from './pdfCache';
+import {pdfKey, selectCachedPdf} from './pdfIndexSlice';
+
+interface Download {
+  key: string;
+  controller: AbortController;
+  done: Promise<void>;
+  /** Set while the user is waiting for it. */
+  onProgress?(fraction: number): void;
+}
+
+const isUnmetered = () =>
+  connectivity.current().online && !connectivity.current().metered;
+
+/** Fetches PDFs one at a time: the one the user asked for first, and then those they are going to. */
+export const downloads = perSession((dispatch, getState, services) => {
+  const {client, owner, lifetime, isBlocked} = services;
+  const reconciled = dispatch(reconcilePdfs()).catch(() => {});
+  // Asking again on every refresh would not help, and could cost 25 MB each time.
+  const hopeless = new Set<string>();
+  let current: Download | undefined;
+  let isFetchingAhead = false;
+
+  function begin(item: ApprovalItem) {
+    const key = pdfKey(item);
+    const controller = new AbortController();
+    async function run() {
+      await reconciled;
+      const bytes = await fetchPdf(client, item, controller.signal, fraction =>
+        download.onProgress?.(fraction),
+      );
+      // Only a file that somebody is waiting for is worth deleting others for.
+      const makeRoom = async () =>
+        download.onProgress && dispatch(freePdfSpace(bytes.byteLength));
+      await withRoom({makeRoom}, () => dispatch(cachePdf(key, bytes)));
+    }
+    const download: Download = {
+      key,
+      controller,
+      done: run().finally(() => {
+        current = current === download ? undefined : current;
+      }),
+    };
+    current?.controller.abort();
+    return (current = download);
+  }
+
+  /** Resolves to the path of the item's PDF, fetching it unless the phone has it. */
+  async function open(
+    item: ApprovalItem,
+    onProgress: (fraction: number) => void,
+  ) {
+    const key = pdfKey(item);
+    const path = pathOf(owner, key);
+    const cached = selectCachedPdf(getState(), item);
+    if (cached && (await files.size(path)) === cached.bytes) {
+      return path;
+    }
+    await dispatch(forgetPdfs(cached ? [key] : []));
+    const download =
+      current?.key === key && !current.controller.signal.aborted
+        ? current
+        : begin(item);
+    download.onProgress = onProgress;
+    await download.done;
+    return path;
+  }
+
+  function nextWanted(tried: Set<string>) {
+    const state = getState();
+    const room =
+      CACHE_BYTES - bytesIn(state.pdfIndex, selectPendingKeys(state));
+    const isWanted = (item: ApprovalItem) =>
+      item.pdfUrl &&
+      selectOpenIds(state).has(item.id) &&
+      !selectCachedPdf(state, item) &&
+      !tried.has(pdfKey(item)) &&
+      !hopeless.has(pdfKey(item)) &&
+      (item.pdfBytes ?? MAX_PDF_BYTES) <= room;
+    return isUnmetered() && !lifetime.aborted && !isBlocked()
+      ? selectPendingRows(state, erpClock.now()).find(isWanted)
+      : undefined;
+  }
+
+  /** Goes down the Pending list once, on an unmetered connection. */
+  async function fetchAhead() {
+    if (isFetchingAhead) {
+      return;
+    }
+    isFetchingAhead = true;
+    await reconciled;
+    const tried = new Set<string>();
+    for (let item = nextWanted(tried); item; item = nextWanted(tried)) {
+      if (current) {
+        await current.done.catch(() => {});
+        continue;
+      }
+      const {key, done} = begin(item);
+      const kind = await done.then(
+        () => undefined,
+        error => failureOf(error).kind,
+      );
+      if (kind === 'storageFull' || kind === 'offline') {
+        break;
+      }
+      if (kind !== 'cancelled') {
+        (kind === 'tooLarge' || kind === 'untrusted' ? hopeless : tried).add(
+          key,
+        );
+      }
+    }
+    isFetchingAhead = false;
+  }
+
+  const stopWatching = connectivity.subscribe(() => {
+    if (!isUnmetered() && current && !current.onProgress) {
+      current.controller.abort();
+    }
+  });
+  lifetime.addEventListener('abort', stopWatching);
+
+  return {open, fetchAhead};
+});

@@ -1,0 +1,67 @@
+import {
+  Freshness,
+  Loading,
+  useAppSelector,
+  type ScreenProps,
+} from '@companion/core';
+import {Button, Page} from '@companion/ui';
+import {ItemSections} from '../components/ItemSections';
+import {ItemSummary} from '../components/ItemSummary';
+import {ReviewNotices} from '../components/ReviewNotices';
+import {ReviewScreen} from '../components/ReviewScreen';
+import {useReview} from '../hooks/useReview';
+import {t} from '../i18n';
+import {selectSightings} from '../state/selectors';
+
+function ApprovalDetail({id, onViewPdf}: {id: string; onViewPdf(): void}) {
+  const review = useReview(id);
+  const {view, item, decision, hasChanged} = review;
+  const fetchedAt = useAppSelector(
+    state => selectSightings(state).get(id)?.fetchedAt,
+  );
+  return (
+    <ReviewScreen review={review}>
+      <Page key={item?.version}>
+        {item ? (
+          <>
+            {fetchedAt !== undefined && (
+              <Freshness
+                fetchedAt={fetchedAt}
+                failure={view.failure}
+                onRetry={view.refresh}
+              />
+            )}
+            <ReviewNotices review={review} />
+            <ItemSummary item={item} decision={decision}>
+              {item.pdfUrl && (
+                <Button
+                  icon="pdf"
+                  label={t('detail.viewPdf')}
+                  disabled={hasChanged}
+                  onPress={onViewPdf}
+                />
+              )}
+            </ItemSummary>
+            <ItemSections item={item} />
+          </>
+        ) : (
+          <Loading {...view} />
+        )}
+      </Page>
+    </ReviewScreen>
+  );
+}
+
+export function ApprovalDetailScreen({
+  route: {params},
+  navigation,
+}: ScreenProps<'ApprovalDetail'>) {
+  // An alert can point this same screen at another item.
+  return (
+    <ApprovalDetail
+      key={params.id}
+      id={params.id}
+      onViewPdf={() => navigation.navigate('PdfViewer', params)}
+    />
+  );
+}

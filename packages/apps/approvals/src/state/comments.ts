@@ -1,0 +1,27 @@
+import {readStored, tryToStore, type AppThunk} from '@companion/core';
+import * as z from 'zod';
+
+const PREFIX = 'comment/';
+
+/** What was typed in an item's Decision Sheet and not yet confirmed. */
+export const keptComment =
+  (id: string): AppThunk<string> =>
+  (_dispatch, _getState, {stores}) =>
+    readStored(stores.notes, PREFIX + id, z.string()) ?? '';
+
+export const keepComment =
+  (id: string, comment: string): AppThunk =>
+  (_dispatch, _getState, {stores}) => {
+    tryToStore(stores.notes, PREFIX + id, comment || undefined);
+  };
+
+export const forgetCommentsExcept =
+  (ids: string[]): AppThunk =>
+  (dispatch, _, {stores}) => {
+    const commented = stores.notes
+      .keys()
+      .flatMap(key => (key.startsWith(PREFIX) ? key.slice(PREFIX.length) : []));
+    commented
+      .filter(id => !ids.includes(id))
+      .forEach(id => dispatch(keepComment(id, '')));
+  };

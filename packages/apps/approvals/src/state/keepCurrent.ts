@@ -1,0 +1,95 @@
+import {
+  connectivity,
+  notifier,
+  selectStaleSince,
+  type AppThunk,
+} from '@companion/core';
+import {AppState} from 'react-native';
+import {historyList, pendingList} from '../api/resources';
+import {downloads} from '../pdfs/downloads';
+import {loadPdfIndex} from '../pdfs/pdfCache';
+import {forgetCommentsExcept} from './comments';
+import {forgetSettled, loadOutbox} from './outbox';
+import {
+  selectOpenCount,
+  selectPendingCopy,
+  selectQueuedCount,
+} from './selectors';
+import {sender} from './sender';
+
+// No alert says that an item was decided on the desktop.
+const POLL_EVERY_MS = 120_000;
+
+const ignore = () => {};
+
+/** Sends what is queued, and fetches Pending afresh. */
+export const syncApprovals =
+  (): AppThunk<Promise<unknown>> =>
+  async (dispatch, getState, {lifetime}) => {
+    await Promise.all([
+      dispatch(sender).flush(),
+      dispatch(
+        pendingList.freshen(undefined, {
+          force: selectPendingCopy(getState()) !== undefined,
+        }),
+      ),
+    ]);
+    if (!lifetime.aborted) {
+      await notifier.setBadge(selectOpenCount(getState()));
+    }
+  };
+
+/** Keeps the queue moving, and Pending, its PDFs and the icon's badge current, whichever screen is in front. */
+export const keepApprovalsCurrent =
+  (): AppThunk =>
+  (dispatch, getState, {watch, onWake, lifetime, sequence}) => {
+    dispatch(loadOutbox());
+    dispatch(loadPdfIndex());
+    const {flush} = dispatch(sender);
+    const {fetchAhead} = dispatch(downloads);
+    const freshen = (force = false) =>
+      dispatch(pendingList.freshen(undefined, {force}));
+    const showBadge = () =>
+      notifier.setBadge(selectOpenCount(getState())).catch(ignore);
+
+    const release = dispatch(pendingList.hold());
+    watch(selectPendingCopy, copy => {
+      if (copy && copy.askedAt > sequence.start) {
+        dispatch(forgetSettled()).catch(ignore);
+        dispatch(forgetCommentsExcept(copy.value.items.map(({id}) => id)));
+        void showBadge();
+        void fetchAhead();
+      }
+    });
+    watch(selectOpenCount, showBadge);
+    watch(
+      state => selectStaleSince(state, 'pendingApprovals'),
+      () => freshen(),
+    );
+    // A task later, so that the tap that queued it is drawn first.
+    watch(
+      selectQueuedCount,
+      (count, before) => count > before && setTimeout(flush),
+    );
+    onWake(flush);
+
+    const poll = setInterval(
+      () =>
+        AppState.currentState === 'active' &&
+        connectivity.current().online &&
+        freshen(true),
+      POLL_EVERY_MS,
+    );
+    lifetime.addEventListener('abort', () => {
+      clearInterval(poll);
+      release();
+    });
+
+    void flush();
+    // History too, so that its tabs open at once and can be searched offline.
+    void freshen().then(() =>
+      (['approved', 'rejected'] as const).forEach(tab =>
+        dispatch(historyList.freshen(tab)),
+      ),
+    );
+  };

@@ -1,0 +1,54 @@
+import type {Failure, RootState} from '@companion/core';
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import type {Decision} from './decision';
+
+interface Outbox {
+  /** At most one for each item. */
+  decisions: Decision[];
+  /** The item whose decision is on its way. */
+  sending?: string;
+  /** Why the queue is waiting. */
+  holdup?: Failure;
+  /** Stored decisions that could not be read. */
+  unreadable: number;
+}
+
+declare module '@companion/core' {
+  interface RootState {
+    outbox: Outbox;
+  }
+}
+
+const initialState: Outbox = {decisions: [], unreadable: 0};
+
+const without = (decisions: Decision[], id: string) =>
+  decisions.filter(({itemId}) => itemId !== id);
+
+export const outboxSlice = createSlice({
+  name: 'outbox',
+  initialState,
+  reducers: {
+    loaded: (_, {payload}: PayloadAction<Outbox>) => payload,
+    stored(outbox, {payload}: PayloadAction<Decision>) {
+      outbox.decisions = [
+        ...without(outbox.decisions, payload.itemId),
+        payload,
+      ];
+    },
+    removed(outbox, {payload}: PayloadAction<string>) {
+      outbox.decisions = without(outbox.decisions, payload);
+    },
+    sendingBegan(outbox, {payload}: PayloadAction<string>) {
+      outbox.sending = payload;
+    },
+    sendingEnded(outbox, {payload}: PayloadAction<Failure | undefined>) {
+      outbox.sending = undefined;
+      outbox.holdup = payload;
+    },
+  },
+});
+
+export const selectDecisions = (state: RootState) => state.outbox.decisions;
+
+export const selectDecision = (state: RootState, id: string) =>
+  selectDecisions(state).find(({itemId}) => itemId === id);

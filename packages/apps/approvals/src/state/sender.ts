@@ -1,0 +1,121 @@
+import {routes} from '@companion/contract';
+import {
+  connectivity,
+  failureOf,
+  perSession,
+  retryDelay,
+  withRoom,
+  type Failure,
+} from '@companion/core';
+import {recordAccepted, recordRefused} from './answers';
+import {isQueued, type Decision} from './decision';
+import {storeDecision} from './outbox';
+import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
+
+const {sendingBegan, sendingEnded} = outboxSlice.actions;
+
+/** The only way that a decision reaches the ERP: one at a time, with the same `clientId` until it is answered. */
+export const sender = perSession((dispatch, getState, services) => {
+  const {client, lifetime, isBlocked} = services;
+  // One that the ERP keeps choking on goes behind the others, so that it cannot hold them up.
+  const stumbles = new Map<string, number>();
+  const stumblesOf = ({clientId}: Decision) => stumbles.get(clientId) ?? 0;
+  let failuresInARow = 0;
+  let rest:
+    {timer: ReturnType<typeof setTimeout>; isAskedFor: boolean} | undefined;
+  let draining: Promise<void> | undefined;
+
+  function nextToSend() {
+    const canSend =
+      !rest &&
+      !lifetime.aborted &&
+      !isBlocked() &&
+      connectivity.current().online;
+    const queue = canSend ? selectDecisions(getState()).filter(isQueued) : [];
+    return queue.sort(
+      (one, other) =>
+        stumblesOf(one) - stumblesOf(other) || one.order - other.order,
+    )[0];
+  }
+
+  /** Stored before the request leaves, so that not even a restart offers to cancel what the ERP may have. */
+  async function claim({itemId, clientId}: Decision) {
+    let claimed: Decision | undefined;
+    await withRoom(services, () => {
+      const decision = selectDecision(getState(), itemId);
+      if (decision?.clientId === clientId) {
+        const attempted = {...decision, attempted: true};
+        if (!decision.attempted) {
+          dispatch(storeDecision(attempted));
+        }
+        dispatch(sendingBegan(itemId));
+        claimed = attempted;
+      }
+    });
+    return claimed;
+  }
+
+  /** Resolves to the failure if the decision has to be tried again. */
+  async function send(queued: Decision) {
+    try {
+      const decision = await claim(queued);
+      if (decision) {
+        const {itemId: id, clientId, action, comment, version} = decision;
+        const item = await client.call(routes.decide, {
+          params: {id},
+          body: {clientId, action, comment, version},
+        });
+        dispatch(recordAccepted(decision, item));
+      }
+    } catch (error) {
+      const failure = failureOf(error);
+      if (failure.kind !== 'refused') {
+        return failure;
+      }
+      dispatch(recordRefused({...queued, attempted: true}, failure));
+    }
+    return undefined;
+  }
+
+  function restAfter(decision: Decision, failure: Failure) {
+    if (failure.kind !== 'offline') {
+      stumbles.set(decision.clientId, stumblesOf(decision) + 1);
+    }
+    const resume = () => {
+      rest = undefined;
+      void flush();
+    };
+    rest = {
+      timer: setTimeout(resume, retryDelay(++failuresInARow, failure)),
+      isAskedFor: failure.kind === 'busy' && failure.retryAfterMs !== undefined,
+    };
+  }
+
+  async function drain() {
+    for (let decision = nextToSend(); decision; decision = nextToSend()) {
+      const failure = await send(decision);
+      dispatch(sendingEnded(failure));
+      if (!failure) {
+        failuresInARow = 0;
+      } else if (!lifetime.aborted) {
+        restAfter(decision, failure);
+      }
+    }
+  }
+
+  /** Sends what it can now. It cuts a backoff short, but never a wait that the ERP asked for. */
+  function flush(): Promise<void> {
+    if (rest && !rest.isAskedFor) {
+      clearTimeout(rest.timer);
+      rest = undefined;
+    }
+    return (draining ??= drain().finally(() => {
+      draining = undefined;
+      // One may have been queued after the last look.
+      return nextToSend() && flush();
+    }));
+  }
+
+  lifetime.addEventListener('abort', () => clearTimeout(rest?.timer));
+  return {flush};
+});
