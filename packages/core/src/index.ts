@@ -3,7 +3,7 @@ import './device/polyfills';
 export type {AppModule} from './app/AppModule';
 export {createApp} from './app/createApp';
 export type {Copy} from './cache/copiesApi';
-export {defineResource} from './cache/defineResource';
+export {defineResource, type Resource} from './cache/defineResource';
 export {rowsOf, uniqueById} from './cache/rowsOf';
 export {markStale, selectStaleSince} from './cache/staleness';
 export {useResource, type ResourceView} from './cache/useResource';

@@ -10,6 +10,8 @@ export interface SelectProps extends FieldProps {
   onChange(value: string): void;
   /** For a filter, whose options say what it is. */
   hideLabel?: boolean;
+  /** For screen readers, where several share a label. */
+  fullLabel?: string;
 }
 
 export function Select({
@@ -20,6 +22,7 @@ export function Select({
   value,
   onChange,
   hideLabel,
+  fullLabel,
 }: SelectProps) {
   const field = useFieldStyles();
   const chosen = options.find(option => option.value === value);
@@ -27,7 +30,7 @@ export function Select({
   return (
     <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
       <PickerControl
-        label={label}
+        label={fullLabel ?? label}
         shown={shown.label}
         options={chosen ? options : [shown, ...options]}
         value={shown.value}

@@ -12,6 +12,8 @@ interface ToggleProps extends FieldProps {
   value: boolean;
   onChange(value: boolean): void;
   disabled?: boolean;
+  /** For screen readers, where several share a label. */
+  fullLabel?: string;
 }
 
 export function Toggle({
@@ -22,6 +24,7 @@ export function Toggle({
   value,
   onChange,
   disabled,
+  fullLabel,
 }: ToggleProps) {
   const styles = useStyles();
   const {onSolid} = usePalette();
@@ -29,7 +32,7 @@ export function Toggle({
     <Field hint={hint} error={error}>
       <Touchable
         role={role}
-        aria-label={label}
+        aria-label={fullLabel ?? label}
         aria-checked={value}
         disabled={disabled}
         onPress={() => onChange(!value)}
