@@ -7,7 +7,7 @@ import {
   render,
   screen,
 } from '@testing-library/react-native';
-import {modules} from '../src/App';
+import {modules as appModules} from '../src/App';
 import {startDemoErp} from './demoErp';
 import {phone} from './native/phone';
 
@@ -23,7 +23,7 @@ export const setOnline = online =>
 export const foreground = () => act(async () => phone.setAppState('active'));
 
 /** Call it at the top of a test file. Each test gets a new phone and a freshly seeded ERP. */
-export function setUpApp() {
+export function setUpApp(modules = appModules) {
   let running;
   const app = {
     /** Starts the app from what the phone has stored. */

@@ -6,7 +6,12 @@ import {
 } from '@companion/contract';
 import {files} from '../device/files';
 import {failureOf, type Block} from './failure';
-import {expectSuccess, readReply, type WithUnreadable} from './readReply';
+import {
+  expectSuccess,
+  readNoReply,
+  readReply,
+  type WithUnreadable,
+} from './readReply';
 import {routeUrl, type RouteParts} from './routeUrl';
 import type {Incoming, Outgoing, Transfer, Transport} from './Transport';
 
@@ -81,7 +86,7 @@ export class ErpClient {
 
   private read(route: Route, reply: Incoming) {
     if (!route.reply) {
-      return expectSuccess(reply);
+      return readNoReply(reply);
     }
     const value = readReply(reply, route.reply);
     // Only now is it certain that the ERP answered, and not a portal with a clock of its own.

@@ -8,6 +8,7 @@ import {Buffer} from 'buffer';
 import {ErpError, failureOf} from './failure';
 import {parseUrl, type Trust} from './Trust';
 import {watchCall} from './watchCall';
+import {watchKey} from './watchKey';
 
 /** Gives a usable access token. Told which one was rejected, it gives another. */
 type AccessTokenSource = (rejected?: string) => Promise<string>;
@@ -16,6 +17,7 @@ declare module 'axios' {
   interface AxiosRequestConfig {
     accessToken?: AccessTokenSource;
     rejectedToken?: string;
+    admit?(): Promise<void>;
   }
 }
 
@@ -63,11 +65,20 @@ http.interceptors.request.use(async config => {
     config.headers.Authorization =
       BEARER + (await config.accessToken(config.rejectedToken));
   }
+  // Last of all, because the pins may have been replaced while the token was refreshed.
+  await config.admit?.();
   return config;
 });
 
 http.interceptors.response.use(response => {
-  const {config, status} = response;
+  const {config, status, request} = response;
+  // XHR always follows redirects. The API has none, so whoever answered is not the ERP.
+  if (
+    request?.responseURL &&
+    parseUrl(request.responseURL)?.origin !== parseUrl(config.url ?? '')?.origin
+  ) {
+    throw new ErpError({kind: 'offline'});
+  }
   return status === 401 && config.accessToken && !config.rejectedToken
     ? http.request({
         ...config,
@@ -96,20 +107,21 @@ function toIncoming({
 export class Transport {
   constructor(
     private readonly trust: Trust,
-    /** Fetches the company's pins again, and says whether they changed. */
-    private readonly renewPins: () => Promise<boolean>,
+    /** Fetches the company's pins again. */
+    private readonly renewPins: () => Promise<void>,
   ) {}
 
   async send(request: Outgoing): Promise<Incoming> {
+    const {version} = this.trust;
     try {
       return await this.attempt(request);
     } catch (error) {
-      if (
-        failureOf(error).kind === 'pinMismatch' &&
-        !request.toResolver &&
-        (await this.renewPins())
-      ) {
-        return this.attempt(request);
+      if (failureOf(error).kind === 'pinMismatch' && !request.toResolver) {
+        await this.renewPins();
+        // This renewal or another may have brought new pins since the call began.
+        if (this.trust.version !== version) {
+          return this.attempt(request);
+        }
       }
       throw error;
     }
@@ -122,12 +134,17 @@ export class Transport {
     headers,
     accessToken,
     wantsBytes,
+    toResolver,
     signal,
     lifetime,
     onProgress,
   }: Outgoing) {
-    const url = await this.trust.admit(address);
+    const url = parseUrl(address);
+    if (!url) {
+      throw new ErpError({kind: 'untrusted'});
+    }
     const watch = watchCall([signal, lifetime]);
+    const key = watchKey(url);
     const progress = ({loaded, total}: AxiosProgressEvent) => {
       watch.heard();
       try {
@@ -137,11 +154,13 @@ export class Transport {
       }
     };
     try {
-      const response = await http.request<ArrayBuffer | string>({
+      const exchange = http.request<ArrayBuffer | string>({
         method,
         data,
         headers,
         accessToken,
+        admit: () => this.trust.admit(url, toResolver ? 'resolver' : 'company'),
+        // As it was checked. The platform may read the original differently.
         url: url.href,
         signal: watch.signal,
         responseType: wantsBytes ? 'arraybuffer' : 'text',
@@ -149,23 +168,17 @@ export class Transport {
           [wantsBytes ? 'onDownloadProgress' : 'onUploadProgress']: progress,
         }),
       });
-      this.trust.noteAnswer(url);
-      // XHR always follows redirects. The API has none, so whoever answered is not the ERP.
-      const answeredFrom = response.request?.responseURL;
-      if (answeredFrom && parseUrl(answeredFrom)?.origin !== url.origin) {
-        watch.stop({kind: 'offline'});
-      }
-      watch.throwIfStopped();
-      return toIncoming(response);
+      // Axios heeds no signal while an interceptor waits, as it does for a refresh.
+      return toIncoming(await Promise.race([watch.stopped, exchange]));
     } catch (error) {
-      watch.throwIfStopped();
       throw isAxiosError(error)
         ? new ErpError({
-            kind: this.trust.hasWrongKey(url) ? 'pinMismatch' : 'offline',
+            kind: (await key.wasWrong()) ? 'pinMismatch' : 'offline',
           })
         : error;
     } finally {
       watch.end();
+      key.end();
     }
   }
 }

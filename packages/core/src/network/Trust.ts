@@ -21,71 +21,90 @@ export function isSecureAddress(address: string) {
   );
 }
 
+type Party = 'resolver' | 'company';
+
+interface Trusted {
+  url: URL;
+  pins: string[];
+}
+
+const usable = (origins: TrustedOrigin[]): Trusted[] =>
+  origins.flatMap(({origin, pins}) => {
+    const url = parseUrl(origin);
+    const isPinned =
+      url?.protocol === 'http:' || new Set(pins).size >= MIN_PINS;
+    return url && isPinned && isSecureAddress(origin) ? [{url, pins}] : [];
+  });
+
+const describe = (trusted: Trusted[]) =>
+  trusted.map(({url, pins}) => `${url.origin} ${pins}`).join();
+
+function install(trusted: Trusted[]) {
+  const byHost = new Map<string, string[]>();
+  for (const {url, pins} of trusted) {
+    if (url.protocol === 'https:') {
+      const others = byHost.get(url.hostname) ?? [];
+      byHost.set(url.hostname, [...new Set([...others, ...pins])]);
+    }
+  }
+  return keyPins.install(Object.fromEntries(byHost)).then(
+    () => true,
+    () => false,
+  );
+}
+
 /** The origins that the app may contact, and their keys. */
 export class Trust {
-  private trusted: {url: URL; pins: string[]}[] = [];
-  private installed?: Promise<void>;
-  private readonly mismatched = new Set<string>();
+  /** Rises whenever the company's origins or pins change. */
+  version = 0;
+  private readonly resolver: Trusted[];
+  private company: Trusted[] = [];
+  private pinned?: {
+    version: number;
+    origins: Promise<Record<Party, Trusted[]>>;
+  };
 
-  constructor(private readonly resolver: TrustedOrigin) {
-    this.setCompanyOrigins([]);
-    keyPins.onMismatch(host => this.mismatched.add(host.toLowerCase()));
+  constructor(resolver: TrustedOrigin) {
+    this.resolver = usable([resolver]);
   }
 
-  /** Returns whether that changed anything. */
   setCompanyOrigins(origins: TrustedOrigin[]) {
-    const before = this.describe();
-    this.trusted = [this.resolver, ...origins].flatMap(({origin, pins}) => {
-      const url = parseUrl(origin);
-      const isPinned =
-        url?.protocol === 'http:' || new Set(pins).size >= MIN_PINS;
-      return url && isPinned && isSecureAddress(origin) ? [{url, pins}] : [];
-    });
-    const changed = this.describe() !== before;
-    if (changed) {
-      this.installed = undefined;
-      this.mismatched.clear();
+    const company = usable(origins);
+    if (describe(company) !== describe(this.company)) {
+      this.company = company;
+      this.version++;
     }
-    return changed;
   }
 
-  /** The address as it was checked, once its pins are in place. An unpinned host would get ordinary TLS. */
-  async admit(address: string) {
-    const url = parseUrl(address);
+  /** Resolves once the pins of this party's address are in place. An unpinned host would get ordinary TLS. */
+  async admit(url: URL, party: Party): Promise<void> {
+    const {version} = this;
+    if (this.pinned?.version !== version) {
+      this.pinned = {version, origins: this.installPins()};
+    }
+    const pinned = await this.pinned.origins;
+    if (version !== this.version) {
+      return this.admit(url, party);
+    }
     if (
-      !url ||
       url.username ||
       url.password ||
-      !this.trusted.some(entry => entry.url.origin === url.origin)
+      // A `blob:` address takes the origin of the one inside it.
+      !isSecureAddress(url.href) ||
+      !pinned[party].some(entry => entry.url.origin === url.origin)
     ) {
       throw new ErpError({kind: 'untrusted'});
     }
-    try {
-      await (this.installed ??= keyPins.install(this.pinsByHost()));
-    } catch {
-      this.installed = undefined;
-      throw new ErpError({kind: 'untrusted'});
-    }
-    return url;
   }
 
-  /** A wrong key looks like any network error. Only the pinning library's report tells them apart. */
-  hasWrongKey = (url: URL) => this.mismatched.has(url.hostname);
-
-  noteAnswer = (url: URL) => this.mismatched.delete(url.hostname);
-
-  private pinsByHost() {
-    const byHost: Record<string, string[]> = {};
-    for (const {url, pins} of this.trusted) {
-      if (url.protocol === 'https:') {
-        byHost[url.hostname] = [
-          ...new Set([...(byHost[url.hostname] ?? []), ...pins]),
-        ];
-      }
+  private async installPins() {
+    const {resolver, company} = this;
+    // In turn, since each set replaces the one before.
+    await this.pinned?.origins;
+    if (await install([...resolver, ...company])) {
+      return {resolver, company};
     }
-    return byHost;
+    // iOS refuses a whole set for one bad host. The resolver must stay in reach, for the corrected record.
+    return {resolver: (await install(resolver)) ? resolver : [], company: []};
   }
-
-  private describe = () =>
-    this.trusted.map(({url, pins}) => `${url.origin} ${pins}`).join();
 }

@@ -45,6 +45,14 @@ export function expectSuccess(reply: Incoming) {
   }
 }
 
+/** For a call that returns nothing. A page in its place is a captive portal's. */
+export function readNoReply(reply: Incoming) {
+  expectSuccess(reply);
+  if (reply.header('content-type')?.includes('html') && reply.text()) {
+    throw new ErpError({kind: 'offline'});
+  }
+}
+
 /** How many rows of a list were left out because they broke their schema. */
 export type WithUnreadable<Value> = Value & {unreadable?: number};
 

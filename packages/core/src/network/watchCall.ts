@@ -3,20 +3,26 @@ import {ErpError, type Failure} from './failure';
 
 const SILENCE_LIMIT_MS = 30_000;
 
-/** Aborts a call that falls silent, loses its connection or is no longer wanted, and remembers why. */
+/** Aborts a call that falls silent, loses its connection or is no longer wanted. `stopped` rejects with why. */
 export function watchCall(owners: (AbortSignal | undefined)[]) {
   const controller = new AbortController();
-  let stoppedBy: Failure | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let hasEnded = false;
+  let reject: (error: ErpError) => void;
+  const stopped = new Promise<never>((_, fail) => {
+    reject = fail;
+  });
 
   const stop = (failure: Failure) => {
-    stoppedBy ??= failure;
+    reject(new ErpError(failure));
     controller.abort();
   };
   // Android reports a timeout as a network error, so the limit is kept here.
   const heard = () => {
     clearTimeout(timer);
-    timer = setTimeout(() => stop({kind: 'timeout'}), SILENCE_LIMIT_MS);
+    if (!hasEnded) {
+      timer = setTimeout(() => stop({kind: 'timeout'}), SILENCE_LIMIT_MS);
+    }
   };
   const check = () => {
     if (owners.some(owner => owner?.aborted)) {
@@ -33,14 +39,11 @@ export function watchCall(owners: (AbortSignal | undefined)[]) {
 
   return {
     signal: controller.signal,
+    stopped,
     stop,
     heard,
-    throwIfStopped() {
-      if (stoppedBy) {
-        throw new ErpError(stoppedBy);
-      }
-    },
     end() {
+      hasEnded = true;
       clearTimeout(timer);
       unsubscribe();
       owners.forEach(owner => owner?.removeEventListener('abort', check));

@@ -29,9 +29,14 @@ export class Access {
       accessToken: this.accessToken,
     });
 
+  /** If the provider can be reached. */
   async revoke() {
     await this.refreshing?.catch(() => {});
-    await revokeTokens(this.transport, this.company().signIn, this.tokens);
+    await revokeTokens(
+      this.transport,
+      this.company().signIn,
+      this.tokens,
+    ).catch(() => {});
   }
 
   // One refresh at a time: a provider revokes the whole chain if a refresh token is used twice.

@@ -16,16 +16,14 @@ export class CompanyLink {
   readonly transport: Transport;
   private readonly trust: Trust;
   private key?: string;
-  private renewing?: Promise<boolean>;
+  private renewing?: Promise<void>;
 
   constructor(
     private readonly resolver: Resolver,
     private readonly saved: SavedSession,
   ) {
     this.trust = new Trust({origin: resolver.url, pins: resolver.pins});
-    this.transport = new Transport(this.trust, () =>
-      this.renew().catch(() => false),
-    );
+    this.transport = new Transport(this.trust, this.renew);
     this.key = saved.get('lookupKey');
     this.company = saved.get('company');
     this.trust.setCompanyOrigins(this.company?.origins ?? []);
@@ -55,11 +53,13 @@ export class CompanyLink {
     this.adopt(undefined, undefined);
   }
 
-  /** Fetches the record again, and resolves to whether its origins or pins changed. */
+  /** Fetches the record again. If the resolver fails, the one it has stays. */
   renew = () =>
-    (this.renewing ??= this.fetchAgain().finally(() => {
-      this.renewing = undefined;
-    }));
+    (this.renewing ??= this.fetchAgain()
+      .catch(() => {})
+      .finally(() => {
+        this.renewing = undefined;
+      }));
 
   signInSettings() {
     const {mobileEnabled, signIn} = this.chosen();
@@ -86,12 +86,9 @@ export class CompanyLink {
       ? await fetchCompany(this.transport, this.resolver.url, key)
       : undefined;
     // A host that now names another company must not inherit this one's tokens.
-    return (
-      company !== undefined &&
-      company.code === known?.code &&
-      key === this.key &&
-      this.adopt(key, company)
-    );
+    if (company && company.code === known?.code && key === this.key) {
+      this.adopt(key, company);
+    }
   }
 
   private adopt(key: string | undefined, company: Company | undefined) {
@@ -99,6 +96,6 @@ export class CompanyLink {
     this.company = company;
     this.saved.set('lookupKey', key);
     this.saved.set('company', company);
-    return this.trust.setCompanyOrigins(company?.origins ?? []);
+    this.trust.setCompanyOrigins(company?.origins ?? []);
   }
 }

@@ -24,9 +24,13 @@ export type SessionState =
   | {phase: 'signIn'; company: Company; endedBy?: Failure}
   | {phase: 'signedIn'; workspace: Workspace; block?: Block};
 
+const ownerOf = (company: Company, employee: Employee) =>
+  safeName(company.code, employee.id);
+
 interface Visit {
   workspace: Workspace;
   access: Access;
+  block?: Block;
   end(): void;
   seal(): void;
 }
@@ -73,7 +77,7 @@ export class Session {
 
   async signIn() {
     // Endpoints may have changed since the company was chosen. If the resolver is down, try the old ones.
-    await this.link.renew().catch(() => {});
+    await this.link.renew();
     const settings = this.link.signInSettings();
     const authorization = await authorize(settings);
     if (authorization.outcome === 'cancelled') {
@@ -86,17 +90,26 @@ export class Session {
       this.link,
       await redeemCode(this.link.transport, settings, authorization),
     );
-    const employee = await access.client().call(routes.getProfile, {});
-    await this.saved.writeTokens(employee.id, access.tokens);
+    const employee = await access
+      .client()
+      .call(routes.getProfile, {})
+      .catch(error => {
+        void access.revoke();
+        throw error;
+      });
+    await this.finishErasing();
+    await this.saved.writeTokens(
+      ownerOf(access.company(), employee),
+      access.tokens,
+    );
     this.saved.set('employee', employee);
-    // A sign-out that failed halfway must not be finished on this session's work.
-    this.saved.set('erasing', undefined);
+    this.saved.set('block', undefined);
 
-    const workspace = await this.enter(employee, access);
+    const visit = await this.enter(employee, access);
     const waited = new AbortController();
     await Promise.race([this.sync(), pause(FIRST_SYNC_WAIT_MS, waited.signal)]);
     waited.abort();
-    this.show(workspace);
+    this.show(visit);
   }
 
   /** Sends what is waiting and fetches what is new, as the background task does. */
@@ -109,11 +122,8 @@ export class Session {
 
   /** Asks the ERP whether a block has lifted, and throws if it has not. */
   async retryBlocked() {
-    const workspace = this.visit?.workspace;
-    await workspace?.services.client.call(routes.getProfile, {});
-    if (workspace) {
-      this.setState({phase: 'signedIn', workspace});
-      workspace.wake();
+    if (this.visit) {
+      await this.checkIn(this.visit);
     }
   }
 
@@ -128,9 +138,7 @@ export class Session {
     const farewells = this.modules.map(
       ({beforeSignOut}) => beforeSignOut && dispatch(beforeSignOut(client)),
     );
-    void Promise.allSettled(farewells)
-      .then(() => visit.access.revoke())
-      .catch(() => {});
+    void Promise.allSettled(farewells).then(() => visit.access.revoke());
 
     visit.seal();
     this.saved.set('erasing', services.owner);
@@ -152,45 +160,40 @@ export class Session {
     this.saved = await openSavedSession();
     this.link = new CompanyLink(this.resolver, this.saved);
     erpClock.restore(this.saved.get('clockOffset') ?? 0);
-    const halfErased = this.saved.get('erasing');
-    if (halfErased) {
-      await this.erase(halfErased);
-    }
+    await this.finishErasing();
 
+    const {company} = this.link;
     const employee = this.saved.get('employee');
-    const tokens = await this.saved.readTokens();
-    if (this.link.company && employee && tokens?.employeeId === employee.id) {
-      const workspace = await this.enter(
-        employee,
-        new Access(this.link, tokens),
-      );
-      this.show(workspace);
-      this.link.renew().catch(() => {});
-      workspace.services.client.call(routes.getProfile, {}).then(
-        profile => this.saved.set('employee', profile),
-        () => {},
-      );
-    } else {
+    const tokens =
+      company &&
+      employee &&
+      (await this.saved.readTokens(ownerOf(company, employee)));
+    if (!employee || !tokens) {
       this.showGate();
+      return;
     }
+    const access = new Access(this.link, tokens);
+    const visit = await this.enter(employee, access, this.saved.get('block'));
+    this.show(visit);
+    void this.link.renew();
+    this.checkIn(visit).catch(() => {});
   }
 
-  private async enter(employee: Employee, access: Access) {
+  private async enter(employee: Employee, access: Access, block?: Block) {
     const company = access.company();
-    const owner = safeName(company.code, employee.id);
+    const owner = ownerOf(company, employee);
     const {stores, seal} = await openOwnerStorage(owner);
     const lifetime = new AbortController();
     const isCurrent = () => !lifetime.signal.aborted;
 
     access.keeper = {
       store: async tokens =>
-        isCurrent() ? this.saved.writeTokens(employee.id, tokens) : undefined,
+        isCurrent() ? this.saved.writeTokens(owner, tokens) : undefined,
       onRefused: () => isCurrent() && this.expire(),
     };
     const client = access.client({
       lifetime: lifetime.signal,
-      onBlocked: block =>
-        isCurrent() && this.setState({phase: 'signedIn', workspace, block}),
+      onBlocked: reason => this.setBlock(visit, reason),
       onErpTime: time =>
         erpClock.learn(time, offset => this.saved.set('clockOffset', offset)),
     });
@@ -202,23 +205,53 @@ export class Session {
         stores,
         client,
         lifetime: lifetime.signal,
-        isBlocked: () =>
-          this.state.phase === 'signedIn' && this.state.block !== undefined,
+        isBlocked: () => visit.block !== undefined,
       },
       this.modules,
     );
-    this.visit = {workspace, access, seal, end: () => lifetime.abort()};
+    const visit: Visit = {
+      workspace,
+      access,
+      block,
+      seal,
+      end: () => lifetime.abort(),
+    };
+    this.stop();
+    this.visit = visit;
     this.modules.forEach(({start}) => start && workspace.dispatch(start()));
-    return workspace;
+    return visit;
   }
 
-  /** Unless the session ended or was blocked meanwhile. */
-  private show(workspace: Workspace) {
-    if (
-      this.visit?.workspace === workspace &&
-      this.state.phase !== 'signedIn'
-    ) {
-      this.setState({phase: 'signedIn', workspace});
+  /** Fetches the profile. An answer also shows that an earlier block has lifted. */
+  private async checkIn(visit: Visit) {
+    const {workspace, block} = visit;
+    const employee = await workspace.services.client.call(
+      routes.getProfile,
+      {},
+    );
+    if (visit === this.visit) {
+      this.saved.set('employee', employee);
+      if (block) {
+        this.setBlock(visit, undefined);
+        workspace.wake();
+      }
+    }
+  }
+
+  /** It is stored, or a restart with no connection would get past it. */
+  private setBlock(visit: Visit, block: Block | undefined) {
+    if (visit === this.visit && block !== visit.block) {
+      visit.block = block;
+      this.saved.set('block', block);
+      this.show(visit);
+    }
+  }
+
+  /** Unless the session ended meanwhile. */
+  private show(visit: Visit) {
+    if (visit === this.visit) {
+      const {workspace, block} = visit;
+      this.setState({phase: 'signedIn', workspace, block});
     }
   }
 
@@ -232,7 +265,17 @@ export class Session {
   private leave() {
     this.stop();
     this.saved.set('employee', undefined);
+    this.saved.set('block', undefined);
     void Promise.allSettled([notifier.dismiss(), notifier.setBadge(0)]);
+  }
+
+  /** Completes a sign-out that was killed, or failed, halfway. */
+  private async finishErasing() {
+    const owner = this.saved.get('erasing');
+    if (owner) {
+      this.leave();
+      await this.erase(owner);
+    }
   }
 
   private async erase(owner: string) {

@@ -12,6 +12,7 @@ const settingSchemas = {
   /** What the resolver was asked for. */
   lookupKey: z.string(),
   employee: employeeSchema,
+  block: z.enum(['mobileDisabled', 'accountInactive']),
   clockOffset: z.number(),
   /** An owner whose sign-out has begun and not finished. */
   erasing: z.string(),
@@ -22,7 +23,7 @@ type Settings = {
 const schemas: {[Name in keyof Settings]: z.ZodType<Settings[Name]>} =
   settingSchemas;
 
-const savedTokensSchema = tokensSchema.extend({employeeId: z.string()});
+const savedTokensSchema = tokensSchema.extend({owner: z.string()});
 
 /** What the session keeps between runs: tokens in the keychain, the rest beside the app's data. */
 export async function openSavedSession() {
@@ -34,10 +35,15 @@ export async function openSavedSession() {
       name: Name,
       value: Settings[Name] | undefined,
     ) => tryToStore(store, name, value),
-    readTokens: async () =>
-      savedTokensSchema.safeParse(parseJson(await secrets.read(TOKENS))).data,
-    writeTokens: (employeeId: string, tokens: Tokens) =>
-      secrets.write(TOKENS, JSON.stringify({...tokens, employeeId})),
+    /** Never another person's, or another company's. */
+    async readTokens(owner: string) {
+      const {data} = savedTokensSchema.safeParse(
+        parseJson(await secrets.read(TOKENS)),
+      );
+      return data?.owner === owner ? data : undefined;
+    },
+    writeTokens: (owner: string, tokens: Tokens) =>
+      secrets.write(TOKENS, JSON.stringify({...tokens, owner})),
     removeTokens: () => secrets.remove(TOKENS),
   };
 }

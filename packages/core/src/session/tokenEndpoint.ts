@@ -42,11 +42,12 @@ async function requestTokens(
   grant: Record<string, string>,
 ): Promise<Tokens> {
   const reply = await post(transport, settings.tokenEndpoint, settings, grant);
-  // Providers refuse with a 400 or 401, whose body may be empty, or with another status and `invalid_grant`.
+  // Providers refuse with a 400 or 401, whose body may be empty, or with another status below 500 and `invalid_grant`.
   if (
     reply.status === 400 ||
     reply.status === 401 ||
-    deadGrantSchema.safeParse(parseJson(reply.text())).success
+    (reply.status < 500 &&
+      deadGrantSchema.safeParse(parseJson(reply.text())).success)
   ) {
     throw new ErpError({kind: 'signedOut'});
   }

@@ -26,6 +26,8 @@ export async function openOwnerStorage(owner: string) {
     return {
       ...store,
       set: (key, value) => (isSealed ? undefined : store.set(key, value)),
+      remove: key => (isSealed ? undefined : store.remove(key)),
+      clear: () => (isSealed ? undefined : store.clear()),
     };
   };
   const [copies, unsent, notes] = await Promise.all([
