@@ -29,7 +29,7 @@ export {HeaderPanel} from './organisms/HeaderPanel';
 export {Panes} from './organisms/Panes';
 export {Placard} from './organisms/Placard';
 export {Page, Screen} from './organisms/Screen';
-export {Sheet} from './organisms/Sheet';
+export {ScreenInFront, Sheet} from './organisms/Sheet';
 export {Tab, TabBar} from './organisms/TabBar';
 export {hideToast, showToast, Toasts} from './organisms/Toasts';
 export {announce} from './platform/announce';

@@ -5,10 +5,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {memo, useState, type ReactElement} from 'react';
 import type {ModuleTab} from '../app/AppModule';
-import {CrashBoundary} from '../components/CrashBoundary';
 import {t} from '../i18n';
 import {useAppDispatch, useAppSelector, useSession} from '../session/hooks';
 import {appNavigation, type TabRoutes} from './routes';
+import {ScreenFrame} from './ScreenFrame';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
@@ -50,7 +50,7 @@ const tabBar = ({state}: BottomTabBarProps) => (
   <HomeTabBar index={state.index} />
 );
 const guarded = ({children}: {children: ReactElement}) => (
-  <CrashBoundary>{children}</CrashBoundary>
+  <ScreenFrame>{children}</ScreenFrame>
 );
 
 export function HomeTabs() {

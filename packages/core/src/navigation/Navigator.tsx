@@ -6,10 +6,10 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useMemo, useState, type ComponentType, type ReactElement} from 'react';
-import {CrashBoundary} from '../components/CrashBoundary';
 import {useSession} from '../session/hooks';
 import {HomeTabs} from './HomeTabs';
 import {appNavigation, type Routes} from './routes';
+import {ScreenFrame} from './ScreenFrame';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -23,10 +23,9 @@ const guarded = ({
   children: ReactElement;
   navigation: {canGoBack(): boolean; goBack(): void};
 }) => (
-  <CrashBoundary
-    onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
+  <ScreenFrame onBack={navigation.canGoBack() ? navigation.goBack : undefined}>
     {children}
-  </CrashBoundary>
+  </ScreenFrame>
 );
 
 export function Navigator() {

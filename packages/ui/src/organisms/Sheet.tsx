@@ -1,4 +1,6 @@
 import {
+  createContext,
+  useContext,
   useEffect,
   useState,
   type PropsWithChildren,
@@ -24,6 +26,9 @@ import {themedStyles} from '../theme/theme';
 
 const RISE = 48;
 
+/** False under a screen that another has covered. A sheet floats over every screen, so it then hides. */
+export const ScreenInFront = createContext(true);
+
 interface SheetProps {
   title: string;
   /** From the close button, the backdrop, or Android's back button. */
@@ -39,6 +44,7 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
+  const isInFront = useContext(ScreenInFront);
   const {top, bottom} = useSafeAreaInsets();
   const [translateY] = useState(() => new Animated.Value(RISE));
   useEffect(() => {
@@ -53,6 +59,7 @@ export function Sheet({
 
   return (
     <Modal
+      visible={isInFront}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,0 +1,13 @@
+import {ScreenInFront} from '@companion/ui';
+import {useIsFocused} from '@react-navigation/native';
+import type {ComponentProps} from 'react';
+import {CrashBoundary} from '../components/CrashBoundary';
+
+/** Goes around every screen and tab. */
+export function ScreenFrame(props: ComponentProps<typeof CrashBoundary>) {
+  return (
+    <ScreenInFront value={useIsFocused()}>
+      <CrashBoundary {...props} />
+    </ScreenInFront>
+  );
+}
