@@ -109,8 +109,11 @@ jest.doMock('react-native/Libraries/Network/RCTNetworking', () => ({
     abortRequest: id => openRequests.get(id)?.destroy(),
   },
 }));
-global.XMLHttpRequest =
-  require('react-native/Libraries/Network/XMLHttpRequest').default;
-global.FormData = require('react-native/Libraries/Network/FormData').default;
+global.XMLHttpRequest = jest.requireActual(
+  'react-native/Libraries/Network/XMLHttpRequest',
+).default;
+global.FormData = jest.requireActual(
+  'react-native/Libraries/Network/FormData',
+).default;
 
 module.exports = {network};
