@@ -1,8 +1,26 @@
 import type {AppModule} from '@companion/core';
-import {Screen} from '@companion/ui';
 import {t} from './i18n';
+import {RequestDetailScreen} from './screens/RequestDetailScreen';
+import {RequestFormScreen} from './screens/RequestFormScreen';
+import {RequestsScreen} from './screens/RequestsScreen';
+import {catchUp, startRequests} from './state/catchUp';
+import {draftsSlice, selectDrafts} from './state/draftsSlice';
 
 export const requestsModule: AppModule = {
   name: 'requests',
-  tab: {name: 'Requests', label: t('tab'), icon: 'send', component: Screen},
+  tab: {
+    name: 'Requests',
+    label: t('tab'),
+    icon: 'send',
+    component: RequestsScreen,
+    opensFirst: () => () => true,
+  },
+  screens: {RequestDetail: RequestDetailScreen, RequestForm: RequestFormScreen},
+  slices: [draftsSlice],
+  start: startRequests,
+  sync: catchUp,
+  selectUnsent(state) {
+    const count = selectDrafts(state).length + state.drafts.unreadable;
+    return count > 0 ? t('draft.count', {count}) : undefined;
+  },
 };

@@ -1,0 +1,63 @@
+import {
+  routes,
+  type FiledRequest,
+  type RequestKind,
+  type Status,
+} from '@companion/contract';
+import {defineResource, type AppThunk} from '@companion/core';
+
+export interface RequestFilter {
+  status?: Status;
+  kind?: RequestKind;
+}
+
+export const EVERY_REQUEST: RequestFilter = {};
+
+export const requestList = defineResource({
+  name: 'requests',
+  topic: 'requests',
+  schema: routes.listRequests.reply,
+  load: (client, filter: RequestFilter, cursor) =>
+    client.call(routes.listRequests, {query: {...filter, cursor}}),
+});
+
+export const oneRequest = defineResource({
+  name: 'request',
+  topic: 'requests',
+  schema: routes.getRequest.reply,
+  load: (client, id: string) => client.call(routes.getRequest, {params: {id}}),
+  // It is opened to see whether anything has happened.
+  maxAgeMs: 0,
+});
+
+export const passesFilter = (
+  request: FiledRequest,
+  {status, kind}: RequestFilter,
+) => (!status || request.status === status) && (!kind || request.kind === kind);
+
+/** Moves a request into the cached lists where it now belongs, and out of the others. */
+export const relist =
+  (request: FiledRequest): AppThunk =>
+  dispatch => {
+    const submitted = Date.parse(request.submittedAt);
+    const filters = dispatch(requestList.knownArgs()).filter(({kind}) =>
+      passesFilter(request, {kind}),
+    );
+    for (const filter of filters) {
+      let needsPlace = passesFilter(request, filter);
+      dispatch(
+        requestList.patch(filter, page => {
+          const items = page.items.filter(({id}) => id !== request.id);
+          const older = items.findIndex(
+            row => Date.parse(row.submittedAt) <= submitted,
+          );
+          const wasHere = items.length < page.items.length;
+          if (needsPlace && (older >= 0 || wasHere || !page.nextCursor)) {
+            items.splice(older >= 0 ? older : items.length, 0, request);
+            needsPlace = false;
+          }
+          return {...page, items};
+        }),
+      );
+    }
+  };

@@ -1,0 +1,128 @@
+import type {RequestKind, Status} from '@companion/contract';
+import {
+  ResourceList,
+  rowsOf,
+  useAppDispatch,
+  useAppSelector,
+  useResource,
+} from '@companion/core';
+import {CardList, Notice, Placard, space} from '@companion/ui';
+import {memo, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {EVERY_REQUEST, passesFilter, requestList} from '../api/requests';
+import {t} from '../i18n';
+
+import type {Draft} from '../state/draftsSlice';
+import {keyOfRow, renderRow, type ListRow} from './RequestCard';
+
+export type Chip = 'all' | 'draft' | Status;
+
+interface PaneProps {
+  kind?: RequestKind;
+  drafts?: Draft[];
+}
+
+const timeOf = (row: ListRow) =>
+  'id' in row ? Date.parse(row.submittedAt) : row.updatedAt;
+
+const ofKind = (drafts: Draft[] = [], kind?: RequestKind) =>
+  drafts.filter(draft => !kind || draft.kind === kind);
+
+function Nothing({chip, kind}: {chip: Chip; kind?: RequestKind}) {
+  const hint = chip === 'draft' ? t('empty.draftHint') : t('empty.allHint');
+  return (
+    <Placard
+      icon={chip === 'draft' ? 'edit' : 'send'}
+      title={t(`empty.${chip}`)}
+      message={kind ? t('empty.ofKind') : hint}
+    />
+  );
+}
+
+function useUnreadableNotice() {
+  const count = useAppSelector(state => state.drafts.unreadable);
+  return (
+    count > 0 && (
+      <Notice tone="waiting" message={t('draft.unreadable', {count})} />
+    )
+  );
+}
+
+export const DraftPane = memo(function Drafts({kind, drafts}: PaneProps) {
+  const dispatch = useAppDispatch();
+  const notice = useUnreadableNotice();
+  return (
+    <CardList<ListRow>
+      aria-label={t('title')}
+      data={ofKind(drafts, kind)}
+      renderItem={renderRow}
+      keyExtractor={keyOfRow}
+      onRefresh={() =>
+        dispatch(requestList.freshen(EVERY_REQUEST, {force: true}))
+      }
+      ListHeaderComponent={
+        notice ? <View style={styles.inset}>{notice}</View> : undefined
+      }
+      ListEmptyComponent={<Nothing chip="draft" kind={kind} />}
+    />
+  );
+});
+
+/** The ERP's requests under one filter, with any drafts among them by date. */
+export const RequestPane = memo(function Requests({
+  status,
+  kind,
+  drafts,
+  isShown,
+}: PaneProps & {status?: Status; isShown: boolean}) {
+  const dispatch = useAppDispatch();
+  const view = useResource(requestList, {status, kind}, {active: isShown});
+  const unreadableNotice = useUnreadableNotice();
+
+  // Until a filter has a copy of its own, the unfiltered list stands in.
+  const isLoaded = view.pages !== undefined;
+  const standIn = useMemo(
+    () => (isLoaded ? undefined : dispatch(requestList.peek(EVERY_REQUEST))),
+    [dispatch, isLoaded],
+  );
+  const requests = useMemo(
+    () =>
+      view.pages
+        ? rowsOf(view.pages)
+        : rowsOf(standIn).filter(row => passesFilter(row, {status, kind})),
+    [view.pages, standIn, status, kind],
+  );
+
+  const rows = useMemo(() => {
+    const unsent = ofKind(drafts, kind);
+    return unsent.length > 0
+      ? [...unsent, ...requests].sort(
+          (one, other) => timeOf(other) - timeOf(one),
+        )
+      : requests;
+  }, [drafts, kind, requests]);
+
+  const lastResort = view.failure && requests.length > 0 && standIn?.at(-1);
+  const partialNotice = lastResort && lastResort.nextCursor && (
+    <Notice tone="neutral" message={t('filter.partial')} />
+  );
+  return (
+    <ResourceList<ListRow>
+      aria-label={t('title')}
+      view={
+        lastResort
+          ? {...view, pages: [{...lastResort, nextCursor: undefined}]}
+          : view
+      }
+      rows={rows}
+      renderItem={renderRow}
+      keyExtractor={keyOfRow}
+      notices={partialNotice || (drafts && unreadableNotice)}
+      empty={<Nothing chip={status ?? 'all'} kind={kind} />}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  inset: {paddingHorizontal: space.m, paddingTop: 10},
+});

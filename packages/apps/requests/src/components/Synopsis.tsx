@@ -1,0 +1,46 @@
+import {Badge, IconLine, Row, Text} from '@companion/ui';
+import {StyleSheet} from 'react-native';
+import type {Kind, Summary} from '../kinds/Kind';
+import type {Standing} from './standing';
+
+interface SynopsisProps {
+  kind: Kind;
+  summary: Summary;
+  standing: Standing;
+  /** At the head of the detail screen, and not in a row. */
+  large?: boolean;
+}
+
+/** What a request is and where it stands. */
+export function Synopsis({
+  kind,
+  summary: {title, figure, line},
+  standing,
+  large,
+}: SynopsisProps) {
+  return (
+    <>
+      <Row wrap spread>
+        <Text variant={large ? 'heading' : 'title'} style={styles.lead}>
+          {title || kind.label}
+        </Text>
+        {figure ? (
+          <Text variant={large ? 'heading' : 'title'} tone="primary">
+            {figure}
+          </Text>
+        ) : null}
+      </Row>
+      <Row wrap spread>
+        <IconLine icon={kind.icon} text={line || kind.label} />
+        <Badge label={standing.label} tone={standing.tone} />
+      </Row>
+      <IconLine
+        icon={standing.icon}
+        tone={standing.tone}
+        text={standing.sentence}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({lead: {flexGrow: 1, flexBasis: 170}});

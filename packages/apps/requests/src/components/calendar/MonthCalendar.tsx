@@ -1,0 +1,151 @@
+import {formatDate, today} from '@companion/core';
+import {announce, IconButton, Row, space, Text} from '@companion/ui';
+import moment from 'moment';
+import {createContext, memo, useContext, useMemo} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {DateData} from 'react-native-calendars';
+// The package's index would bring its agenda and timeline into the bundle.
+import Calendar from 'react-native-calendars/src/calendar';
+import {t} from '../../i18n';
+import {
+  CALENDAR_TEXT_SCALE,
+  DayCell,
+  type DayNotes,
+  type Place,
+} from './DayCell';
+import {monthsAfter} from './months';
+
+const MONDAY = 1;
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map(day => moment.weekdaysShort(day));
+const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
+
+interface Selection {
+  first?: string;
+  last?: string;
+  /** Keep these two the same between renders, or every day is drawn again. */
+  notesOn?(date: string): DayNotes;
+  onPick(date: string): void;
+}
+
+interface Paging {
+  month: string;
+  onMonthChange(month: string): void;
+}
+
+const SelectionContext = createContext<Selection & {today: string}>({
+  today: '',
+  onPick() {},
+});
+
+function placeOf(
+  date: string,
+  {first, last = first}: Selection,
+): Place | undefined {
+  if (!first || !last || date < first || date > last) {
+    return undefined;
+  }
+  if (first === last) {
+    return 'only';
+  }
+  return date === first ? 'first' : date === last ? 'last' : 'between';
+}
+
+// The range comes by context, not by `markedDates`, so a tap draws only the days that it changes.
+function SelectableDay({date: day}: {date?: DateData}) {
+  const selection = useContext(SelectionContext);
+  const date = day?.dateString ?? '';
+  return (
+    <DayCell
+      date={date}
+      isToday={date === selection.today}
+      place={placeOf(date, selection)}
+      notesOn={selection.notesOn}
+      onPick={selection.onPick}
+    />
+  );
+}
+
+// The library's own header hides its arrows from screen readers.
+const NoHeader = () => null;
+const titleOf = (month: string) => formatDate(month, 'MMMM YYYY');
+
+const Month = memo(function MonthGrid({month, onMonthChange}: Paging) {
+  function turn(count: number) {
+    const next = monthsAfter(month, count);
+    onMonthChange(next);
+    announce(titleOf(next));
+  }
+  return (
+    <View style={styles.month}>
+      <Row gap="xs">
+        <Text
+          role="heading"
+          variant="title"
+          maxFontSizeMultiplier={CALENDAR_TEXT_SCALE}
+          style={styles.title}>
+          {titleOf(month)}
+        </Text>
+        <IconButton
+          icon="back"
+          label={t('calendar.previous')}
+          onPress={() => turn(-1)}
+        />
+        <IconButton
+          icon="forward"
+          label={t('calendar.next')}
+          onPress={() => turn(1)}
+        />
+      </Row>
+      <View aria-hidden style={styles.weekdays}>
+        {WEEKDAYS.map(name => (
+          <Text
+            key={name}
+            variant="caption"
+            tone="muted"
+            centered
+            maxFontSizeMultiplier={CALENDAR_TEXT_SCALE}
+            style={styles.weekday}>
+            {name}
+          </Text>
+        ))}
+      </View>
+      <Calendar
+        key={month}
+        current={month}
+        firstDay={MONDAY}
+        hideExtraDays
+        customHeader={NoHeader}
+        dayComponent={SelectableDay}
+        theme={THEME}
+        style={styles.grid}
+      />
+    </View>
+  );
+});
+
+export function MonthCalendar({
+  month,
+  onMonthChange,
+  first,
+  last,
+  notesOn,
+  onPick,
+}: Selection & Paging) {
+  const selection = useMemo(
+    () => ({first, last, notesOn, onPick, today: today()}),
+    [first, last, notesOn, onPick],
+  );
+  return (
+    <SelectionContext value={selection}>
+      <Month month={month} onMonthChange={onMonthChange} />
+    </SelectionContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  month: {marginHorizontal: -space.s},
+  title: {flex: 1, paddingStart: space.s},
+  weekdays: {flexDirection: 'row', paddingBottom: space.xs},
+  weekday: {flex: 1},
+  grid: {paddingLeft: 0, paddingRight: 0},
+});

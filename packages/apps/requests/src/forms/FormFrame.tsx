@@ -1,0 +1,111 @@
+import {useAppSelector} from '@companion/core';
+import {
+  Button,
+  HeaderPanel,
+  IconButton,
+  Notice,
+  Page,
+  Row,
+  Screen,
+} from '@companion/ui';
+import {useEffect, useRef, type PropsWithChildren, type ReactNode} from 'react';
+import type {ScrollView} from 'react-native';
+import {UploadProgress} from '../components/UploadProgress';
+import {useLargeText} from '../hooks/useLargeText';
+import {t} from '../i18n';
+import {selectDraft, selectIsSending} from '../state/draftsSlice';
+import type {DraftForm} from './DraftForm';
+import {FooterNote} from './FooterNote';
+import type {Problems} from './rules';
+
+interface FormFrameProps<Values> {
+  form: DraftForm<Values>;
+  /** Stays in view above the buttons. It says why, if the form is blocked. */
+  tally?: ReactNode;
+  isBlocked?: boolean;
+}
+
+/** The field may be far out of sight, so the footer names it. */
+function sentenceOf(problems: Problems) {
+  const [problem, ...others] = Object.values(problems);
+  const first = problem && t('form.firstProblem', problem);
+  return first && others.length > 0
+    ? t('form.moreProblems', {first, count: others.length})
+    : first;
+}
+
+/** What every form has around its fields. */
+export function FormFrame<Values>({
+  form,
+  tally,
+  isBlocked,
+  children,
+}: PropsWithChildren<FormFrameProps<Values>>) {
+  const {localId} = form;
+  const exists = useAppSelector(state => Boolean(selectDraft(state, localId)));
+  const setback = useAppSelector(state => selectDraft(state, localId)?.setback);
+  const isUnstored = useAppSelector(state => state.drafts.unstored[localId]);
+  const isSending = useAppSelector(state => selectIsSending(state, localId));
+  const isLargeText = useLargeText();
+  const page = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (setback) {
+      page.current?.scrollTo({y: 0, animated: false});
+    }
+  }, [setback]);
+
+  const problem = form.isAttempted && !isBlocked && sentenceOf(form.problems);
+  const saveButton = (
+    <Button
+      grow={!isLargeText}
+      label={t('form.save')}
+      disabled={isSending}
+      onPress={form.saveAndClose}
+    />
+  );
+  return (
+    <Screen
+      footer={
+        <>
+          {tally}
+          {problem ? <FooterNote tone="danger" text={problem} /> : null}
+          {isUnstored && (
+            <FooterNote tone="danger" text={t('draft.unstored')} />
+          )}
+          <UploadProgress localId={localId} />
+          <Row>
+            {!isLargeText && saveButton}
+            <Button
+              grow
+              look="solid"
+              label={t('form.submit')}
+              busy={isSending}
+              disabled={isBlocked && !isSending}
+              onPress={form.submit}
+            />
+          </Row>
+        </>
+      }>
+      <HeaderPanel
+        title={form.title}
+        onBack={form.close}
+        actions={
+          exists && (
+            <IconButton
+              icon="trash"
+              tone="neutral"
+              label={t('delete.confirm')}
+              disabled={isSending}
+              onPress={form.askToDelete}
+            />
+          )
+        }
+      />
+      <Page ref={page}>
+        {setback ? <Notice announced tone="danger" message={setback} /> : null}
+        {children}
+        {isLargeText && saveButton}
+      </Page>
+    </Screen>
+  );
+}

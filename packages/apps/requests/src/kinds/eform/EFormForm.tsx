@@ -1,0 +1,56 @@
+import {isKnownField, type EFormTemplate} from '@companion/contract';
+import {Panel, Select} from '@companion/ui';
+import {FooterNote} from '../../forms/FooterNote';
+import {FormFrame} from '../../forms/FormFrame';
+import type {FormProps} from '../Kind';
+import {t} from './i18n';
+import {Question} from './Question';
+import {fieldNameAt, typedFor, type EFormValues} from './values';
+
+export function EFormForm({
+  form,
+  setup: {items},
+}: FormProps<EFormValues, {items: EFormTemplate[]}>) {
+  const {values, change, touch, errorOf} = form;
+  const template = items.find(({id}) => id === values.templateId);
+  const unanswerable = template?.fields.find(
+    field => field.required && !isKnownField(field),
+  );
+  const blocker = unanswerable
+    ? t('problem.unknownType', {label: unanswerable.label})
+    : items.length === 0 && t('noTemplates');
+  return (
+    <FormFrame
+      form={form}
+      isBlocked={Boolean(blocker)}
+      tally={blocker && <FooterNote tone="danger" text={blocker} />}>
+      <Panel>
+        <Select
+          label={t('template')}
+          options={items.map(({id, title}) => ({value: id, label: title}))}
+          value={values.templateId}
+          error={errorOf('templateId')}
+          onChange={templateId => {
+            form.retouch(() => ({}));
+            change({templateId});
+          }}
+        />
+      </Panel>
+      {template && template.fields.length > 0 && (
+        <Panel key={template.id}>
+          {template.fields.map((field, index) => (
+            <Question
+              key={index}
+              name={fieldNameAt(index)}
+              field={field}
+              typed={typedFor(values, field)}
+              error={errorOf(fieldNameAt(index))}
+              change={change}
+              touch={touch}
+            />
+          ))}
+        </Panel>
+      )}
+    </FormFrame>
+  );
+}

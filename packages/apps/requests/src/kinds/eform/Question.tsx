@@ -1,0 +1,97 @@
+import type {FieldDef} from '@companion/contract';
+import {Notice, Select, TextField, Toggle} from '@companion/ui';
+import {memo} from 'react';
+import {Platform} from 'react-native';
+import {DateField} from '../../forms/DateField';
+import type {DraftForm} from '../../forms/DraftForm';
+import {t} from './i18n';
+import {withAnswer, type EFormValues, type Typed} from './values';
+
+const LONGEST_SINGLE_LINE = 100;
+// The numeric pad of iOS has no minus sign.
+const SIGNED_NUMBER_KEYS =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
+
+interface QuestionProps extends Pick<
+  DraftForm<EFormValues>,
+  'change' | 'touch'
+> {
+  name: string;
+  field: FieldDef;
+  typed: Typed;
+  error?: string;
+}
+
+/** One field of a template, drawn from its definition. */
+export const Question = memo(function DefinedField({
+  name,
+  field,
+  typed,
+  error,
+  change,
+  touch,
+}: QuestionProps) {
+  const {key, type, required, max} = field;
+  const label =
+    required || type === 'checkbox'
+      ? field.label
+      : t('optional', {label: field.label});
+  const text = typeof typed === 'string' ? typed : '';
+  const answer = (next: Typed) =>
+    change(values => withAnswer(values, key, next));
+  const input = {
+    label,
+    error,
+    value: text,
+    onChangeText: answer,
+    onBlur: () => touch(name),
+  };
+
+  switch (type) {
+    case 'text':
+    case 'number':
+      return (
+        <TextField
+          {...input}
+          hint={typeof max === 'number' ? t(`max.${type}`, {max}) : undefined}
+          multiline={type === 'text' && (max ?? Infinity) > LONGEST_SINGLE_LINE}
+          keyboardType={type === 'number' ? SIGNED_NUMBER_KEYS : undefined}
+        />
+      );
+    case 'date':
+      return <DateField {...input} />;
+    case 'choice': {
+      const options = [...new Set(field.options)].map(value => ({
+        value,
+        label: value,
+      }));
+      return (
+        <Select
+          label={label}
+          error={error}
+          options={
+            required ? options : [{value: '', label: t('none')}, ...options]
+          }
+          value={text}
+          onChange={answer}
+        />
+      );
+    }
+    case 'checkbox':
+      return (
+        <Toggle
+          label={label}
+          error={error}
+          value={typed === true}
+          onChange={answer}
+        />
+      );
+    default:
+      return required ? null : (
+        <Notice
+          tone="neutral"
+          message={t('unknownOptional', {label: field.label})}
+        />
+      );
+  }
+});

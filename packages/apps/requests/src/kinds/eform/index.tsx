@@ -1,0 +1,93 @@
+import {
+  readAnswer,
+  readDate,
+  writeNumber,
+  type Answer,
+  type FieldDef,
+} from '@companion/contract';
+import {formatDate} from '@companion/core';
+import {Facts} from '../../components/Facts';
+import {defineKind, type PayloadOf} from '../Kind';
+import {EFormForm} from './EFormForm';
+import {t} from './i18n';
+import {checkEForm, eformValuesSchema, templates, typedFor} from './values';
+
+function wordAnswer(field: FieldDef, answer: Answer) {
+  if (typeof answer === 'boolean') {
+    return t(answer ? 'yes' : 'no');
+  }
+  const date = field.type === 'date' && readDate(String(answer)).date;
+  return date ? formatDate(date) : String(answer);
+}
+
+/** The questions that have an answer, in the template's order. */
+function answered({fields, values}: PayloadOf<'eform'>) {
+  const answers = new Map(Object.entries(values));
+  return fields.flatMap(field => {
+    const answer = answers.get(field.key);
+    return answer === undefined || answer === '' ? [] : [{field, answer}];
+  });
+}
+
+export const eform = defineKind({
+  name: 'eform',
+  icon: 'document',
+  label: t('label'),
+  hint: t('hint'),
+  setup: templates,
+
+  valuesSchema: eformValuesSchema,
+  blank: () => ({templateId: '', answers: []}),
+  check: checkEForm,
+  Form: EFormForm,
+
+  toPayload(values, {peek}) {
+    const {templateId} = values;
+    const {title = '', fields = []} =
+      peek(templates, undefined)?.items.find(({id}) => id === templateId) ?? {};
+    const answers = fields.flatMap(field => {
+      const typed = typedFor(values, field);
+      const {value, problem} = readAnswer(field, typed);
+      const answer = problem ? typed : value;
+      return answer === undefined ? [] : [[field.key, answer] as const];
+    });
+    return {
+      templateId,
+      templateTitle: title,
+      fields,
+      values: Object.fromEntries(answers),
+    };
+  },
+  fromPayload: payload => ({
+    templateId: payload.templateId,
+    answers: answered(payload).map(({field, answer}) => ({
+      key: field.key,
+      typed:
+        typeof answer === 'number'
+          ? writeNumber(answer)
+          : typeof answer === 'string'
+            ? wordAnswer(field, answer)
+            : answer,
+    })),
+  }),
+  summarise(payload) {
+    const first = answered(payload).find(
+      ({answer}) => typeof answer === 'string',
+    );
+    return {
+      title: payload.templateTitle,
+      line: first && wordAnswer(first.field, first.answer),
+    };
+  },
+  Details: ({payload}) => (
+    <Facts
+      of={[
+        [t('template'), payload.templateTitle],
+        ...answered(payload).map(({field, answer}): [string, string] => [
+          field.label,
+          wordAnswer(field, answer),
+        ]),
+      ]}
+    />
+  ),
+});

@@ -1,0 +1,139 @@
+import {
+  formatAmount,
+  MAX_EXPENSE_LINES,
+  type ExpenseOptions,
+} from '@companion/contract';
+import {
+  Button,
+  ConfirmSheet,
+  Notice,
+  Panel,
+  Row,
+  Select,
+  space,
+  Text,
+  TextField,
+} from '@companion/ui';
+import {useCallback, useState} from 'react';
+import {StyleSheet} from 'react-native';
+import {FOOTER_TEXT_SCALE} from '../../forms/FooterNote';
+import {FormFrame} from '../../forms/FormFrame';
+import type {FormProps} from '../Kind';
+import {t} from './i18n';
+import {LineFields} from './LineFields';
+import {
+  amountOf,
+  newLine,
+  totalOf,
+  type ClaimValues,
+  type Line,
+} from './values';
+
+function Total({claim}: {claim: ClaimValues}) {
+  const count = claim.lines.filter(
+    line => line.amount.trim() && !amountOf(line, claim.currency),
+  ).length;
+  return (
+    <Row accessible wrap spread style={styles.total}>
+      <Text tone="muted" maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
+        {count > 0 ? t('total.partial', {count}) : t('total')}
+      </Text>
+      <Text
+        variant="heading"
+        tone="primary"
+        maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
+        {formatAmount(totalOf(claim), claim.currency)}
+      </Text>
+    </Row>
+  );
+}
+
+export function ClaimForm({
+  form,
+  setup: {currencies, categories},
+}: FormProps<ClaimValues, ExpenseOptions>) {
+  const {values, change, touch, retouch, keep, errorOf} = form;
+  const {lines, currency} = values;
+  const [doomed, setDoomed] = useState<number>();
+
+  const remove = useCallback(
+    (index: number) => {
+      const others = <Item,>(items: Item[]) =>
+        items.filter((_, position) => position !== index);
+      setDoomed(undefined);
+      // Lines that were never touched leave holes, which `filter` would close up.
+      retouch(touched => ({
+        ...touched,
+        lines: others(Array.from(touched.lines ?? [])),
+      }));
+      change(claim =>
+        claim.lines.length > 1 ? {...claim, lines: others(claim.lines)} : claim,
+      );
+    },
+    [change, retouch],
+  );
+  const askToRemove = useCallback(
+    ({amount, description, receipt}: Line, index: number) =>
+      amount || description || receipt ? setDoomed(index) : remove(index),
+    [remove],
+  );
+  const addLine = () =>
+    change(claim => ({
+      ...claim,
+      lines: [...claim.lines, newLine(claim.lines.at(-1)?.date)].slice(
+        0,
+        MAX_EXPENSE_LINES,
+      ),
+    }));
+
+  return (
+    <FormFrame form={form} tally={<Total claim={values} />}>
+      <Panel>
+        <TextField
+          label={t('title')}
+          value={values.title}
+          error={errorOf('title')}
+          onChangeText={title => change({title})}
+          onBlur={() => touch('title')}
+        />
+        <Select
+          label={t('currency')}
+          options={currencies.map(value => ({value, label: value}))}
+          value={currency}
+          error={errorOf('currency')}
+          onChange={next => change({currency: next})}
+        />
+      </Panel>
+      {lines.map((line, index) => (
+        <LineFields
+          key={line.id}
+          line={line}
+          index={index}
+          currency={currency}
+          categories={categories}
+          touched={form.touched.lines?.[index]}
+          onRemove={lines.length > 1 ? askToRemove : undefined}
+          change={change}
+          touch={touch}
+          keep={keep}
+        />
+      ))}
+      {lines.length < MAX_EXPENSE_LINES ? (
+        <Button icon="plus" label={t('addLine')} onPress={addLine} />
+      ) : (
+        <Notice message={t('mostLines', {max: MAX_EXPENSE_LINES})} />
+      )}
+      {doomed !== undefined && (
+        <ConfirmSheet
+          title={t('remove.title', {number: doomed + 1})}
+          message={t('remove.message')}
+          confirmLabel={t('remove.confirm')}
+          onConfirm={() => remove(doomed)}
+          onClose={() => setDoomed(undefined)}
+        />
+      )}
+    </FormFrame>
+  );
+}
+
+const styles = StyleSheet.create({total: {paddingHorizontal: space.xs}});

@@ -1,0 +1,65 @@
+import {formatAmount, readDate} from '@companion/contract';
+import {formatDate} from '@companion/core';
+import {defineKind} from '../Kind';
+import {ClaimDetails} from './ClaimDetails';
+import {ClaimForm} from './ClaimForm';
+import {t} from './i18n';
+import {
+  amountOf,
+  checkClaim,
+  claimValuesSchema,
+  expenseOptions,
+  newLine,
+  totalOf,
+} from './values';
+
+export const expense = defineKind({
+  name: 'expense',
+  icon: 'receipt',
+  label: t('label'),
+  hint: t('hint'),
+  setup: expenseOptions,
+
+  valuesSchema: claimValuesSchema,
+  blank: ({currencies: [usual = '']}) => ({
+    title: '',
+    currency: usual,
+    lines: [newLine()],
+  }),
+  check: checkClaim,
+  filesOf: ({lines}) => lines.map(({receipt}) => receipt),
+  Form: ClaimForm,
+
+  toPayload: (claim, {uriOf}) => ({
+    title: claim.title.trim(),
+    currency: claim.currency,
+    total: totalOf(claim),
+    lines: claim.lines.map(line => ({
+      date: readDate(line.date).date ?? '',
+      category: line.category,
+      amount: amountOf(line, claim.currency) ?? '',
+      description: line.description.trim(),
+      receiptUri: uriOf(line.receipt),
+    })),
+  }),
+  fromPayload: ({title, currency, lines}) => ({
+    title,
+    currency,
+    lines: lines.map(
+      ({date, category, amount, description, receiptUri: uri}) => ({
+        ...newLine(formatDate(date)),
+        category,
+        // An ERP may pad to three decimals, which would read as thousands.
+        amount: amount.replace(/(\.\d\d)0+$/, '$1'),
+        description,
+        receipt: uri ? {uri, name: t('receipt')} : undefined,
+      }),
+    ),
+  }),
+  summarise: ({title, currency, total, lines}) => ({
+    title,
+    figure: formatAmount(total, currency),
+    line: t('lines', {count: lines.length}),
+  }),
+  Details: ClaimDetails,
+});

@@ -1,0 +1,110 @@
+import {
+  MAX_EXPENSE_LINES,
+  MAX_TITLE_LENGTH,
+  readAmount,
+  routes,
+  sumAmounts,
+  type ExpenseOptions,
+} from '@companion/contract';
+import {defineResource, formatDate, today} from '@companion/core';
+import {weakMapMemoize} from '@reduxjs/toolkit';
+import {v4 as uuid} from 'uuid';
+import * as z from 'zod';
+import {
+  choiceRule,
+  dateRule,
+  numberSentence,
+  problemsIn,
+  rule,
+  textRule,
+  type Problems,
+} from '../../forms/rules';
+import {draftFileSchema} from '../../state/draftFiles';
+import {t} from './i18n';
+
+export const expenseOptions = defineResource({
+  name: 'expenseOptions',
+  topic: 'setup',
+  schema: routes.getExpenseOptions.reply,
+  load: client => client.call(routes.getExpenseOptions, {}),
+});
+
+const lineSchema = z.object({
+  /** Tells lines apart when one above is removed. */
+  id: z.string(),
+  date: z.string(),
+  category: z.string(),
+  amount: z.string(),
+  description: z.string(),
+  receipt: draftFileSchema.optional(),
+});
+export type Line = z.infer<typeof lineSchema>;
+
+export const claimValuesSchema = z.object({
+  title: z.string(),
+  currency: z.string(),
+  lines: z.array(lineSchema).min(1).max(MAX_EXPENSE_LINES),
+});
+export type ClaimValues = z.infer<typeof claimValuesSchema>;
+
+export const newLine = (date = formatDate(today())): Line => ({
+  id: uuid(),
+  date,
+  category: '',
+  amount: '',
+  description: '',
+});
+
+// What follows is worked out once for each line, so a keystroke costs the same in a claim of 50.
+export const amountOf = weakMapMemoize(
+  (line: Line, currency: string) => readAmount(line.amount, currency).amount,
+);
+
+export const totalOf = ({lines, currency}: ClaimValues) =>
+  sumAmounts(lines.flatMap(line => amountOf(line, currency) ?? []));
+
+function amountSentence(text: string, currency: string) {
+  const {problem} = readAmount(text, currency);
+  return problem === 'notANumber' ||
+    problem === 'badGrouping' ||
+    problem === 'tooManyDigits'
+    ? numberSentence(problem)
+    : problem && t(`problem.${problem}`, {currency});
+}
+
+export const checkLine = weakMapMemoize(
+  (line: Line, number: number, currency: string, categories: string[]) => {
+    const label = (field: 'date' | 'category' | 'amount' | 'description') =>
+      t('inLine', {label: t(field), number});
+    return problemsIn(
+      {
+        date: dateRule(label('date')),
+        category: choiceRule(label('category'), categories),
+        amount: rule(label('amount'), text => amountSentence(text, currency)),
+        description: textRule(label('description'), MAX_TITLE_LENGTH),
+      },
+      line,
+    );
+  },
+);
+
+export function checkClaim(
+  values: ClaimValues,
+  {currencies, categories}: ExpenseOptions,
+): Problems {
+  const inLines = values.lines.flatMap((line, index) =>
+    Object.entries(checkLine(line, index + 1, values.currency, categories)).map(
+      ([field, problem]) => [`lines[${index}].${field}`, problem],
+    ),
+  );
+  return {
+    ...problemsIn(
+      {
+        title: textRule(t('title'), MAX_TITLE_LENGTH, {required: true}),
+        currency: choiceRule(t('currency'), currencies),
+      },
+      values,
+    ),
+    ...Object.fromEntries(inLines),
+  };
+}

@@ -1,0 +1,72 @@
+import {formatDateRange} from '@companion/core';
+import {Column, Text, useAnnouncement} from '@companion/ui';
+import {StyleSheet} from 'react-native';
+import {FOOTER_TEXT_SCALE, FooterNote} from '../../forms/FooterNote';
+import {formatDays, type Cautions} from './cautions';
+import {t} from './i18n';
+import type {Reckoning} from './reckoning';
+
+function durationOf({count, calendar}: Reckoning) {
+  if (count.total === 0) {
+    return t('duration.none');
+  }
+  const duration = count.days.some(({reason}) => reason === 'calendarDay')
+    ? formatDays(count.total)
+    : t('duration.working', {count: count.total});
+  return calendar.isEstimate ? t('duration.estimate', {duration}) : duration;
+}
+
+function outlookOf({count, range}: Reckoning, {charge}: Cautions) {
+  if (count.problem) {
+    return t('duration.chooseHint');
+  }
+  const left =
+    charge?.periods.length === 1 ? charge.periods[0]?.after : undefined;
+  const dates = formatDateRange(range.startDate, range.endDate);
+  return typeof left === 'number' && count.total > 0
+    ? `${dates} · ${t('duration.left', {days: formatDays(left)})}`
+    : dates;
+}
+
+/** The live count, and under it the one thing that matters most. */
+export function DurationLine({
+  reckoning,
+  cautions,
+}: {
+  reckoning: Reckoning;
+  cautions: Cautions;
+}) {
+  const {problem, total} = reckoning.count;
+  const {blocker, warnings} = cautions;
+  const duration = problem ? undefined : durationOf(reckoning);
+  const note = blocker ?? warnings[0];
+  useAnnouncement(duration);
+  return (
+    <Column style={styles.lines}>
+      <Text
+        testID="duration"
+        variant="heading"
+        tone={total > 0 ? 'primary' : duration ? 'danger' : undefined}
+        maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
+        {duration ?? t(blocker ? 'duration.unreadable' : 'duration.choose')}
+      </Text>
+      {note ? (
+        // While a date is being typed, its field speaks for itself.
+        <FooterNote
+          tone={blocker ? 'danger' : 'waiting'}
+          text={note}
+          silent={problem === 'invalidDate'}
+        />
+      ) : (
+        <Text
+          variant="small"
+          tone="muted"
+          maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
+          {outlookOf(reckoning, cautions)}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({lines: {gap: 0, paddingHorizontal: 4}});

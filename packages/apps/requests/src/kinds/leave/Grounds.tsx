@@ -1,0 +1,51 @@
+import {MAX_ATTACHMENT_BYTES} from '@companion/contract';
+import {formatBytes, pickers} from '@companion/core';
+import {Panel, TextField} from '@companion/ui';
+import {memo} from 'react';
+import type {DraftForm} from '../../forms/DraftForm';
+import {FileField, type FileSource} from '../../forms/FileField';
+import {t} from './i18n';
+import type {LeaveValues} from './values';
+
+const SOURCES: FileSource[] = [
+  {icon: 'attach', label: t('attachment.add'), pick: () => pickers.document()},
+];
+
+interface GroundsProps
+  extends
+    Pick<LeaveValues, 'reason' | 'attachment'>,
+    Pick<DraftForm<LeaveValues>, 'change' | 'keep'> {
+  reasonError?: string;
+  needsAttachment?: boolean;
+}
+
+/** The reason for a leave, and the document that supports it. */
+export const Grounds = memo(function ReasonAndAttachment({
+  reason,
+  reasonError,
+  attachment,
+  needsAttachment,
+  change,
+  keep,
+}: GroundsProps) {
+  return (
+    <Panel>
+      <TextField
+        multiline
+        label={t('reason.optional')}
+        value={reason}
+        error={reasonError}
+        onChangeText={text => change({reason: text})}
+      />
+      <FileField
+        label={t(needsAttachment ? 'attachment' : 'attachment.optional')}
+        hint={t('attachment.hint', {limit: formatBytes(MAX_ATTACHMENT_BYTES)})}
+        file={attachment}
+        sources={SOURCES}
+        maxBytes={MAX_ATTACHMENT_BYTES}
+        keep={keep}
+        onChange={file => change({attachment: file})}
+      />
+    </Panel>
+  );
+});

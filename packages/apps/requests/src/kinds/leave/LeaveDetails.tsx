@@ -1,0 +1,29 @@
+import {formatDate} from '@companion/core';
+import {Facts} from '../../components/Facts';
+import type {PayloadOf} from '../Kind';
+import {formatDays} from './cautions';
+import {t} from './i18n';
+
+export function LeaveDetails({payload}: {payload: PayloadOf<'leave'>}) {
+  const dayOf = (end: 'start' | 'end') => {
+    const date =
+      payload[`${end}Date`] &&
+      formatDate(payload[`${end}Date`], 'ddd D MMM YYYY');
+    return date && payload[`${end}Half`] ? t(`${end}.halfDay`, {date}) : date;
+  };
+  return (
+    <Facts
+      of={[
+        [t('type'), payload.leaveTypeName],
+        [t('start'), dayOf('start')],
+        [t('end'), dayOf('end')],
+        [
+          t('duration'),
+          payload.durationDays ? formatDays(payload.durationDays) : '',
+        ],
+        [t('reason'), payload.reason],
+        [t('attachment'), payload.attachmentName],
+      ]}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import {canReturnFrom, readDate} from '@companion/contract';
+import {formatDate, today} from '@companion/core';
+import {bookedLeave} from '../../api/setup';
+import {Facts} from '../../components/Facts';
+import {defineKind} from '../Kind';
+import {t} from './i18n';
+import {ReturnForm} from './ReturnForm';
+import {checkReturn, describeLeave, returnValuesSchema} from './values';
+
+export const returnToWork = defineKind({
+  name: 'returnToWork',
+  icon: 'returnToWork',
+  label: t('label'),
+  hint: t('hint'),
+  setup: bookedLeave,
+
+  valuesSchema: returnValuesSchema,
+  blank({items}) {
+    const [only, another] = items.filter(canReturnFrom);
+    return {
+      leaveRequestId: only && !another ? only.requestId : '',
+      returnDate: formatDate(today()),
+      notes: '',
+    };
+  },
+  check: checkReturn,
+  Form: ReturnForm,
+
+  toPayload({leaveRequestId, returnDate, notes}, {peek}) {
+    const leave = peek(bookedLeave, undefined)?.items.find(
+      ({requestId}) => requestId === leaveRequestId,
+    );
+    return {
+      leaveRequestId,
+      returnDate: readDate(returnDate).date ?? '',
+      notes: notes.trim(),
+      leaveTypeName: leave?.leaveTypeName ?? '',
+      leaveStartDate: leave?.startDate ?? '',
+      leaveEndDate: leave?.endDate ?? '',
+    };
+  },
+  fromPayload: ({leaveRequestId, returnDate, notes}) => ({
+    leaveRequestId,
+    returnDate: formatDate(returnDate),
+    notes,
+  }),
+  summarise: ({returnDate}) => ({
+    title: t('label'),
+    line: returnDate && t('back', {date: formatDate(returnDate)}),
+  }),
+  Details: ({
+    payload: {leaveTypeName, leaveStartDate, leaveEndDate, returnDate, notes},
+  }) => (
+    <Facts
+      of={[
+        [
+          t('leave'),
+          leaveStartDate &&
+            describeLeave(leaveTypeName, leaveStartDate, leaveEndDate),
+        ],
+        [t('returnDate'), returnDate && formatDate(returnDate)],
+        [t('notes'), notes],
+      ]}
+    />
+  ),
+});

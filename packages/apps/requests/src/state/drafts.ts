@@ -1,0 +1,166 @@
+import {
+  requestKindSchema,
+  submissionSchema,
+  type FiledRequest,
+} from '@companion/contract';
+import {
+  defineUnsentRecords,
+  erpClock,
+  files,
+  withRoom,
+  type AppThunk,
+} from '@companion/core';
+import {v4 as uuid} from 'uuid';
+import * as z from 'zod';
+import {copyOf} from '../api/setup';
+import {KINDS} from '../kinds';
+import {discardFiles, draftPath, isKept, type DraftFile} from './draftFiles';
+import {
+  draftsSlice,
+  selectDraft,
+  selectIsSending,
+  type Draft,
+} from './draftsSlice';
+
+const {actions} = draftsSlice;
+
+const storedDrafts = defineUnsentRecords<Draft>(
+  'draft',
+  z
+    .object({
+      localId: z.uuid(),
+      kind: requestKindSchema,
+      values: z.looseObject({}),
+      updatedAt: z.number(),
+      unconfirmed: submissionSchema.optional(),
+      setback: z.string().optional(),
+    })
+    .refine(
+      ({kind, values}) => KINDS[kind].valuesSchema.safeParse(values).success,
+    ),
+);
+
+export const keptFilesOf = ({kind, values}: Pick<Draft, 'kind' | 'values'>) =>
+  KINDS[kind].filesOf?.(values).filter(isKept) ?? [];
+
+export const loadDrafts =
+  (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
+    const stored = storedDrafts.load(services);
+    dispatch(actions.loaded(stored));
+    // A kill can leave files behind. But a folder with no draft may belong to one that cannot be read.
+    if (stored.unreadable === 0) {
+      const folders = await files.list(draftPath(services)).catch(() => []);
+      const strays = folders.filter(
+        localId => !selectDraft(getState(), localId),
+      );
+      await Promise.all(strays.map(localId => discardFiles(services, localId)));
+    }
+  };
+
+/** The first write is over when this returns. Resolves to whether the draft is on the disk. */
+export const storeDraft =
+  (draft: Draft): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, services) => {
+    const {localId} = draft;
+    if (getState().drafts.endings[localId] || services.lifetime.aborted) {
+      return false;
+    }
+    dispatch(actions.changed(draft));
+    // By the time that room has been made, more may have been typed.
+    const isStored = await withRoom(services, () => {
+      const latest = selectDraft(getState(), localId);
+      return latest && storedDrafts.save(services, localId, latest);
+    }).then(
+      () => true,
+      () => false,
+    );
+    if (isStored === Boolean(getState().drafts.unstored[localId])) {
+      dispatch(actions.written({localId, isStored}));
+    }
+    return isStored;
+  };
+
+export const isEditable =
+  (localId: string): AppThunk<boolean> =>
+  (_, getState) =>
+    !selectIsSending(getState(), localId) &&
+    !selectDraft(getState(), localId)?.unconfirmed;
+
+/** Creates or changes a draft, unless it is locked or gone. Resolves to whether it was stored. */
+export const saveDraft =
+  (
+    edit: Pick<Draft, 'localId' | 'kind' | 'values'>,
+  ): AppThunk<Promise<boolean>> =>
+  async (dispatch, getState, services) => {
+    const {localId, kind, values} = edit;
+    if (!dispatch(isEditable(localId))) {
+      return false;
+    }
+    const before = selectDraft(getState(), localId);
+    const isStored = await dispatch(
+      storeDraft({localId, kind, values, updatedAt: erpClock.now()}),
+    );
+    if (isStored && before) {
+      const wanted = new Set(keptFilesOf(edit).map(({id}) => id));
+      const dropped = keptFilesOf(before).filter(({id}) => !wanted.has(id));
+      await Promise.all(
+        dropped.map(({id}) => discardFiles(services, localId, id)),
+      );
+    }
+    return isStored;
+  };
+
+const endDraft =
+  (ending: Parameters<typeof actions.ended>[0]): AppThunk<Promise<void>> =>
+  (dispatch, _, services) => {
+    storedDrafts.remove(services, ending.localId);
+    dispatch(actions.ended(ending));
+    return discardFiles(services, ending.localId);
+  };
+
+/** One that is being sent stays. */
+export const deleteDraft =
+  (localId: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    if (!selectIsSending(getState(), localId)) {
+      await dispatch(endDraft({localId}));
+    }
+  };
+
+/** A request that the ERP has takes the place of the draft that it came from. */
+export const replaceDrafts =
+  (requests: FiledRequest[]): AppThunk =>
+  (dispatch, getState) => {
+    for (const {id, localId, kind, payload} of requests) {
+      const draft = localId && selectDraft(getState(), localId);
+      if (draft) {
+        const sent = draft.unconfirmed?.payload;
+        const remark = sent && KINDS[kind].remarkOn?.(sent, payload);
+        void dispatch(endDraft({localId, requestId: id, remark}));
+      }
+    }
+  };
+
+/** Returns the new draft's `localId`. */
+export const copyToDraft =
+  ({kind, payload}: FiledRequest): AppThunk<string> =>
+  dispatch => {
+    const localId = uuid();
+    void dispatch(
+      saveDraft({localId, kind, values: KINDS[kind].fromPayload(payload)}),
+    );
+    return localId;
+  };
+
+/** A draft in the shape of a filed request, as far as it can be read. Until they are uploaded, files go by their ids. */
+export const payloadOf =
+  (
+    {kind, values}: Draft,
+    uploaded = new Map<string, string>(),
+  ): AppThunk<FiledRequest['payload']> =>
+  dispatch =>
+    KINDS[kind].toPayload(values, {
+      peek: (resource, arg) => dispatch(copyOf(resource, arg)),
+      uriOf: (file?: DraftFile) =>
+        isKept(file) ? (uploaded.get(file.id) ?? file.id) : file?.uri,
+    });

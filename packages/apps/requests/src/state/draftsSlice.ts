@@ -1,0 +1,101 @@
+import type {RequestKind, Submission} from '@companion/contract';
+import type {RootState} from '@companion/core';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
+
+export interface Draft {
+  localId: string;
+  kind: RequestKind;
+  /** As typed, in the shape of its kind's form. */
+  values: object;
+  updatedAt: number;
+  /** Sent, or about to be, with no answer yet. It locks the draft, and is what every retry sends. */
+  unconfirmed?: Submission;
+  /** Why the last attempt to submit it failed. */
+  setback?: string;
+}
+
+/** What became of a draft in this run. One that was deleted has no request. */
+interface Ending {
+  requestId?: string;
+  remark?: string;
+}
+
+interface DraftsState {
+  byId: Record<string, Draft>;
+  unreadable: number;
+  /** Drafts whose latest change did not fit on the disk. */
+  unstored: Record<string, true>;
+  /** Drafts being submitted, with the share of their files that is uploaded. */
+  sending: Record<string, number>;
+  endings: Record<string, Ending>;
+}
+
+declare module '@companion/core' {
+  interface RootState {
+    drafts: DraftsState;
+  }
+}
+
+const initialState: DraftsState = {
+  byId: {},
+  unreadable: 0,
+  unstored: {},
+  sending: {},
+  endings: {},
+};
+
+type About<Rest> = PayloadAction<{localId: string} & Rest>;
+
+export const draftsSlice = createSlice({
+  name: 'drafts',
+  initialState,
+  reducers: {
+    loaded(
+      state,
+      {payload}: PayloadAction<{records: Draft[]; unreadable: number}>,
+    ) {
+      state.byId = Object.fromEntries(
+        payload.records.map(draft => [draft.localId, draft]),
+      );
+      state.unreadable = payload.unreadable;
+    },
+    changed(state, {payload}: PayloadAction<Draft>) {
+      state.byId[payload.localId] = payload;
+    },
+    written(state, {payload: {localId, isStored}}: About<{isStored: boolean}>) {
+      if (isStored) {
+        delete state.unstored[localId];
+      } else {
+        state.unstored[localId] = true;
+      }
+    },
+    sending(state, {payload: {localId, uploaded}}: About<{uploaded: number}>) {
+      state.sending[localId] = uploaded;
+    },
+    stoppedSending(state, {payload: localId}: PayloadAction<string>) {
+      delete state.sending[localId];
+    },
+    ended(state, {payload: {localId, ...ending}}: About<Ending>) {
+      delete state.byId[localId];
+      delete state.unstored[localId];
+      state.endings[localId] = ending;
+    },
+  },
+});
+
+export const selectDraft = (state: RootState, localId: string) =>
+  state.drafts.byId[localId];
+
+/** Newest first. */
+export const selectDrafts = createSelector(
+  (state: RootState) => state.drafts.byId,
+  byId =>
+    Object.values(byId).sort((one, other) => other.updatedAt - one.updatedAt),
+);
+
+export const selectIsSending = (state: RootState, localId: string) =>
+  state.drafts.sending[localId] !== undefined;

@@ -1,0 +1,167 @@
+import {
+  routes,
+  submissionSchema,
+  type FiledRequest,
+  type Submission,
+} from '@companion/contract';
+import {
+  connectivity,
+  describeFailure,
+  erpClock,
+  failureOf,
+  files,
+  markStale,
+  type AppThunk,
+} from '@companion/core';
+import {copyOf} from '../api/setup';
+import {t} from '../i18n';
+import {KINDS} from '../kinds';
+import {draftPath} from './draftFiles';
+import {keptFilesOf, payloadOf, replaceDrafts, storeDraft} from './drafts';
+import {
+  draftsSlice,
+  selectDraft,
+  selectIsSending,
+  type Draft,
+} from './draftsSlice';
+import {takeReply} from './replies';
+
+const {actions} = draftsSlice;
+
+/**
+ * After `offline` and `notSubmitted` the ERP does not have it, and the draft can be edited.
+ * After `unconfirmed` it may. `ignored` is a second tap, or a draft that is gone.
+ */
+type Outcome =
+  'submitted' | 'offline' | 'notSubmitted' | 'unconfirmed' | 'ignored';
+
+/** Stops a submission before it is sent. Its message is for the user. */
+class Obstacle extends Error {}
+
+const uploadFiles =
+  (draft: Draft): AppThunk<Promise<Map<string, string>>> =>
+  async (dispatch, _, services) => {
+    const {localId} = draft;
+    const kept = keptFilesOf(draft).map(file => ({
+      ...file,
+      path: draftPath(services, localId, file.id),
+    }));
+    for (const {path, name} of kept) {
+      if ((await files.size(path)) === undefined) {
+        throw new Obstacle(t('file.missing', {name}));
+      }
+    }
+    const uris = new Map<string, string>();
+    for (const file of kept) {
+      const onProgress = (bytes: number, total = file.size) => {
+        const share = Math.min(1, bytes / (total || 1));
+        dispatch(
+          actions.sending({
+            localId,
+            uploaded: (uris.size + share) / kept.length,
+          }),
+        );
+      };
+      uris.set(file.id, (await services.client.upload(file, {onProgress})).uri);
+    }
+    return uris;
+  };
+
+/** Uploads the files, and stores what will be sent, so that a retry after a kill sends the same. */
+const lock =
+  (draft: Draft): AppThunk<Promise<Submission>> =>
+  async dispatch => {
+    const kind = KINDS[draft.kind];
+    const setup = dispatch(copyOf(kind.setup, undefined));
+    if (!setup || Object.keys(kind.check(draft.values, setup)).length > 0) {
+      throw new Obstacle(t('submit.incomplete'));
+    }
+    const payload = dispatch(
+      payloadOf(draft, await dispatch(uploadFiles(draft))),
+    );
+    const unconfirmed = submissionSchema.parse({...draft, payload});
+    const locked = {
+      ...draft,
+      unconfirmed,
+      setback: undefined,
+      updatedAt: erpClock.now(),
+    };
+    if (!(await dispatch(storeDraft(locked)))) {
+      throw new Obstacle(describeFailure({kind: 'storageFull'}));
+    }
+    return unconfirmed;
+  };
+
+const unlock =
+  (draft: Draft, reason: string): AppThunk<Promise<Outcome>> =>
+  async dispatch => {
+    const setback = t('submit.failed', {reason});
+    await dispatch(storeDraft({...draft, unconfirmed: undefined, setback}));
+    return 'notSubmitted';
+  };
+
+const send =
+  (draft: Draft, body: Submission): AppThunk<Promise<Outcome>> =>
+  async (dispatch, getState, {client}) => {
+    let request: FiledRequest;
+    try {
+      request = await client.call(routes.submitRequest, {body});
+    } catch (error) {
+      const failure = failureOf(error);
+      const setback = describeFailure(failure);
+      // A proxy's refusal of a retry says nothing about the attempt before it.
+      if (
+        failure.kind === 'refused' &&
+        (failure.problem || !draft.unconfirmed)
+      ) {
+        dispatch(markStale('leave', 'setup'));
+        return dispatch(unlock(draft, setback));
+      }
+      const locked = selectDraft(getState(), draft.localId);
+      if (!locked) {
+        return 'submitted';
+      }
+      await dispatch(storeDraft({...locked, setback}));
+      dispatch(markStale('requests'));
+      return 'unconfirmed';
+    }
+    // In this order, a kill in between leaves both and not neither.
+    dispatch(takeReply(request));
+    dispatch(replaceDrafts([{...request, localId: draft.localId}]));
+    return 'submitted';
+  };
+
+/** Submits a draft, or tries an unconfirmed one again. Nothing else ever sends one. */
+export const submitDraft =
+  (localId: string): AppThunk<Promise<Outcome>> =>
+  async (dispatch, getState) => {
+    const draft = selectDraft(getState(), localId);
+    if (!draft || selectIsSending(getState(), localId)) {
+      return 'ignored';
+    }
+    if (!draft.unconfirmed && !connectivity.current().online) {
+      return 'offline';
+    }
+    const hasUploads = !draft.unconfirmed && keptFilesOf(draft).length > 0;
+    dispatch(actions.sending({localId, uploaded: hasUploads ? 0 : 1}));
+    try {
+      return await (
+        draft.unconfirmed
+          ? Promise.resolve(draft.unconfirmed)
+          : dispatch(lock(draft))
+      ).then(
+        body => dispatch(send(draft, body)),
+        error =>
+          dispatch(
+            unlock(
+              draft,
+              error instanceof Obstacle
+                ? error.message
+                : describeFailure(failureOf(error)),
+            ),
+          ),
+      );
+    } finally {
+      dispatch(actions.stoppedSending(localId));
+    }
+  };
