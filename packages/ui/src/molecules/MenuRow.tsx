@@ -17,11 +17,7 @@ interface MenuRowProps {
 /** A line that leads somewhere. */
 export function MenuRow({icon, label, hint, onPress}: MenuRowProps) {
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={hint}
-      onPress={() => onPress()}
-      style={styles.row}>
+    <Touchable onPress={() => onPress()} style={styles.row}>
       <Emblem icon={icon} />
       <Column grow style={styles.words}>
         <Text variant="strong">{label}</Text>

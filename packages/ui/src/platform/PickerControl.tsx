@@ -1,5 +1,5 @@
 import {Picker} from '@react-native-picker/picker';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {Icon} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
 import {choiceStyles, type PickerControlProps} from './pickerChoice';
@@ -35,13 +35,13 @@ export function PickerControl({
 }
 
 const styles = StyleSheet.create({
-  // Not zero, because screen readers skip a view with no opacity.
+  // A phone's screen reader skips a view with no opacity. A browser's does not.
   unseen: {
     position: 'absolute',
     top: 0,
     bottom: 0,
     start: 0,
     end: 0,
-    opacity: 0.01,
+    opacity: Platform.OS === 'web' ? 0 : 0.01,
   },
 });
