@@ -32,7 +32,9 @@ export function asItem(document: RoutedDocument, origin: string): ApprovalItem {
     ...{id, version, docType, docNumber, subject, requesterName},
     ...{amount, currency, routedAt, dueAt, status, decidedAt},
     documentStatus: document.documentStatus,
-    pdfUrl: pdf && `${origin}/api/approvals/${id}/pdf/${version}`,
+    pdfUrl:
+      document.pdfUrl ??
+      (pdf && `${origin}/api/approvals/${id}/pdf/${version}`),
     pdfBytes: Buffer.isBuffer(pdf) ? pdf.length : null,
     fields: document.fields,
     lines: document.lines,

@@ -13,7 +13,7 @@ import type {Ledger} from './ledger';
 /** A document routed to the Approver. */
 export interface RoutedDocument extends Omit<
   ApprovalItem,
-  'version' | 'pdfUrl' | 'pdfBytes'
+  'version' | 'pdfBytes'
 > {
   revision: number;
   pdf: 'generated' | Buffer | null;

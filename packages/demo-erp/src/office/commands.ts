@@ -61,6 +61,7 @@ const content = z.strictObject({
       dueAt: true,
       fields: true,
       lines: true,
+      pdfUrl: true,
     })
     .partial().shape,
   /** Base64 bytes, or null for a document without one. */

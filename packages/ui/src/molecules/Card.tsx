@@ -2,6 +2,7 @@ import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../atoms/Icon';
 import {Touchable} from '../atoms/Touchable';
+import {hideToast} from '../organisms/Toasts';
 import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
 import {themedStyles, usePalette} from '../theme/theme';
@@ -14,10 +15,15 @@ export function Card({
 }: PropsWithChildren<{tone: Tone; onPress(): void}>) {
   const styles = useStyles();
   const borderStartColor = usePalette()[tone].strong;
+  const open = () => {
+    // A toast about the list has no place over what opens from it.
+    hideToast();
+    onPress();
+  };
   return (
     <Touchable
       testID="card"
-      onPress={() => onPress()}
+      onPress={open}
       style={[styles.card, {borderStartColor}]}>
       <View style={styles.lines}>{children}</View>
       <Icon name="forward" size={14} />

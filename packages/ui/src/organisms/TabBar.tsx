@@ -99,8 +99,8 @@ const useStyles = themedStyles(({surface, shadow, primary, solid}) => ({
   selected: {backgroundColor: primary.fill},
   count: {
     position: 'absolute',
-    top: -4,
-    end: -4,
+    top: -5,
+    start: 34,
     minWidth: 22,
     paddingHorizontal: 4,
     borderWidth: 2,

@@ -11,7 +11,7 @@ import {announce} from '../platform/announce';
 import type {IconName} from '../theme/icons';
 import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
-import {themedStyles, usePalette} from '../theme/theme';
+import {InvertedTheme, themedStyles} from '../theme/theme';
 
 const ABOVE_FOOTER = 84;
 
@@ -36,30 +36,21 @@ export const hideToast = () => Toast.hide();
 
 function ToastCard({message, tone = 'success', icon, action}: ToastContent) {
   const styles = useStyles();
-  const {fill, strong} = usePalette()[tone];
   const act = () => {
     hideToast();
     action?.onPress();
   };
   return (
-    <View
-      testID="toast"
-      style={[styles.toast, {backgroundColor: fill, borderColor: strong}]}>
+    <View testID="toast" style={styles.toast}>
       <Icon
         name={icon ?? (tone === 'success' ? 'approve' : 'info')}
         tone={tone}
         size={20}
       />
-      <Text
-        variant="label"
-        tone={tone}
-        maxFontSizeMultiplier={1.4}
-        style={styles.message}>
+      <Text variant="small" maxFontSizeMultiplier={1.4} style={styles.message}>
         {message}
       </Text>
-      {action && (
-        <Button look="plain" tone={tone} label={action.label} onPress={act} />
-      )}
+      {action && <Button look="plain" label={action.label} onPress={act} />}
     </View>
   );
 }
@@ -71,17 +62,20 @@ const config: ToastConfig = {
   success: () => null,
 };
 
+/** In the opposite palette, so that a toast is never taken for one of the cards beneath it. */
 export function Toasts() {
   return (
-    <Toast
-      config={config}
-      position="bottom"
-      bottomOffset={useSafeAreaInsets().bottom + ABOVE_FOOTER}
-    />
+    <InvertedTheme>
+      <Toast
+        config={config}
+        position="bottom"
+        bottomOffset={useSafeAreaInsets().bottom + ABOVE_FOOTER}
+      />
+    </InvertedTheme>
   );
 }
 
-const useStyles = themedStyles(({shadow}) => ({
+const useStyles = themedStyles(({surface, shadow}) => ({
   toast: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -89,9 +83,10 @@ const useStyles = themedStyles(({shadow}) => ({
     width: '93%',
     maxWidth: 520,
     minHeight: 54,
-    paddingStart: space.m,
-    borderWidth: 2,
+    paddingStart: space.l,
+    paddingEnd: space.xs,
     borderRadius: radius.card,
+    backgroundColor: surface,
     boxShadow: shadow,
   },
   message: {flex: 1, paddingVertical: space.s},

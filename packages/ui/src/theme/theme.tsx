@@ -16,6 +16,14 @@ export function ThemeProvider({children}: PropsWithChildren) {
 
 export const usePalette = () => useContext(PaletteContext);
 
+export function InvertedTheme({children}: PropsWithChildren) {
+  return (
+    <PaletteContext value={usePalette().isDark ? light : dark}>
+      {children}
+    </PaletteContext>
+  );
+}
+
 /** Returns a hook for styles that are built once for each palette, not once for each render. */
 export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   build: (palette: Palette) => Styles,

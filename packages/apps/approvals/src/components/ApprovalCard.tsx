@@ -2,7 +2,6 @@ import type {ApprovalItem} from '@companion/contract';
 import {
   appNavigation,
   formatDay,
-  formatTime,
   STATUS_LOOK,
   useAppSelector,
   useNow,
@@ -17,7 +16,7 @@ import {selectDecision} from '../state/outboxSlice';
 import {selectItem} from '../state/selectors';
 import {RefusalNotice} from './RefusalNotice';
 import {standingOf} from './standing';
-import {amountOf, laterFate, ownComment} from './wording';
+import {amountOf, decidingStep, laterFate, outcomeOf} from './wording';
 
 interface ApprovalCardProps {
   row: ApprovalItem;
@@ -42,7 +41,8 @@ export const ApprovalCard = memo(function ApprovalRow({
   const standing = standingOf(item, decision, isSending, now);
   const status = STATUS_LOOK[item.status];
   const amount = amountOf(item);
-  const comment = ownComment(item);
+  const outcome = outcomeOf(item, decision, now);
+  const comment = decidingStep(item)?.comment;
   const fate = laterFate(item);
 
   return (
@@ -85,16 +85,7 @@ export const ApprovalCard = memo(function ApprovalRow({
               <IconLine icon="saved" text={t('card.readyOffline')} />
             )
           ) : (
-            item.decidedAt && (
-              <IconLine
-                icon={status.icon}
-                tone={status.tone}
-                text={t('statusAt', {
-                  status: status.label,
-                  time: formatTime(item.decidedAt, now),
-                })}
-              />
-            )
+            outcome && <IconLine {...outcome} />
           )}
         </Row>
         {comment ? (

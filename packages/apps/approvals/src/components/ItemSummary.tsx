@@ -1,12 +1,12 @@
 import type {ApprovalItem} from '@companion/contract';
-import {formatTime, STATUS_LOOK, useAppSelector, useNow} from '@companion/core';
+import {formatTime, useAppSelector, useNow} from '@companion/core';
 import {Badge, Column, IconLine, Panel, Row, Text} from '@companion/ui';
 import type {PropsWithChildren} from 'react';
 import {t} from '../i18n';
 import type {Decision} from '../state/decision';
 import {isOverdue} from '../state/selectors';
 import {standingOf} from './standing';
-import {amountOf, laterFate} from './wording';
+import {amountOf, laterFate, outcomeOf} from './wording';
 
 export function ItemSummary({
   item,
@@ -16,7 +16,7 @@ export function ItemSummary({
   const now = useNow();
   const isSending = useAppSelector(state => state.outbox.sending === item.id);
   const standing = standingOf(item, decision, isSending, now);
-  const status = STATUS_LOOK[item.status];
+  const outcome = outcomeOf(item, decision, now);
   const fate = laterFate(item);
   return (
     <Panel tone={standing.tone}>
@@ -53,16 +53,7 @@ export function ItemSummary({
             text={t('detail.due', {time: formatTime(item.dueAt, now)})}
           />
         )}
-        {item.decidedAt && (
-          <IconLine
-            icon={status.icon}
-            tone={status.tone}
-            text={t('statusAt', {
-              status: status.label,
-              time: formatTime(item.decidedAt, now),
-            })}
-          />
-        )}
+        {outcome && <IconLine {...outcome} />}
         {fate && <IconLine {...fate} />}
       </Column>
       {children}

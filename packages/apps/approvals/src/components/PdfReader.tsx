@@ -101,6 +101,13 @@ function PdfPages({
   }
   return (
     <>
+      <PdfToolbar
+        page={page}
+        pageCount={pageCount}
+        zoom={zoom}
+        onPage={to => pdf.current?.goToPage(to)}
+        onZoom={setZoom}
+      />
       <View style={styles.pages}>
         <PdfView
           ref={pdf}
@@ -115,13 +122,6 @@ function PdfPages({
           onError={setProblem}
         />
       </View>
-      <PdfToolbar
-        page={page}
-        pageCount={pageCount}
-        zoom={zoom}
-        onPage={to => pdf.current?.goToPage(to)}
-        onZoom={setZoom}
-      />
     </>
   );
 }
@@ -176,7 +176,7 @@ const useStyles = themedStyles(({line}) => ({
   noticeList: {
     gap: space.xs,
     paddingHorizontal: space.m,
-    paddingVertical: space.xs,
+    paddingTop: space.xs,
   },
   pages: {flex: 1, backgroundColor: line},
 }));

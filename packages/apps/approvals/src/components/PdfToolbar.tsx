@@ -6,11 +6,10 @@ import {
   Sheet,
   Text,
   TextField,
-  themedStyles,
   Touchable,
 } from '@companion/ui';
 import {useState} from 'react';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {t} from '../i18n';
 
 const ZOOM_STEP = 0.5;
@@ -73,7 +72,6 @@ export function PdfToolbar({
   onPage,
   onZoom,
 }: PdfToolbarProps) {
-  const styles = useStyles();
   const [isJumping, setJumping] = useState(false);
   return (
     <View style={styles.toolbar}>
@@ -127,11 +125,10 @@ export function PdfToolbar({
   );
 }
 
-const useStyles = themedStyles(({surface}) => ({
+const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
     alignItems: 'center',
-    backgroundColor: surface,
   },
   position: {flex: 1, justifyContent: 'center'},
-}));
+});

@@ -3,11 +3,14 @@ import {useAppDispatch} from '@companion/core';
 import {HeaderPanel, Screen} from '@companion/ui';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
+import {useWindowDimensions} from 'react-native';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
 import {DecisionButtons, offersDecision} from './DecisionButtons';
 import {DecisionSheet} from './DecisionSheet';
 import {toastQueued} from './toasts';
+
+const SHORT_WINDOW = 480;
 
 interface ReviewScreenProps {
   review: Review;
@@ -24,6 +27,11 @@ export function ReviewScreen({
   const navigation = useNavigation();
   const [action, setAction] = useState<DecisionAction>();
   const {item} = review;
+  // In landscape, a footer would leave too little of the page.
+  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const buttons = offersDecision(review) && (
+    <DecisionButtons disabled={!review.canDecide} onChoose={setAction} />
+  );
 
   const returnToList = () => {
     setAction(undefined);
@@ -34,16 +42,16 @@ export function ReviewScreen({
   };
 
   return (
-    <Screen
-      footer={
-        offersDecision(review) && (
-          <DecisionButtons disabled={!review.canDecide} onChoose={setAction} />
-        )
-      }>
+    <Screen footer={!isShort && buttons}>
       <HeaderPanel
         title={item?.docNumber ?? t('detail.title')}
         onBack={navigation.goBack}
-        actions={actions}
+        actions={
+          <>
+            {isShort && buttons}
+            {actions}
+          </>
+        }
       />
       {children}
       {item && action && (

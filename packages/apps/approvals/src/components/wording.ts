@@ -3,9 +3,9 @@ import {
   formatAmount,
   type ApprovalItem,
 } from '@companion/contract';
-import {STATUS_LOOK} from '@companion/core';
+import {formatTime, STATUS_LOOK} from '@companion/core';
 import {t} from '../i18n';
-import type {Refusal} from '../state/decision';
+import type {Decision, Refusal} from '../state/decision';
 
 export const amountOf = ({amount, currency}: ApprovalItem) =>
   amount ? formatAmount(amount, currency) : undefined;
@@ -13,13 +13,34 @@ export const amountOf = ({amount, currency}: ApprovalItem) =>
 export const describeRefusal = ({cause, detail}: Refusal) =>
   cause === 'refused' ? detail : t(`refusal.${cause}`);
 
-/** The comment on the step that the item's own decision belongs to. */
-export const ownComment = ({steps, status, decidedAt}: ApprovalItem) =>
+/** The step that the item's own status comes from. */
+export const decidingStep = ({steps, status, decidedAt}: ApprovalItem) =>
   steps.find(
     step =>
       step.status === status &&
       Date.parse(step.decidedAt ?? '') === Date.parse(decidedAt ?? ''),
-  )?.comment;
+  );
+
+/** "Approved today, 14:05". After a refusal it was somebody else, so it says who. */
+export function outcomeOf(
+  item: ApprovalItem,
+  decision: Decision | undefined,
+  now: number,
+) {
+  if (!item.decidedAt) {
+    return undefined;
+  }
+  const {icon, tone, label: status} = STATUS_LOOK[item.status];
+  const time = formatTime(item.decidedAt, now);
+  const name = decision?.refusal && decidingStep(item)?.approverName;
+  return {
+    icon,
+    tone,
+    text: name
+      ? t('statusByAt', {status, name, time})
+      : t('statusAt', {status, time}),
+  };
+}
 
 /** What became of a document after the user approved it, unless it simply ended approved. */
 export function laterFate({status, documentStatus, steps}: ApprovalItem) {

@@ -1,0 +1,177 @@
+import {screen, waitFor, within} from '@testing-library/react-native';
+import {FlatList} from 'react-native';
+import {
+  foreground,
+  openTab,
+  press,
+  setOnline,
+  setUpApp,
+  type,
+} from '../../../../../test/app';
+import {phone} from '../../../../../test/native/phone';
+import {
+  callsTo,
+  cards,
+  expectHeld,
+  expectOnCard,
+  findCard,
+  INVOICE,
+  openItem,
+  openSegment,
+  PO,
+  pullToRefresh,
+  queryCard,
+} from './steps';
+
+const app = setUpApp();
+const DAY = 86_400_000;
+const search = text => type('Search approvals', text);
+const shownList = () => screen.UNSAFE_getAllByType(FlatList).at(-1).props;
+const shownNumbers = () => shownList().data.map(({docNumber}) => docNumber);
+
+beforeEach(() => phone.setConnection({metered: true}));
+
+test('Pending is fetched whole, overdue first, each row once', async () => {
+  await app.office.routeDocuments({count: 60});
+  await app.open();
+  await screen.findByRole('tab', {name: 'Approvals, 72'});
+  expect(new Set(shownNumbers()).size).toBe(72);
+  expect(shownNumbers().slice(0, 2)).toEqual([INVOICE.number, PO.number]);
+  expect(within(cards()[0]).getByText('Overdue')).toBeVisible();
+});
+
+test('history shows each row once though decisions land between its pages', async () => {
+  await app.open();
+  await openSegment('Approved');
+  await waitFor(() => expect(shownNumbers()).toHaveLength(25));
+  await app.office.decideElsewhere({id: PO.id});
+  await app.office.addFault({
+    route: 'listApprovals',
+    kind: 'status',
+    status: 500,
+  });
+  shownList().onEndReached();
+  await press('Retry');
+  await waitFor(() => expect(shownNumbers()).toHaveLength(32));
+  expect(new Set(shownNumbers()).size).toBe(32);
+});
+
+test('overdue follows the ERP’s clock, offline too', async () => {
+  await app.office.reset({pending: 0});
+  await app.office.routeDocument({
+    docNumber: 'DUE-1',
+    dueAt: new Date(Date.now() + DAY).toISOString(),
+  });
+  await app.office.shiftClock({ms: 2 * DAY});
+  await app.open();
+  await expectOnCard('DUE-1', 'Overdue');
+  phone.setConnection({online: false});
+  await app.restart();
+  await expectOnCard('DUE-1', 'Overdue');
+});
+
+test('with nothing cached a failure has Retry, and with a copy it says how old that is', async () => {
+  await app.office.addFault({
+    route: 'listApprovals',
+    kind: 'status',
+    status: 500,
+    count: 'always',
+  });
+  await app.open();
+  await screen.findByText('Couldn’t load this');
+  await app.office.clearFaults();
+  await press('Retry');
+  await findCard(PO.number);
+
+  await app.office.addFault({
+    route: 'listApprovals',
+    kind: 'status',
+    status: 500,
+    count: 'always',
+  });
+  pullToRefresh();
+  await screen.findByText(/Couldn’t refresh. Last updated today/);
+  expect(queryCard(PO.number)).toBeVisible();
+});
+
+test('cached rows and details show while the ERP has not answered', async () => {
+  await app.open();
+  await findCard(PO.number);
+  await app.office.addFault({route: 'any', kind: 'hold', count: 'always'});
+  await app.restart();
+  await openItem(PO.number);
+  expect(await screen.findByText('Nordlicht Systems GmbH')).toBeVisible();
+  expect(screen.getByText('Approved by Henrik Larsen')).toBeVisible();
+  expect(screen.getByText('Waiting for Maya Okafor')).toBeVisible();
+});
+
+test('when the last item is decided on the desktop, both badges clear on foreground', async () => {
+  await app.office.reset({pending: 1});
+  await app.open();
+  await waitFor(() => expect(phone.badge()).toBe(1));
+  await app.office.decideElsewhere({
+    id: (await app.office.state()).pending[0].id,
+  });
+  await foreground();
+  await screen.findByText('Nothing waiting for you.');
+  expect(screen.getByRole('tab', {name: 'Approvals'})).toBeVisible();
+  expect(phone.badge()).toBe(0);
+
+  await app.restart();
+  expect(await screen.findByRole('tab', {name: /^Requests/})).toBeSelected();
+});
+
+describe('search', () => {
+  beforeEach(async () => {
+    await app.open();
+    await openTab('Approvals');
+  });
+
+  test('needs two characters, waits for a pause, and takes symbols as text', async () => {
+    await app.office.routeDocument({docNumber: 'R&D 50%+"x"'});
+    for (const text of ['&', '&d', ' &D 50%+"x ']) {
+      await search(text);
+    }
+    await screen.findByText('1 match in all tabs');
+    expect(shownNumbers()).toEqual(['R&D 50%+"x"']);
+    const calls = await callsTo(app.office, 'listApprovals');
+    expect(calls.filter(({url}) => url.includes('q='))).toHaveLength(1);
+  });
+
+  test('the latest query wins', async () => {
+    await waitFor(async () =>
+      expect(
+        (await callsTo(app.office, 'listApprovals')).some(({url}) =>
+          url.includes('rejected'),
+        ),
+      ).toBe(true),
+    );
+    await app.office.addFault({route: 'listApprovals', kind: 'hold'});
+    await search('priya');
+    await expectHeld(app.office, 1);
+    await search('nobody');
+    await screen.findByText('Nothing matches “nobody”');
+    await app.office.release();
+    await expectHeld(app.office, 0);
+    expect(cards()).toEqual([]);
+  });
+
+  test('offline it searches what is cached, and says so', async () => {
+    await openSegment('Rejected');
+    await waitFor(() => expect(shownNumbers()).toHaveLength(8));
+    await setOnline(false);
+    await app.restart();
+    await search('ALVAREZ');
+    await screen.findByText(/Only what is saved on this phone was searched/);
+    expect(new Set(shownList().data.map(({status}) => status))).toEqual(
+      new Set(['pending', 'approved', 'rejected']),
+    );
+  });
+
+  test('a withdrawn item opens read-only', async () => {
+    await search('10455');
+    await openItem('PO-10455');
+    await screen.findByText(/withdrawn by its requester/);
+    expect(screen.queryByRole('button', {name: 'Approve'})).toBeNull();
+  });
+});
