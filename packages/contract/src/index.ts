@@ -5,7 +5,11 @@ export * from './rules/eform';
 export * from './rules/expense';
 export * from './rules/leaveBalance';
 export * from './rules/leaveCount';
-export {leaveRangeProblem, leavesOverlap} from './rules/leaveRange';
+export {
+  leaveRangeProblem,
+  leavesOverlap,
+  startsAtNoon,
+} from './rules/leaveRange';
 export type {LeaveRange, LeaveRangeProblem} from './rules/leaveRange';
 export * from './rules/leaveRequest';
 export * from './rules/money';

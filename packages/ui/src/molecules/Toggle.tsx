@@ -12,8 +12,6 @@ interface ToggleProps extends FieldProps {
   value: boolean;
   onChange(value: boolean): void;
   disabled?: boolean;
-  /** For screen readers, where several share a label. */
-  fullLabel?: string;
 }
 
 export function Toggle({
@@ -24,7 +22,6 @@ export function Toggle({
   value,
   onChange,
   disabled,
-  fullLabel,
 }: ToggleProps) {
   const styles = useStyles();
   const {onSolid} = usePalette();
@@ -32,7 +29,7 @@ export function Toggle({
     <Field hint={hint} error={error}>
       <Touchable
         role={role}
-        aria-label={fullLabel ?? label}
+        aria-label={label}
         aria-checked={value}
         disabled={disabled}
         onPress={() => onChange(!value)}
