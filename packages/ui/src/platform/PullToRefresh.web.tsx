@@ -1,43 +1,41 @@
-import {useRef} from 'react';
-import {View} from 'react-native';
+import {useEffect, useEffectEvent, useRef} from 'react';
 import {Spinner} from '../atoms/Spinner';
 
 const PULL_DISTANCE = 70;
-const fill = {
-  display: 'flex',
-  flexDirection: 'column',
-  flex: 1,
-  minHeight: 0,
-} as const;
 
+const heightOf = (event: MouseEvent | TouchEvent) =>
+  'clientY' in event ? event.clientY : (event.changedTouches[0]?.clientY ?? 0);
+
+// In a browser this is the first child of the scroller, which is what gets pulled.
 export const PullToRefresh: typeof import('./PullToRefresh').PullToRefresh = ({
   refreshing,
   onRefresh,
-  style,
-  children,
 }) => {
-  const frame = useRef<HTMLDivElement>(null);
-  const startY = useRef(Infinity);
-  const begin = (y = Infinity) => {
-    startY.current = frame.current?.firstElementChild?.scrollTop ? Infinity : y;
-  };
-  const end = (y = 0) => {
-    if (y - startY.current > PULL_DISTANCE) {
-      onRefresh?.();
+  const slot = useRef<HTMLDivElement>(null);
+  const refresh = useEffectEvent(() => onRefresh?.());
+
+  useEffect(() => {
+    const scroller = slot.current?.parentElement;
+    const listening = new AbortController();
+    const options = {capture: true, passive: true, signal: listening.signal};
+    let start = Infinity;
+    for (const name of ['mousedown', 'touchstart'] as const) {
+      scroller?.addEventListener(
+        name,
+        event =>
+          (start = scroller.scrollTop === 0 ? heightOf(event) : Infinity),
+        options,
+      );
     }
-  };
-  return (
-    <View style={style}>
-      {refreshing && <Spinner />}
-      <div
-        ref={frame}
-        style={fill}
-        onMouseDownCapture={event => begin(event.clientY)}
-        onMouseUpCapture={event => end(event.clientY)}
-        onTouchStartCapture={event => begin(event.touches[0]?.clientY)}
-        onTouchEndCapture={event => end(event.changedTouches[0]?.clientY)}>
-        {children}
-      </div>
-    </View>
-  );
+    for (const name of ['mouseup', 'touchend'] as const) {
+      scroller?.addEventListener(
+        name,
+        event => heightOf(event) - start > PULL_DISTANCE && refresh(),
+        options,
+      );
+    }
+    return () => listening.abort();
+  }, []);
+
+  return <div ref={slot}>{refreshing && <Spinner />}</div>;
 };
