@@ -1,0 +1,103 @@
+import fc from 'fast-check';
+import {setMaxListeners} from 'node:events';
+import {approver} from '../approver';
+import {mishaps, pick, recover} from '../mishaps';
+import {requester} from '../requester';
+import {Run} from '../Run';
+import {createWorld} from '../world';
+
+const seed = Number(process.env.SOAK_SEED ?? 1);
+const numRuns = Number(process.env.SOAK_RUNS ?? 30);
+const START = Date.parse('2027-03-01T09:00:00Z');
+const TIME_PER_RUN_MS = 5000;
+
+const story = fc.array(
+  // `turns` is how far things get before the next step, so that a kill can land anywhere in a call.
+  fc.record({
+    step: fc.noBias(fc.nat(9999)),
+    one: fc.nat(999),
+    other: fc.nat(999),
+    turns: fc.nat(8),
+  }),
+  {minLength: 1, maxLength: 90, size: 'max'},
+);
+
+function reporter({failed, numRuns: run, errorInstance}) {
+  if (failed) {
+    throw new Error(
+      `Run ${run} of seed ${seed} failed. ${errorInstance.message}`,
+    );
+  }
+}
+
+let world;
+beforeAll(async () => {
+  // Every call in flight listens to the session's one signal.
+  setMaxListeners(0);
+  world = await createWorld();
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
+  });
+});
+afterAll(() => {
+  jest.useRealTimers();
+  return world.close();
+});
+
+async function play(steps, tally) {
+  jest.setSystemTime(START);
+  // Backoff has jitter, which must be the same each time a story is told.
+  let random = seed;
+  Math.random = () =>
+    (random = (random * 48_271) % 2_147_483_647) / 2_147_483_647;
+  world.reset();
+  const run = new Run(world);
+  const people = [approver(run), requester(run)];
+  const choices = [mishaps, ...people.map(person => person.steps)]
+    .flatMap(Object.entries)
+    .flatMap(([name, [weight, act]]) => Array(weight).fill({name, act}));
+  const told = [];
+
+  try {
+    await run.launch();
+    await run.session.connect('DEMO');
+    await run.session.signIn();
+    for (const {step, one, other, turns} of steps) {
+      const {name, act} = pick(choices, step);
+      told.push(`${name}(${one}, ${other})`);
+      tally('kills', Number(name === 'kill'));
+      await act(run, one, other);
+      run.signInIfAsked();
+      await run.turns(turns);
+    }
+    await recover(run);
+    for (const {check} of people) {
+      await run.finish(check(tally));
+    }
+  } catch (error) {
+    throw new Error(`After ${told.join(', ')}:\n${error.stack}`);
+  } finally {
+    run.session.stop();
+    await run.turns(4).catch(() => {});
+    jest.clearAllTimers();
+  }
+}
+
+test(
+  `nothing is lost, repeated or brought back (seed ${seed}, ${numRuns} runs)`,
+  async () => {
+    const totals = {};
+    const tally = (name, count) => (totals[name] = (totals[name] ?? 0) + count);
+    await fc.assert(
+      fc.asyncProperty(story, steps => play(steps, tally)),
+      {seed, numRuns, endOnFailure: true, reporter},
+    );
+    expect(totals).toHaveProperty('decisions applied');
+    process.stdout.write(
+      `Soak: ${Object.entries(totals)
+        .map(([name, count]) => `${count} ${name}`)
+        .join(', ')}.\n`,
+    );
+  },
+  120_000 + numRuns * TIME_PER_RUN_MS,
+);
