@@ -61,20 +61,25 @@ export function defineResource<Value extends object, Arg = void>({
     entryAt<Value>(state, keyOf(arg))?.data?.pages;
 
   // A reply that is still on its way is dropped, so it cannot undo this.
-  const upsert = (arg: Arg, pages: Copy<Value>[]) =>
-    copiesApi.util.upsertQueryEntries([
-      {
-        endpointName: 'copy',
-        arg: {name, arg},
-        value: {
-          pages,
-          pageParams: [
-            null,
-            ...pages.slice(0, -1).map(page => page.nextCursor ?? null),
-          ],
-        },
-      },
-    ]);
+  const upsert =
+    (arg: Arg, pages: Copy<Value>[]): AppThunk =>
+    (dispatch, _, {lifetime}) =>
+      lifetime.aborted ||
+      dispatch(
+        copiesApi.util.upsertQueryEntries([
+          {
+            endpointName: 'copy',
+            arg: {name, arg},
+            value: {
+              pages,
+              pageParams: [
+                null,
+                ...pages.slice(0, -1).map(page => page.nextCursor ?? null),
+              ],
+            },
+          },
+        ]),
+      );
 
   const replace =
     (arg: Arg, pages: Copy<Value>[]): AppThunk =>
@@ -117,7 +122,10 @@ export function defineResource<Value extends object, Arg = void>({
       arg: Arg,
       {force, allPages = false}: Freshening = {},
     ): AppThunk<Promise<Failure | undefined>> =>
-    async (dispatch, getState, {sequence}) => {
+    async (dispatch, getState, {sequence, lifetime}) => {
+      if (lifetime.aborted) {
+        return {kind: 'cancelled'};
+      }
       dispatch(restore(arg));
       const first = () => selectPages(getState(), arg)?.[0];
       const {askedAt = 0, fetchedAt = Infinity} = first() ?? {};

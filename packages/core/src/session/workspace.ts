@@ -71,14 +71,13 @@ export function createWorkspace(given: Given, modules: AppModule[]) {
     onWake: listener => wakeListeners.push(listener),
     watch(select, listener) {
       let value = select(getState());
-      const unsubscribe = store.subscribe(() => {
+      store.subscribe(() => {
         const before = value;
         value = select(getState());
-        if (value !== before) {
+        if (value !== before && !given.lifetime.aborted) {
           listener(value, before);
         }
       });
-      given.lifetime.addEventListener('abort', unsubscribe);
     },
     async makeRoom() {
       await Promise.all(
@@ -120,6 +119,8 @@ export function createWorkspace(given: Given, modules: AppModule[]) {
   given.lifetime.addEventListener('abort', () => {
     foreground.remove();
     stopWatchingConnection();
+    // Its timers would hold this person's data in memory for minutes more.
+    dispatch(copiesApi.util.resetApiState());
   });
 
   return {services, store, dispatch, getState, wake};
