@@ -39,7 +39,11 @@ export class ErpClient {
       {
         url: routeUrl(this.connection.baseUrl(), route, parts),
         method: route.method,
-        data: parts.body,
+        // Handed an object, axios would drop an eForm's answer whose key is "constructor".
+        ...(parts.body !== undefined && {
+          data: JSON.stringify(parts.body),
+          headers: {'Content-Type': 'application/json'},
+        }),
         signal,
       },
       reply => this.read(route, reply),
@@ -60,7 +64,7 @@ export class ErpClient {
         method: route.method,
         data: await files.toForm(route.filePart, file),
         // Only the platform knows the multipart boundary.
-        headers: {'Content-Type': false},
+        headers: {'Content-Type': null},
         // Listening to progress is what lets a slow upload outlast the 30 seconds.
         onProgress: () => {},
         ...transfer,
