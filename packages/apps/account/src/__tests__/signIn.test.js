@@ -1,18 +1,89 @@
 import {screen} from '@testing-library/react-native';
-import {openTab, setUpApp} from '../../../../../test/app';
+import {openTab, press, setUpApp} from '../../../../../test/app';
+import {phone} from '../../../../../test/native/phone';
+import {onSignIn} from './steps';
 
 const app = setUpApp();
 
-test('an unknown code stays on Company Connect', async () => {
+const INACTIVE = 'Your account is not active; contact your administrator.';
+
+test.each([' demo ', 'erp.demo.example', 'https://ERP.demo.example/'])(
+  '%j finds the company',
+  async typed => {
+    await app.launch();
+    await app.connect(typed);
+    expect(await screen.findByText('Harbourline Engineering')).toBeVisible();
+  },
+);
+
+test.each([
+  ['NOPE', 'Unknown company'],
+  ['nomobile', 'Mobile access not enabled'],
+  ['  ', 'Enter your company code or server address.'],
+])('%j stays on Company Connect with "%s"', async (typed, message) => {
   await app.launch();
-  await app.connect('NOPE');
-  expect(await screen.findByText('Unknown company')).toBeVisible();
+  await app.connect(typed);
+  expect(await screen.findByText(message)).toBeVisible();
+  await app.restart();
   expect(screen.getByRole('button', {name: 'Continue'})).toBeVisible();
 });
 
-test('the session outlives a restart', async () => {
+test.each([
+  [{kind: 'loseRequest'}, /Check your connection/],
+  [{kind: 'captivePortal'}, /Check your connection/],
+  [{kind: 'status', status: 503}, /having trouble/],
+])(
+  'a resolver that fails with %j is not "Unknown company"',
+  async (fault, message) => {
+    await app.office.addFault({route: 'resolver', ...fault});
+    await app.launch();
+    await app.connect();
+    expect(await screen.findByText(message)).toBeVisible();
+    await press('Continue');
+    await onSignIn();
+  },
+);
+
+test.each([
+  ['the login page', 'Inactive account', () => {}],
+  [
+    'the API',
+    'Employee',
+    () =>
+      app.office.addFault({
+        route: 'getProfile',
+        kind: 'status',
+        status: 403,
+        reason: 'accountInactive',
+      }),
+  ],
+])(
+  'an account that %s calls inactive does not get in',
+  async (_, account, arrange) => {
+    await arrange();
+    await app.launch();
+    await app.connect();
+    await app.signIn(account);
+    expect(await screen.findByText(INACTIVE)).toBeVisible();
+    await app.restart();
+    await onSignIn();
+  },
+);
+
+test('the session outlives a restart, with no connection too', async () => {
   await app.open('Employee');
+  phone.setConnection({online: false});
   await app.restart();
   await openTab('Profile');
-  expect(await screen.findByText('Employee number')).toBeVisible();
+  expect(await screen.findByText('E-2317')).toBeVisible();
+});
+
+test('a keychain that cannot be read yet costs nothing', async () => {
+  await app.open('Employee');
+  phone.lockKeychain();
+  await app.restart();
+  await screen.findByText('The app could not open its storage');
+  phone.lockKeychain(false);
+  await press('Retry');
+  expect(await screen.findByRole('tab', {name: /^Requests/})).toBeVisible();
 });

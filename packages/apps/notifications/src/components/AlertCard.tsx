@@ -14,18 +14,16 @@ export const AlertCard = memo(function Alert({alert}: {alert: AlertRecord}) {
     <Card
       tone={read ? 'neutral' : 'primary'}
       onPress={() => dispatch(openAlert(alert))}>
-      <Row wrap spread>
-        <Text variant={read ? 'body' : 'strong'} numberOfLines={3}>
-          {title}
-        </Text>
-        {!read && <Badge tone="primary" label={t('unread')} />}
-      </Row>
+      <Text variant={read ? 'body' : 'strong'}>{title}</Text>
       {body !== '' && (
         <Text variant="small" numberOfLines={3}>
           {body}
         </Text>
       )}
-      <IconLine icon={KINDS[kind].icon} text={t(`${kind}.when`, {time})} />
+      <Row wrap spread>
+        <IconLine icon={KINDS[kind].icon} text={t(`${kind}.when`, {time})} />
+        {!read && <Badge tone="primary" label={t('unread')} />}
+      </Row>
     </Card>
   );
 });
