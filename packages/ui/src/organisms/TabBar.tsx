@@ -50,6 +50,12 @@ export function Tab({
       aria-selected={selected}
       onPress={onPress}
       style={styles.tab}>
+      <Text
+        variant="caption"
+        tone={tone ?? 'muted'}
+        maxFontSizeMultiplier={1.1}>
+        {label}
+      </Text>
       <View style={[styles.pill, selected && styles.selected]}>
         <Icon name={icon} size={20} tone={tone} />
         {count > 0 && (
@@ -64,12 +70,6 @@ export function Tab({
           </Text>
         )}
       </View>
-      <Text
-        variant="caption"
-        tone={tone ?? 'muted'}
-        maxFontSizeMultiplier={1.1}>
-        {label}
-      </Text>
     </Touchable>
   );
 }
@@ -83,6 +83,9 @@ const useStyles = themedStyles(({surface, shadow, primary, solid}) => ({
     boxShadow: shadow,
   },
   tab: {
+    // The label comes first, as it does when spoken.
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
     flexGrow: 1,
     minWidth: '20%',
     alignItems: 'center',
