@@ -13,6 +13,7 @@ import {
   Row,
   Screen,
   showToast,
+  Text,
 } from '@companion/ui';
 import {useState} from 'react';
 import {t} from '../i18n';
@@ -81,13 +82,20 @@ export function DraftDetail({draft, navigation}: DraftDetailProps) {
       <HeaderPanel title={kind.label} onBack={navigation.goBack} />
       <Page>
         {isUnstored && <Notice tone="danger" message={t('draft.unstored')} />}
-        {!isSending && (unconfirmed || setback) ? (
+        {!isSending && unconfirmed && (
+          <Notice announced tone="waiting" message={t('draft.unconfirmedHint')}>
+            {setback ? (
+              <Text variant="small" tone="waiting">
+                {setback}
+              </Text>
+            ) : null}
+          </Notice>
+        )}
+        {!isSending && !unconfirmed && setback ? (
           <Notice
             announced
-            tone={unconfirmed ? 'waiting' : 'danger'}
-            message={[setback, unconfirmed && t('draft.unconfirmedHint')]
-              .filter(Boolean)
-              .join(' ')}
+            tone="danger"
+            message={t('submit.failed', {reason: setback})}
           />
         ) : null}
         <Panel tone={standing.tone}>

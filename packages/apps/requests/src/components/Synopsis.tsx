@@ -21,7 +21,7 @@ export function Synopsis({
   return (
     <>
       <Row wrap spread>
-        <Text variant={large ? 'heading' : 'title'} style={styles.lead}>
+        <Text variant={large ? 'title' : 'strong'} style={styles.lead}>
           {title || kind.label}
         </Text>
         {figure ? (
@@ -36,7 +36,7 @@ export function Synopsis({
       </Row>
       <IconLine
         icon={standing.icon}
-        tone={standing.tone}
+        tone={large ? standing.tone : undefined}
         text={standing.sentence}
       />
     </>

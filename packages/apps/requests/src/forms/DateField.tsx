@@ -17,7 +17,7 @@ export const TypedDateField = (props: DateFieldProps) => (
     autoCorrect={false}
     autoCapitalize="none"
     enterKeyHint="done"
-    placeholder={t('date.pattern')}
+    placeholder={t('date.example', {date: formatDate(today())})}
     {...props}
   />
 );

@@ -102,7 +102,13 @@ export function FormFrame<Values>({
         }
       />
       <Page ref={page}>
-        {setback ? <Notice announced tone="danger" message={setback} /> : null}
+        {setback ? (
+          <Notice
+            announced
+            tone="danger"
+            message={t('submit.failed', {reason: setback})}
+          />
+        ) : null}
         {children}
         {isLargeText && saveButton}
       </Page>

@@ -75,5 +75,5 @@ export function RequestsScreen() {
 }
 
 const styles = StyleSheet.create({
-  kind: {maxWidth: '50%', marginEnd: space.m, marginTop: space.s},
+  kind: {maxWidth: '50%', marginEnd: space.m, marginVertical: 6},
 });

@@ -28,6 +28,9 @@ import {takeReply} from './replies';
 
 const {actions} = draftsSlice;
 
+// Bytes count as sent once they leave the app, well before the ERP has them.
+const UNTIL_ANSWERED = 0.95;
+
 /**
  * After `offline` and `notSubmitted` the ERP does not have it, and the draft can be edited.
  * After `unconfirmed` it may. `ignored` is a second tap, or a draft that is gone.
@@ -54,7 +57,7 @@ const uploadFiles =
     const uris = new Map<string, string>();
     for (const file of kept) {
       const onProgress = (bytes: number, total = file.size) => {
-        const share = Math.min(1, bytes / (total || 1));
+        const share = Math.min(UNTIL_ANSWERED, bytes / (total || 1));
         dispatch(
           actions.sending({
             localId,
@@ -64,6 +67,7 @@ const uploadFiles =
       };
       uris.set(file.id, (await services.client.upload(file, {onProgress})).uri);
     }
+    dispatch(actions.sending({localId, uploaded: 1}));
     return uris;
   };
 
@@ -93,9 +97,8 @@ const lock =
   };
 
 const unlock =
-  (draft: Draft, reason: string): AppThunk<Promise<Outcome>> =>
+  (draft: Draft, setback: string): AppThunk<Promise<Outcome>> =>
   async dispatch => {
-    const setback = t('submit.failed', {reason});
     await dispatch(storeDraft({...draft, unconfirmed: undefined, setback}));
     return 'notSubmitted';
   };

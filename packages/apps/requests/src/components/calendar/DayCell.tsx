@@ -104,6 +104,7 @@ const useStyles = themedStyles(({primary, neutral, solid}) => ({
   last: {end: '50%'},
   face: {
     width: FACE,
+    maxWidth: '94%',
     height: FACE,
     borderRadius: 12,
     alignItems: 'center',

@@ -72,7 +72,7 @@ export const eform = defineKind({
   }),
   summarise(payload) {
     const first = answered(payload).find(
-      ({answer}) => typeof answer === 'string',
+      ({field}) => field.type === 'text' || field.type === 'choice',
     );
     return {
       title: payload.templateTitle,

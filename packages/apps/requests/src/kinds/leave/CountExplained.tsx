@@ -70,7 +70,7 @@ export const CountExplained = memo(function Explanation({
         <IconLine
           icon="returnToWork"
           text={t(`back.${back.part}`, {
-            date: formatDate(back.date, 'dddd D MMM YYYY'),
+            date: formatDate(back.date, 'ddd D MMM YYYY'),
           })}
         />
       )}

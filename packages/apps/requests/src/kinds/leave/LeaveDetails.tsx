@@ -1,3 +1,4 @@
+import {startsAtNoon} from '@companion/contract';
 import {formatDate} from '@companion/core';
 import {Facts} from '../../components/Facts';
 import type {PayloadOf} from '../Kind';
@@ -5,11 +6,12 @@ import {formatDays} from './cautions';
 import {t} from './i18n';
 
 export function LeaveDetails({payload}: {payload: PayloadOf<'leave'>}) {
+  const isHalf = {start: startsAtNoon(payload), end: payload.endHalf};
   const dayOf = (end: 'start' | 'end') => {
     const date =
       payload[`${end}Date`] &&
       formatDate(payload[`${end}Date`], 'ddd D MMM YYYY');
-    return date && payload[`${end}Half`] ? t(`${end}.halfDay`, {date}) : date;
+    return date && isHalf[end] ? t(`${end}.halfDay`, {date}) : date;
   };
   return (
     <Facts

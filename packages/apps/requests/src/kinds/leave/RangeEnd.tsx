@@ -30,7 +30,7 @@ export const RangeEnd = memo(function EndOfRange({
   touch,
 }: RangeEndProps) {
   return (
-    <Column gap="xs" style={useLargeText() ? styles.stacked : styles.beside}>
+    <Column gap="s" style={useLargeText() ? styles.stacked : styles.beside}>
       <TypedDateField
         label={t(end)}
         value={text}
@@ -40,9 +40,7 @@ export const RangeEnd = memo(function EndOfRange({
       />
       {isHalf !== undefined && (
         <Toggle
-          label={t('half')}
-          hint={isHalf ? t(`${end}.halfHint`) : undefined}
-          fullLabel={t(`${end}.half`)}
+          label={t(`${end}.half`)}
           value={isHalf}
           disabled={!canHalve}
           onChange={next => change({[`${end}Half`]: next})}

@@ -12,7 +12,8 @@ import {t} from './i18n';
 import type {Reckoning} from './reckoning';
 import type {LeaveValues} from './values';
 
-export const formatDays = (count: number) => t('days', {count});
+export const formatDays = (count: number) =>
+  t('days', {count}).replace('-', '−');
 
 function shortfallOf({periods}: LeaveCharge) {
   const period = periods.find(({after}) => after !== null && after < 0);

@@ -1,0 +1,277 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import fc from 'fast-check';
+import {setUpApp} from '../../../../../test/app';
+import {phone} from '../../../../../test/native/phone';
+import {KINDS} from '../kinds';
+import {
+  callsTo,
+  choose,
+  daysAfter,
+  field,
+  filedRequest,
+  fill,
+  letter,
+  makeDraft,
+  openDraft,
+  sees,
+  seesNo,
+  startForm,
+  tap,
+} from './steps';
+
+const line = (amount, id = amount) => ({
+  id,
+  date: '2 Jan 2026',
+  category: 'Meals',
+  amount,
+  description: '',
+});
+
+describe('a typed amount', () => {
+  const {check, toPayload, fromPayload} = KINDS.expense;
+  const options = {categories: ['Meals'], currencies: ['EUR', 'JPY']};
+  const claim = (amounts, currency = 'EUR') => ({
+    title: 'Lunch',
+    currency,
+    lines: amounts.map(amount => line(amount)),
+  });
+  const sent = values => toPayload(values, {uriOf: () => undefined});
+
+  test.each([
+    ...['12.5', '12,50', ' 12.50 ', '١٢٫٥٠', '۱۲٫۵'].map(typed => [
+      typed,
+      '12.50',
+    ]),
+    ...['1,234.50', '1.234,50', '1 234,50'].map(typed => [typed, '1234.50']),
+  ])('"%s" is claimed as %s', (typed, amount) => {
+    expect(check(claim([typed]), options)).toEqual({});
+    expect(sent(claim([typed]))).toMatchObject({
+      total: amount,
+      lines: [{amount}],
+    });
+  });
+
+  test.each([
+    ['1,234', 'EUR', /Write it as in 1234 or 1\.23/],
+    ['1.235', 'EUR', /Write it as in 1234 or 1\.23/],
+    ['0.125', 'EUR', /at most 2 decimals/],
+    ['100.50', 'JPY', /JPY has no decimals/],
+    ['0', 'EUR', /more than 0/],
+    ['-5', 'EUR', /more than 0/],
+    ['1e3', 'EUR', /digits only/],
+    ['12abc', 'EUR', /digits only/],
+    ['1,23,4.5', 'EUR', /Check the commas/],
+    ['', 'EUR', /Enter an amount/],
+  ])('"%s" in %s is refused', (typed, currency, sentence) => {
+    expect(check(claim([typed], currency), options)).toEqual({
+      'lines[0].amount': {
+        label: 'Amount, line 1',
+        message: expect.stringMatching(sentence),
+      },
+    });
+  });
+
+  test('adds up exactly, and survives a copy to a new draft', () => {
+    const written = cents =>
+      `${Math.floor(cents / 100)}.${String(cents % 100).padStart(2, '0')}`;
+    fc.assert(
+      fc.property(
+        fc.array(fc.integer({min: 1, max: 1e9}), {minLength: 1, maxLength: 50}),
+        cents => {
+          const payload = sent(claim(cents.map(written)));
+          expect(payload.total).toBe(
+            written(cents.reduce((sum, one) => sum + one)),
+          );
+          expect(sent(fromPayload(payload))).toEqual(payload);
+        },
+      ),
+      {seed: 5, numRuns: 25},
+    );
+  });
+
+  test('from the ERP is never rounded', () => {
+    expect(
+      KINDS.expense.summarise({
+        title: '',
+        currency: 'KWD',
+        total: '1.255',
+        lines: [],
+      }).figure,
+    ).toBe('KWD 1.255');
+  });
+});
+
+describe('in the app', () => {
+  const app = setUpApp();
+
+  test('a return is offered once for each approved leave, and again after a rejection', async () => {
+    const {payload: leave} = await app.office.request({
+      id: 'employee-leave-approved',
+    });
+    await app.open('Employee');
+    await startForm('Return to work');
+    await fill('Return date', daysAfter(leave.startDate, -1));
+    await sees(/^That is before the leave began/);
+    await fill('Return date', leave.startDate);
+    await tap('Submit');
+    const {id, payload} = await filedRequest(app);
+    expect(payload).toMatchObject({
+      leaveRequestId: 'employee-leave-approved',
+      returnDate: leave.startDate,
+    });
+
+    await tap('Back');
+    await startForm('Return to work');
+    await sees('You have no approved leave that still needs a return.');
+    expect(field('Submit')).toBeDisabled();
+
+    await tap('Back');
+    await app.office.decideRequest({
+      id,
+      action: 'reject',
+      comment: 'Wrong day',
+    });
+    await startForm('Return to work');
+    await seesNo(/^You have no approved leave/);
+    await choose('Leave', 'employee-leave-approved');
+    await tap('Submit');
+    await sees('Withdraw');
+    expect((await app.office.ledger()).requests).toHaveLength(2);
+  });
+
+  test('an eForm checks each field by its definition, whatever its key', async () => {
+    await app.office.editTemplate({
+      id: 'letter',
+      fields: [
+        {key: 'a.b', label: 'Code', type: 'text', required: true, max: 3},
+        {key: 'x[0]', label: 'Copies', type: 'number', required: true, max: 3},
+        {key: 'constructor', label: 'Price', type: 'number', required: false},
+        {key: 'a', label: 'Agreed', type: 'checkbox', required: true},
+      ],
+    });
+    await app.open('Employee');
+    await startForm('eForm');
+    await choose('Form', 'letter');
+    await fill('Code', 'ABCD');
+    await fill('Copies', '4');
+    await fill('Price (optional)', '1,234');
+    await tap('Submit');
+    await sees('Use at most 3 characters. This has 4.');
+    await sees('Enter at most 3.');
+    await sees(/^That could be thousands or decimals/);
+    await sees('Tick this to go on.');
+    expect(await callsTo(app, 'submitRequest')).toEqual([]);
+
+    await fill('Code', ' 999 ');
+    await fill('Copies', '0');
+    await fill('Price (optional)', '١٢٫٥');
+    await tap('Agreed');
+    await tap('Submit');
+    expect((await filedRequest(app)).payload.values).toEqual({
+      'a.b': '999',
+      'x[0]': 0,
+      constructor: 12.5,
+      a: true,
+    });
+  });
+
+  test('a draft keeps its answers when its template changes, and is checked again', async () => {
+    await app.open('Employee');
+    const localId = await makeDraft(app, 'eform', letter());
+    const to = {
+      key: 'to',
+      label: 'Addressed to',
+      type: 'text',
+      required: true,
+      max: 5,
+    };
+    const purpose = {
+      key: 'purpose',
+      label: 'Purpose',
+      type: 'choice',
+      required: true,
+      options: ['Loan'],
+    };
+    await app.office.editTemplate({id: 'letter', fields: [to, purpose]});
+    await openDraft('eform', localId);
+    expect(await screen.findByLabelText('Addressed to')).toHaveDisplayValue(
+      'The embassy',
+    );
+    await tap('Submit');
+    await sees('Use at most 5 characters. This has 11.');
+    await sees('That choice is no longer offered. Choose another.');
+
+    await tap('Back');
+    await app.office.editTemplate({
+      id: 'letter',
+      fields: [{key: 's', label: 'Signature', type: 'ink', required: true}],
+    });
+    await openDraft('eform', localId);
+    await sees(/^This app cannot show the required question “Signature”/);
+    expect(field('Submit')).toBeDisabled();
+  });
+
+  test('a claim totals as it is typed, and sends its receipt at no more than 2 MB', async () => {
+    await app.open('Employee');
+    await openDraft(
+      'expense',
+      await makeDraft(app, 'expense', {
+        title: 'Sweets',
+        currency: 'EUR',
+        lines: [line('9'), line('0.10')],
+      }),
+    );
+    await tap('Add a line');
+    await fill('Amount, line 3', 'x');
+    await sees('Total, 1 line left out');
+    await tap('Remove line 1');
+    await tap('Remove line');
+    await sees('Use digits only, as in 12.50.');
+    await fill('Amount, line 2', '0,2');
+    await sees('EUR 0.30');
+
+    phone.setNextPhoto({errorCode: 'permission'});
+    await tap('Camera, line 2');
+    await sees(/^The app is not allowed to use the camera/);
+    phone.setNextPhoto({name: 'till.jpg', bytes: Buffer.alloc(9_000_000, 1)});
+    await tap('Photos, line 2');
+    await sees('till.jpg');
+    await tap('Submit');
+    await sees('Category, line 2: Choose one.');
+    await choose('Category, line 2', 'Other');
+    await tap('Submit');
+    const {payload} = await filedRequest(app);
+    const [upload] = (await app.office.ledger()).uploads;
+    expect(upload.size).toBeLessThanOrEqual(2_000_000);
+    expect(payload).toMatchObject({
+      total: '0.30',
+      lines: [
+        {amount: '0.10'},
+        {amount: '0.20', receiptUri: expect.stringContaining(upload.id)},
+      ],
+    });
+  });
+
+  test('a claim stops at 50 lines, and a keystroke draws no other line and no row behind', async () => {
+    await app.open('Employee');
+    const lines = Array.from({length: 50}, (_, index) =>
+      line('1', String(index)),
+    );
+    await openDraft(
+      'expense',
+      await makeDraft(app, 'expense', {title: 'Trip', currency: 'EUR', lines}),
+    );
+    await sees('A claim holds at most 50 lines.');
+    const others = [
+      field('Amount, line 1'),
+      field('Amount, line 49'),
+      ...screen.getAllByTestId('card', {includeHiddenElements: true}),
+    ];
+    const before = others.map(({props}) => props);
+    fireEvent.changeText(field('Amount, line 50'), '2,5');
+    await sees('EUR 51.50');
+    expect(
+      others.filter(({props}, index) => props !== before[index]),
+    ).toHaveLength(0);
+  });
+});
