@@ -9,6 +9,8 @@ const reachingIn = ban(
   '@companion/*/**',
   '**/packages/**',
   '../**/src/**',
+  '../**/src',
+  '**/__tests__/**',
 );
 const notForPhones = ban(
   'Demo and preview code stays out of the app.',
@@ -36,7 +38,17 @@ const nativeLibraries = ban(
 const ONE_DOOR =
   'Only the pinned client in packages/core/src/network may reach the network.';
 const network = ban(ONE_DOOR, 'axios', 'react-native-webview');
-const everywhere = [reachingIn, notForPhones, nativeLibraries, network];
+const fetchers = {
+  ...ban(ONE_DOOR, 'react-native', 'react-native-svg', '@reduxjs/toolkit'),
+  importNames: ['Networking', 'SvgUri', 'SvgFromUri', 'fetchBaseQuery'],
+};
+const everywhere = [
+  reachingIn,
+  notForPhones,
+  nativeLibraries,
+  network,
+  fetchers,
+];
 
 const layer = (files, patterns) => ({
   files,
@@ -108,6 +120,13 @@ module.exports = {
       excludedFiles: ['**/__tests__/**', '*.web.*'],
       rules: {
         'no-console': 'error',
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: 'ImportExpression, CallExpression[callee.name="require"]',
+            message: 'Use a plain import, which the other rules can check.',
+          },
+        ],
         'no-restricted-globals': [
           'error',
           ...['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'].map(
@@ -139,7 +158,7 @@ module.exports = {
             property,
             message: NOT_IN_HERMES,
           })),
-          ...['global', 'globalThis'].flatMap(object =>
+          ...['global', 'globalThis', 'window', 'self'].flatMap(object =>
             ['fetch', 'XMLHttpRequest', 'WebSocket'].map(property => ({
               object,
               property,
