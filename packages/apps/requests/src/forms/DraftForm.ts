@@ -3,7 +3,7 @@ import type {FormikTouched} from 'formik';
 import type {DraftFile} from '../state/draftFiles';
 import type {Problems} from './rules';
 
-/** What a kind's form works with. `change`, `touch`, `retouch` and `keep` never change. */
+/** What a kind's form works with. Apart from `errorOf`, its functions never change. */
 export interface DraftForm<Values> {
   localId: string;
   title: string;

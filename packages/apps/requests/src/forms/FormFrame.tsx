@@ -1,21 +1,14 @@
 import {useAppSelector} from '@companion/core';
-import {
-  Button,
-  HeaderPanel,
-  IconButton,
-  Notice,
-  Page,
-  Row,
-  Screen,
-} from '@companion/ui';
+import {Notice, Page, Row, Screen} from '@companion/ui';
 import {useEffect, useRef, type PropsWithChildren, type ReactNode} from 'react';
 import type {ScrollView} from 'react-native';
 import {UploadProgress} from '../components/UploadProgress';
 import {useLargeText} from '../hooks/useLargeText';
 import {t} from '../i18n';
-import {selectDraft, selectIsSending} from '../state/draftsSlice';
+import {selectDraft} from '../state/draftsSlice';
 import type {DraftForm} from './DraftForm';
 import {FooterNote} from './FooterNote';
+import {FormHeader, SaveButton, SubmitButton} from './FormControls';
 import type {Problems} from './rules';
 
 interface FormFrameProps<Values> {
@@ -42,10 +35,8 @@ export function FormFrame<Values>({
   children,
 }: PropsWithChildren<FormFrameProps<Values>>) {
   const {localId} = form;
-  const exists = useAppSelector(state => Boolean(selectDraft(state, localId)));
   const setback = useAppSelector(state => selectDraft(state, localId)?.setback);
   const isUnstored = useAppSelector(state => state.drafts.unstored[localId]);
-  const isSending = useAppSelector(state => selectIsSending(state, localId));
   const isLargeText = useLargeText();
   const page = useRef<ScrollView>(null);
   useEffect(() => {
@@ -56,11 +47,10 @@ export function FormFrame<Values>({
 
   const problem = form.isAttempted && !isBlocked && sentenceOf(form.problems);
   const saveButton = (
-    <Button
+    <SaveButton
+      localId={localId}
       grow={!isLargeText}
-      label={t('form.save')}
-      disabled={isSending}
-      onPress={form.saveAndClose}
+      saveAndClose={form.saveAndClose}
     />
   );
   return (
@@ -75,31 +65,19 @@ export function FormFrame<Values>({
           <UploadProgress localId={localId} />
           <Row>
             {!isLargeText && saveButton}
-            <Button
-              grow
-              look="solid"
-              label={t('form.submit')}
-              busy={isSending}
-              disabled={isBlocked && !isSending}
-              onPress={form.submit}
+            <SubmitButton
+              localId={localId}
+              isBlocked={isBlocked}
+              submit={form.submit}
             />
           </Row>
         </>
       }>
-      <HeaderPanel
+      <FormHeader
+        localId={localId}
         title={form.title}
-        onBack={form.close}
-        actions={
-          exists && (
-            <IconButton
-              icon="trash"
-              tone="neutral"
-              label={t('delete.confirm')}
-              disabled={isSending}
-              onPress={form.askToDelete}
-            />
-          )
-        }
+        close={form.close}
+        askToDelete={form.askToDelete}
       />
       <Page ref={page}>
         {setback ? (

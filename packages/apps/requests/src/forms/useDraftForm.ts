@@ -114,12 +114,12 @@ export function useDraftForm({
       [dispatch, localId],
     ),
     submit: formik.submitForm,
-    async saveAndClose() {
+    saveAndClose: useCallback(async () => {
       if (await save(latest.current)) {
         showToast({message: t('form.saved')});
         close();
       }
-    },
+    }, [save, close]),
     close,
     askToDelete,
   };

@@ -24,7 +24,7 @@ export interface FormProps<Values, Setup> {
   setup: Setup;
 }
 
-export interface PayloadSources {
+interface PayloadSources {
   peek<Value extends object, Arg>(
     resource: Resource<Value, Arg>,
     arg: Arg,

@@ -6,7 +6,7 @@ import {
 } from '@companion/core';
 import {HeaderPanel, Screen} from '@companion/ui';
 import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState} from 'react';
+import {useCallback, useEffect, useState} from 'react';
 import {DeleteDraftSheet} from '../components/DeleteDraftSheet';
 import {useDraftForm} from '../forms/useDraftForm';
 import {KINDS} from '../kinds';
@@ -22,7 +22,7 @@ function OpenForm({route, navigation, setup}: Props & {setup: object}) {
     localId,
     setup,
     close: navigation.goBack,
-    askToDelete: () => setDeleting(true),
+    askToDelete: useCallback(() => setDeleting(true), []),
   });
   const {Form} = KINDS[kind];
   return (

@@ -3,6 +3,7 @@ import {formatDate} from '@companion/core';
 import {Button, Divider, IconLine, Panel, Row, Text} from '@companion/ui';
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useAfterPaint} from '../../hooks/useAfterPaint';
 import {BalanceFigures} from './BalanceFigures';
 import {formatDays} from './cautions';
 import {lineOfRun, runsOf, totalsOf, type CountLine} from './countLines';
@@ -31,8 +32,7 @@ function Line({what, when, cost}: CountLine) {
   );
 }
 
-/** Which days are counted and why, what that does to the balance, and when work starts again. */
-export const CountExplained = memo(function Explanation({
+const Explanation = memo(function CountAndBalance({
   reckoning,
 }: {
   reckoning: Reckoning;
@@ -77,6 +77,12 @@ export const CountExplained = memo(function Explanation({
     </Panel>
   );
 });
+
+/** Which days are counted and why, what that does to the balance, and when work starts again. */
+export function CountExplained({reckoning}: {reckoning: Reckoning}) {
+  // The duration line and the calendar answer a tap. This can follow.
+  return <Explanation reckoning={useAfterPaint(reckoning)} />;
+}
 
 const styles = StyleSheet.create({
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 170},

@@ -1,7 +1,7 @@
 import type {BookedLeave, LeaveType} from '@companion/contract';
 import {formatDate, useResource} from '@companion/core';
 import {Notice, Panel, Row} from '@companion/ui';
-import {useCallback, useDeferredValue, useEffect} from 'react';
+import {useCallback, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
 import {bookedLeave} from '../../api/setup';
 import {FormFrame} from '../../forms/FormFrame';
@@ -45,8 +45,6 @@ export function LeaveForm({
   }, [refresh]);
 
   const reckoning = useReckoning(values, type);
-  // The line and the calendar answer the tap. The rest can follow in the next frame.
-  const settled = useDeferredValue(reckoning);
   const cautions = cautionsOf(reckoning, values, problems, booked);
   const {startDate, endDate, startHalf, endHalf} = reckoning.range;
   const hasStrayHalf =
@@ -70,7 +68,7 @@ export function LeaveForm({
         <LeaveTypeSelect
           types={types}
           value={values.leaveTypeId}
-          date={settled.range.startDate}
+          date={startDate}
           change={change}
         />
         <LeaveCalendar
@@ -100,7 +98,7 @@ export function LeaveForm({
       {cautions.warnings.slice(cautions.blocker ? 0 : 1).map(warning => (
         <Notice key={warning} announced tone="waiting" message={warning} />
       ))}
-      <CountExplained reckoning={settled} />
+      <CountExplained reckoning={reckoning} />
       <Grounds
         reason={values.reason}
         reasonError={problems.reason?.message}

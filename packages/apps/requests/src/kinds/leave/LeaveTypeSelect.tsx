@@ -1,6 +1,7 @@
 import {chargeLeave, type LeaveType} from '@companion/contract';
 import {Select} from '@companion/ui';
 import {memo} from 'react';
+import {useAfterPaint} from '../../hooks/useAfterPaint';
 import {formatDays} from './cautions';
 import {t} from './i18n';
 
@@ -20,7 +21,7 @@ function labelOf(type: LeaveType, date: string) {
     : t('type.unlimited', {name});
 }
 
-export const LeaveTypeSelect = memo(function TypeSelect({
+const TypeSelect = memo(function BalancesOn({
   types,
   value,
   date,
@@ -38,3 +39,7 @@ export const LeaveTypeSelect = memo(function TypeSelect({
     />
   );
 });
+
+export function LeaveTypeSelect(props: LeaveTypeSelectProps) {
+  return <TypeSelect {...props} date={useAfterPaint(props.date)} />;
+}
