@@ -66,7 +66,7 @@ const inCoreExcept = allowed => [
 
 const NOT_IN_HERMES = 'Hermes does not have this.';
 const PHONE_CODE = [
-  'index.js',
+  './index.js',
   'src/**',
   'packages/{contract,ui,core}/src/**',
   'packages/apps/*/src/**',

@@ -1,9 +1,5 @@
-const {expect, signIn, test} = require('./support');
+const {button, card, chip, expect, signIn, test} = require('./support');
 
-const card = (page, text) =>
-  page.getByTestId('card').filter({hasText: text, visible: true});
-const button = (page, name) => page.getByRole('button', {name, exact: true});
-const segment = (page, name) => page.getByRole('radio', {name});
 const drawnPage = (page, number) =>
   page.locator(`[data-drawn][aria-label="Page ${number}"]`);
 
@@ -56,7 +52,7 @@ test('acceptance 7: a rejection needs a comment, and shows it under Rejected', a
     page.locator('#announcements [aria-label="PO-10482 rejected"]'),
   ).toBeAttached();
   await expect(card(page, 'PO-10482')).toHaveCount(0);
-  await segment(page, 'Rejected').click();
+  await chip(page, 'Rejected').click();
   await expect(card(page, 'PO-10482')).toContainText(
     'Over budget this quarter',
   );
@@ -82,7 +78,7 @@ test('acceptance 8: an offline approval is queued, outlives a restart, and is se
 
   await setOffline(false);
   await expect(card(page, 'INV-20931')).toHaveCount(0);
-  await segment(page, 'Approved').click();
+  await chip(page, 'Approved').click();
   await expect(card(page, 'INV-20931')).toContainText('Approved today');
   expect((await office.ledger()).decisions).toMatchObject([
     {itemId: 'inv-20931', action: 'approve'},
@@ -115,7 +111,7 @@ test('history loads as it is scrolled, and keeps its place', async ({
 }) => {
   await office.reset({history: 200});
   await signIn(page);
-  await segment(page, 'Approved').click();
+  await chip(page, 'Approved').click();
   const farRow = card(page, /-9991\d/).first();
   await page.mouse.move(200, 500);
   await expect(async () => {
@@ -127,20 +123,20 @@ test('history loads as it is scrolled, and keeps its place', async ({
   await row.click();
   await button(page, 'Back').click();
   await expect(row).toBeInViewport();
-  await segment(page, 'Pending').click();
-  await segment(page, 'Approved').click();
+  await chip(page, 'Pending').click();
+  await chip(page, 'Approved').click();
   await expect(row).toBeInViewport();
 });
 
 test('pulling the list down refreshes it', async ({page, office}) => {
   await signIn(page);
-  await expect(segment(page, 'Pending 12')).toBeVisible();
+  await expect(chip(page, 'Pending 12')).toBeVisible();
   await office.decideElsewhere({id: 'po-10482'});
   await page.mouse.move(5, 220);
   await page.mouse.down();
   await page.mouse.move(5, 400);
   await page.mouse.up();
-  await expect(segment(page, 'Pending 11')).toBeVisible();
+  await expect(chip(page, 'Pending 11')).toBeVisible();
   await expect(card(page, 'PO-10482')).toHaveCount(0);
 });
 

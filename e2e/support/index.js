@@ -34,4 +34,11 @@ const test = base.extend({
   ],
 });
 
-module.exports = {chooseAccount, connect, expect, signIn, test};
+module.exports = {
+  ...require('./locators'),
+  chooseAccount,
+  connect,
+  expect,
+  signIn,
+  test,
+};

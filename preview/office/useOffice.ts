@@ -10,7 +10,7 @@ const RESTARTED =
 export const office = createOffice(location.origin);
 
 /** Runs a command and says what came of it. */
-export type Act = (command: () => Promise<string>) => void;
+type Act = (command: () => Promise<string>) => void;
 
 export interface PanelProps {
   state: OfficeState;

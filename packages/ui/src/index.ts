@@ -33,9 +33,10 @@ export {ScreenInFront, Sheet} from './organisms/Sheet';
 export {Tab, TabBar} from './organisms/TabBar';
 export {hideToast, showToast, Toasts} from './organisms/Toasts';
 export {announce} from './platform/announce';
-export {useTextScale} from './platform/textScale';
+
 export type {IconName} from './theme/icons';
 export {radius, space, TOUCH_TARGET} from './theme/metrics';
 export type {Tone} from './theme/palettes';
 export {themedStyles, ThemeProvider, usePalette} from './theme/theme';
 export {useAnnouncement} from './useAnnouncement';
+export {useLargeText} from './useLargeText';

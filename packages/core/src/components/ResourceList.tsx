@@ -3,6 +3,7 @@ import {
   Notice,
   space,
   Spinner,
+  useLargeText,
   type CardListProps,
 } from '@companion/ui';
 import type {ReactElement, ReactNode} from 'react';
@@ -46,17 +47,21 @@ export function ResourceList<Row>({
   const unreadable =
     pages?.reduce((sum, page) => sum + page.unreadable, 0) ?? 0;
   const hasMore = Boolean(pages?.at(-1)?.nextCursor);
+  const loading = !first && !standsAlone && <Loading {...view} />;
+  const freshness = first && (failure || !isOnline) && (
+    <Freshness
+      fetchedAt={first.fetchedAt}
+      failure={failure}
+      onRetry={refresh}
+    />
+  );
+  // It stays in sight above the list, unless it would take most of the screen.
+  const scrollsAway = useLargeText() && freshness;
 
   return (
     <>
-      {first && (failure || !isOnline) && (
-        <View style={styles.inset}>
-          <Freshness
-            fetchedAt={first.fetchedAt}
-            failure={failure}
-            onRetry={refresh}
-          />
-        </View>
+      {freshness && !scrollsAway && (
+        <View style={styles.inset}>{freshness}</View>
       )}
       <CardList
         {...list}
@@ -67,8 +72,9 @@ export function ResourceList<Row>({
           setScrolledFar(nativeEvent.contentOffset.y > FAR_DOWN)
         }
         ListHeaderComponent={
-          notices || unreadable > 0 ? (
+          scrollsAway || notices || unreadable > 0 ? (
             <View style={styles.inset}>
+              {scrollsAway}
               {notices}
               {unreadable > 0 && (
                 <Notice
@@ -80,13 +86,11 @@ export function ResourceList<Row>({
           ) : undefined
         }
         ListEmptyComponent={
-          (first || standsAlone) && !hasMore && unreadable === 0
-            ? empty
-            : undefined
+          loading || (!hasMore && unreadable === 0 ? empty : undefined)
         }
         ListFooterComponent={
           <View style={styles.inset}>
-            {!first && !standsAlone && <Loading {...view} />}
+            {rows.length > 0 && loading}
             {moreFailure ? (
               <Notice
                 tone="waiting"

@@ -134,6 +134,8 @@ const useStyles = themedStyles(({line, neutral}) => ({
   words: {flex: 1, paddingTop: space.xs},
   spaced: {paddingBottom: space.l},
   comment: {
+    // A paragraph follows its own direction.
+    textAlign: 'auto',
     marginTop: space.s,
     paddingHorizontal: space.m,
     paddingVertical: space.s,

@@ -15,7 +15,6 @@ function showBanner({id, title, body, data}: SystemNotification) {
   const open = element(
     'button',
     {
-      'aria-label': title,
       style: `${PLAIN_BUTTON}flex:1;padding:10px 16px;text-align:start;overflow-wrap:anywhere`,
     },
     element('strong', {style: 'display:block'}, title),

@@ -5,7 +5,7 @@ import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
 import {themedStyles, usePalette} from '../theme/theme';
 
-export interface ChipOption<Value> {
+interface ChipOption<Value> {
   value: Value;
   label: string;
   tone?: Tone;
@@ -75,10 +75,10 @@ export function Chips<Value extends string>({
 
 const useStyles = themedStyles(({line}) => ({
   scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.l},
-  row: {flexGrow: 1, gap: 6, paddingHorizontal: space.l},
+  row: {flexGrow: 1, gap: space.xs, paddingHorizontal: space.l},
   target: {flexGrow: 1, justifyContent: 'center'},
   chip: {
-    paddingHorizontal: 10,
+    paddingHorizontal: space.s,
     paddingVertical: 7,
     borderWidth: 2,
     borderRadius: radius.pill,

@@ -32,7 +32,7 @@ export function Notice({
   const isProblem = tone === 'danger' || tone === 'waiting';
   return (
     <View style={[styles.notice, {backgroundColor: usePalette()[tone].fill}]}>
-      <Row style={styles.words}>
+      <Row style={[styles.words, Boolean(children) && styles.wholeWidth]}>
         <Icon name={icon ?? (isProblem ? 'alert' : 'info')} tone={tone} />
         <Column grow gap="xs">
           <Text variant="small" tone={tone}>
@@ -62,4 +62,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     gap: 10,
   },
+  wholeWidth: {flexBasis: '100%'},
 });

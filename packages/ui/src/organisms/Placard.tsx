@@ -33,7 +33,7 @@ export function Placard({
           {message}
         </Text>
       )}
-      {children}
+      {children ? <Column style={styles.action}>{children}</Column> : null}
     </Column>
   );
 }
@@ -41,7 +41,10 @@ export function Placard({
 const styles = StyleSheet.create({
   placard: {
     alignItems: 'center',
-    paddingHorizontal: space.m,
+    maxWidth: 420,
+    alignSelf: 'center',
+    paddingHorizontal: space.l,
     paddingVertical: space.xl,
   },
+  action: {minWidth: 180, marginTop: space.xs},
 });

@@ -5,7 +5,7 @@ import {
   type ApprovalTab,
 } from '@companion/contract';
 import {STATUS_LOOK, useAppSelector} from '@companion/core';
-import {Chips, SearchField} from '@companion/ui';
+import {Chips, SearchField, useLargeText} from '@companion/ui';
 import {useState} from 'react';
 import {useDebouncedCallback} from 'use-debounce';
 import {t} from '../i18n';
@@ -45,7 +45,7 @@ export function ApprovalFilters({tab, onTab, onSearch}: ApprovalFiltersProps) {
     <>
       <SearchField
         label={t('search.label')}
-        placeholder={t('search.placeholder')}
+        placeholder={t(useLargeText() ? 'search.short' : 'search.placeholder')}
         maxLength={MAX_SEARCH_LENGTH}
         value={text}
         onChangeText={type}

@@ -90,7 +90,7 @@ export function DecisionSheet({
       )}
       <Column gap="xs">
         {item.amount && (
-          <Text variant="heading" tone="primary">
+          <Text variant="heading" tone="primary" maxFontSizeMultiplier={1.4}>
             {amountOf(item)}
           </Text>
         )}

@@ -37,11 +37,12 @@ export function QueuedNotice({
               onPress: () => attempt(() => dispatch(cancelDecision(itemId))),
             }
       }>
-      {details.map(detail => (
-        <Text key={detail} variant="small" tone="primary">
-          {detail}
-        </Text>
-      ))}
+      {details.length > 0 &&
+        details.map(detail => (
+          <Text key={detail} variant="small" tone="primary">
+            {detail}
+          </Text>
+        ))}
     </Notice>
   );
 }

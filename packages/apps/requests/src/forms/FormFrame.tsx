@@ -1,9 +1,8 @@
 import {useAppSelector} from '@companion/core';
-import {Notice, Page, Row, Screen} from '@companion/ui';
+import {Notice, Page, Row, Screen, useLargeText} from '@companion/ui';
 import {useEffect, useRef, type PropsWithChildren, type ReactNode} from 'react';
 import type {ScrollView} from 'react-native';
 import {UploadProgress} from '../components/UploadProgress';
-import {useLargeText} from '../hooks/useLargeText';
 import {t} from '../i18n';
 import {selectDraft} from '../state/draftsSlice';
 import type {DraftForm} from './DraftForm';

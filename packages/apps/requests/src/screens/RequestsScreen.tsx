@@ -1,12 +1,19 @@
 import {statusSchema, type RequestKind} from '@companion/contract';
 import {STATUS_LOOK} from '@companion/core';
-import {Chips, HeaderPanel, Panes, Screen, Select, space} from '@companion/ui';
+import {
+  Chips,
+  HeaderPanel,
+  Panes,
+  Screen,
+  Select,
+  space,
+  useLargeText,
+} from '@companion/ui';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {NewRequestButton} from '../components/NewRequestButton';
 import {DraftPane, RequestPane, type Chip} from '../components/RequestPane';
 import {useDraftsOnShow} from '../hooks/useDraftsOnShow';
-import {useLargeText} from '../hooks/useLargeText';
 import {t} from '../i18n';
 import {KIND_NAMES, KINDS} from '../kinds';
 import type {Draft} from '../state/draftsSlice';

@@ -93,7 +93,7 @@ const useStyles = themedStyles(({primary, neutral, solid}) => ({
   cell: {
     alignSelf: 'stretch',
     minWidth: 0,
-    minHeight: 44,
+
     alignItems: 'center',
     justifyContent: 'center',
   },

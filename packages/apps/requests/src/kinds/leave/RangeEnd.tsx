@@ -1,7 +1,6 @@
-import {Column, Toggle} from '@companion/ui';
+import {Column, Toggle, useLargeText} from '@companion/ui';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
-import {useLargeText} from '../../hooks/useLargeText';
 import {TypedDateField} from '../../forms/DateField';
 import type {DraftForm} from '../../forms/DraftForm';
 import {t} from './i18n';
