@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 const NEEDS_BABEL = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
@@ -17,6 +19,8 @@ const shared = {
 
 module.exports = {
   testTimeout: 30_000,
+  // The tests spend much of their time waiting for the demo ERP, so no core is held back.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {
       ...shared,

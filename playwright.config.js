@@ -1,3 +1,4 @@
+const {availableParallelism} = require('node:os');
 const {defineConfig} = require('@playwright/test');
 const {launchOptions, PHONE} = require('./e2e/support/browser');
 
@@ -5,6 +6,7 @@ module.exports = defineConfig({
   testDir: 'e2e',
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
+  workers: Math.min(availableParallelism(), 3),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   expect: {timeout: 10_000},

@@ -34,3 +34,6 @@ jest.mock('react-native-safe-area-context', () =>
 jest.mock('react-native-get-random-values', () => ({}));
 
 global.FormData = require('./PhoneFormData');
+
+// Every call in flight listens to the session's one signal, which only Node warns about.
+require('node:events').setMaxListeners(0);

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import {setMaxListeners} from 'node:events';
+
 import {approver} from '../approver';
 import {mishaps, pick, recover} from '../mishaps';
 import {requester} from '../requester';
@@ -32,8 +32,6 @@ function reporter({failed, numRuns: run, errorInstance}) {
 
 let world;
 beforeAll(async () => {
-  // Every call in flight listens to the session's one signal.
-  setMaxListeners(0);
   world = await createWorld();
   jest.useFakeTimers({
     doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'],
