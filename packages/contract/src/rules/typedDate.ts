@@ -1,9 +1,14 @@
 import moment from 'moment';
-import {isCalendarDate} from './calendarDays';
+import {isCalendarDate, weekdayOf} from './calendarDays';
 import {plainTyping} from './typedText';
 
 export type DateProblem =
-  'required' | 'notADate' | 'ambiguous' | 'noSuchDay' | 'yearOutOfRange';
+  | 'required'
+  | 'notADate'
+  | 'ambiguous'
+  | 'noSuchDay'
+  | 'wrongWeekday'
+  | 'yearOutOfRange';
 
 export type DateReading =
   | {date: string; problem?: undefined}
@@ -18,6 +23,11 @@ const COMPACT = /^(\d{4})(\d\d)(\d\d)$/;
 const YEAR_LAST = /^(\d\d?) (\d\d?) (\d{4})$/;
 const DAY_THEN_NAME = /^(\d\d?) ?([a-z]{3,}) ?(\d{4})$/;
 const NAME_THEN_DAY = /^([a-z]{3,}) ?(\d\d?) (\d{4})$/;
+const WORD_FIRST = /^([a-z]{3,}) (.+)$/;
+
+const english = moment.localeData('en');
+const indexOfName = (names: string[], start: string) =>
+  names.findIndex(name => name.toLowerCase().startsWith(start));
 
 function dateOf(year = '', month = '', day = ''): DateReading {
   if (Number(year) < FIRST_YEAR || Number(year) > LAST_YEAR) {
@@ -28,10 +38,7 @@ function dateOf(year = '', month = '', day = ''): DateReading {
 }
 
 function namedDate(year = '', name = '', day = ''): DateReading {
-  const index = moment
-    .localeData('en')
-    .months()
-    .findIndex(month => month.toLowerCase().startsWith(name));
+  const index = indexOfName(english.months(), name);
   return index < 0
     ? {problem: 'notADate'}
     : dateOf(year, String(index + 1), day);
@@ -46,18 +53,7 @@ function dayAndMonthInEitherOrder(year = '', one = '', other = '') {
   return monthFirst.date ? monthFirst : dayFirst;
 }
 
-/** A typed date as `YYYY-MM-DD`. It never guesses between day and month, or a century. */
-export function readDate(text: string): DateReading {
-  const plain = plainTyping(text);
-  if (plain === '') {
-    return {problem: 'required'};
-  }
-  const words = (plain ?? '')
-    .toLowerCase()
-    .replace(/(\d)(st|nd|rd|th)\b/, '$1')
-    .replace(/[-/., 年月日년월일]+/g, ' ')
-    .trim();
-
+function dateIn(words: string): DateReading {
   let parts = YEAR_FIRST.exec(words) ?? COMPACT.exec(words);
   if (parts) {
     return dateOf(parts[1], parts[2], parts[3]);
@@ -74,4 +70,27 @@ export function readDate(text: string): DateReading {
   return parts
     ? namedDate(parts[3], parts[1], parts[2])
     : {problem: 'notADate'};
+}
+
+/** A typed date as `YYYY-MM-DD`. It never guesses between day and month, or a century. */
+export function readDate(text: string): DateReading {
+  const plain = plainTyping(text);
+  if (plain === '') {
+    return {problem: 'required'};
+  }
+  const words = (plain ?? '')
+    .toLowerCase()
+    .replace(/(\d)(st|nd|rd|th)\b( of\b)?/, '$1')
+    .replace(/[-/., 年月日년월일]+/g, ' ')
+    .trim();
+
+  const [, name, rest = ''] = WORD_FIRST.exec(words) ?? [];
+  const weekday = name ? indexOfName(english.weekdays(), name) : -1;
+  if (weekday < 0) {
+    return dateIn(words);
+  }
+  const reading = dateIn(rest);
+  return reading.date && weekdayOf(reading.date) % 7 !== weekday
+    ? {problem: 'wrongWeekday'}
+    : reading;
 }

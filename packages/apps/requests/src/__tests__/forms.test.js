@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import {setUpApp} from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
 import {KINDS} from '../kinds';
+import {formatDays} from '../kinds/leave/cautions';
 import {
   callsTo,
   choose,
@@ -99,6 +100,11 @@ describe('a typed amount', () => {
       }).figure,
     ).toBe('KWD 1.255');
   });
+});
+
+test('an accrued balance is shown without its binary noise', () => {
+  expect(formatDays(25 / 12)).toBe('2.083 days');
+  expect(formatDays(2.3 - 1.3)).toBe('1 day');
 });
 
 describe('in the app', () => {

@@ -132,6 +132,24 @@ test('a withdrawal moves the row between chips and frees the balance, with no li
   await seesNo(/^Pending: |overlaps/);
 });
 
+test('a filter that has never loaded still follows a withdrawal', async () => {
+  await app.open('Employee');
+  await sees('Annual leave');
+  await app.office.addFault({
+    kind: 'loseRequest',
+    route: 'listRequests',
+    count: 'always',
+  });
+  await tap('Pending');
+  await tapText('Annual leave');
+  await tap('Withdraw');
+  await tap('Withdraw request');
+  await sees('Request withdrawn');
+  await tap('Back');
+  await sees('Client workshop in Antwerp');
+  await seesNo('Annual leave');
+});
+
 describe('drafts stored in format 1', () => {
   async function openWith(entries) {
     await app.open('Employee');

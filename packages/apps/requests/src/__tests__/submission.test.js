@@ -1,4 +1,4 @@
-import {files} from '@companion/core';
+import {files, pickers} from '@companion/core';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {foreground, setOnline, setUpApp} from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
@@ -94,6 +94,92 @@ test('only the ERP’s refusal unlocks it', async () => {
   await fill('Addressed to (optional)', 'The bank');
   await tap('Submit');
   expect((await filedRequest(app)).payload.values.to).toBe('The bank');
+});
+
+test('a refused retry does not unlock a draft whose first attempt arrived', async () => {
+  await openLetter();
+  await act(() => app.session.sync());
+  await app.office.addFault({
+    kind: 'status',
+    status: 403,
+    route: 'listRequests',
+    count: 'always',
+  });
+  await fault('loseReply');
+  await tap('Submit');
+  await sees('Not confirmed');
+
+  const refuse = () => fault('status', {status: 403, detail: 'Not now.'});
+  await refuse();
+  await tap('Try again');
+  await sees(/Not now\./);
+  expect(screen.queryByLabelText('Edit')).toBeNull();
+
+  await app.office.clearFaults();
+  await refuse();
+  await tap('Try again');
+  expect((await filedRequest(app)).payload.values.to).toBe('The embassy');
+});
+
+test('a disk too full to forget a draft neither hides its request nor claims a deletion', async () => {
+  const filed = await openLetter();
+  const other = await makeDraft(app, 'eform', letter('The bank'));
+  jest
+    .spyOn(workspaceOf(app).services.stores.unsent, 'remove')
+    .mockImplementation(() => {
+      throw new Error('Full');
+    });
+  await tap('Submit');
+  expect((await filedRequest(app)).localId).toBe(filed);
+
+  await openRequest(other);
+  await tap('Delete');
+  await tapText('Delete draft');
+  await sees(/storage is full/);
+  await seesNo('Draft deleted');
+  await openRequest(other);
+  await sees('The bank');
+});
+
+describe('while a file is still being copied', () => {
+  async function attachSlowly() {
+    await app.open('Employee');
+    await startForm('Expense claim');
+    await fill('Title', 'Taxi');
+    await choose('Category, line 1', 'Travel');
+    await fill('Amount, line 1', '20');
+    phone.setNextPhoto({name: 'taxi.jpg', bytes: Buffer.alloc(100, 1)});
+    const photo = await pickers.photo('library', 1000);
+    let arrive;
+    jest
+      .spyOn(pickers, 'photo')
+      .mockReturnValueOnce(new Promise(resolve => (arrive = resolve)));
+    await tap('Photos, line 1');
+    return () => act(async () => arrive(photo));
+  }
+
+  test('Submit waits for it, and says so', async () => {
+    const finish = await attachSlowly();
+    expect(field('Submit')).toBeDisabled();
+    await sees('Attaching the file…');
+    await finish();
+    await sees('taxi.jpg');
+    await tap('Submit');
+    expect((await filedRequest(app)).payload.lines[0].receiptUri).toBeTruthy();
+  });
+
+  test('what is typed after reopening the draft is not overwritten', async () => {
+    const finish = await attachSlowly();
+    await tap('Back');
+    await tapText('Taxi');
+    await tap('Edit');
+    await fill('Title', 'Taxi home');
+    await finish();
+    const stored = () => JSON.stringify(phone.stores());
+    await waitFor(() => expect(stored()).toContain('taxi.jpg'));
+    expect(stored()).toContain('Taxi home');
+    await sees('taxi.jpg');
+  });
 });
 
 test('offline it stays a draft, and is never sent on its own', async () => {

@@ -1,4 +1,9 @@
-import {useAppDispatch, useAppSelector} from '@companion/core';
+import {
+  describeFailure,
+  failureOf,
+  useAppDispatch,
+  useAppSelector,
+} from '@companion/core';
 import {ConfirmSheet, showToast} from '@companion/ui';
 import {t} from '../i18n';
 import {deleteDraft} from '../state/drafts';
@@ -22,8 +27,17 @@ export function DeleteDraftSheet({
   function confirm() {
     onClose();
     onDeleted();
-    void dispatch(deleteDraft(localId));
-    showToast({message: t('delete.done'), tone: 'neutral', icon: 'trash'});
+    dispatch(deleteDraft(localId)).then(
+      () =>
+        showToast({message: t('delete.done'), tone: 'neutral', icon: 'trash'}),
+      error =>
+        showToast({
+          message: t('delete.failed', {
+            reason: describeFailure(failureOf(error)),
+          }),
+          tone: 'danger',
+        }),
+    );
   }
   return (
     <ConfirmSheet

@@ -75,16 +75,12 @@ export const RequestPane = memo(function Requests({
   drafts,
   isShown,
 }: PaneProps & {status?: Status; isShown: boolean}) {
-  const dispatch = useAppDispatch();
   const view = useResource(requestList, {status, kind}, {active: isShown});
   const unreadableNotice = useUnreadableNotice();
 
   // Until a filter has a copy of its own, the unfiltered list stands in.
-  const isLoaded = view.pages !== undefined;
-  const standIn = useMemo(
-    () => (isLoaded ? undefined : dispatch(requestList.peek(EVERY_REQUEST))),
-    [dispatch, isLoaded],
-  );
+  const unfiltered = useResource(requestList, EVERY_REQUEST, {active: false});
+  const standIn = view.pages ? undefined : unfiltered.pages;
   const requests = useMemo(
     () =>
       view.pages

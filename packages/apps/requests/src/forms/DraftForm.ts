@@ -12,6 +12,8 @@ export interface DraftForm<Values> {
   touched: FormikTouched<Values>;
   /** Submit has been tried. */
   isAttempted: boolean;
+  /** A file is on its way into the form, which would be submitted without it. */
+  isAttaching: boolean;
   /** A field's problem, once the user has left the field or tried to submit. */
   errorOf(field: string): string | undefined;
 
@@ -22,7 +24,10 @@ export interface DraftForm<Values> {
   retouch(
     update: (touched: FormikTouched<Values>) => FormikTouched<Values>,
   ): void;
-  keep(picked: PickedFile): Promise<DraftFile>;
+  /** Stores a file with the draft, once it is picked. */
+  keep(
+    picking: Promise<PickedFile | undefined>,
+  ): Promise<DraftFile | undefined>;
 
   submit(): void;
   saveAndClose(): void;

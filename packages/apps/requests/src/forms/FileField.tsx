@@ -18,6 +18,7 @@ import {
 import {useState} from 'react';
 import {t} from '../i18n';
 import {isKept, type DraftFile} from '../state/draftFiles';
+import type {DraftForm} from './DraftForm';
 
 export interface FileSource {
   icon: IconName;
@@ -32,7 +33,7 @@ interface FileFieldProps {
   file: DraftFile | undefined;
   sources: FileSource[];
   maxBytes: number;
-  keep(picked: PickedFile): Promise<DraftFile>;
+  keep: DraftForm<object>['keep'];
   onChange(file: DraftFile | undefined): void;
 }
 
@@ -63,15 +64,20 @@ export function FileField({
   const [picking, setPicking] = useState<string>();
   const [error, setError] = useState<string>();
 
+  async function pickFrom(source: FileSource) {
+    const picked = await source.pick();
+    const problem = picked && problemWith(picked, maxBytes);
+    setError(problem);
+    return problem ? undefined : picked;
+  }
+
   async function attach(source: FileSource) {
     setPicking(source.label);
     setError(undefined);
     try {
-      const picked = await source.pick();
-      const problem = picked && problemWith(picked, maxBytes);
-      setError(problem);
-      if (picked && !problem) {
-        onChange(await keep(picked));
+      const kept = await keep(pickFrom(source));
+      if (kept) {
+        onChange(kept);
       }
     } catch (thrown) {
       setError(

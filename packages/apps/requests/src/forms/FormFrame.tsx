@@ -61,12 +61,15 @@ export function FormFrame<Values>({
           {isUnstored && (
             <FooterNote tone="danger" text={t('draft.unstored')} />
           )}
+          {form.isAttaching && (
+            <FooterNote tone="neutral" text={t('file.attaching')} />
+          )}
           <UploadProgress localId={localId} />
           <Row>
             {!isLargeText && saveButton}
             <SubmitButton
               localId={localId}
-              isBlocked={isBlocked}
+              isBlocked={isBlocked || form.isAttaching}
               submit={form.submit}
             />
           </Row>

@@ -1,8 +1,8 @@
 import type {RequestKind} from '@companion/contract';
-import {useAppDispatch} from '@companion/core';
+import {useAppDispatch, useAppSelector} from '@companion/core';
 import {showToast} from '@companion/ui';
 import {getIn, useFormik} from 'formik';
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {t} from '../i18n';
 import {KINDS} from '../kinds';
@@ -29,11 +29,16 @@ export function useDraftForm({
 }: Opening): Form {
   const dispatch = useAppDispatch();
   const {blank, check, label} = KINDS[kind];
-  const [initialValues] = useState(
+  const stored = useAppSelector(state => selectDraft(state, localId)?.values);
+  const [initialValues] = useState(() => stored ?? blank(setup));
+  // Two changes can come before one render, and a file can arrive after its form has closed.
+  const latest = useCallback(
     () =>
       dispatch((_, getState) => selectDraft(getState(), localId)?.values) ??
-      blank(setup),
+      initialValues,
+    [dispatch, localId, initialValues],
   );
+  const [filesAwaited, setFilesAwaited] = useState(0);
   const save = useCallback(
     (values: object) => dispatch(saveDraft({localId, kind, values})),
     [dispatch, localId, kind],
@@ -45,9 +50,9 @@ export function useDraftForm({
     validateOnChange: false,
     validateOnBlur: false,
     validate: values => check(values, setup),
-    async onSubmit(values) {
+    async onSubmit() {
       Keyboard.dismiss();
-      const isStored = save(values);
+      const isStored = save(latest());
       const outcome = await dispatch(submitDraft(localId));
       if (outcome === 'submitted') {
         showToast({message: t('submit.done')});
@@ -71,20 +76,24 @@ export function useDraftForm({
   } = formik;
   const problems = useMemo(() => check(values, setup), [check, values, setup]);
 
-  // Two changes can come before one render.
-  const latest = useRef(values);
+  useEffect(() => {
+    if (stored && stored !== values) {
+      void setValues(latest());
+    }
+  }, [stored, values, latest, setValues]);
+
   const change = useCallback<Form['change']>(
     update => {
       if (dispatch(isEditable(localId))) {
-        latest.current =
+        const next =
           typeof update === 'function'
-            ? update(latest.current)
-            : {...latest.current, ...update};
-        void setValues(latest.current);
-        void save(latest.current);
+            ? update(latest())
+            : {...latest(), ...update};
+        void setValues(next);
+        void save(next);
       }
     },
-    [dispatch, localId, save, setValues],
+    [dispatch, localId, latest, save, setValues],
   );
 
   return {
@@ -94,6 +103,7 @@ export function useDraftForm({
     problems,
     touched,
     isAttempted: submitCount > 0,
+    isAttaching: filesAwaited > 0,
     errorOf: field =>
       submitCount > 0 || getIn(touched, field)
         ? problems[field]?.message
@@ -109,17 +119,25 @@ export function useDraftForm({
         })),
       [setFormikState],
     ),
-    keep: useCallback(
-      picked => dispatch(keepFile(localId, picked)),
+    keep: useCallback<Form['keep']>(
+      async picking => {
+        setFilesAwaited(count => count + 1);
+        try {
+          const picked = await picking;
+          return picked && (await dispatch(keepFile(localId, picked)));
+        } finally {
+          setFilesAwaited(count => count - 1);
+        }
+      },
       [dispatch, localId],
     ),
     submit: formik.submitForm,
     saveAndClose: useCallback(async () => {
-      if (await save(latest.current)) {
+      if (await save(latest())) {
         showToast({message: t('form.saved')});
         close();
       }
-    }, [save, close]),
+    }, [save, latest, close]),
     close,
     askToDelete,
   };

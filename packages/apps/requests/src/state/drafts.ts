@@ -83,6 +83,7 @@ export const storeDraft =
 export const isEditable =
   (localId: string): AppThunk<boolean> =>
   (_, getState) =>
+    !getState().drafts.endings[localId] &&
     !selectIsSending(getState(), localId) &&
     !selectDraft(getState(), localId)?.unconfirmed;
 
@@ -110,33 +111,34 @@ export const saveDraft =
     return isStored;
   };
 
-const endDraft =
-  (ending: Parameters<typeof actions.ended>[0]): AppThunk<Promise<void>> =>
-  (dispatch, _, services) => {
-    storedDrafts.remove(services, ending.localId);
-    dispatch(actions.ended(ending));
-    return discardFiles(services, ending.localId);
-  };
-
-/** One that is being sent stays. */
+/** One that is being sent stays. Rejects, and keeps the draft, if the disk is too full to note that it is gone. */
 export const deleteDraft =
   (localId: string): AppThunk<Promise<void>> =>
-  async (dispatch, getState) => {
-    if (!selectIsSending(getState(), localId)) {
-      await dispatch(endDraft({localId}));
-    }
+  async (dispatch, getState, services) => {
+    await withRoom(services, () => {
+      if (!selectIsSending(getState(), localId)) {
+        storedDrafts.remove(services, localId);
+        dispatch(actions.ended({localId}));
+        return discardFiles(services, localId);
+      }
+    });
   };
 
 /** A request that the ERP has takes the place of the draft that it came from. */
 export const replaceDrafts =
   (requests: FiledRequest[]): AppThunk =>
-  (dispatch, getState) => {
+  (dispatch, getState, services) => {
     for (const {id, localId, kind, payload} of requests) {
       const draft = localId && selectDraft(getState(), localId);
       if (draft) {
         const sent = draft.unconfirmed?.payload;
         const remark = sent && KINDS[kind].remarkOn?.(sent, payload);
-        void dispatch(endDraft({localId, requestId: id, remark}));
+        // One that stays on the disk is locked there, and is replaced again in the next run.
+        withRoom(services, () => storedDrafts.remove(services, localId)).catch(
+          () => {},
+        );
+        dispatch(actions.ended({localId, requestId: id, remark}));
+        void discardFiles(services, localId);
       }
     }
   };

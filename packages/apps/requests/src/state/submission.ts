@@ -12,6 +12,7 @@ import {
   files,
   markStale,
   type AppThunk,
+  type Failure,
 } from '@companion/core';
 import {copyOf} from '../api/setup';
 import {t} from '../i18n';
@@ -103,36 +104,61 @@ const unlock =
     return 'notSubmitted';
   };
 
-const send =
-  (draft: Draft, body: Submission): AppThunk<Promise<Outcome>> =>
-  async (dispatch, getState, {client}) => {
-    let request: FiledRequest;
-    try {
-      request = await client.call(routes.submitRequest, {body});
-    } catch (error) {
-      const failure = failureOf(error);
-      const setback = describeFailure(failure);
-      // A proxy's refusal of a retry says nothing about the attempt before it.
-      if (
-        failure.kind === 'refused' &&
-        (failure.problem || !draft.unconfirmed)
-      ) {
-        dispatch(markStale('leave', 'setup'));
-        return dispatch(unlock(draft, setback));
-      }
-      const locked = selectDraft(getState(), draft.localId);
-      if (!locked) {
-        return 'submitted';
-      }
-      await dispatch(storeDraft({...locked, setback}));
-      dispatch(markStale('requests'));
-      return 'unconfirmed';
-    }
+const accept =
+  ({localId}: Draft, request: FiledRequest): AppThunk<Outcome> =>
+  dispatch => {
     // In this order, a kill in between leaves both and not neither.
     dispatch(takeReply(request));
-    dispatch(replaceDrafts([{...request, localId: draft.localId}]));
+    dispatch(replaceDrafts([{...request, localId}]));
     return 'submitted';
   };
+
+const leaveLocked =
+  ({localId}: Draft, setback: string): AppThunk<Promise<Outcome>> =>
+  async (dispatch, getState) => {
+    const locked = selectDraft(getState(), localId);
+    if (!locked) {
+      return 'submitted';
+    }
+    await dispatch(storeDraft({...locked, setback}));
+    dispatch(markStale('requests'));
+    return 'unconfirmed';
+  };
+
+const takeFailure =
+  (draft: Draft, failure: Failure): AppThunk<Promise<Outcome>> =>
+  async (dispatch, _, {client}) => {
+    const setback = describeFailure(failure);
+    if (failure.kind !== 'refused') {
+      return dispatch(leaveLocked(draft, setback));
+    }
+    // A retry can be refused though the attempt before it arrived, and edits would then be lost.
+    // Only the ERP's own refusal, and then its list, can rule that out.
+    if (draft.unconfirmed) {
+      const latest =
+        failure.problem &&
+        (await client
+          .call(routes.listRequests, {query: {kind: draft.kind}})
+          .catch(() => undefined));
+      if (!latest) {
+        return dispatch(leaveLocked(draft, setback));
+      }
+      const filed = latest.items.find(row => row.localId === draft.localId);
+      if (filed) {
+        return dispatch(accept(draft, filed));
+      }
+    }
+    dispatch(markStale('leave', 'setup'));
+    return dispatch(unlock(draft, setback));
+  };
+
+const send =
+  (draft: Draft, body: Submission): AppThunk<Promise<Outcome>> =>
+  (dispatch, _, {client}) =>
+    client.call(routes.submitRequest, {body}).then(
+      request => dispatch(accept(draft, request)),
+      error => dispatch(takeFailure(draft, failureOf(error))),
+    );
 
 /** Submits a draft, or tries an unconfirmed one again. Nothing else ever sends one. */
 export const submitDraft =

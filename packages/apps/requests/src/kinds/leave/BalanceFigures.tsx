@@ -47,8 +47,6 @@ export function BalanceFigures({
   if (before === null || after === null) {
     return <IconLine icon="info" text={t('balance.unlimited')} />;
   }
-  // Accrued balances such as 2.3 are not exact in binary.
-  const left = Number((after - pending).toFixed(4));
   return (
     <Column gap="s">
       {from ? (
@@ -70,7 +68,7 @@ export function BalanceFigures({
           icon="waiting"
           text={t('balance.pending', {
             pending: formatDays(pending),
-            left: formatDays(left),
+            left: formatDays(after - pending),
           })}
         />
       )}
