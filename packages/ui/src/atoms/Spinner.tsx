@@ -8,6 +8,8 @@ export function Spinner({label = t('loading')}: {label?: string}) {
     <ActivityIndicator
       accessible
       aria-label={label}
+      // A phone's indicator does not translate ARIA props.
+      accessibilityLabel={label}
       color={usePalette().primary.strong}
       size="large"
       style={styles.spinner}

@@ -1,13 +1,15 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
-  ScrollView,
   View,
+  type ScrollView,
   type ScrollViewProps,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FieldScroller} from '../platform/FieldScroller';
 import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/theme';
+import {useCramped} from '../useCramped';
 
 /** The frame of a screen: clear of the notch in landscape, and of the keyboard. */
 export function Screen({
@@ -16,6 +18,7 @@ export function Screen({
 }: PropsWithChildren<{footer?: ReactNode}>) {
   const styles = useStyles();
   const {left, right, bottom} = useSafeAreaInsets();
+  const isCramped = useCramped();
   return (
     // Edge to edge, Android no longer resizes the window, so both platforms need the padding.
     <KeyboardAvoidingView
@@ -24,7 +27,11 @@ export function Screen({
       {children}
       {footer ? (
         <View
-          style={[styles.footer, {paddingBottom: Math.max(bottom, space.m)}]}>
+          style={[
+            styles.footer,
+            {paddingBottom: Math.max(bottom, space.m)},
+            isCramped && styles.away,
+          ]}>
           {footer}
         </View>
       ) : null}
@@ -36,11 +43,14 @@ export function Screen({
 export function Page({
   centered,
   ...props
-}: ScrollViewProps & {centered?: boolean; ref?: React.Ref<ScrollView>}) {
+}: Omit<ScrollViewProps, 'onLayout' | 'onScroll'> & {
+  centered?: boolean;
+  ref?: React.Ref<ScrollView>;
+}) {
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   return (
-    <ScrollView
+    <FieldScroller
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
@@ -77,4 +87,5 @@ const useStyles = themedStyles(({page, surface, shadow}) => ({
     backgroundColor: surface,
     boxShadow: shadow,
   },
+  away: {display: 'none'},
 }));

@@ -12,7 +12,6 @@ import {
   KeyboardAvoidingView,
   Modal,
   Pressable,
-  ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
@@ -21,8 +20,10 @@ import {Row} from '../atoms/Stack';
 import {Text} from '../atoms/Text';
 import {t} from '../i18n';
 import {IconButton} from '../molecules/IconButton';
+import {FieldScroller} from '../platform/FieldScroller';
 import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/theme';
+import {useCramped} from '../useCramped';
 
 const RISE = 48;
 
@@ -46,6 +47,7 @@ export function Sheet({
   const styles = useStyles();
   const isInFront = useContext(ScreenInFront);
   const {top, bottom} = useSafeAreaInsets();
+  const isCramped = useCramped();
   const [translateY] = useState(() => new Animated.Value(RISE));
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(reduced =>
@@ -94,13 +96,17 @@ export function Sheet({
               onPress={onClose}
             />
           </Row>
-          <ScrollView
+          <FieldScroller
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}>
             {children}
-          </ScrollView>
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          </FieldScroller>
+          {footer ? (
+            <View style={[styles.footer, isCramped && styles.away]}>
+              {footer}
+            </View>
+          ) : null}
         </Animated.View>
         <Pressable
           aria-hidden
@@ -137,4 +143,5 @@ const useStyles = themedStyles(({scrim, surface, line}) => ({
   title: {flex: 1},
   body: {gap: space.m, paddingHorizontal: space.l, paddingVertical: space.xs},
   footer: {gap: space.s, paddingHorizontal: space.l, paddingTop: space.m},
+  away: {display: 'none'},
 }));

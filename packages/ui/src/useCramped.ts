@@ -1,0 +1,19 @@
+import {useSyncExternalStore} from 'react';
+import {Dimensions, Keyboard} from 'react-native';
+
+const SHORT_WINDOW = 480;
+
+function subscribe(listener: () => void) {
+  const shown = Keyboard.addListener('keyboardDidShow', listener);
+  const hidden = Keyboard.addListener('keyboardDidHide', listener);
+  return () => {
+    shown.remove();
+    hidden.remove();
+  };
+}
+
+const isCramped = () =>
+  Keyboard.isVisible() && Dimensions.get('window').height < SHORT_WINDOW;
+
+/** Whether the keyboard, in landscape, leaves room for a field or a footer but not both. */
+export const useCramped = () => useSyncExternalStore(subscribe, isCramped);
