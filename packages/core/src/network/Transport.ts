@@ -7,7 +7,7 @@ import axios, {
 import {Buffer} from 'buffer';
 import {ErpError, failureOf} from './failure';
 import {parseUrl, type Trust} from './Trust';
-import {watchCall} from './watchCall';
+import {SILENCE_LIMIT_MS, watchCall} from './watchCall';
 import {watchKey} from './watchKey';
 
 /** Gives a usable access token. Told which one was rejected, it gives another. */
@@ -48,6 +48,8 @@ export interface Incoming {
 }
 
 const BEARER = 'Bearer ';
+// Android stops JavaScript's timers in the background, where one silent call would hold up every later sync.
+const PLATFORM_LIMIT_MS = SILENCE_LIMIT_MS + 5000;
 
 // XHR would otherwise send cookies, and on Android keep a disk cache that outlives sign-out.
 const http = axios.create({
@@ -164,6 +166,8 @@ export class Transport {
         url: url.href,
         signal: watch.signal,
         responseType: wantsBytes ? 'arraybuffer' : 'text',
+        // It counts the whole call, so it cannot apply to a file.
+        timeout: onProgress ? 0 : PLATFORM_LIMIT_MS,
         ...(onProgress && {
           [wantsBytes ? 'onDownloadProgress' : 'onUploadProgress']: progress,
         }),

@@ -1,7 +1,7 @@
 import {connectivity} from '../device/connectivity';
 import {ErpError, type Failure} from './failure';
 
-const SILENCE_LIMIT_MS = 30_000;
+export const SILENCE_LIMIT_MS = 30_000;
 
 /** Aborts a call that falls silent, loses its connection or is no longer wanted. `stopped` rejects with why. */
 export function watchCall(owners: (AbortSignal | undefined)[]) {

@@ -94,7 +94,8 @@ jest.doMock('react-native/Libraries/Network/RCTNetworking', () => ({
       return {remove: () => events.off(name, listener)};
     },
     sendRequest(method, _name, url, headers, data, ...rest) {
-      const [responseType, incremental, , onCreated, withCredentials] = rest;
+      const [responseType, incremental, timeout, onCreated, withCredentials] =
+        rest;
       onCreated(++lastId);
       send(lastId, {
         method,
@@ -103,6 +104,7 @@ jest.doMock('react-native/Libraries/Network/RCTNetworking', () => ({
         data,
         responseType,
         incremental,
+        timeout,
         withCredentials,
       });
     },

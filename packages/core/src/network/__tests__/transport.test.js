@@ -44,6 +44,17 @@ test('no call carries cookies or may be cached', () => {
   }
 });
 
+test('the platform limits a call too, for when timers are stopped, but not a file', async () => {
+  acme.answers['/a.pdf'] = reply => reply.end(PDF);
+  acme.answers['/api/files/f'] = json({uri: `https://${ERP}/f`});
+  await acme.getProfile();
+  await download();
+  await upload();
+  expect(network.attempts.slice(-3).map(({timeout}) => timeout)).toEqual([
+    35_000, 0, 0,
+  ]);
+});
+
 test('a JSON body is the same when it is sent again after a 401', async () => {
   acme.answers['/api/devices'] = reply => reply.writeHead(204).end();
   acme.expireToken();
