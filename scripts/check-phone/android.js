@@ -48,7 +48,12 @@ function androidProblems(read, libraries) {
       rule => rule.parent === parent && rule.domain === domain,
     );
 
+  const [, demoPort] = read('src/app.config.ts').match(/localhost:(\d+)/);
+
   return broken({
+    'The guide must forward the port that a debug build calls': read(
+      'docs/building-for-phones.md',
+    ).includes(`adb reverse tcp:${demoPort} tcp:${demoPort}`),
     ...Object.fromEntries([
       ...granted.map(name => [
         `The app does not need ${name}: remove it`,
