@@ -140,6 +140,18 @@ test('pulling the list down refreshes it', async ({page, office}) => {
   await expect(card(page, 'PO-10482')).toHaveCount(0);
 });
 
+test('in landscape, and offline, the list still has room for a whole card', async ({
+  page,
+  setOffline,
+}) => {
+  await signIn(page);
+  await card(page, 'INV-20931').waitFor();
+  await page.setViewportSize({width: 844, height: 390});
+  await setOffline(true);
+  await expect(page.getByText(/Last updated today/)).toBeVisible();
+  await expect(card(page, 'INV-20931')).toBeInViewport({ratio: 1});
+});
+
 test('a PDF can be zoomed, read in landscape and decided there', async ({
   page,
 }) => {

@@ -12,6 +12,7 @@ export {Loading} from './components/Loading';
 export {ResourceList} from './components/ResourceList';
 export {STATUS_LOOK} from './components/statusLook';
 export {Timeline, type TimelineEvent} from './components/Timeline';
+export {useShortWindow} from './components/useShortWindow';
 export {build} from './device/build';
 export {connectivity} from './device/connectivity';
 export {files} from './device/files';

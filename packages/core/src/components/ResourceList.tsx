@@ -14,6 +14,7 @@ import {describeFailure} from '../network/describeFailure';
 import {useOnline} from '../network/useOnline';
 import {Freshness} from './Freshness';
 import {Loading} from './Loading';
+import {useShortWindow} from './useShortWindow';
 
 const FAR_DOWN = 1500;
 
@@ -43,6 +44,7 @@ export function ResourceList<Row>({
 }: ResourceListProps<Row>) {
   const {pages, failure, moreFailure, refresh, loadMore, setScrolledFar} = view;
   const isOnline = useOnline();
+  const isShort = useShortWindow();
   const first = pages?.[0];
   const unreadable =
     pages?.reduce((sum, page) => sum + page.unreadable, 0) ?? 0;
@@ -56,7 +58,7 @@ export function ResourceList<Row>({
     />
   );
   // It stays in sight above the list, unless it would take most of the screen.
-  const scrollsAway = useLargeText() && freshness;
+  const scrollsAway = (useLargeText() || isShort) && freshness;
 
   return (
     <>

@@ -203,6 +203,54 @@ test('a refusal fails that decision only, and queue order survives a clock that 
   expect(await applied(app.office)).toMatchObject([{itemId: INVOICE.id}]);
 });
 
+test('a queue that is sent together is reported together, so that no success hides a failure', async () => {
+  await setOnline(false);
+  await decide(PO.number);
+  await decide(INVOICE.number);
+  await app.office.changeDocument({id: PO.id});
+  await setOnline(true);
+  await screen.findByText('1 of 2 decisions was not applied');
+  await press('View');
+  await screen.findByText('Routing');
+  expect(button('Approve')).toBeEnabled();
+});
+
+test('offline, the next open item is one tap away however many are queued above it', async () => {
+  await setOnline(false);
+  await decide(INVOICE.number);
+  await decide(PO.number);
+  await screen.findByText('2 decisions wait to be sent.');
+  await press('Carry on');
+  await screen.findByText('Routing');
+  expect(button('Approve')).toBeEnabled();
+});
+
+test('history on show is fetched once after the queue, not after each decision', async () => {
+  const historyCalls = async () =>
+    (await callsTo(app.office, 'listApprovals')).filter(({url}) =>
+      url.includes('approved'),
+    ).length;
+  await app.office.addFault({route: 'decide', kind: 'hold'});
+  for (const {docNumber} of (await app.office.state()).pending) {
+    await decide(docNumber);
+  }
+  await openSegment('Approved');
+  await expectHeld(app.office, 1);
+  const before = await historyCalls();
+  await app.office.release();
+  await screen.findByText('4 decisions sent');
+  await waitFor(async () => expect(await historyCalls()).toBe(before + 1));
+});
+
+test('a decision that a colleague made in my place names them', async () => {
+  await app.office.decideElsewhere({id: PO.id, by: 'Sam Deputy'});
+  await foreground();
+  await decide(INVOICE.number);
+  await openSegment('Approved');
+  await expectOnCard(PO.number, /^Approved by Sam Deputy, today/);
+  await expectOnCard(INVOICE.number, /^Approved today/);
+});
+
 test('a list that was asked for before a decision does not bring its row back', async () => {
   await app.office.addFault({route: 'listApprovals', kind: 'hold'});
   await app.office.decideElsewhere({id: INVOICE.id});
@@ -275,7 +323,7 @@ test('with no room to be made, the error shows and the comment stays', async () 
   expect(await callsTo(app.office, 'decide')).toEqual([]);
 });
 
-test('a decision stored in format 1 is sent, and a damaged one is reported and kept', async () => {
+test('a decision stored in format 1 is sent, and a damaged one is kept until it is dismissed', async () => {
   app.kill();
   phone.writeStore(
     unsentStore(),
@@ -291,4 +339,12 @@ test('a decision stored in format 1 is sent, and a damaged one is reported and k
     {itemId, clientId, action, comment, version},
   ]);
   expect(phone.stores()[unsentStore()]).toHaveProperty('decision/other');
+
+  await setOnline(false);
+  await decide(INVOICE.number);
+  await press('Dismiss');
+  await waitFor(() => expect(screen.queryByText(/is damaged/)).toBeNull());
+  await app.restart();
+  await expectOnCard(INVOICE.number, 'Queued');
+  expect(screen.queryByText(/is damaged/)).toBeNull();
 });

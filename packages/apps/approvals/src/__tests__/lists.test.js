@@ -13,6 +13,7 @@ import {
   callsTo,
   cards,
   expectHeld,
+  expectNoCard,
   expectOnCard,
   findCard,
   INVOICE,
@@ -166,6 +167,38 @@ describe('search', () => {
     expect(new Set(shownList().data.map(({status}) => status))).toEqual(
       new Set(['pending', 'approved', 'rejected']),
     );
+  });
+
+  test('offline, a past decision still opens long after the app was started', async () => {
+    await openSegment('Rejected');
+    await waitFor(() => expect(shownNumbers()).toHaveLength(8));
+    const [number] = shownNumbers();
+    await setOnline(false);
+    // Copies that nothing holds leave memory after five minutes, which here is at once.
+    const realTimeout = setTimeout;
+    global.setTimeout = (run, ms) => realTimeout(run, ms === 300_000 ? 0 : ms);
+    await app.restart();
+    await search(number);
+    await screen
+      .findByText(/Only what is saved on this phone was searched/)
+      .finally(() => (global.setTimeout = realTimeout));
+    await openItem(number);
+    expect(await screen.findByText('Routing')).toBeVisible();
+  });
+
+  test('offline, an item that has left Pending is not found as pending', async () => {
+    await openItem(PO.number);
+    await waitFor(() =>
+      expect(JSON.stringify(phone.stores())).toContain('approval/'),
+    );
+    await press('Back');
+    await app.office.withdrawDocument({id: PO.id});
+    await foreground();
+    await expectNoCard(PO.number);
+    await setOnline(false);
+    await search(PO.number);
+    await screen.findByText(/Only what is saved on this phone was searched/);
+    expect(shownNumbers()).toEqual([]);
   });
 
   test('a withdrawn item opens read-only', async () => {

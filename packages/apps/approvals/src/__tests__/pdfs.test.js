@@ -179,6 +179,38 @@ test('PDFs are fetched ahead only when unmetered, one at a time, and after the o
   expect(order.slice(0, 3)).toEqual([INVOICE.id, PO.id, INVOICE.id]);
 });
 
+describe('fetching ahead', () => {
+  beforeEach(() => app.office.reset({pending: 8, history: 0}));
+
+  test('goes on past a file that breaks off', async () => {
+    await app.office.addFault({route: 'pdf', kind: 'cutOff'});
+    await app.open();
+    await expectOnCard(PO.number, 'Ready offline');
+  });
+
+  test('gives a failing ERP a rest, and then starts with the files not yet tried', async () => {
+    const asked = async () =>
+      (await callsTo(app.office, 'pdf')).map(({url}) => url);
+    await app.office.addFault({
+      route: 'pdf',
+      kind: 'status',
+      status: 503,
+      count: 3,
+    });
+    await app.open();
+    await waitFor(async () => expect(await asked()).toHaveLength(3));
+    await openItem(PO.number);
+    await screen.findByText('Routing');
+    const failed = await asked();
+    expect(failed).toHaveLength(3);
+
+    await foreground();
+    await waitFor(async () =>
+      expect((await asked()).slice(4).slice(-3)).toEqual(failed),
+    );
+  });
+});
+
 test('eviction frees just enough, least recently used first and pending items last', () => {
   const file = fc.record({
     bytes: fc.integer({min: 1, max: 25}),

@@ -5,6 +5,7 @@ import {
   STATUS_LOOK,
   useAppSelector,
   useNow,
+  useServices,
 } from '@companion/core';
 import {Badge, Card, IconLine, Row, space, Text} from '@companion/ui';
 import {memo} from 'react';
@@ -29,6 +30,7 @@ export const ApprovalCard = memo(function ApprovalRow({
   namesStatus,
 }: ApprovalCardProps) {
   const now = useNow();
+  const {employee} = useServices();
   const item = useAppSelector(state => selectItem(state, row.id) ?? row);
   const decision = useAppSelector(state => selectDecision(state, row.id));
   const isSending = useAppSelector(state => state.outbox.sending === row.id);
@@ -41,7 +43,7 @@ export const ApprovalCard = memo(function ApprovalRow({
   const standing = standingOf(item, decision, isSending, now);
   const status = STATUS_LOOK[item.status];
   const amount = amountOf(item);
-  const outcome = outcomeOf(item, decision, now);
+  const outcome = outcomeOf(item, employee.displayName, now);
   const comment = decidingStep(item)?.comment;
   const fate = laterFate(item);
 

@@ -4,9 +4,10 @@ import {
   textLength,
   type ApprovalTab,
 } from '@companion/contract';
-import {STATUS_LOOK, useAppSelector} from '@companion/core';
-import {Chips, SearchField, useLargeText} from '@companion/ui';
+import {STATUS_LOOK, useAppSelector, useShortWindow} from '@companion/core';
+import {Chips, SearchField, space, useLargeText} from '@companion/ui';
 import {useState} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useDebouncedCallback} from 'use-debounce';
 import {t} from '../i18n';
 import {selectTabCounts} from '../state/selectors';
@@ -24,6 +25,7 @@ interface ApprovalFiltersProps {
 /** The typed text lives here, so that a keystroke draws nothing but the field. */
 export function ApprovalFilters({tab, onTab, onSearch}: ApprovalFiltersProps) {
   const counts = useAppSelector(selectTabCounts);
+  const isShort = useShortWindow();
   const [text, setText] = useState('');
   const searchSoon = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
 
@@ -42,25 +44,37 @@ export function ApprovalFilters({tab, onTab, onSearch}: ApprovalFiltersProps) {
   };
 
   return (
-    <>
-      <SearchField
-        label={t('search.label')}
-        placeholder={t(useLargeText() ? 'search.short' : 'search.placeholder')}
-        maxLength={MAX_SEARCH_LENGTH}
-        value={text}
-        onChangeText={type}
-      />
-      <Chips
-        label={t('tabs')}
-        options={TABS.map(value => ({
-          value,
-          label: STATUS_LOOK[value].label,
-          tone: STATUS_LOOK[value].tone,
-          count: counts?.[value],
-        }))}
-        selected={tab}
-        onSelect={choose}
-      />
-    </>
+    <View style={isShort ? styles.beside : styles.stacked}>
+      <View style={isShort && styles.half}>
+        <SearchField
+          label={t('search.label')}
+          placeholder={t(
+            useLargeText() ? 'search.short' : 'search.placeholder',
+          )}
+          maxLength={MAX_SEARCH_LENGTH}
+          value={text}
+          onChangeText={type}
+        />
+      </View>
+      <View style={isShort && styles.half}>
+        <Chips
+          label={t('tabs')}
+          options={TABS.map(value => ({
+            value,
+            label: STATUS_LOOK[value].label,
+            tone: STATUS_LOOK[value].tone,
+            count: counts?.[value],
+          }))}
+          selected={tab}
+          onSelect={choose}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  stacked: {gap: space.xs},
+  beside: {flexDirection: 'row', alignItems: 'center', gap: space.l},
+  half: {flex: 1},
+});

@@ -1,5 +1,5 @@
 import type {ApprovalItem} from '@companion/contract';
-import {formatTime, useAppSelector, useNow} from '@companion/core';
+import {formatTime, useAppSelector, useNow, useServices} from '@companion/core';
 import {Badge, Column, IconLine, Panel, Row, Text} from '@companion/ui';
 import type {PropsWithChildren} from 'react';
 import {t} from '../i18n';
@@ -14,9 +14,10 @@ export function ItemSummary({
   children,
 }: PropsWithChildren<{item: ApprovalItem; decision?: Decision}>) {
   const now = useNow();
+  const {employee} = useServices();
   const isSending = useAppSelector(state => state.outbox.sending === item.id);
   const standing = standingOf(item, decision, isSending, now);
-  const outcome = outcomeOf(item, decision, now);
+  const outcome = outcomeOf(item, employee.displayName, now);
   const fate = laterFate(item);
   return (
     <Panel tone={standing.tone}>

@@ -1,16 +1,13 @@
 import type {DecisionAction} from '@companion/contract';
-import {useAppDispatch} from '@companion/core';
+import {useAppDispatch, useShortWindow} from '@companion/core';
 import {HeaderPanel, Screen} from '@companion/ui';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
-import {useWindowDimensions} from 'react-native';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
 import {DecisionButtons, offersDecision} from './DecisionButtons';
 import {DecisionSheet} from './DecisionSheet';
 import {toastQueued} from './toasts';
-
-const SHORT_WINDOW = 480;
 
 interface ReviewScreenProps {
   review: Review;
@@ -28,7 +25,7 @@ export function ReviewScreen({
   const [action, setAction] = useState<DecisionAction>();
   const {item} = review;
   // In landscape, a footer would leave too little of the page.
-  const isShort = useWindowDimensions().height < SHORT_WINDOW;
+  const isShort = useShortWindow();
   const buttons = offersDecision(review) && (
     <DecisionButtons disabled={!review.canDecide} onChoose={setAction} />
   );

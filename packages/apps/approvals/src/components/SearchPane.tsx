@@ -10,9 +10,9 @@ import {
 } from '@companion/core';
 import {Notice, Placard, Text, useAnnouncement} from '@companion/ui';
 import {memo, useMemo} from 'react';
-import {approvalDetail, historyList, searchResults} from '../api/resources';
+import {approvalDetail, searchResults} from '../api/resources';
 import {t} from '../i18n';
-import {selectSightings} from '../state/selectors';
+import {selectPendingRows, selectSightings} from '../state/selectors';
 import {ApprovalCard, idOf} from './ApprovalCard';
 
 const renderMatch = ({item}: {item: ApprovalItem}) => (
@@ -28,15 +28,15 @@ const searchPhone =
     );
     if (inStorage) {
       items.push(
-        ...dispatch(historyList.knownArgs()).flatMap(tab =>
-          rowsOf(dispatch(historyList.peek(tab))),
-        ),
         ...dispatch(approvalDetail.knownArgs()).flatMap(
           id => dispatch(approvalDetail.peek(id))?.[0]?.value ?? [],
         ),
       );
     }
+    // An old copy still reads as pending after its item was settled on the desktop.
+    const listed = new Set(selectPendingRows(getState(), 0).map(idOf));
     return uniqueById(items)
+      .filter(({id, status}) => status !== 'pending' || listed.has(id))
       .filter(searchFor(query))
       .sort(
         (one, other) => Date.parse(other.routedAt) - Date.parse(one.routedAt),

@@ -7,8 +7,7 @@ import {
 } from '@companion/core';
 import {showToast} from '@companion/ui';
 import {t} from '../i18n';
-import {isQueued, type Decision} from '../state/decision';
-import {selectDecisions} from '../state/outboxSlice';
+import type {Decision} from '../state/decision';
 import {selectOpenIds, selectPendingRows} from '../state/selectors';
 import {describeRefusal} from './wording';
 
@@ -29,6 +28,13 @@ const nextAfter =
     );
   };
 
+export const openFirstUndecided = (): AppThunk => dispatch => {
+  const id = dispatch(nextAfter(undefined));
+  if (id) {
+    open(id);
+  }
+};
+
 const offerOf = (id: string | undefined) =>
   id ? {label: t('toast.next'), onPress: () => open(id)} : undefined;
 
@@ -45,38 +51,46 @@ export const toastQueued =
     });
   };
 
-const toastOutcome =
-  ({item: {id, docNumber: number}, action, refusal}: Decision): AppThunk =>
+const toastAnswers =
+  (answered: Decision[]): AppThunk =>
   dispatch => {
+    const failed = answered.filter(({refusal}) => refusal);
+    const [first] = [...failed, ...answered];
+    if (!first) {
+      return;
+    }
+    const {item, action, refusal} = first;
+    const number = item.docNumber;
+    const total = answered.length;
     if (refusal) {
       showToast({
         tone: 'danger',
         icon: 'alert',
-        message: t('toast.failed', {number, reason: describeRefusal(refusal)}),
-        action: {label: t('toast.view'), onPress: () => open(id)},
+        message:
+          total > 1
+            ? t('toast.someFailed', {count: failed.length, total})
+            : t('toast.failed', {number, reason: describeRefusal(refusal)}),
+        action: {label: t('toast.view'), onPress: () => open(item.id)},
       });
     } else {
       // By now the user may be reading the next one already.
       const isOnList = appNavigation.getCurrentRoute()?.name === 'Approvals';
       showToast({
-        message: t(`toast.done.${action}`, {number}),
+        message:
+          total > 1
+            ? t('toast.allSent', {total})
+            : t(`toast.done.${action}`, {number}),
         action: isOnList ? offerOf(dispatch(nextAfter(offered))) : undefined,
       });
     }
   };
 
-/** Tells the user, and their screen reader, how each decision ended. */
+/** Tells the user, and their screen reader, how decisions ended. Those sent together share a toast, so no success hides a failure. */
 export const toastOutcomes =
   (): AppThunk =>
   (dispatch, _, {watch}) =>
-    watch(selectDecisions, (decisions, before) => {
-      const wasQueued = new Set(
-        before.filter(isQueued).map(({clientId}) => clientId),
-      );
-      const answered = decisions.filter(
-        decision => !isQueued(decision) && wasQueued.has(decision.clientId),
-      );
-      if (appNavigation.isReady()) {
-        answered.forEach(decision => dispatch(toastOutcome(decision)));
-      }
-    });
+    watch(
+      state => state.outbox.lastAnswered,
+      (answered = []) =>
+        appNavigation.isReady() && dispatch(toastAnswers(answered)),
+    );

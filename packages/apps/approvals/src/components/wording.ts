@@ -5,7 +5,7 @@ import {
 } from '@companion/contract';
 import {formatTime, STATUS_LOOK} from '@companion/core';
 import {t} from '../i18n';
-import type {Decision, Refusal} from '../state/decision';
+import type {Refusal} from '../state/decision';
 
 export const amountOf = ({amount, currency}: ApprovalItem) =>
   amount ? formatAmount(amount, currency) : undefined;
@@ -21,24 +21,21 @@ export const decidingStep = ({steps, status, decidedAt}: ApprovalItem) =>
       Date.parse(step.decidedAt ?? '') === Date.parse(decidedAt ?? ''),
   );
 
-/** "Approved today, 14:05". After a refusal it was somebody else, so it says who. */
-export function outcomeOf(
-  item: ApprovalItem,
-  decision: Decision | undefined,
-  now: number,
-) {
+/** "Approved today, 14:05". If a colleague decided in the user's place, it says who. */
+export function outcomeOf(item: ApprovalItem, userName: string, now: number) {
   if (!item.decidedAt) {
     return undefined;
   }
   const {icon, tone, label: status} = STATUS_LOOK[item.status];
   const time = formatTime(item.decidedAt, now);
-  const name = decision?.refusal && decidingStep(item)?.approverName;
+  const name = decidingStep(item)?.approverName;
   return {
     icon,
     tone,
-    text: name
-      ? t('statusByAt', {status, name, time})
-      : t('statusAt', {status, time}),
+    text:
+      name && name !== userName
+        ? t('statusByAt', {status, name, time})
+        : t('statusAt', {status, time}),
   };
 }
 

@@ -28,6 +28,9 @@ interface Download {
   onProgress?(fraction: number): void;
 }
 
+// More than one, so that a single bad file does not stop the rest.
+const MAX_FAILURES_IN_A_ROW = 3;
+
 const isUnmetered = () =>
   connectivity.current().online && !connectivity.current().metered;
 
@@ -37,6 +40,8 @@ export const downloads = perSession((dispatch, getState, services) => {
   const reconciled = dispatch(reconcilePdfs()).catch(() => {});
   // Asking again on every refresh would not help, and could cost 25 MB each time.
   const hopeless = new Set<string>();
+  // A file that failed goes behind the others next time.
+  const failedBefore = new Set<string>();
   let current: Download | undefined;
   let isFetchingAhead = false;
 
@@ -96,12 +101,17 @@ export const downloads = perSession((dispatch, getState, services) => {
       !tried.has(pdfKey(item)) &&
       !hopeless.has(pdfKey(item)) &&
       (item.pdfBytes ?? MAX_PDF_BYTES) <= room;
-    return isUnmetered() && !lifetime.aborted && !isBlocked()
-      ? selectPendingRows(state, erpClock.now()).find(isWanted)
-      : undefined;
+    const rows =
+      isUnmetered() && !lifetime.aborted && !isBlocked()
+        ? selectPendingRows(state, erpClock.now())
+        : [];
+    return (
+      rows.find(item => isWanted(item) && !failedBefore.has(pdfKey(item))) ??
+      rows.find(isWanted)
+    );
   }
 
-  /** Goes down the Pending list once, on an unmetered connection. */
+  /** Goes down the Pending list once, on an unmetered connection, unless the ERP keeps failing. */
   async function fetchAhead() {
     if (isFetchingAhead) {
       return;
@@ -109,6 +119,7 @@ export const downloads = perSession((dispatch, getState, services) => {
     isFetchingAhead = true;
     await reconciled;
     const tried = new Set<string>();
+    let failuresInARow = 0;
     for (let item = nextWanted(tried); item; item = nextWanted(tried)) {
       if (current) {
         await current.done.catch(() => {});
@@ -119,13 +130,22 @@ export const downloads = perSession((dispatch, getState, services) => {
         () => undefined,
         error => failureOf(error).kind,
       );
-      if (kind === 'storageFull' || kind === 'offline') {
-        break;
+      if (kind === 'cancelled') {
+        continue;
       }
-      if (kind !== 'cancelled') {
-        (kind === 'tooLarge' || kind === 'untrusted' ? hopeless : tried).add(
-          key,
-        );
+      tried.add(key);
+      if (!kind) {
+        failuresInARow = 0;
+      } else if (kind === 'tooLarge' || kind === 'untrusted') {
+        hopeless.add(key);
+      } else {
+        failedBefore.add(key);
+        if (
+          kind === 'storageFull' ||
+          ++failuresInARow >= MAX_FAILURES_IN_A_ROW
+        ) {
+          break;
+        }
       }
     }
     isFetchingAhead = false;

@@ -51,7 +51,6 @@ const recordAnswer =
       dispatch(approvalDetail.put(item.id, item));
       dispatch(fileInHistory(item));
     }
-    dispatch(markStale('approvalHistory'));
   };
 
 export const recordAccepted = (decision: Decision, item: ApprovalItem) =>

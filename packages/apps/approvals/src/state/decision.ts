@@ -28,8 +28,9 @@ const storedDecisionSchema = decisionSchema.extend({
 });
 export type Decision = z.infer<typeof storedDecisionSchema>;
 
+export const RECORD_KIND = 'decision';
 export const storedDecisions = defineUnsentRecords(
-  'decision',
+  RECORD_KIND,
   storedDecisionSchema,
 );
 

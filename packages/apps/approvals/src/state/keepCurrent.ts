@@ -20,6 +20,8 @@ import {sender} from './sender';
 // No alert says that an item was decided on the desktop.
 const POLL_EVERY_MS = 120_000;
 
+const HISTORY_TABS = ['approved', 'rejected'] as const;
+
 const ignore = () => {};
 
 /** Sends what is queued, and fetches Pending afresh. */
@@ -52,7 +54,7 @@ export const keepApprovalsCurrent =
     const showBadge = () =>
       notifier.setBadge(selectOpenCount(getState())).catch(ignore);
 
-    const release = dispatch(pendingList.hold());
+    const releases = [dispatch(pendingList.hold())];
     watch(selectPendingCopy, copy => {
       if (copy && copy.askedAt > sequence.start) {
         dispatch(forgetSettled()).catch(ignore);
@@ -82,14 +84,15 @@ export const keepApprovalsCurrent =
     );
     lifetime.addEventListener('abort', () => {
       clearInterval(poll);
-      release();
+      releases.forEach(release => release());
     });
 
     void flush();
-    // History too, so that its tabs open at once and can be searched offline.
-    void freshen().then(() =>
-      (['approved', 'rejected'] as const).forEach(tab =>
-        dispatch(historyList.freshen(tab)),
-      ),
-    );
+    // History too, so that its tabs open at once and its items can be found and read offline.
+    void freshen().then(() => {
+      for (const tab of lifetime.aborted ? [] : HISTORY_TABS) {
+        releases.push(dispatch(historyList.hold(tab)));
+        void dispatch(historyList.freshen(tab));
+      }
+    });
   };

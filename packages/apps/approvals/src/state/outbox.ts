@@ -6,13 +6,14 @@ import {keepComment} from './comments';
 import {
   isQueued,
   isShownAsFailed,
+  RECORD_KIND,
   storedDecisions,
   type Decision,
 } from './decision';
 import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
 import {selectCanDecide} from './selectors';
 
-const {loaded, stored, removed} = outboxSlice.actions;
+const {loaded, stored, removed, unreadableDiscarded} = outboxSlice.actions;
 
 export const loadOutbox = (): AppThunk => (dispatch, _, services) => {
   const {records, unreadable} = storedDecisions.load(services);
@@ -122,3 +123,18 @@ export const dismissFailure =
     });
     await dispatch(forgetSettled());
   };
+
+/** Deletes the stored decisions that could not be read, once the user has been told of them. */
+export const discardUnreadable =
+  (): AppThunk<Promise<void>> => (dispatch, getState, services) =>
+    withRoom(services, () => {
+      const prefix = `${RECORD_KIND}/`;
+      services.stores.unsent
+        .keys()
+        .flatMap(key =>
+          key.startsWith(prefix) ? key.slice(prefix.length) : [],
+        )
+        .filter(id => !selectDecision(getState(), id))
+        .forEach(id => storedDecisions.remove(services, id));
+      dispatch(unreadableDiscarded());
+    });

@@ -9,6 +9,8 @@ interface Outbox {
   sending?: string;
   /** Why the queue is waiting. */
   holdup?: Failure;
+  /** What the ERP answered in the sender's last run through the queue. */
+  lastAnswered?: Decision[];
   /** Stored decisions that could not be read. */
   unreadable: number;
 }
@@ -44,6 +46,12 @@ export const outboxSlice = createSlice({
     sendingEnded(outbox, {payload}: PayloadAction<Failure | undefined>) {
       outbox.sending = undefined;
       outbox.holdup = payload;
+    },
+    runEnded(outbox, {payload}: PayloadAction<Decision[]>) {
+      outbox.lastAnswered = payload;
+    },
+    unreadableDiscarded(outbox) {
+      outbox.unreadable = 0;
     },
   },
 });

@@ -2,6 +2,7 @@ import {routes} from '@companion/contract';
 import {
   connectivity,
   failureOf,
+  markStale,
   perSession,
   retryDelay,
   withRoom,
@@ -12,7 +13,7 @@ import {isQueued, type Decision} from './decision';
 import {storeDecision} from './outbox';
 import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
 
-const {sendingBegan, sendingEnded} = outboxSlice.actions;
+const {sendingBegan, sendingEnded, runEnded} = outboxSlice.actions;
 
 /** The only way that a decision reaches the ERP: one at a time, with the same `clientId` until it is answered. */
 export const sender = perSession((dispatch, getState, services) => {
@@ -92,14 +93,24 @@ export const sender = perSession((dispatch, getState, services) => {
   }
 
   async function drain() {
+    const answered: Decision[] = [];
     for (let decision = nextToSend(); decision; decision = nextToSend()) {
       const failure = await send(decision);
+      const after = selectDecision(getState(), decision.itemId);
+      if (after?.clientId === decision.clientId && !isQueued(after)) {
+        answered.push(after);
+      }
       dispatch(sendingEnded(failure));
       if (!failure) {
         failuresInARow = 0;
       } else if (!lifetime.aborted) {
         restAfter(decision, failure);
       }
+    }
+    // Once for the whole run, which after a flight holds dozens.
+    if (answered.length > 0) {
+      dispatch(markStale('approvalHistory'));
+      dispatch(runEnded(answered));
     }
   }
 

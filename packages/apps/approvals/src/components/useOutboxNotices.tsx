@@ -1,0 +1,76 @@
+import {
+  describeFailure,
+  useAppDispatch,
+  useAppSelector,
+  useAttempt,
+  useOnline,
+} from '@companion/core';
+import {Notice} from '@companion/ui';
+import {t} from '../i18n';
+import {discardUnreadable} from '../state/outbox';
+import {selectOpenCount, selectQueuedCount} from '../state/selectors';
+import {sender} from '../state/sender';
+import {openFirstUndecided} from './toasts';
+
+/** What goes above the Pending list while the outbox needs explaining. Undefined otherwise. */
+export function useOutboxNotices() {
+  const dispatch = useAppDispatch();
+  const {failure, attempt} = useAttempt();
+  const isOnline = useOnline();
+  const unreadable = useAppSelector(state => state.outbox.unreadable);
+  const holdup = useAppSelector(state =>
+    isOnline && selectQueuedCount(state) > 0 ? state.outbox.holdup : undefined,
+  );
+  const stranded = useAppSelector(state =>
+    isOnline ? 0 : selectQueuedCount(state),
+  );
+  const hasOpen = useAppSelector(state => selectOpenCount(state) > 0);
+  // Queued rows keep their places, so a long run of them pushes the open ones out of sight.
+  const isBacklog = stranded > 1;
+  if (!holdup && !isBacklog && unreadable === 0) {
+    return undefined;
+  }
+
+  return (
+    <>
+      {holdup && (
+        <Notice
+          icon="send"
+          message={t('queued.holdup', {reason: describeFailure(holdup)})}
+          action={{
+            label: t('queued.sendNow'),
+            onPress: () => dispatch(sender).flush(),
+          }}
+        />
+      )}
+      {isBacklog && (
+        <Notice
+          icon="send"
+          message={t('queued.backlog', {total: stranded})}
+          action={
+            hasOpen
+              ? {
+                  label: t('queued.carryOn'),
+                  onPress: () => dispatch(openFirstUndecided()),
+                }
+              : undefined
+          }
+        />
+      )}
+      {unreadable > 0 && (
+        <Notice
+          tone="danger"
+          message={
+            failure
+              ? describeFailure(failure)
+              : t('queued.unreadable', {count: unreadable})
+          }
+          action={{
+            label: t('refusal.dismiss'),
+            onPress: () => attempt(() => dispatch(discardUnreadable())),
+          }}
+        />
+      )}
+    </>
+  );
+}
