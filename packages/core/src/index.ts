@@ -12,7 +12,7 @@ export {Loading} from './components/Loading';
 export {ResourceList} from './components/ResourceList';
 export {STATUS_LOOK} from './components/statusLook';
 export {Timeline, type TimelineEvent} from './components/Timeline';
-export {useShortWindow} from './components/useShortWindow';
+
 export {build} from './device/build';
 export {connectivity} from './device/connectivity';
 export {files} from './device/files';
@@ -30,7 +30,7 @@ export {describeFailure} from './network/describeFailure';
 export type {ErpClient} from './network/ErpClient';
 export {ErpError, failureOf, type Failure} from './network/failure';
 export {useAttempt} from './network/useAttempt';
-export {useOnline} from './network/useOnline';
+export {useIsConnected} from './network/useIsConnected';
 export type {Resolver} from './session/CompanyLink';
 export {
   useAppDispatch,

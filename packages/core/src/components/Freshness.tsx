@@ -2,7 +2,7 @@ import {Notice, Text} from '@companion/ui';
 import {t} from '../i18n';
 import {describeFailure} from '../network/describeFailure';
 import type {Failure} from '../network/failure';
-import {useOnline} from '../network/useOnline';
+import {useIsConnected} from '../network/useIsConnected';
 import {formatTime} from '../time/format';
 import {useNow} from '../time/useNow';
 
@@ -14,7 +14,7 @@ interface FreshnessProps {
 
 /** Says how old a copy is, but only when it cannot be refreshed. */
 export function Freshness({fetchedAt, failure, onRetry}: FreshnessProps) {
-  const isOnline = useOnline();
+  const isOnline = useIsConnected();
   const now = useNow();
   if (isOnline && !failure) {
     return null;

@@ -5,16 +5,16 @@ import {
   Spinner,
   useLargeText,
   type CardListProps,
+  useShortWindow,
 } from '@companion/ui';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {ResourceView} from '../cache/useResource';
 import {t} from '../i18n';
 import {describeFailure} from '../network/describeFailure';
-import {useOnline} from '../network/useOnline';
+import {useIsConnected} from '../network/useIsConnected';
 import {Freshness} from './Freshness';
 import {Loading} from './Loading';
-import {useShortWindow} from './useShortWindow';
 
 const FAR_DOWN = 1500;
 
@@ -43,7 +43,7 @@ export function ResourceList<Row>({
   ...list
 }: ResourceListProps<Row>) {
   const {pages, failure, moreFailure, refresh, loadMore, setScrolledFar} = view;
-  const isOnline = useOnline();
+  const isOnline = useIsConnected();
   const isShort = useShortWindow();
   const first = pages?.[0];
   const unreadable =

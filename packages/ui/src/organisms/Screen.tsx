@@ -9,7 +9,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {FieldScroller} from '../platform/FieldScroller';
 import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/theme';
-import {useCramped} from '../useCramped';
+import {useCramped} from '../shortWindow';
 
 /** The frame of a screen: clear of the notch in landscape, and of the keyboard. */
 export function Screen({

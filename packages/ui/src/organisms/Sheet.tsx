@@ -23,7 +23,7 @@ import {IconButton} from '../molecules/IconButton';
 import {FieldScroller} from '../platform/FieldScroller';
 import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/theme';
-import {useCramped} from '../useCramped';
+import {useCramped} from '../shortWindow';
 
 const RISE = 48;
 

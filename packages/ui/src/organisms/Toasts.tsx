@@ -1,3 +1,4 @@
+import {useEffect, useSyncExternalStore} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
@@ -34,14 +35,35 @@ export function showToast(content: ToastContent) {
 
 export const hideToast = () => Toast.hide();
 
+let shownHeight = 0;
+const heightListeners = new Set<() => void>();
+
+function setShownHeight(height: number) {
+  shownHeight = height;
+  heightListeners.forEach(listener => listener());
+}
+
+function onHeightChange(listener: () => void) {
+  heightListeners.add(listener);
+  return () => heightListeners.delete(listener);
+}
+
+/** Zero while there is no toast. */
+export const useToastHeight = () =>
+  useSyncExternalStore(onHeightChange, () => shownHeight);
+
 function ToastCard({message, tone = 'success', icon, action}: ToastContent) {
   const styles = useStyles();
+  useEffect(() => () => setShownHeight(0), []);
   const act = () => {
     hideToast();
     action?.onPress();
   };
   return (
-    <View testID="toast" style={styles.toast}>
+    <View
+      testID="toast"
+      onLayout={({nativeEvent}) => setShownHeight(nativeEvent.layout.height)}
+      style={styles.toast}>
       <Icon
         name={icon ?? (tone === 'success' ? 'approve' : 'info')}
         tone={tone}

@@ -4,8 +4,14 @@ import {
   textLength,
   type ApprovalTab,
 } from '@companion/contract';
-import {STATUS_LOOK, useAppSelector, useShortWindow} from '@companion/core';
-import {Chips, SearchField, space, useLargeText} from '@companion/ui';
+import {STATUS_LOOK, useAppSelector} from '@companion/core';
+import {
+  Chips,
+  SearchField,
+  space,
+  useLargeText,
+  useShortWindow,
+} from '@companion/ui';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDebouncedCallback} from 'use-debounce';

@@ -12,13 +12,18 @@ export const ACTION_LOOK = {
 export const offersDecision = ({item, decision}: Review) =>
   item?.status === 'pending' && !isQueued(decision);
 
-export function DecisionButtons({
-  disabled,
-  onChoose,
-}: {
+interface DecisionButtonsProps {
+  /** Not in a header, where on a phone they would take its whole width. */
+  grow: boolean;
   disabled: boolean;
   onChoose(action: DecisionAction): void;
-}) {
+}
+
+export function DecisionButtons({
+  grow,
+  disabled,
+  onChoose,
+}: DecisionButtonsProps) {
   const choose = (action: DecisionAction) => {
     hideToast();
     onChoose(action);
@@ -28,7 +33,7 @@ export function DecisionButtons({
       {(['reject', 'approve'] as const).map(action => (
         <Button
           key={action}
-          grow
+          grow={grow}
           {...ACTION_LOOK[action]}
           label={t(`action.${action}`)}
           disabled={disabled}

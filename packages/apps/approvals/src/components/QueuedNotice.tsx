@@ -3,7 +3,7 @@ import {
   useAppDispatch,
   useAppSelector,
   useAttempt,
-  useOnline,
+  useIsConnected,
 } from '@companion/core';
 import {Notice, Text} from '@companion/ui';
 import {t} from '../i18n';
@@ -18,7 +18,7 @@ export function QueuedNotice({
 }) {
   const dispatch = useAppDispatch();
   const {failure, attempt} = useAttempt();
-  const isOnline = useOnline();
+  const isOnline = useIsConnected();
   const holdup = useAppSelector(state => state.outbox.holdup);
   const problem = failure ?? (isOnline ? holdup : undefined);
   const details = [

@@ -1,6 +1,6 @@
 import type {DecisionAction} from '@companion/contract';
-import {useAppDispatch, useShortWindow} from '@companion/core';
-import {HeaderPanel, Screen} from '@companion/ui';
+import {useAppDispatch} from '@companion/core';
+import {HeaderPanel, Screen, useShortWindow} from '@companion/ui';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import type {Review} from '../hooks/useReview';
@@ -27,7 +27,11 @@ export function ReviewScreen({
   // In landscape, a footer would leave too little of the page.
   const isShort = useShortWindow();
   const buttons = offersDecision(review) && (
-    <DecisionButtons disabled={!review.canDecide} onChoose={setAction} />
+    <DecisionButtons
+      grow={!isShort}
+      disabled={!review.canDecide}
+      onChoose={setAction}
+    />
   );
 
   const returnToList = () => {

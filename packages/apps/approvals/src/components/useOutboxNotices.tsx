@@ -3,7 +3,7 @@ import {
   useAppDispatch,
   useAppSelector,
   useAttempt,
-  useOnline,
+  useIsConnected,
 } from '@companion/core';
 import {Notice} from '@companion/ui';
 import {t} from '../i18n';
@@ -16,7 +16,7 @@ import {openFirstUndecided} from './toasts';
 export function useOutboxNotices() {
   const dispatch = useAppDispatch();
   const {failure, attempt} = useAttempt();
-  const isOnline = useOnline();
+  const isOnline = useIsConnected();
   const unreadable = useAppSelector(state => state.outbox.unreadable);
   const holdup = useAppSelector(state =>
     isOnline && selectQueuedCount(state) > 0 ? state.outbox.holdup : undefined,

@@ -3,7 +3,7 @@ import {
   failureOf,
   markStale,
   useAppDispatch,
-  useOnline,
+  useIsConnected,
   type Failure,
 } from '@companion/core';
 import {useEffect, useEffectEvent, useState} from 'react';
@@ -21,7 +21,7 @@ interface PdfFile {
 /** The stored PDF of one version of an item, fetched if need be. */
 export function usePdfFile(item: ApprovalItem) {
   const dispatch = useAppDispatch();
-  const isOnline = useOnline();
+  const isOnline = useIsConnected();
   const [file, setFile] = useState<PdfFile>({});
 
   async function open() {

@@ -23,7 +23,7 @@ export const sender = perSession((dispatch, getState, services) => {
   const stumblesOf = ({clientId}: Decision) => stumbles.get(clientId) ?? 0;
   let failuresInARow = 0;
   let rest:
-    {timer: ReturnType<typeof setTimeout>; isAskedFor: boolean} | undefined;
+    {timer: ReturnType<typeof setTimeout>; askedUntil: number} | undefined;
   let draining: Promise<void> | undefined;
 
   function nextToSend() {
@@ -88,7 +88,8 @@ export const sender = perSession((dispatch, getState, services) => {
     };
     rest = {
       timer: setTimeout(resume, retryDelay(++failuresInARow, failure)),
-      isAskedFor: failure.kind === 'busy' && failure.retryAfterMs !== undefined,
+      askedUntil:
+        Date.now() + ((failure.kind === 'busy' && failure.retryAfterMs) || 0),
     };
   }
 
@@ -116,7 +117,8 @@ export const sender = perSession((dispatch, getState, services) => {
 
   /** Sends what it can now. It cuts a backoff short, but never a wait that the ERP asked for. */
   function flush(): Promise<void> {
-    if (rest && !rest.isAskedFor) {
+    // By the clock, because Android stops timers in the background.
+    if (rest && Date.now() >= rest.askedUntil) {
       clearTimeout(rest.timer);
       rest = undefined;
     }

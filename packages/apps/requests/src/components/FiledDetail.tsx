@@ -6,7 +6,7 @@ import {
   useAppDispatch,
   useAttempt,
   useNow,
-  useOnline,
+  useIsConnected,
   type ScreenProps,
 } from '@companion/core';
 import {
@@ -14,6 +14,7 @@ import {
   Column,
   ConfirmSheet,
   HeaderPanel,
+  hideToast,
   Notice,
   Page,
   Panel,
@@ -43,7 +44,7 @@ export function FiledDetail({id, remark, navigation}: FiledDetailProps) {
   const dispatch = useAppDispatch();
   const {copy, view} = useRequest(id);
   const now = useNow();
-  const isOnline = useOnline();
+  const isOnline = useIsConnected();
   const {busy, failure, attempt} = useAttempt();
   const [withdrawal, setWithdrawal] = useState<'asking' | 'tried'>();
 
@@ -72,11 +73,13 @@ export function FiledDetail({id, remark, navigation}: FiledDetailProps) {
       }
     });
   }
-  const startCopy = () =>
+  function startCopy() {
+    hideToast();
     navigation.replace('RequestForm', {
       kind: request.kind,
       localId: dispatch(copyToDraft(request)),
     });
+  }
 
   const footer = canWithdraw(status) ? (
     <>

@@ -13,7 +13,7 @@ import {EVERY_REQUEST, passesFilter, requestList} from '../api/requests';
 import {t} from '../i18n';
 
 import type {Draft} from '../state/draftsSlice';
-import {keyOfRow, renderRow, type ListRow} from './RequestCard';
+import {keyOfRow, renderRow, type ListRow} from './MyRequestCard';
 
 export type Chip = 'all' | 'draft' | Status;
 

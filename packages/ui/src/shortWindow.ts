@@ -1,7 +1,10 @@
 import {useSyncExternalStore} from 'react';
-import {Dimensions, Keyboard} from 'react-native';
+import {Dimensions, Keyboard, useWindowDimensions} from 'react-native';
 
 const SHORT_WINDOW = 480;
+
+/** A phone on its side, where every fixed bar costs much of the screen. */
+export const useShortWindow = () => useWindowDimensions().height < SHORT_WINDOW;
 
 function subscribe(listener: () => void) {
   const shown = Keyboard.addListener('keyboardDidShow', listener);

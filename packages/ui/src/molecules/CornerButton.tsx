@@ -1,21 +1,26 @@
 import {Icon} from '../atoms/Icon';
 import {Touchable} from '../atoms/Touchable';
+import {useToastHeight} from '../organisms/Toasts';
 import {space} from '../theme/metrics';
 import {themedStyles, usePalette} from '../theme/theme';
 
-/** The round "new" button over the corner of a list. */
-export function FloatingButton({
+/** The round "new" button over the corner of a list. It rises above a toast. */
+export function CornerButton({
   label,
   onPress,
 }: {
   label: string;
   onPress(): void;
 }) {
+  const toastHeight = useToastHeight();
   return (
     <Touchable
       aria-label={label}
       onPress={() => onPress()}
-      style={useStyles().button}>
+      style={[
+        useStyles().button,
+        toastHeight > 0 && {marginBottom: toastHeight + space.l},
+      ]}>
       <Icon name="plus" size={26} color={usePalette().onSolid} />
     </Touchable>
   );

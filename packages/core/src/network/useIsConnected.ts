@@ -3,5 +3,5 @@ import {connectivity} from '../device/connectivity';
 
 const isOnline = () => connectivity.current().online;
 
-export const useOnline = () =>
+export const useIsConnected = () =>
   useSyncExternalStore(connectivity.subscribe, isOnline);

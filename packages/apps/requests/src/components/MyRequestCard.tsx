@@ -12,7 +12,7 @@ export type ListRow = FiledRequest | Draft;
 
 const open = (id: string) => appNavigation.navigate('RequestDetail', {id});
 
-const RequestCard = memo(function FiledCard({
+const MyRequestCard = memo(function FiledCard({
   request,
 }: {
   request: FiledRequest;
@@ -57,4 +57,4 @@ const DraftCard = memo(function UnsentCard({draft}: {draft: Draft}) {
 export const keyOfRow = (row: ListRow) => ('id' in row ? row.id : row.localId);
 
 export const renderRow = ({item}: {item: ListRow}) =>
-  'id' in item ? <RequestCard request={item} /> : <DraftCard draft={item} />;
+  'id' in item ? <MyRequestCard request={item} /> : <DraftCard draft={item} />;
