@@ -232,6 +232,11 @@ async function forms({page, see}) {
   await field(page, 'Amount, line 1').fill('1,234');
   await field(page, 'Amount, line 1').blur();
   await see('expense');
+  for (let line = 2; line <= 5; line++) {
+    await press(page, 'Add a line');
+  }
+  await page.getByText('Edit line 1').scrollIntoViewIfNeeded();
+  await see('expense-folded');
   await press(page, 'Save draft');
   await open(page, 'Not submitted');
   await see('draft');

@@ -22,6 +22,12 @@
       #root {
         display: flex;
       }
+      /* On a phone, a covered screen stays laid out. The web navigator would discard that. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        content-visibility: hidden;
+        pointer-events: none;
+      }
     </style>
   </head>
   <body>

@@ -61,8 +61,9 @@ export function approver(run) {
     };
     const entry = {intent};
     confirmed.set(intent.comment, entry);
-    return dispatch(decide(reading, action, intent.comment)).then(
-      isAccepted => (entry.isOwed = isAccepted),
+    return dispatch(
+      decide(reading, action, intent.comment, () => (entry.isOwed = true)),
+    ).catch(
       // The sheet stays open and says that the disk is full.
       () => {},
     );

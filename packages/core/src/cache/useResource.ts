@@ -51,10 +51,17 @@ export function useResource<Value extends object, Arg>(
   );
   const isScrolledFar = useRef(false);
 
-  useEffect(
-    () => dispatch(resource.hold(arg, peeked)),
-    [dispatch, resource, arg, peeked],
-  );
+  // Both effects wait a task, so that the screen is drawn before any request is made ready.
+  useEffect(() => {
+    let release: (() => void) | undefined;
+    const timer = setTimeout(
+      () => (release = dispatch(resource.hold(arg, peeked))),
+    );
+    return () => {
+      clearTimeout(timer);
+      release?.();
+    };
+  }, [dispatch, resource, arg, peeked]);
 
   // Listening for focus, rather than rendering on it, keeps a return to a list from redrawing it.
   useEffect(() => {
@@ -66,8 +73,15 @@ export function useResource<Value extends object, Arg>(
         void dispatch(resource.freshen(arg, {allPages: isScrolledFar.current}));
       }
     };
-    freshen();
-    return navigation?.addListener('focus', freshen);
+    let timer = setTimeout(freshen);
+    const stopListening = navigation?.addListener('focus', () => {
+      clearTimeout(timer);
+      timer = setTimeout(freshen);
+    });
+    return () => {
+      clearTimeout(timer);
+      stopListening?.();
+    };
   }, [dispatch, navigation, resource, arg, active, staleSince]);
 
   const refresh = useCallback(

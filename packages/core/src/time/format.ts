@@ -13,7 +13,7 @@ export const today = () => moment(erpClock.now()).format(CALENDAR_DATE);
 
 /** A calendar date is read as UTC, so that no time zone can move it. */
 export const formatDate = (date: string, pattern = 'D MMM YYYY') =>
-  moment.utc(date, CALENDAR_DATE).format(pattern);
+  moment.utc(Date.parse(date)).format(pattern);
 
 /** "8 – 12 Feb 2027", saying the month and year once where it can. */
 export function formatDateRange(start: string, end: string) {

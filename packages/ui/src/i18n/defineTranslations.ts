@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 
+const MAX_REMEMBERED = 500;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /** Without this, an Arabic name drags the date or number beside it into its own direction. */
@@ -24,8 +25,19 @@ export function defineTranslations<Sentences extends Record<string, string>>(
   {en}: {en: Sentences},
 ) {
   i18next.addResourceBundle('en', namespace, en);
+  const said = new Map<string, string>();
   return (
     key: Singular<keyof Sentences & string>,
     values?: Record<string, string | number>,
-  ): string => i18next.t(`${namespace}:${key}`, values ?? {});
+  ) => {
+    // A screen asks for dozens of sentences on each render, and i18next is slow to find one.
+    const question = values ? key + JSON.stringify(values) : key;
+    const sentence =
+      said.get(question) ?? i18next.t(`${namespace}:${key}`, values ?? {});
+    if (said.size >= MAX_REMEMBERED) {
+      said.clear();
+    }
+    said.set(question, sentence);
+    return sentence;
+  };
 }

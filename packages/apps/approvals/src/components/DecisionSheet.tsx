@@ -41,7 +41,7 @@ export function DecisionSheet({
   onClose,
 }: DecisionSheetProps) {
   const dispatch = useAppDispatch();
-  const {busy, failure, attempt} = useAttempt();
+  const {failure, attempt} = useAttempt();
   const [comment, setComment] = useState(() => dispatch(keptComment(item.id)));
   const problem = commentProblem(action, comment);
   const length = textLength(comment);
@@ -51,11 +51,7 @@ export function DecisionSheet({
     dispatch(keepComment(item.id, text));
   };
   const confirm = () =>
-    attempt(async () => {
-      if (await dispatch(decide(item, action, comment))) {
-        onQueued();
-      }
-    });
+    attempt(() => dispatch(decide(item, action, comment, onQueued)));
   const openNewVersion = () => {
     openLatest();
     onClose();
@@ -69,7 +65,7 @@ export function DecisionSheet({
         <Button
           {...ACTION_LOOK[action]}
           label={t(`sheet.confirm.${action}`)}
-          disabled={problem !== undefined || !(canDecide || busy)}
+          disabled={problem !== undefined || !canDecide}
           onPress={confirm}
         />
       }>

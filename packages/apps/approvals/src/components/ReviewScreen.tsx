@@ -38,7 +38,8 @@ export function ReviewScreen({
     setAction(undefined);
     navigation.dispatch(StackActions.popToTop());
     if (item && action) {
-      dispatch(toastQueued(item, action));
+      // Once the list is drawn.
+      setTimeout(() => dispatch(toastQueued(item, action)));
     }
   };
 

@@ -48,17 +48,18 @@ const removeDecision =
     dispatch(removed(id));
   };
 
-/** Queues a decision on the version that was reviewed. Resolves to false if the item is no longer open. */
+/** Queues a decision on the version that was reviewed. Does nothing if the item is no longer open. */
 export const decide =
   (
     item: ApprovalItem,
     action: DecisionAction,
     comment: string,
-  ): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState, services) => {
-    let isAccepted = false;
+    /** Called in the same step as the write, so that the screen changes in one frame. */
+    onStored: () => void,
+  ): AppThunk<Promise<void>> =>
+  (dispatch, getState, services) =>
     // The check and the write are one step, so two taps cannot both pass.
-    await withRoom(services, () => {
+    withRoom(services, () => {
       if (selectCanDecide(getState(), item)) {
         dispatch(
           storeDecision({
@@ -79,11 +80,9 @@ export const decide =
           }),
         );
         dispatch(keepComment(item.id, ''));
-        isAccepted = true;
+        onStored();
       }
     });
-    return isAccepted;
-  };
 
 /** Takes back a decision that has never left the phone. Its comment returns to the sheet. */
 export const cancelDecision =

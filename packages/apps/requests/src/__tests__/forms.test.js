@@ -18,6 +18,7 @@ import {
   seesNo,
   startForm,
   tap,
+  tapText,
 } from './steps';
 
 const line = (amount, id = amount) => ({
@@ -268,9 +269,11 @@ describe('in the app', () => {
       await makeDraft(app, 'expense', {title: 'Trip', currency: 'EUR', lines}),
     );
     await sees('A claim holds at most 50 lines.');
+    await tapText('Edit line 1');
+    expect(screen.getAllByTestId('folded-line')).toHaveLength(48);
     const others = [
       field('Amount, line 1'),
-      field('Amount, line 49'),
+      ...screen.getAllByTestId('folded-line'),
       ...screen.getAllByTestId('card', {includeHiddenElements: true}),
     ];
     const before = others.map(({props}) => props);
@@ -279,5 +282,20 @@ describe('in the app', () => {
     expect(
       others.filter(({props}, index) => props !== before[index]),
     ).toHaveLength(0);
+  });
+
+  test('a folded line shows its problem, and opens to have it put right', async () => {
+    await app.open('Employee');
+    const lines = ['1', '1,234', '1', '1', '1'].map((amount, index) =>
+      line(amount, String(index)),
+    );
+    await openDraft(
+      'expense',
+      await makeDraft(app, 'expense', {title: 'Trip', currency: 'EUR', lines}),
+    );
+    await tapText(/^Amount, line 2: That could be thousands/);
+    await fill('Amount, line 2', '1234');
+    await tap('Submit');
+    expect((await filedRequest(app)).payload.total).toBe('1238.00');
   });
 });

@@ -21,7 +21,7 @@ import {
   Screen,
   showToast,
 } from '@companion/ui';
-import {useState} from 'react';
+import {useDeferredValue, useState} from 'react';
 import {FooterNote} from '../forms/FooterNote';
 import {t} from '../i18n';
 import {KINDS} from '../kinds';
@@ -47,6 +47,9 @@ export function FiledDetail({id, remark, navigation}: FiledDetailProps) {
   const isOnline = useIsConnected();
   const {busy, failure, attempt} = useAttempt();
   const [withdrawal, setWithdrawal] = useState<'asking' | 'tried'>();
+
+  // The standing and the timeline are what it is opened for. The values follow in the next frame.
+  const isSettled = useDeferredValue(true, false);
 
   if (!copy) {
     return (
@@ -132,9 +135,11 @@ export function FiledDetail({id, remark, navigation}: FiledDetailProps) {
         <Panel title={t('detail.timeline')}>
           <RequestTimeline request={request} />
         </Panel>
-        <Panel title={t('detail.values')}>
-          <kind.Details payload={request.payload} />
-        </Panel>
+        {isSettled && (
+          <Panel title={t('detail.values')}>
+            <kind.Details payload={request.payload} />
+          </Panel>
+        )}
       </Page>
       {withdrawal === 'asking' && canWithdraw(status) && (
         <ConfirmSheet

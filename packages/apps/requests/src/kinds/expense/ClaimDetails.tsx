@@ -1,9 +1,9 @@
 import {formatAmount} from '@companion/contract';
-import {formatDate} from '@companion/core';
-import {Divider, IconLine, isolateDirection, Row, Text} from '@companion/ui';
-import {StyleSheet, View} from 'react-native';
+import {Divider, Row, Text} from '@companion/ui';
+import {View} from 'react-native';
 import type {PayloadOf} from '../Kind';
 import {t} from './i18n';
+import {LineSummary} from './LineSummary';
 
 export function ClaimDetails({
   payload: {lines, currency, total},
@@ -12,26 +12,15 @@ export function ClaimDetails({
 }) {
   return (
     <>
-      {lines.map(({date, category, amount, description, receiptUri}, index) => (
-        <Row key={index} accessible wrap spread style={styles.line}>
-          <View style={styles.words}>
-            <Text>
-              {description || category || t('line', {number: index + 1})}
-            </Text>
-            <Text variant="small" tone="muted">
-              {[
-                description && isolateDirection(category),
-                date && formatDate(date),
-              ]
-                .filter(Boolean)
-                .join(' · ')}
-            </Text>
-            {receiptUri ? (
-              <IconLine icon="attach" text={t('hasReceipt')} />
-            ) : null}
-          </View>
-          {amount ? <Text>{formatAmount(amount, currency)}</Text> : null}
-        </Row>
+      {lines.map((line, index) => (
+        <View key={index} accessible>
+          <LineSummary
+            line={line}
+            number={index + 1}
+            currency={currency}
+            hasReceipt={Boolean(line.receiptUri)}
+          />
+        </View>
       ))}
       <Divider />
       <Row accessible wrap spread>
@@ -41,8 +30,3 @@ export function ClaimDetails({
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  line: {alignItems: 'flex-start'},
-  words: {flexGrow: 1, flexShrink: 1, flexBasis: 170},
-});

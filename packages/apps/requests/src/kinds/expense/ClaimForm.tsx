@@ -19,6 +19,7 @@ import {StyleSheet} from 'react-native';
 import {FOOTER_TEXT_SCALE} from '../../forms/FooterNote';
 import {FormFrame} from '../../forms/FormFrame';
 import type {FormProps} from '../Kind';
+import {FoldedLine} from './FoldedLine';
 import {t} from './i18n';
 import {LineFields} from './LineFields';
 import {
@@ -28,6 +29,12 @@ import {
   type ClaimValues,
   type Line,
 } from './values';
+
+// Past this many, lines fold away, so that a long claim is quick to scan, to open and to type in.
+const MOST_OPEN_LINES = 4;
+
+const foldable = (earlier: Line[]) =>
+  earlier.length < MOST_OPEN_LINES ? [] : earlier.map(({id}) => id);
 
 function Total({claim}: {claim: ClaimValues}) {
   const count = claim.lines.filter(
@@ -56,6 +63,12 @@ export function ClaimForm({
   const {lines, currency} = values;
   const [doomed, setDoomed] = useState<number>();
 
+  const [folded, setFolded] = useState(() => foldable(lines.slice(0, -1)));
+  const unfold = useCallback(
+    (id: string) => setFolded(ids => ids.filter(other => other !== id)),
+    [],
+  );
+
   const remove = useCallback(
     (index: number) => {
       const others = <Item,>(items: Item[]) =>
@@ -77,7 +90,8 @@ export function ClaimForm({
       amount || description || receipt ? setDoomed(index) : remove(index),
     [remove],
   );
-  const addLine = () =>
+  function addLine() {
+    setFolded(foldable(lines));
     change(claim => ({
       ...claim,
       lines: [...claim.lines, newLine(claim.lines.at(-1)?.date)].slice(
@@ -85,6 +99,7 @@ export function ClaimForm({
         MAX_EXPENSE_LINES,
       ),
     }));
+  }
 
   return (
     <FormFrame form={form} tally={<Total claim={values} />}>
@@ -104,20 +119,31 @@ export function ClaimForm({
           onChange={next => change({currency: next})}
         />
       </Panel>
-      {lines.map((line, index) => (
-        <LineFields
-          key={line.id}
-          line={line}
-          index={index}
-          currency={currency}
-          categories={categories}
-          touched={form.touched.lines?.[index]}
-          onRemove={lines.length > 1 ? askToRemove : undefined}
-          change={change}
-          touch={touch}
-          keep={keep}
-        />
-      ))}
+      {lines.map((line, index) =>
+        folded.includes(line.id) ? (
+          <FoldedLine
+            key={line.id}
+            line={line}
+            index={index}
+            currency={currency}
+            categories={categories}
+            onOpen={unfold}
+          />
+        ) : (
+          <LineFields
+            key={line.id}
+            line={line}
+            index={index}
+            currency={currency}
+            categories={categories}
+            touched={form.touched.lines?.[index]}
+            onRemove={lines.length > 1 ? askToRemove : undefined}
+            change={change}
+            touch={touch}
+            keep={keep}
+          />
+        ),
+      )}
       {lines.length < MAX_EXPENSE_LINES ? (
         <Button icon="plus" label={t('addLine')} onPress={addLine} />
       ) : (

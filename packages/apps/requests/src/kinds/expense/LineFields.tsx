@@ -2,7 +2,7 @@ import {MAX_RECEIPT_BYTES} from '@companion/contract';
 import {pickers} from '@companion/core';
 import {IconButton, Panel, Row, Select, Text, TextField} from '@companion/ui';
 import type {FormikTouched} from 'formik';
-import {memo} from 'react';
+import {memo, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {DateField} from '../../forms/DateField';
 import type {DraftForm} from '../../forms/DraftForm';
@@ -10,10 +10,82 @@ import {FileField} from '../../forms/FileField';
 import {t} from './i18n';
 import {checkLine, type ClaimValues, type Line} from './values';
 
-interface LineFieldsProps extends Pick<
-  DraftForm<ClaimValues>,
-  'change' | 'touch' | 'keep'
-> {
+type Form = DraftForm<ClaimValues>;
+
+// Each field is memoised, so that a keystroke draws only its own.
+interface FieldProps<Value> {
+  index: number;
+  value: Value;
+  error?: string;
+  edit(update: Partial<Line>): void;
+}
+
+const inLine = (label: string, index: number) =>
+  t('inLine', {label, number: index + 1});
+
+const TypedField = memo(function Typed({
+  name,
+  index,
+  edit,
+  touch,
+  ...shown
+}: FieldProps<string> &
+  Pick<Form, 'touch'> & {name: 'date' | 'amount' | 'description'}) {
+  const input = {
+    ...shown,
+    'aria-label': inLine(t(name), index),
+    label: t(name === 'description' ? 'description.optional' : name),
+    onChangeText: (text: string) => edit({[name]: text}),
+    onBlur: () => touch(`lines[${index}].${name}`),
+  };
+  return name === 'date' ? (
+    <DateField {...input} />
+  ) : (
+    <TextField {...input} inputMode={name === 'amount' ? 'decimal' : 'text'} />
+  );
+});
+
+const CategoryField = memo(function Category({
+  index,
+  edit,
+  categories,
+  ...shown
+}: FieldProps<string> & {categories: string[]}) {
+  return (
+    <Select
+      {...shown}
+      label={t('category')}
+      fullLabel={inLine(t('category'), index)}
+      options={categories.map(value => ({value, label: value}))}
+      onChange={category => edit({category})}
+    />
+  );
+});
+
+const ReceiptField = memo(function Receipt({
+  index,
+  value,
+  edit,
+  keep,
+}: FieldProps<Line['receipt']> & Pick<Form, 'keep'>) {
+  return (
+    <FileField
+      label={t('receipt.optional')}
+      file={value}
+      maxBytes={MAX_RECEIPT_BYTES}
+      sources={(['camera', 'library'] as const).map(source => ({
+        icon: source === 'camera' ? 'camera' : 'image',
+        label: t(`receipt.${source}`),
+        fullLabel: inLine(t(`receipt.${source}`), index),
+        pick: () => pickers.photo(source, MAX_RECEIPT_BYTES),
+      }))}
+      keep={keep}
+      onChange={receipt => edit({receipt})}
+    />
+  );
+});
+
+interface LineFieldsProps extends Pick<Form, 'change' | 'touch' | 'keep'> {
   line: Line;
   index: number;
   currency: string;
@@ -36,23 +108,21 @@ export const LineFields = memo(function ClaimLine({
 }: LineFieldsProps) {
   const number = index + 1;
   const problems = checkLine(line, number, currency, categories);
-  const inLine = (label: string) => t('inLine', {label, number});
-  const errorOf = (field: keyof Line) =>
-    touched?.[field] ? problems[field]?.message : undefined;
-  const edit = (update: Partial<Line>) =>
-    change(claim => ({
-      ...claim,
-      lines: claim.lines.map(other =>
-        other.id === line.id ? {...other, ...update} : other,
-      ),
-    }));
-  const input = (field: 'date' | 'amount' | 'description') => ({
-    'aria-label': inLine(t(field)),
-    label: t(field),
-    value: line[field],
-    error: errorOf(field),
-    onChangeText: (text: string) => edit({[field]: text}),
-    onBlur: () => touch(`lines[${index}].${field}`),
+  const edit = useCallback(
+    (update: Partial<Line>) =>
+      change(claim => ({
+        ...claim,
+        lines: claim.lines.map(other =>
+          other.id === line.id ? {...other, ...update} : other,
+        ),
+      })),
+    [change, line.id],
+  );
+  const field = <Name extends keyof Line>(name: Name) => ({
+    index,
+    edit,
+    value: line[name],
+    error: touched?.[name] ? problems[name]?.message : undefined,
   });
 
   return (
@@ -70,30 +140,11 @@ export const LineFields = memo(function ClaimLine({
           />
         )}
       </Row>
-      <DateField {...input('date')} />
-      <Select
-        label={t('category')}
-        fullLabel={inLine(t('category'))}
-        options={categories.map(value => ({value, label: value}))}
-        value={line.category}
-        error={errorOf('category')}
-        onChange={category => edit({category})}
-      />
-      <TextField {...input('amount')} inputMode="decimal" />
-      <TextField {...input('description')} label={t('description.optional')} />
-      <FileField
-        label={t('receipt.optional')}
-        file={line.receipt}
-        maxBytes={MAX_RECEIPT_BYTES}
-        sources={(['camera', 'library'] as const).map(source => ({
-          icon: source === 'camera' ? 'camera' : 'image',
-          label: t(`receipt.${source}`),
-          fullLabel: inLine(t(`receipt.${source}`)),
-          pick: () => pickers.photo(source, MAX_RECEIPT_BYTES),
-        }))}
-        keep={keep}
-        onChange={receipt => edit({receipt})}
-      />
+      <TypedField name="date" touch={touch} {...field('date')} />
+      <CategoryField categories={categories} {...field('category')} />
+      <TypedField name="amount" touch={touch} {...field('amount')} />
+      <TypedField name="description" touch={touch} {...field('description')} />
+      <ReceiptField keep={keep} {...field('receipt')} />
     </Panel>
   );
 });

@@ -1,0 +1,57 @@
+import {readDate} from '@companion/contract';
+import {IconLine, Panel, Text, Touchable} from '@companion/ui';
+import {memo} from 'react';
+import {t} from './i18n';
+import {LineSummary} from './LineSummary';
+import {amountOf, checkLine, type Line} from './values';
+
+interface FoldedLineProps {
+  line: Line;
+  index: number;
+  currency: string;
+  categories: string[];
+  onOpen(id: string): void;
+}
+
+/** A line of a long claim, out of the way until it is tapped. */
+export const FoldedLine = memo(function LineAtRest({
+  line,
+  index,
+  currency,
+  categories,
+  onOpen,
+}: FoldedLineProps) {
+  const number = index + 1;
+  const [problem] = Object.values(
+    checkLine(line, number, currency, categories),
+  );
+  return (
+    <Touchable
+      testID="folded-line"
+      aria-expanded={false}
+      onPress={() => onOpen(line.id)}>
+      <Panel>
+        <Text variant="label" tone="primary">
+          {t('unfold', {number})}
+        </Text>
+        <LineSummary
+          line={{
+            ...line,
+            date: readDate(line.date).date ?? '',
+            amount: amountOf(line, currency) ?? '',
+          }}
+          number={number}
+          currency={currency}
+          hasReceipt={line.receipt !== undefined}
+        />
+        {problem && (
+          <IconLine
+            icon="alert"
+            tone="danger"
+            text={t('foldedProblem', problem)}
+          />
+        )}
+      </Panel>
+    </Touchable>
+  );
+});
