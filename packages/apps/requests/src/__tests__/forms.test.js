@@ -54,8 +54,8 @@ describe('a typed amount', () => {
   });
 
   test.each([
-    ['1,234', 'EUR', /Write it as in 1234 or 1\.23/],
-    ['1.235', 'EUR', /Write it as in 1234 or 1\.23/],
+    ['1,234', 'EUR', /Write thousands with no mark, as in 1234/],
+    ['1.235', 'EUR', /Write thousands with no mark, as in 1234/],
     ['0.125', 'EUR', /at most 2 decimals/],
     ['100.50', 'JPY', /JPY has no decimals/],
     ['0', 'EUR', /more than 0/],
