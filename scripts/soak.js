@@ -8,7 +8,7 @@ function wholeNumber(text) {
   return text;
 }
 
-const {seed, runs} = program
+const {seed, from, runs} = program
   .name('npm run soak --')
   .description(
     'Drives the app through random kills, lost replies and conflicts.',
@@ -20,6 +20,7 @@ const {seed, runs} = program
     '1',
   )
   .option('--runs <N>', 'how many stories', wholeNumber, '200')
+  .option('--from <N>', 'the first story to tell', wholeNumber, '1')
   .parse()
   .opts();
 
@@ -28,7 +29,7 @@ const {status} = spawnSync(
   [require.resolve('jest/bin/jest'), 'test/soak'],
   {
     stdio: 'inherit',
-    env: {...process.env, SOAK_SEED: seed, SOAK_RUNS: runs},
+    env: {...process.env, SOAK_SEED: seed, SOAK_FROM: from, SOAK_RUNS: runs},
   },
 );
 process.exit(status ?? 1);

@@ -1,4 +1,4 @@
-import {createApp} from '@companion/core';
+import {connectivity, createApp} from '@companion/core';
 import {modules} from '../../src/App';
 import {phone} from '../native/phone';
 import {RESOLVER} from './world';
@@ -48,11 +48,15 @@ export class Run {
     }
   }
 
-  /** Nothing that the dying app goes on to write is kept. */
+  /** The dying app loses the network, which ends a sign-in too, and nothing that it goes on to write is kept. */
   async killAndLaunch() {
     const stored = phone.snapshot();
+    const {online} = connectivity.current();
     this.session.stop();
+    phone.setConnection({online: false});
     await this.turns(TURNS_TO_SETTLE);
+    this.session.stop();
+    phone.setConnection({online});
     phone.restore(stored);
     await this.launch();
   }

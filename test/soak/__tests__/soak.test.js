@@ -8,6 +8,7 @@ import {createWorld} from '../world';
 
 const seed = Number(process.env.SOAK_SEED ?? 1);
 const numRuns = Number(process.env.SOAK_RUNS ?? 30);
+const from = Number(process.env.SOAK_FROM ?? 1);
 const START = Date.parse('2027-03-01T09:00:00Z');
 const TIME_PER_RUN_MS = 5000;
 
@@ -25,7 +26,7 @@ const story = fc.array(
 function reporter({failed, numRuns: run, errorInstance}) {
   if (failed) {
     throw new Error(
-      `Run ${run} of seed ${seed} failed. ${errorInstance.message}`,
+      `To see this again: --seed ${seed} --from ${from + run - 1} --runs 1. ${errorInstance.message}`,
     );
   }
 }
@@ -88,7 +89,7 @@ test(
     const tally = (name, count) => (totals[name] = (totals[name] ?? 0) + count);
     await fc.assert(
       fc.asyncProperty(story, steps => play(steps, tally)),
-      {seed, numRuns, endOnFailure: true, reporter},
+      {seed, numRuns, path: String(from - 1), endOnFailure: true, reporter},
     );
     expect(totals).toHaveProperty('decisions applied');
     process.stdout.write(
