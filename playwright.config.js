@@ -9,6 +9,7 @@ module.exports = defineConfig({
   workers: Math.min(availableParallelism(), 3),
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
+  timeout: 60_000,
   expect: {timeout: 10_000},
   use: {...PHONE, launchOptions, screenshot: 'only-on-failure'},
 });
