@@ -4,6 +4,9 @@ const {legs, setFlag} = require('./support/tour');
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 async function violationsOn(page) {
+  if (!(await page.evaluate(() => 'axe' in window))) {
+    await page.addScriptTag({path: require.resolve('axe-core/axe.min.js')});
+  }
   const {violations} = await page.evaluate(
     runOnly => window.axe.run({runOnly, resultTypes: ['violations']}),
     WCAG_22_AA,
@@ -67,37 +70,33 @@ function findMisfits() {
   });
 }
 
-for (const [name, walk] of Object.entries(legs)) {
-  test(`${name}: no WCAG 2.2 AA violation, light or dark`, async ({
-    page,
-    office,
-  }) => {
-    test.slow();
-    await page.addInitScript({path: require.resolve('axe-core/axe.min.js')});
-    const see = async state => {
-      await page.waitForFunction(hasToastSettled);
-      for (const colorScheme of ['dark', 'light']) {
-        await page.emulateMedia({colorScheme, reducedMotion: 'reduce'});
-        expect
-          .soft(await violationsOn(page), `${state}, ${colorScheme}`)
-          .toEqual([]);
-      }
-    };
-    await walk({page, office, see});
-  });
+const PHONES = {
+  'light, at the usual size': {colorScheme: 'light', textScale: '1'},
+  'dark, 320 wide with text at 200%': {
+    colorScheme: 'dark',
+    textScale: '2',
+    viewport: {width: 320, height: 640},
+  },
+};
 
-  test(`${name}: text at 200% fits a screen 320 wide`, async ({
-    page,
-    office,
-  }) => {
-    test.slow();
-    await page.setViewportSize({width: 320, height: 640});
-    await setFlag(page, 'text-scale', '2');
-    await walk({
-      page,
-      office,
-      see: async state =>
-        expect.soft(await page.evaluate(findMisfits), state).toEqual([]),
-    });
+for (const [look, {textScale, ...phone}] of Object.entries(PHONES)) {
+  test.describe(look, () => {
+    test.use({...phone, contextOptions: {reducedMotion: 'reduce'}});
+
+    for (const [name, walk] of Object.entries(legs)) {
+      test(`${name}: all text fits, with no WCAG 2.2 AA violation`, async ({
+        page,
+        office,
+      }) => {
+        test.slow();
+        await setFlag(page, 'text-scale', textScale);
+        const see = async state => {
+          await page.waitForFunction(hasToastSettled);
+          expect.soft(await page.evaluate(findMisfits), state).toEqual([]);
+          expect.soft(await violationsOn(page), state).toEqual([]);
+        };
+        await walk({page, office, see});
+      });
+    }
   });
 }
