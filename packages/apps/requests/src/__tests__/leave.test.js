@@ -47,8 +47,10 @@ test('a half needs a day that counts in full, and a type that allows it', async 
     AccessibilityInfo.announceForAccessibilityWithOptions,
   ).toHaveBeenCalledWith('3 working days', {queue: true});
 
+  await fill('End date', monday.slice(0, 6));
   await fill('End date', monday);
   expect(duration()).toHaveTextContent('0.5 working days');
+  expect(field(UNTIL_NOON)).toBeChecked();
 
   await fill('End date', wednesday);
   expect(duration()).toHaveTextContent('1.5 working days');

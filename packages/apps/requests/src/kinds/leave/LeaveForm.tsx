@@ -47,8 +47,11 @@ export function LeaveForm({
   const reckoning = useReckoning(values, type);
   const cautions = cautionsOf(reckoning, values, problems, booked);
   const {startDate, endDate, startHalf, endHalf} = reckoning.range;
+  // A date that is half typed has not yet lost its half day.
   const hasStrayHalf =
-    startHalf !== values.startHalf || endHalf !== values.endHalf;
+    startDate !== '' &&
+    endDate !== '' &&
+    (startHalf !== values.startHalf || endHalf !== values.endHalf);
   useEffect(() => {
     if (hasStrayHalf) {
       change({startHalf, endHalf});
