@@ -7,8 +7,12 @@ const SETTINGS = join(config.projectRoot, 'src', 'resolver.json');
 const sample = join(__dirname, 'samples', `${process.env.SAMPLE}.json`);
 
 function withSample(context) {
-  const resolveRequest = (_context, name, platform) => {
-    const found = context.resolveRequest(context, name, platform);
+  const resolveRequest = (asked, name, platform) => {
+    const found = context.resolveRequest(
+      {...asked, resolveRequest: context.resolveRequest},
+      name,
+      platform,
+    );
     return found.filePath === SETTINGS ? {...found, filePath: sample} : found;
   };
   return {...context, resolveRequest};
