@@ -1,6 +1,6 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
-import {Icon} from '../atoms/Icon';
+
 import {Touchable} from '../atoms/Touchable';
 import {hideToast} from '../organisms/Toasts';
 import {radius, space} from '../theme/metrics';
@@ -26,12 +26,12 @@ export function Card({
       onPress={open}
       style={[styles.card, {borderStartColor}]}>
       <View style={styles.lines}>{children}</View>
-      <Icon name="forward" size={14} />
+      <View style={styles.chevron} />
     </Touchable>
   );
 }
 
-const useStyles = themedStyles(({surface, shadow}) => ({
+const useStyles = themedStyles(({surface, shadow, muted}) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -46,4 +46,15 @@ const useStyles = themedStyles(({surface, shadow}) => ({
     boxShadow: shadow,
   },
   lines: {flex: 1, gap: space.xs},
+  // Two borders cost a list far less than an icon in every row.
+  chevron: {
+    width: 8,
+    height: 8,
+    marginStart: 1,
+    marginEnd: 5,
+    borderTopWidth: 1.5,
+    borderEndWidth: 1.5,
+    borderColor: muted,
+    transform: [{rotate: '45deg'}],
+  },
 }));

@@ -46,6 +46,9 @@ export const ApprovalCard = memo(function ApprovalRow({
   const outcome = outcomeOf(item, employee.displayName, now);
   const comment = decidingStep(item)?.comment;
   const fate = laterFate(item);
+  const requester = (
+    <IconLine icon="person" text={item.requesterName} numberOfLines={2} />
+  );
 
   return (
     <>
@@ -65,12 +68,14 @@ export const ApprovalCard = memo(function ApprovalRow({
             ? t('typeAndSubject', {type: item.docType, subject: item.subject})
             : item.docType}
         </Text>
-        <Row wrap spread>
-          <IconLine icon="person" text={item.requesterName} numberOfLines={2} />
-          {(namesStatus || standing.label !== status.label) && (
+        {namesStatus || standing.label !== status.label ? (
+          <Row wrap spread>
+            {requester}
             <Badge {...standing} />
-          )}
-        </Row>
+          </Row>
+        ) : (
+          requester
+        )}
         <Row wrap spread>
           <IconLine
             icon="calendar"
