@@ -1,4 +1,4 @@
-const {button, card, chip, expect, signIn, test} = require('./support');
+const {button, card, chip, expect, field, signIn, test} = require('./support');
 
 const drawnPage = (page, number) =>
   page.locator(`[data-drawn][aria-label="Page ${number}"]`);
@@ -44,7 +44,7 @@ test('acceptance 7: a rejection needs a comment, and shows it under Rejected', a
   await card(page, 'PO-10482').click();
   await button(page, 'Reject').click();
   await expect(button(page, 'Confirm rejection')).toBeDisabled();
-  await page.getByLabel('Comment').fill('Over budget this quarter');
+  await field(page, 'Comment').fill('Over budget this quarter');
   await button(page, 'Confirm rejection').click();
 
   await expect(page.getByTestId('toast')).toContainText('PO-10482 rejected');

@@ -2,7 +2,7 @@
 const {spawnSync} = require('node:child_process');
 const {readdirSync, readFileSync} = require('node:fs');
 const {join} = require('node:path');
-const {expect, signIn, test} = require('./support');
+const {expect, field, signIn, test} = require('./support');
 
 const {PDF_DIR, PDF_PASSWORD = ''} = process.env;
 
@@ -67,13 +67,13 @@ test('each PDF in a folder has the right page count, and draws its first and las
         .click();
       await press('View PDF');
       if (isLocked) {
-        await page.getByLabel('Password').fill(PDF_PASSWORD);
+        await field(page, 'Password').fill(PDF_PASSWORD);
         await press('Open');
       }
       await expectDrawn(1);
       if (pages > 1) {
         await press(`Page 1 of ${pages}`);
-        await page.getByLabel('Page number').fill(String(pages));
+        await field(page, 'Page number').fill(String(pages));
         await press('Go');
         await expectDrawn(pages);
       }
