@@ -5,6 +5,7 @@ export {createApp} from './app/createApp';
 export type {Copy} from './cache/copiesApi';
 export {defineResource, type Resource} from './cache/defineResource';
 export {rowsOf, uniqueById} from './cache/rowsOf';
+export {sameUnlessChanged} from './cache/sameUnlessChanged';
 export {markStale, selectStaleSince} from './cache/staleness';
 export {useResource, type ResourceView} from './cache/useResource';
 export {Freshness} from './components/Freshness';

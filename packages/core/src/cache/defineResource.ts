@@ -1,5 +1,4 @@
-import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
+import {createSelector} from '@reduxjs/toolkit';
 import type * as z from 'zod';
 import type {ErpClient} from '../network/ErpClient';
 import type {Failure} from '../network/failure';
@@ -14,6 +13,7 @@ import {
   type Copy,
 } from './copiesApi';
 import {passingResources, storedPagesSchema} from './CopyShelf';
+import {sameUnlessChanged} from './sameUnlessChanged';
 import {selectStaleSince, type Topic} from './staleness';
 
 const DEFAULT_MAX_AGE_MS = 60_000;
@@ -230,7 +230,7 @@ export function defineResource<Value extends object, Arg = void>({
             (queries[key] as CacheEntry<Value>).data?.pages) ||
           [],
       ),
-    {memoize: lruMemoize, memoizeOptions: {resultEqualityCheck: shallowEqual}},
+    sameUnlessChanged,
   );
 
   return {

@@ -31,7 +31,5 @@ export const markStale =
     );
   };
 
-export const markAllStale = () => markStale('all');
-
 export const selectStaleSince = ({staleness}: RootState, topic: Topic) =>
   Math.max(staleness[topic] ?? 0, staleness.all ?? 0);

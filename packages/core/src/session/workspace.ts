@@ -10,7 +10,7 @@ import {AppState} from 'react-native';
 import type {AppModule} from '../app/AppModule';
 import {copiesApi} from '../cache/copiesApi';
 import {CopyShelf, keepCopies} from '../cache/CopyShelf';
-import {markAllStale, stalenessSlice} from '../cache/staleness';
+import {markStale, stalenessSlice} from '../cache/staleness';
 import {connectivity} from '../device/connectivity';
 import type {ErpClient} from '../network/ErpClient';
 import type {Stores} from '../storage/ownerStorage';
@@ -106,7 +106,7 @@ export function createWorkspace(given: Given, modules: AppModule[]) {
   const getState = store.getState as unknown as () => RootState;
 
   function wake() {
-    dispatch(markAllStale());
+    dispatch(markStale('all'));
     wakeListeners.forEach(listener => listener());
   }
   const foreground = AppState.addEventListener(

@@ -1,7 +1,6 @@
 import type {ApprovalItem} from '@companion/contract';
-import type {RootState} from '@companion/core';
+import {sameUnlessChanged, type RootState} from '@companion/core';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
-import {shallowEqual} from 'react-redux';
 import {
   approvalDetail,
   historyList,
@@ -10,11 +9,6 @@ import {
 } from '../api/resources';
 import {isQueued, isShownAsFailed} from './decision';
 import {selectDecision, selectDecisions} from './outboxSlice';
-
-const sameUnlessChanged = {
-  memoize: lruMemoize,
-  memoizeOptions: {resultEqualityCheck: shallowEqual},
-};
 
 interface Sighting {
   item: ApprovalItem;

@@ -1,6 +1,7 @@
 import {readDate} from '@companion/contract';
 import {IconLine, Panel, Text, Touchable} from '@companion/ui';
 import {memo} from 'react';
+import {t as formText} from '../../i18n';
 import {t} from './i18n';
 import {LineSummary} from './LineSummary';
 import {amountOf, checkLine, type Line} from './values';
@@ -48,7 +49,7 @@ export const FoldedLine = memo(function LineAtRest({
           <IconLine
             icon="alert"
             tone="danger"
-            text={t('foldedProblem', problem)}
+            text={formText('form.firstProblem', problem)}
           />
         )}
       </Panel>
