@@ -57,6 +57,9 @@ export function setUpApp(modules = appModules) {
       phone.onLogin(() => app.erp.logIn(account));
       await press('Sign in');
     },
+    /** What the ERP has been asked on one route, oldest first. */
+    callsTo: async route =>
+      (await app.office.log()).filter(call => call.route === route),
     /** From a fresh install to Home. */
     async open(account = 'Approver') {
       await app.launch();

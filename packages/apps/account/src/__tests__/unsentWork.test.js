@@ -25,8 +25,6 @@ beforeEach(async () => {
 });
 
 const ledger = () => app.office.ledger();
-const callsTo = async name =>
-  (await app.office.log()).filter(({route}) => route === name);
 const owner = () => app.session.getState().workspace.services.owner;
 
 async function recover() {
@@ -115,11 +113,11 @@ test.each([
     await setOnline(false);
     await app.restart();
     expect(screen.getByText(message)).toBeVisible();
-    const tries = (await callsTo('decide')).length;
+    const tries = (await app.callsTo('decide')).length;
     await setOnline(true);
     await press('Try again');
     await screen.findByText('Nothing has changed yet.');
-    expect(await callsTo('decide')).toHaveLength(tries);
+    expect(await app.callsTo('decide')).toHaveLength(tries);
 
     await allow(true);
     await press('Try again');

@@ -10,7 +10,6 @@ import {phone} from '../../../../../test/native/phone';
 import formatOne from './fixtures/decision-format-1.json';
 import {
   applied,
-  callsTo,
   decide,
   expectHeld,
   expectNoCard,
@@ -69,7 +68,7 @@ test('a queued decision has no buttons, leaves the badge, and can be cancelled',
   await setOnline(true);
   await app.restart();
   await screen.findByRole('tab', {name: 'Approvals, 4'});
-  expect(await callsTo(app.office, 'decide')).toEqual([]);
+  expect(await app.callsTo('decide')).toEqual([]);
 });
 
 test('killed while the reply is on its way, it cannot be cancelled and takes effect once', async () => {
@@ -86,7 +85,7 @@ test('killed while the reply is on its way, it cannot be cancelled and takes eff
   expect(screen.queryByRole('button', {name: 'Cancel decision'})).toBeNull();
   await setOnline(true);
   await screen.findByText('PO-10482 approved');
-  expect(await callsTo(app.office, 'decide')).toHaveLength(2);
+  expect(await app.callsTo('decide')).toHaveLength(2);
   expect(await applied(app.office)).toHaveLength(1);
 });
 
@@ -114,7 +113,7 @@ test('Retry-After is kept to, even when the app is woken', async () => {
   await app.office.decideElsewhere({id: INVOICE.id});
   await foreground();
   await expectNoCard(INVOICE.number);
-  expect(await callsTo(app.office, 'decide')).toHaveLength(1);
+  expect(await app.callsTo('decide')).toHaveLength(1);
 });
 
 test('two taps on Confirm make one decision', async () => {
@@ -124,7 +123,7 @@ test('two taps on Confirm make one decision', async () => {
   fireEvent.press(confirm);
   fireEvent.press(confirm);
   await screen.findByText('PO-10482 approved');
-  expect(await callsTo(app.office, 'decide')).toHaveLength(1);
+  expect(await app.callsTo('decide')).toHaveLength(1);
 });
 
 test('a document that changed after review returns for review, with the comment kept', async () => {
@@ -227,7 +226,7 @@ test('offline, the next open item is one tap away however many are queued above 
 
 test('history on show is fetched once after the queue, not after each decision', async () => {
   const historyCalls = async () =>
-    (await callsTo(app.office, 'listApprovals')).filter(({url}) =>
+    (await app.callsTo('listApprovals')).filter(({url}) =>
       url.includes('approved'),
     ).length;
   await app.office.addFault({route: 'decide', kind: 'hold'});
@@ -320,7 +319,7 @@ test('with no room to be made, the error shows and the comment stays', async () 
   await press('Confirm rejection');
   await screen.findByText(/storage is full/);
   expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Wrong supplier');
-  expect(await callsTo(app.office, 'decide')).toEqual([]);
+  expect(await app.callsTo('decide')).toEqual([]);
 });
 
 test('a decision stored in format 1 is sent, and a damaged one is kept until it is dismissed', async () => {

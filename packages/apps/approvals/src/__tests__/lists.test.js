@@ -10,7 +10,6 @@ import {
 } from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
 import {
-  callsTo,
   cards,
   expectHeld,
   expectNoCard,
@@ -135,14 +134,14 @@ describe('search', () => {
     }
     await screen.findByText('1 match in all tabs');
     expect(shownNumbers()).toEqual(['R&D 50%+"x"']);
-    const calls = await callsTo(app.office, 'listApprovals');
+    const calls = await app.callsTo('listApprovals');
     expect(calls.filter(({url}) => url.includes('q='))).toHaveLength(1);
   });
 
   test('the latest query wins', async () => {
     await waitFor(async () =>
       expect(
-        (await callsTo(app.office, 'listApprovals')).some(({url}) =>
+        (await app.callsTo('listApprovals')).some(({url}) =>
           url.includes('rejected'),
         ),
       ).toBe(true),

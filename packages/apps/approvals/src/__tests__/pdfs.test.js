@@ -10,14 +10,7 @@ import {
 } from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
 import {bytesIn, keysToEvict} from '../pdfs/eviction';
-import {
-  callsTo,
-  expectHeld,
-  expectOnCard,
-  INVOICE,
-  openItem,
-  PO,
-} from './steps';
+import {expectHeld, expectOnCard, INVOICE, openItem, PO} from './steps';
 
 const app = setUpApp();
 
@@ -136,7 +129,7 @@ describe('on a metered connection', () => {
     await app.open();
     await viewPdf();
     await screen.findByText('This file is 26.1 MB, and the limit is 25 MB.');
-    expect(await callsTo(app.office, 'pdf')).toEqual([]);
+    expect(await app.callsTo('pdf')).toEqual([]);
   });
 
   test('one on an origin that the company did not list gets no request', async () => {
@@ -163,7 +156,7 @@ test('PDFs are fetched ahead only when unmetered, one at a time, and after the o
   phone.setConnection({metered: true});
   await app.open();
   await expectOnCard(PO.number, 'Overdue');
-  expect(await callsTo(app.office, 'pdf')).toEqual([]);
+  expect(await app.callsTo('pdf')).toEqual([]);
 
   await app.office.addFault({route: 'pdf', kind: 'hold'});
   await act(async () => phone.setConnection({metered: false}));
@@ -173,7 +166,7 @@ test('PDFs are fetched ahead only when unmetered, one at a time, and after the o
   await press('Back');
   await press('Back');
   await expectOnCard(INVOICE.number, 'Ready offline');
-  const order = (await callsTo(app.office, 'pdf')).map(({url}) =>
+  const order = (await app.callsTo('pdf')).map(({url}) =>
     [INVOICE.id, PO.id].find(id => url.includes(id)),
   );
   expect(order.slice(0, 3)).toEqual([INVOICE.id, PO.id, INVOICE.id]);
@@ -189,8 +182,7 @@ describe('fetching ahead', () => {
   });
 
   test('gives a failing ERP a rest, and then starts with the files not yet tried', async () => {
-    const asked = async () =>
-      (await callsTo(app.office, 'pdf')).map(({url}) => url);
+    const asked = async () => (await app.callsTo('pdf')).map(({url}) => url);
     await app.office.addFault({
       route: 'pdf',
       kind: 'status',

@@ -35,8 +35,6 @@ export async function decide(number, action = 'Approve', comment = '') {
   await screen.findByLabelText('Search approvals');
 }
 
-export const callsTo = async (office, name) =>
-  (await office.log()).filter(({route}) => route === name);
 export const applied = async office => (await office.ledger()).decisions;
 export const expectHeld = (office, count) =>
   waitFor(async () => expect((await office.state()).held).toBe(count));

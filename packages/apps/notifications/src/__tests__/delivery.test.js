@@ -137,9 +137,7 @@ describe('a tap while signed out', () => {
     await openTab('Notifications');
     await screen.findByRole('heading', {name: 'Notifications'});
     expect(screen.queryByText(new RegExp(item.docNumber))).toBeNull();
-    expect((await app.office.log()).map(call => call.route)).not.toContain(
-      'getApproval',
-    );
+    expect(await app.callsTo('getApproval')).toEqual([]);
   });
 });
 

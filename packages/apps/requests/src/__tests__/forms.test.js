@@ -5,7 +5,6 @@ import {phone} from '../../../../../test/native/phone';
 import {KINDS} from '../kinds';
 import {formatDays} from '../kinds/leave/cautions';
 import {
-  callsTo,
   choose,
   daysAfter,
   field,
@@ -167,7 +166,7 @@ describe('in the app', () => {
     await sees('Enter at most 3.');
     await sees(/^That could be thousands or decimals/);
     await sees('Tick this to go on.');
-    expect(await callsTo(app, 'submitRequest')).toEqual([]);
+    expect(await app.callsTo('submitRequest')).toEqual([]);
 
     await fill('Code', ' 999 ');
     await fill('Copies', '0');

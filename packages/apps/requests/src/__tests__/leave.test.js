@@ -3,7 +3,6 @@ import {AccessibilityInfo} from 'react-native';
 import {setOnline, setUpApp} from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
 import {
-  callsTo,
   choose,
   daysAfter,
   field,
@@ -241,5 +240,5 @@ test('every form opens offline after the first launch, and counting asks nothing
   await sees('Founders’ Day');
   await fill('End date', `${new Date().getFullYear() + 1}-12-31`);
   expect(duration()).toHaveTextContent(/^\d+(\.5)? working days$/);
-  expect(await callsTo(app, 'getCalendar')).toHaveLength(2);
+  expect(await app.callsTo('getCalendar')).toHaveLength(2);
 });

@@ -7,7 +7,6 @@ import {
 import {setOnline, setUpApp} from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
 import {
-  callsTo,
   choose,
   field,
   openDraft,
@@ -107,7 +106,7 @@ test('a withdrawal moves the row between chips and frees the balance, with no li
   await tap('Pending');
   await waitFor(async () =>
     expect(
-      (await callsTo(app, 'listRequests')).filter(call => call.status),
+      (await app.callsTo('listRequests')).filter(call => call.status),
     ).toHaveLength(3),
   );
   await tapText('Annual leave');

@@ -55,9 +55,6 @@ export async function makeDraft(app, kind, values) {
 export const daysAfter = (date, days) =>
   moment.utc(date).add(days, 'days').format('YYYY-MM-DD');
 
-export const callsTo = async (app, route) =>
-  (await app.office.log()).filter(call => call.route === route);
-
 /** The one request that the test has filed. */
 export async function filedRequest(app) {
   await sees('Timeline');

@@ -5,7 +5,6 @@ import {phone} from '../../../../../test/native/phone';
 import {saveDraft} from '../state/drafts';
 import {submitDraft} from '../state/submission';
 import {
-  callsTo,
   choose,
   field,
   filedRequest,
@@ -56,7 +55,7 @@ test('a double tap files one request, which is locked on the disk before it leav
     localId,
     payload: {values: {to: 'The embassy'}},
   });
-  expect(await callsTo(app, 'submitRequest')).toHaveLength(2);
+  expect(await app.callsTo('submitRequest')).toHaveLength(2);
 });
 
 test('with its reply lost it cannot be edited, until the listed request replaces it', async () => {
@@ -74,7 +73,7 @@ test('with its reply lost it cannot be edited, until the listed request replaces
   await tap('Back');
   await seesNo('Not confirmed');
   expect(screen.getAllByText('Employment letter')).toHaveLength(1);
-  expect(await callsTo(app, 'submitRequest')).toHaveLength(1);
+  expect(await app.callsTo('submitRequest')).toHaveLength(1);
   expect(JSON.stringify(phone.stores())).not.toContain(`draft/${localId}`);
 });
 
@@ -192,7 +191,7 @@ test('offline it stays a draft, and is never sent on its own', async () => {
   await setOnline(true);
   await foreground();
   await act(() => app.session.sync());
-  expect(await callsTo(app, 'submitRequest')).toEqual([]);
+  expect(await app.callsTo('submitRequest')).toEqual([]);
 });
 
 test('an untouched form leaves no draft, and a touched one outlives Back and a kill', async () => {
@@ -229,7 +228,7 @@ test('with the disk full it says so, and nothing is sent that could not be locke
   await sees(/the latest changes are not saved/);
   await tap('Submit');
   await sees(/^Not submitted\. This phone’s storage is full/);
-  expect(await callsTo(app, 'submitRequest')).toEqual([]);
+  expect(await app.callsTo('submitRequest')).toEqual([]);
 
   phone.setFreeSpace(Infinity);
   await foreground();
@@ -258,7 +257,7 @@ test('a missing receipt blocks with a message, and files go with their draft', a
   await files.remove(`${workspaceOf(app).services.owner}/drafts`);
   await tap('Submit');
   await sees(/“taxi.jpg” is no longer on this phone/);
-  expect(await callsTo(app, 'submitRequest')).toEqual([]);
+  expect(await app.callsTo('submitRequest')).toEqual([]);
 
   await tap('Remove taxi.jpg');
   await attach();
@@ -280,5 +279,5 @@ test('a draft that is not complete is not sent, even without its form', async ()
   );
   await openRequest(localId);
   await sees(/missing or cannot be read/);
-  expect(await callsTo(app, 'submitRequest')).toEqual([]);
+  expect(await app.callsTo('submitRequest')).toEqual([]);
 });
