@@ -1,13 +1,13 @@
-import {appNavigation, useAppDispatch, useServices} from '@companion/core';
+import {appNavigation, useAppDispatch} from '@companion/core';
 import {useEffect} from 'react';
-import {askPermission, channelOf} from '../state/delivery';
+import {askPermission, delivery} from '../state/delivery';
 import {openAlert, targetOnScreen} from '../state/openAlert';
 import {markRead} from '../state/records';
 
 /** Does what needs a screen: asks for permission, opens tapped alerts, and notices what has been seen. */
 export function AlertOpener() {
   const dispatch = useAppDispatch();
-  const channel = channelOf(useServices());
+  const {channel} = dispatch(delivery);
 
   useEffect(() => {
     void dispatch(askPermission());

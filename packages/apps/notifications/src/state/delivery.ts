@@ -1,12 +1,12 @@
 import {alertKindSchema, routes, type AlertKind} from '@companion/contract';
 import {
   notifier,
+  perSession,
   readStored,
   tryToStore,
   withRoom,
   type AppThunk,
   type ErpClient,
-  type Services,
 } from '@companion/core';
 import * as z from 'zod';
 import {keepRegistered} from '../api/keepRegistered';
@@ -17,13 +17,10 @@ import {loadRecords, receive} from './records';
 const MUTED = 'alerts/muted';
 const HAS_ASKED = 'alerts/asked';
 
-const deliveries = new WeakMap<
-  Services,
-  {channel: PushChannel; register(): void}
->();
-
-export const channelOf = (services: Services) =>
-  deliveries.get(services)?.channel;
+/** Empty until `startDelivery` has run. */
+export const delivery = perSession<{channel?: PushChannel; register?(): void}>(
+  () => ({}),
+);
 
 export const startDelivery =
   (openChannel: OpenPushChannel): AppThunk =>
@@ -38,7 +35,7 @@ export const startDelivery =
       dispatch(receive(messages)),
     );
     lifetime.addEventListener('abort', () => stopListening());
-    deliveries.set(services, {
+    Object.assign(dispatch(delivery), {
       channel,
       register: keepRegistered(services, channel, () =>
         selectWantedKinds(getState()),
@@ -47,13 +44,13 @@ export const startDelivery =
     onWake(() => dispatch(checkPermission()));
   };
 
-export const catchUp = (): AppThunk<Promise<void>> => async (_, __, services) =>
-  channelOf(services)?.catchUp?.();
+export const catchUp = (): AppThunk<Promise<void>> => async dispatch =>
+  dispatch(delivery).channel?.catchUp?.();
 
 export const removeDevice =
   (client: ErpClient): AppThunk<Promise<void>> =>
-  async (_, __, services) => {
-    const token = await channelOf(services)?.getDeviceToken();
+  async dispatch => {
+    const token = await dispatch(delivery).channel?.getDeviceToken();
     if (token) {
       await client.call(routes.removeDevice, {params: {token}});
     }
@@ -68,7 +65,7 @@ export const setWanted =
       const muted = isWanted ? others : [...others, kind];
       services.stores.notes.set(MUTED, JSON.stringify(muted));
       dispatch(changed({muted}));
-      deliveries.get(services)?.register();
+      dispatch(delivery).register?.();
     });
 
 export const checkPermission = (): AppThunk => dispatch => {
@@ -83,8 +80,8 @@ export const askPermission =
   (): AppThunk<Promise<void>> => async (dispatch, _, services) => {
     const {notes} = services.stores;
     if (!readStored(notes, HAS_ASKED, z.boolean())) {
-      await channelOf(services)
-        ?.requestPermission()
+      await dispatch(delivery)
+        .channel?.requestPermission()
         .then(
           () => tryToStore(notes, HAS_ASKED, true),
           () => {},
