@@ -26,7 +26,7 @@ export type {PdfViewHandle, PickedFile} from './device/types';
 export {MAX_ZOOM, MIN_ZOOM, withinZoomRange} from './device/zoom';
 export {formatBytes} from './i18n/formatBytes';
 export {appNavigation, type ScreenProps} from './navigation/routes';
-export {retryDelay} from './network/backoff';
+export {retryDelay, waitAskedBy} from './network/backoff';
 export {describeFailure} from './network/describeFailure';
 export type {ErpClient} from './network/ErpClient';
 export {ErpError, failureOf, type Failure} from './network/failure';

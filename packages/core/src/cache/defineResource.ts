@@ -1,5 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type * as z from 'zod';
+import {waitAskedBy} from '../network/backoff';
 import type {ErpClient} from '../network/ErpClient';
 import type {Failure} from '../network/failure';
 import type {AppThunk, RootState} from '../session/workspace';
@@ -36,6 +37,8 @@ interface Definition<Arg, Value> {
 interface Freshening {
   /** Even if nothing says that it is stale. */
   force?: boolean;
+  /** The user asked, so it is never put off. */
+  byUser?: boolean;
   /** Every loaded page, for a list that is scrolled far down. Otherwise it shrinks to its first. */
   allPages?: boolean;
 }
@@ -120,13 +123,17 @@ export function defineResource<Value extends object, Arg = void>({
   const freshen =
     (
       arg: Arg,
-      {force, allPages = false}: Freshening = {},
+      {byUser, force = byUser, allPages = false}: Freshening = {},
     ): AppThunk<Promise<Failure | undefined>> =>
     async (dispatch, getState, {sequence, lifetime}) => {
       if (lifetime.aborted) {
         return {kind: 'cancelled'};
       }
       dispatch(restore(arg));
+      const lastFailure = entryAt(getState(), keyOf(arg))?.error;
+      if (!byUser && waitAskedBy(lastFailure)) {
+        return lastFailure;
+      }
       const first = () => selectPages(getState(), arg)?.[0];
       const {askedAt = 0, fetchedAt = Infinity} = first() ?? {};
       const isOld = !allPages && erpClock.now() - fetchedAt >= maxAgeMs;

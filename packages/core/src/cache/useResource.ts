@@ -16,6 +16,7 @@ export interface ResourceView<Value> {
   failure: Failure | undefined;
   /** Why the next page failed to load. */
   moreFailure: Failure | undefined;
+  /** For when the user asks. It does not wait for a `Retry-After`. */
   refresh(): Promise<unknown>;
   loadMore(): void;
   /** Tells it whether a refresh has to keep the pages after the first. */
@@ -87,7 +88,7 @@ export function useResource<Value extends object, Arg>(
   const refresh = useCallback(
     () =>
       dispatch(
-        resource.freshen(arg, {force: true, allPages: isScrolledFar.current}),
+        resource.freshen(arg, {byUser: true, allPages: isScrolledFar.current}),
       ),
     [dispatch, resource, arg],
   );
@@ -106,12 +107,19 @@ export function useResource<Value extends object, Arg>(
   useEffect(() => {
     const timer = shouldRetry
       ? setInterval(
-          () => (navigation?.isFocused() ?? true) && refresh(),
+          () =>
+            (navigation?.isFocused() ?? true) &&
+            dispatch(
+              resource.freshen(arg, {
+                force: true,
+                allPages: isScrolledFar.current,
+              }),
+            ),
           RETRY_EVERY_MS,
         )
       : undefined;
     return () => clearInterval(timer);
-  }, [shouldRetry, navigation, refresh]);
+  }, [shouldRetry, navigation, dispatch, resource, arg]);
 
   return useMemo(
     () => ({

@@ -4,7 +4,8 @@ import type {Problem} from '@companion/contract';
 export type Failure =
   // No answer, or none from the ERP. The request may have arrived.
   | {kind: 'offline' | 'timeout'}
-  | {kind: 'busy'; retryAfterMs?: number}
+  // `retryAt` is the end of its `Retry-After`, by the phone's clock.
+  | {kind: 'busy'; retryAt?: number}
   | {kind: 'malformed'}
   | {kind: 'refused'; status: number; problem?: Problem}
   | {kind: 'unauthorized' | 'signedOut'}

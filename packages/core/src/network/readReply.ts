@@ -2,11 +2,11 @@ import {problemSchema, REASONS} from '@companion/contract';
 import type * as z from 'zod';
 import {parseJson} from '../storage/json';
 import {erpClock} from '../time/erpClock';
+import {LONGEST_RETRY_AFTER_MS} from './backoff';
 import {ErpError, type Failure} from './failure';
 import type {Incoming} from './Transport';
 
 const NETWORK_LOGIN_REQUIRED = 511;
-const LONGEST_RETRY_AFTER_MS = 3_600_000;
 
 // A problem's `item` or `request` is a bonus. A broken one must not hide the reason.
 const lenientProblem = problemSchema.extend({
@@ -14,11 +14,13 @@ const lenientProblem = problemSchema.extend({
   request: problemSchema.shape.request.catch(undefined),
 });
 
-function retryAfterMs(header = '') {
+function retryAt(header = '') {
   const wait = /^\d+$/.test(header)
     ? Number(header) * 1000
     : Date.parse(header) - erpClock.now();
-  return wait > 0 ? Math.min(wait, LONGEST_RETRY_AFTER_MS) : undefined;
+  return wait > 0
+    ? Date.now() + Math.min(wait, LONGEST_RETRY_AFTER_MS)
+    : undefined;
 }
 
 function failureIn({status, header, text}: Incoming): Failure {
@@ -26,7 +28,7 @@ function failureIn({status, header, text}: Incoming): Failure {
     return {kind: 'offline'};
   }
   if (status >= 500 || status === 429 || status === 408) {
-    return {kind: 'busy', retryAfterMs: retryAfterMs(header('retry-after'))};
+    return {kind: 'busy', retryAt: retryAt(header('retry-after'))};
   }
   if (status === 401) {
     return {kind: 'unauthorized'};

@@ -28,6 +28,9 @@ const DAY = 86_400_000;
 const search = text => type('Search approvals', text);
 const shownList = () => screen.UNSAFE_getAllByType(FlatList).at(-1).props;
 const shownNumbers = () => shownList().data.map(({docNumber}) => docNumber);
+const listCalls = async status =>
+  (await app.callsTo('listApprovals')).filter(({url}) => url.includes(status))
+    .length;
 
 beforeEach(() => phone.setConnection({metered: true}));
 
@@ -94,6 +97,46 @@ test('with nothing cached a failure has Retry, and with a copy it says how old t
   expect(queryCard(PO.number)).toBeVisible();
 });
 
+test('a list keeps to Retry-After through retries, polls and wakes, but not against a tap', async () => {
+  const intervals = jest.spyOn(global, 'setInterval');
+  await app.open();
+  await findCard(PO.number);
+  await waitFor(async () => expect(await listCalls('rejected')).toBe(1));
+  const refuse = () =>
+    app.office.addFault({
+      route: 'listApprovals',
+      kind: 'status',
+      status: 429,
+      retryAfter: 600,
+    });
+  await refuse();
+  pullToRefresh();
+  await screen.findByText(/Couldn’t refresh/);
+  const before = await listCalls('pending');
+
+  const timersOf = ms => intervals.mock.calls.filter(call => call[1] === ms);
+  await waitFor(() => expect(timersOf(15_000)).toHaveLength(1));
+  const [[retry], [poll]] = [...timersOf(15_000), ...timersOf(120_000)];
+  intervals.mockRestore();
+  await Promise.all([retry(), poll(), app.session.sync(), foreground()]);
+  expect(await listCalls('pending')).toBe(before);
+
+  await refuse();
+  await pullToRefresh();
+  await waitFor(async () =>
+    expect(await listCalls('pending')).toBe(before + 1),
+  );
+  await screen.findByRole('button', {name: 'Retry'});
+
+  await app.office.decideElsewhere({id: PO.id});
+  const realNow = Date.now;
+  const clock = jest
+    .spyOn(Date, 'now')
+    .mockImplementation(() => realNow() + 601_000);
+  await retry().finally(() => clock.mockRestore());
+  await expectNoCard(PO.number);
+});
+
 test('cached rows and details show while the ERP has not answered', async () => {
   await app.open();
   await findCard(PO.number);
@@ -134,17 +177,12 @@ describe('search', () => {
     }
     await screen.findByText('1 match in all tabs');
     expect(shownNumbers()).toEqual(['R&D 50%+"x"']);
-    const calls = await app.callsTo('listApprovals');
-    expect(calls.filter(({url}) => url.includes('q='))).toHaveLength(1);
+    expect(await listCalls('q=')).toBe(1);
   });
 
   test('the latest query wins', async () => {
     await waitFor(async () =>
-      expect(
-        (await app.callsTo('listApprovals')).some(({url}) =>
-          url.includes('rejected'),
-        ),
-      ).toBe(true),
+      expect(await listCalls('rejected')).toBeGreaterThan(0),
     );
     await app.office.addFault({route: 'listApprovals', kind: 'hold'});
     await search('priya');

@@ -181,6 +181,32 @@ describe('fetching ahead', () => {
     await expectOnCard(PO.number, 'Ready offline');
   });
 
+  test('keeps to Retry-After, though a PDF that is asked for opens', async () => {
+    await app.office.addFault({
+      route: 'pdf',
+      kind: 'status',
+      status: 429,
+      retryAfter: 600,
+    });
+    await app.open();
+    await waitFor(async () => expect(await app.callsTo('pdf')).toHaveLength(1));
+    await act(() => app.session.sync());
+    await viewPdf(PO.number);
+    await screen.findByText('Page 1 of 2');
+    expect(await app.callsTo('pdf')).toHaveLength(2);
+  });
+
+  test('goes on by itself when Retry-After has passed', async () => {
+    await app.office.addFault({
+      route: 'pdf',
+      kind: 'status',
+      status: 429,
+      retryAfter: 1,
+    });
+    await app.open();
+    await expectOnCard(PO.number, 'Ready offline');
+  });
+
   test('gives a failing ERP a rest, and then starts with the files not yet tried', async () => {
     const asked = async () => (await app.callsTo('pdf')).map(({url}) => url);
     await app.office.addFault({

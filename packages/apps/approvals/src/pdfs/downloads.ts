@@ -4,8 +4,11 @@ import {
   erpClock,
   failureOf,
   files,
+  pause,
   perSession,
+  waitAskedBy,
   withRoom,
+  type Failure,
 } from '@companion/core';
 import {selectOpenIds, selectPendingRows} from '../state/selectors';
 import {bytesIn, CACHE_BYTES} from './eviction';
@@ -44,6 +47,7 @@ export const downloads = perSession((dispatch, getState, services) => {
   const failedBefore = new Set<string>();
   let current: Download | undefined;
   let isFetchingAhead = false;
+  let lastBusy: Failure | undefined;
 
   function begin(item: ApprovalItem) {
     const key = pdfKey(item);
@@ -61,9 +65,15 @@ export const downloads = perSession((dispatch, getState, services) => {
     const download: Download = {
       key,
       controller,
-      done: run().finally(() => {
-        current = current === download ? undefined : current;
-      }),
+      done: run()
+        .catch(error => {
+          const failure = failureOf(error);
+          lastBusy = failure.kind === 'busy' ? failure : lastBusy;
+          throw error;
+        })
+        .finally(() => {
+          current = current === download ? undefined : current;
+        }),
     };
     current?.controller.abort();
     return (current = download);
@@ -123,6 +133,10 @@ export const downloads = perSession((dispatch, getState, services) => {
     for (let item = nextWanted(tried); item; item = nextWanted(tried)) {
       if (current) {
         await current.done.catch(() => {});
+        continue;
+      }
+      if (waitAskedBy(lastBusy)) {
+        await pause(waitAskedBy(lastBusy), lifetime);
         continue;
       }
       const {key, done} = begin(item);

@@ -5,6 +5,7 @@ import {
   markStale,
   perSession,
   retryDelay,
+  waitAskedBy,
   withRoom,
   type Failure,
 } from '@companion/core';
@@ -23,7 +24,7 @@ export const sender = perSession((dispatch, getState, services) => {
   const stumblesOf = ({clientId}: Decision) => stumbles.get(clientId) ?? 0;
   let failuresInARow = 0;
   let rest:
-    {timer: ReturnType<typeof setTimeout>; askedUntil: number} | undefined;
+    {timer: ReturnType<typeof setTimeout>; failure: Failure} | undefined;
   let draining: Promise<void> | undefined;
 
   function nextToSend() {
@@ -88,8 +89,7 @@ export const sender = perSession((dispatch, getState, services) => {
     };
     rest = {
       timer: setTimeout(resume, retryDelay(++failuresInARow, failure)),
-      askedUntil:
-        Date.now() + ((failure.kind === 'busy' && failure.retryAfterMs) || 0),
+      failure,
     };
   }
 
@@ -117,8 +117,7 @@ export const sender = perSession((dispatch, getState, services) => {
 
   /** Sends what it can now. It cuts a backoff short, but never a wait that the ERP asked for. */
   function flush(): Promise<void> {
-    // By the clock, because Android stops timers in the background.
-    if (rest && Date.now() >= rest.askedUntil) {
+    if (rest && !waitAskedBy(rest.failure)) {
       clearTimeout(rest.timer);
       rest = undefined;
     }

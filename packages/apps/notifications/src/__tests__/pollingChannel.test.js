@@ -74,7 +74,9 @@ test.each([
 });
 
 test('Retry-After is honoured', async () => {
-  const {asked} = listen(failing({kind: 'busy', retryAfterMs: 2 * MINUTE}));
+  const {asked} = listen(() =>
+    failing({kind: 'busy', retryAt: Date.now() + 2 * MINUTE})(),
+  );
   await jest.advanceTimersByTimeAsync(3 * MINUTE);
   expect(asked).toHaveLength(2);
 });
