@@ -1,4 +1,5 @@
 // Runs the whole app on its phone files, against the demo ERP.
+import {PAGE_SIZE} from '@companion/contract';
 import {createApp} from '@companion/core';
 import {
   act,
@@ -6,7 +7,9 @@ import {
   fireEvent,
   render,
   screen,
+  waitFor,
 } from '@testing-library/react-native';
+import {FlatList} from 'react-native';
 import {modules as appModules} from '../src/App';
 import {startDemoErp} from './demoErp';
 import {phone} from './native/phone';
@@ -21,6 +24,22 @@ export const type = async (label, text) =>
 export const setOnline = online =>
   act(async () => phone.setConnection({online}));
 export const foreground = () => act(async () => phone.setAppState('active'));
+/** The props of the list that was opened last. */
+export const shownList = () =>
+  screen.UNSAFE_getAllByType(FlatList).at(-1).props;
+export const scrollTo = y =>
+  act(async () => shownList().onScroll({nativeEvent: {contentOffset: {y}}}));
+export async function scrollThrough(pages) {
+  await scrollTo(10_000);
+  for (let page = 1; page <= pages; page++) {
+    await waitFor(() =>
+      expect(shownList().data).toHaveLength(page * PAGE_SIZE),
+    );
+    if (page < pages) {
+      shownList().onEndReached();
+    }
+  }
+}
 
 /** Call it at the top of a test file. Each test gets a new phone and a freshly seeded ERP. */
 export function setUpApp(modules = appModules) {

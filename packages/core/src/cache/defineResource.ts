@@ -3,6 +3,7 @@ import type * as z from 'zod';
 import {waitAskedBy} from '../network/backoff';
 import type {ErpClient} from '../network/ErpClient';
 import type {Failure} from '../network/failure';
+import {perSession} from '../session/perSession';
 import type {AppThunk, RootState} from '../session/workspace';
 import {erpClock} from '../time/erpClock';
 import {
@@ -20,6 +21,8 @@ import {selectStaleSince, type Topic} from './staleness';
 const DEFAULT_MAX_AGE_MS = 60_000;
 // A fetch can join one that was asked for too early, or be overtaken by a patch.
 const MAX_FETCHES = 3;
+// Pages are fetched one after another, so a longer list waits until its reader is back near the top.
+const MAX_PAGES_REFETCHED = 3;
 
 interface Definition<Arg, Value> {
   name: string;
@@ -39,11 +42,11 @@ interface Freshening {
   force?: boolean;
   /** The user asked, so it is never put off. */
   byUser?: boolean;
-  /** Every loaded page, for a list that is scrolled far down. Otherwise it shrinks to its first. */
-  allPages?: boolean;
 }
 
 const {copy: endpoint} = copiesApi.endpoints;
+
+const scrolledFar = perSession(() => new Set<string>());
 
 /** Something that the ERP has and the phone keeps a copy of. `Arg` must be plain JSON. */
 export function defineResource<Value extends object, Arg = void>({
@@ -119,20 +122,31 @@ export function defineResource<Value extends object, Arg = void>({
       return dispatch(endpoint.initiate({name, arg})).unsubscribe;
     };
 
+  /** A refresh shrinks a list to its first page, but not until the returned function is called. */
+  const keepPages =
+    (arg: Arg): AppThunk<() => void> =>
+    dispatch => {
+      const keys = dispatch(scrolledFar).add(keyOf(arg));
+      return () => keys.delete(keyOf(arg));
+    };
+
   /** Fetches it if it is missing, stale or old. Resolves to the failure, if there is one. */
   const freshen =
     (
       arg: Arg,
-      {byUser, force = byUser, allPages = false}: Freshening = {},
+      {byUser, force = byUser}: Freshening = {},
     ): AppThunk<Promise<Failure | undefined>> =>
     async (dispatch, getState, {sequence, lifetime}) => {
       if (lifetime.aborted) {
         return {kind: 'cancelled'};
       }
       dispatch(restore(arg));
-      const lastFailure = entryAt(getState(), keyOf(arg))?.error;
-      if (!byUser && waitAskedBy(lastFailure)) {
-        return lastFailure;
+      const {data, error} = entryAt(getState(), keyOf(arg)) ?? {};
+      const allPages = dispatch(scrolledFar).has(keyOf(arg));
+      const isTooLong =
+        allPages && (data?.pages.length ?? 0) > MAX_PAGES_REFETCHED;
+      if (!byUser && (isTooLong || waitAskedBy(error))) {
+        return error;
       }
       const first = () => selectPages(getState(), arg)?.[0];
       const {askedAt = 0, fetchedAt = Infinity} = first() ?? {};
@@ -247,6 +261,7 @@ export function defineResource<Value extends object, Arg = void>({
     selectPages,
     peek,
     hold,
+    keepPages,
     freshen,
     loadMore,
     put,

@@ -1,5 +1,5 @@
 import {NavigationContext} from '@react-navigation/native';
-import {useCallback, useContext, useEffect, useMemo, useRef} from 'react';
+import {useCallback, useContext, useEffect, useMemo, useState} from 'react';
 import type {Failure} from '../network/failure';
 import {useAppDispatch, useAppSelector} from '../session/hooks';
 import {entryAt, type Copy} from './copiesApi';
@@ -50,9 +50,13 @@ export function useResource<Value extends object, Arg>(
   const staleSince = useAppSelector(state =>
     active ? selectStaleSince(state, resource.topic) : 0,
   );
-  const isScrolledFar = useRef(false);
+  const [isScrolledFar, setScrolledFar] = useState(false);
+  useEffect(
+    () => (isScrolledFar ? dispatch(resource.keepPages(arg)) : undefined),
+    [dispatch, resource, arg, isScrolledFar],
+  );
 
-  // Both effects wait a task, so that the screen is drawn before any request is made ready.
+  // The next two effects wait a task, so that the screen is drawn before any request is made ready.
   useEffect(() => {
     let release: (() => void) | undefined;
     const timer = setTimeout(
@@ -71,7 +75,7 @@ export function useResource<Value extends object, Arg>(
     }
     const freshen = () => {
       if (navigation?.isFocused() ?? true) {
-        void dispatch(resource.freshen(arg, {allPages: isScrolledFar.current}));
+        void dispatch(resource.freshen(arg));
       }
     };
     let timer = setTimeout(freshen);
@@ -83,22 +87,16 @@ export function useResource<Value extends object, Arg>(
       clearTimeout(timer);
       stopListening?.();
     };
-  }, [dispatch, navigation, resource, arg, active, staleSince]);
+  }, [dispatch, navigation, resource, arg, active, staleSince, isScrolledFar]);
 
   const refresh = useCallback(
-    () =>
-      dispatch(
-        resource.freshen(arg, {byUser: true, allPages: isScrolledFar.current}),
-      ),
+    () => dispatch(resource.freshen(arg, {byUser: true})),
     [dispatch, resource, arg],
   );
   const loadMore = useCallback(
     () => dispatch(resource.loadMore(arg)),
     [dispatch, resource, arg],
   );
-  const setScrolledFar = useCallback((isFar: boolean) => {
-    isScrolledFar.current = isFar;
-  }, []);
 
   // Nothing tells the app when a captive portal lets it through, or a server recovers.
   const failure = failedOnMore ? undefined : error;
@@ -109,12 +107,7 @@ export function useResource<Value extends object, Arg>(
       ? setInterval(
           () =>
             (navigation?.isFocused() ?? true) &&
-            dispatch(
-              resource.freshen(arg, {
-                force: true,
-                allPages: isScrolledFar.current,
-              }),
-            ),
+            dispatch(resource.freshen(arg, {force: true})),
           RETRY_EVERY_MS,
         )
       : undefined;
@@ -131,6 +124,6 @@ export function useResource<Value extends object, Arg>(
       loadMore,
       setScrolledFar,
     }),
-    [pages, failure, failedOnMore, error, refresh, loadMore, setScrolledFar],
+    [pages, failure, failedOnMore, error, refresh, loadMore],
   );
 }

@@ -1,11 +1,13 @@
 import {screen, waitFor, within} from '@testing-library/react-native';
-import {FlatList} from 'react-native';
 import {
   foreground,
   openTab,
   press,
+  scrollThrough,
+  scrollTo,
   setOnline,
   setUpApp,
+  shownList,
   type,
 } from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
@@ -26,7 +28,6 @@ import {
 const app = setUpApp();
 const DAY = 86_400_000;
 const search = text => type('Search approvals', text);
-const shownList = () => screen.UNSAFE_getAllByType(FlatList).at(-1).props;
 const shownNumbers = () => shownList().data.map(({docNumber}) => docNumber);
 const listCalls = async status =>
   (await app.callsTo('listApprovals')).filter(({url}) => url.includes(status))
@@ -57,6 +58,23 @@ test('history shows each row once though decisions land between its pages', asyn
   await press('Retry');
   await waitFor(() => expect(shownNumbers()).toHaveLength(32));
   expect(new Set(shownNumbers()).size).toBe(32);
+});
+
+test('far down a long history, a wake fetches none of it until the way back up', async () => {
+  await app.office.reset({history: 200});
+  await app.open();
+  await openSegment('Approved');
+  await scrollThrough(4);
+  const before = await listCalls('approved');
+  await app.office.decideElsewhere({id: PO.id});
+  await foreground();
+  await screen.findByRole('tab', {name: 'Approvals, 11'});
+  expect(await listCalls('approved')).toBe(before);
+  expect(shownNumbers()).toHaveLength(100);
+
+  await scrollTo(0);
+  await waitFor(() => expect(shownNumbers()[0]).toBe(PO.number));
+  expect(await listCalls('approved')).toBe(before + 1);
 });
 
 test('overdue follows the ERP’s clock, offline too', async () => {

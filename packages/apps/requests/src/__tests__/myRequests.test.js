@@ -1,10 +1,17 @@
 import {
+  act,
   fireEvent,
   screen,
   waitFor,
   within,
 } from '@testing-library/react-native';
-import {setOnline, setUpApp} from '../../../../../test/app';
+import {
+  foreground,
+  scrollThrough,
+  setOnline,
+  setUpApp,
+  shownList,
+} from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
 import {
   choose,
@@ -98,6 +105,20 @@ test('a filter shows cached rows at once, then covers the whole history', async 
   await app.office.addFault({kind: 'hold', route: 'getRequest'});
   fireEvent.press(cards().at(-1));
   await sees('Request rejected');
+});
+
+test('a wake refreshes a list that is scrolled down, and keeps its rows', async () => {
+  const id = 'employee-leave-pending';
+  await app.office.reset({history: 200});
+  await app.open('Employee');
+  await scrollThrough(2);
+  await act(async () => phone.setAppState('background'));
+  await app.office.decideRequest({id});
+  await foreground();
+  await waitFor(() =>
+    expect(shownList().data.find(row => row.id === id).status).toBe('approved'),
+  );
+  expect(shownList().data).toHaveLength(50);
 });
 
 test('a withdrawal moves the row between chips and frees the balance, with no list to fetch', async () => {
