@@ -207,6 +207,31 @@ describe('fetching ahead', () => {
     await expectOnCard(PO.number, 'Ready offline');
   });
 
+  test.each([{kind: 'truncate'}, {kind: 'status', status: 404}])(
+    'gives up on a file after %j twice, until it is opened',
+    async fault => {
+      await app.office.reset({pending: 0, history: 0});
+      const {id} = await route(pdfOf(1));
+      await app.office.addFault({route: 'pdf', count: 2, ...fault});
+      const downloads = async () =>
+        (await app.callsTo('pdf')).filter(({url}) => url.includes(id));
+      await app.open();
+      await waitFor(async () => {
+        await app.session.sync();
+        expect(await downloads()).toHaveLength(2);
+      });
+
+      // Each takes a round of fetching ahead.
+      for (const docNumber of ['DOC-2', 'DOC-3']) {
+        await app.office.routeDocument({docNumber});
+        await expectOnCard(docNumber, 'Ready offline');
+      }
+      expect(await downloads()).toHaveLength(2);
+      await viewPdf();
+      await screen.findByText('Page 1 of 1');
+    },
+  );
+
   test('gives a failing ERP a rest, and then starts with the files not yet tried', async () => {
     const asked = async () => (await app.callsTo('pdf')).map(({url}) => url);
     await app.office.addFault({

@@ -43,6 +43,8 @@ export const downloads = perSession((dispatch, getState, services) => {
   const reconciled = dispatch(reconcilePdfs()).catch(() => {});
   // Asking again on every refresh would not help, and could cost 25 MB each time.
   const hopeless = new Set<string>();
+  // One bad answer may be the network's doing, such as half a file or a login page.
+  const badOnce = new Set<string>();
   // A file that failed goes behind the others next time.
   const failedBefore = new Set<string>();
   let current: Download | undefined;
@@ -148,12 +150,20 @@ export const downloads = perSession((dispatch, getState, services) => {
         continue;
       }
       tried.add(key);
+      const isBad = kind === 'malformed' || kind === 'refused';
       if (!kind) {
         failuresInARow = 0;
-      } else if (kind === 'tooLarge' || kind === 'untrusted') {
+      } else if (
+        kind === 'tooLarge' ||
+        kind === 'untrusted' ||
+        (isBad && badOnce.has(key))
+      ) {
         hopeless.add(key);
       } else {
         failedBefore.add(key);
+        if (isBad) {
+          badOnce.add(key);
+        }
         if (
           kind === 'storageFull' ||
           ++failuresInARow >= MAX_FAILURES_IN_A_ROW
