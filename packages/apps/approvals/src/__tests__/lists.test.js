@@ -1,4 +1,4 @@
-import {screen, waitFor, within} from '@testing-library/react-native';
+import {act, screen, waitFor, within} from '@testing-library/react-native';
 import {
   foreground,
   openTab,
@@ -180,6 +180,77 @@ test('when the last item is decided on the desktop, both badges clear on foregro
 
   await app.restart();
   expect(await screen.findByRole('tab', {name: /^Requests/})).toBeSelected();
+});
+
+describe('an open item that a refresh of Pending no longer lists', () => {
+  const approveButton = () => screen.queryByRole('button', {name: 'Approve'});
+  const refreshPending = () => act(() => app.session.sync());
+  beforeEach(async () => {
+    await app.open();
+    await openItem(PO.number);
+    await waitFor(() =>
+      expect(JSON.stringify(phone.stores())).toContain('approval/'),
+    );
+  });
+
+  test('loses its buttons at once, and then says why', async () => {
+    await app.office.withdrawDocument({id: PO.id});
+    await app.office.addFault({route: 'getApproval', kind: 'hold'});
+    await refreshPending();
+    await screen.findByText('This no longer needs your decision.');
+    expect(approveButton()).toBeNull();
+    await expectHeld(app.office, 1);
+    await app.office.release();
+    await screen.findByText(/withdrawn by its requester/);
+  });
+
+  test('says so over its PDF too, and who decided on its detail', async () => {
+    await press('View PDF');
+    await screen.findByText('Page 1 of 2');
+    await app.office.decideElsewhere({id: PO.id, by: 'Sam Deputy'});
+    await refreshPending();
+    await screen.findByText('This no longer needs your decision.');
+    expect(approveButton()).toBeNull();
+    await press('Back');
+    await screen.findByText(/^Approved by Sam Deputy, today/);
+    expect(
+      screen.getByText('This no longer needs your decision.'),
+    ).toBeVisible();
+  });
+});
+
+test('an open item that was only ever a row closes too when Pending drops it', async () => {
+  await app.office.addFault({
+    route: 'getApproval',
+    kind: 'status',
+    status: 500,
+    count: 'always',
+  });
+  await app.open();
+  await openItem(PO.number);
+  await app.office.withdrawDocument({id: PO.id});
+  await app.office.routeDocument();
+  await screen.findByText('This no longer needs your decision.');
+  expect(screen.queryByRole('button', {name: 'Approve'})).toBeNull();
+});
+
+test('an open item whose row could not be read is not taken for withdrawn', async () => {
+  await app.office.reset({pending: 1});
+  await app.open();
+  await app.office.addFault({
+    route: 'getApproval',
+    kind: 'hold',
+    count: 'always',
+  });
+  await openItem((await app.office.state()).pending[0].docNumber);
+  await app.office.addFault({
+    route: 'listApprovals',
+    kind: 'malformedRow',
+    count: 'always',
+  });
+  await act(() => app.session.sync());
+  expect(phone.badge()).toBe(0);
+  expect(screen.getByRole('button', {name: 'Approve'})).toBeEnabled();
 });
 
 describe('search', () => {

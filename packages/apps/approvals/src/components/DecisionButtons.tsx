@@ -9,8 +9,8 @@ export const ACTION_LOOK = {
   reject: {tone: 'danger', icon: 'reject'},
 } as const;
 
-export const offersDecision = ({item, decision}: Review) =>
-  item?.status === 'pending' && !isQueued(decision);
+export const offersDecision = ({item, decision, isOvertaken}: Review) =>
+  item?.status === 'pending' && !isOvertaken && !isQueued(decision);
 
 interface DecisionButtonsProps {
   /** Not in a header, where on a phone they would take its whole width. */

@@ -18,7 +18,7 @@ export function ChangedNotice({onOpen}: {onOpen(): void}) {
 
 /** Whatever stands between the user and deciding an item. */
 export function ReviewNotices({
-  review: {item, decision, hasChanged, openLatest},
+  review: {item, decision, hasChanged, isOvertaken, openLatest},
 }: {
   review: Review;
 }) {
@@ -28,13 +28,17 @@ export function ReviewNotices({
       {decision && isQueued(decision) && <QueuedNotice decision={decision} />}
       {decision && isShownAsFailed(decision) ? (
         <RefusalNotice decision={decision} />
+      ) : item?.status === 'withdrawn' ? (
+        <Notice
+          announced={isOvertaken}
+          tone="withdrawn"
+          icon="withdraw"
+          message={t('detail.withdrawn')}
+        />
       ) : (
-        item?.status === 'withdrawn' && (
-          <Notice
-            tone="withdrawn"
-            icon="withdraw"
-            message={t('detail.withdrawn')}
-          />
+        isOvertaken &&
+        !isQueued(decision) && (
+          <Notice announced tone="waiting" message={t('detail.overtaken')} />
         )
       )}
     </>

@@ -1,11 +1,17 @@
-import {useAppSelector, useResource} from '@companion/core';
-import {useState} from 'react';
+import {useAppDispatch, useAppSelector, useResource} from '@companion/core';
+import {useEffect, useState} from 'react';
 import {approvalDetail} from '../api/resources';
 import {selectDecision} from '../state/outboxSlice';
-import {selectCanDecide, selectItem, selectSightings} from '../state/selectors';
+import {
+  selectCanDecide,
+  selectHasLeftPending,
+  selectItem,
+  selectSightings,
+} from '../state/selectors';
 
 /** An item as one screen shows it: the version first shown stays until the user opens a newer one. */
 export function useReview(id: string) {
+  const dispatch = useAppDispatch();
   const view = useResource(approvalDetail, id);
   const stored = view.pages?.[0];
   const latest = useAppSelector(state =>
@@ -27,6 +33,18 @@ export function useReview(id: string) {
   const canDecide = useAppSelector(
     state => item !== undefined && selectCanDecide(state, item),
   );
+  const [wasOpen] = useState(canDecide);
+
+  // The list only tells that it has gone. The item itself tells why.
+  const hasLeft = useAppSelector(
+    state =>
+      item !== undefined && selectHasLeftPending(state, item, stored?.askedAt),
+  );
+  useEffect(() => {
+    if (hasLeft) {
+      void dispatch(approvalDetail.freshen(id, {force: true}));
+    }
+  }, [dispatch, id, hasLeft]);
 
   return {
     view,
@@ -34,6 +52,8 @@ export function useReview(id: string) {
     decision,
     hasChanged,
     canDecide,
+    /** Withdrawn or decided, and not from this screen. */
+    isOvertaken: hasLeft || (wasOpen && item?.status !== 'pending'),
     openLatest: () => setReviewed(latest),
   };
 }

@@ -54,11 +54,28 @@ export const selectSightings = createSelector(
 export const selectItem = (state: RootState, id: string) =>
   selectSightings(state).get(id)?.item;
 
+/** Last seen as pending, but missing from a whole Pending list that was asked for since. */
+export function selectHasLeftPending(
+  state: RootState,
+  shown: ApprovalItem,
+  shownAt = 0,
+) {
+  // There is none if its row was all that the phone had of it.
+  const {item = shown, at = 0} = selectSightings(state).get(shown.id) ?? {};
+  const copy = selectPendingCopy(state);
+  return (
+    item.status === 'pending' &&
+    copy?.unreadable === 0 &&
+    Math.max(at, shownAt) < copy.askedAt
+  );
+}
+
 export function selectCanDecide(state: RootState, reviewed: ApprovalItem) {
   const {status, version} = selectItem(state, reviewed.id) ?? reviewed;
   return (
     status === 'pending' &&
     version === reviewed.version &&
+    !selectHasLeftPending(state, reviewed) &&
     !isQueued(selectDecision(state, reviewed.id))
   );
 }
