@@ -5,6 +5,7 @@ import {RequestFormScreen} from './screens/RequestFormScreen';
 import {RequestsScreen} from './screens/RequestsScreen';
 import {catchUp, startRequests} from './state/catchUp';
 import {draftsSlice, selectDrafts} from './state/draftsSlice';
+import {toastRemarks} from './state/toastRemarks';
 
 export const requestsModule: AppModule = {
   name: 'requests',
@@ -17,7 +18,10 @@ export const requestsModule: AppModule = {
   },
   screens: {RequestDetail: RequestDetailScreen, RequestForm: RequestFormScreen},
   slices: [draftsSlice],
-  start: startRequests,
+  start: () => dispatch => {
+    dispatch(startRequests());
+    dispatch(toastRemarks());
+  },
   sync: catchUp,
   selectUnsent(state) {
     const count = selectDrafts(state).length + state.drafts.unreadable;

@@ -223,6 +223,26 @@ test('a draft is recounted on opening, and the ERP’s own figure is shown with 
     'Your company counts this as 3 days. The form had counted 5 days.',
   );
   await seesNo('5 days');
+  await seesNo(/^Request submitted\. /);
+});
+
+test.each([
+  ['its reply', () => app.office.release()],
+  ['a list after a restart', () => app.restart()],
+])('a form that was left still gets the note, from %s', async (_, hear) => {
+  const note =
+    'Your company counts this as 3 days. The form had counted 4 days.';
+  await openForm();
+  await dates(monday, friday);
+  await app.office.setCalendar({holidays: [], workingWeekdays: [1, 2, 3]});
+  await app.office.addFault({kind: 'hold', route: 'submitRequest'});
+  await tap('Submit');
+  await waitFor(async () => expect((await app.office.state()).held).toBe(1));
+  await tap('Back');
+  await hear();
+  await sees(`Request submitted. ${note}`);
+  await tap('View');
+  await sees(note);
 });
 
 test('every form opens offline after the first launch, and counting asks nothing', async () => {

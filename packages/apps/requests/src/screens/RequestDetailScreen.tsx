@@ -2,7 +2,7 @@ import {useAppSelector, type ScreenProps} from '@companion/core';
 import {Screen} from '@companion/ui';
 import {DraftDetail} from '../components/DraftDetail';
 import {FiledDetail} from '../components/FiledDetail';
-import {selectDraft} from '../state/draftsSlice';
+import {selectDraft, selectRemark} from '../state/draftsSlice';
 
 /** The id is a request's, or a draft's `localId`. A draft that is filed turns into its request. */
 export function RequestDetailScreen({
@@ -12,15 +12,16 @@ export function RequestDetailScreen({
   const {id} = route.params;
   const draft = useAppSelector(state => selectDraft(state, id));
   const ending = useAppSelector(state => state.drafts.endings[id]);
+  const requestId = ending ? ending.requestId : id;
+  const remark = useAppSelector(state => selectRemark(state, requestId));
   if (draft) {
     return <DraftDetail key={id} draft={draft} navigation={navigation} />;
   }
-  const requestId = ending ? ending.requestId : id;
   return requestId ? (
     <FiledDetail
       key={requestId}
       id={requestId}
-      remark={ending?.remark}
+      remark={remark}
       navigation={navigation}
     />
   ) : (

@@ -99,3 +99,8 @@ export const selectDrafts = createSelector(
 
 export const selectIsSending = (state: RootState, localId: string) =>
   state.drafts.sending[localId] !== undefined;
+
+export const selectRemark = (state: RootState, requestId?: string) =>
+  Object.values(state.drafts.endings).find(
+    ending => ending.requestId === requestId,
+  )?.remark;
