@@ -1,4 +1,5 @@
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {appNavigation} from '@companion/core';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {Linking} from 'react-native';
 import {foreground, openTab, press, setUpApp} from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
@@ -84,6 +85,55 @@ test('opening the document from its list reads its alert and removes the notific
   );
   await press('Back');
   await expectUnread(1);
+});
+
+describe('an alert about the request that was just submitted', () => {
+  let id;
+  const button = async label =>
+    fireEvent.press(await screen.findByLabelText(label));
+  beforeEach(async () => {
+    await app.office.reset();
+    await app.open('Approver');
+    await act(async () =>
+      appNavigation.navigate('RequestDetail', {
+        id: 'approver-expense-rejected',
+      }),
+    );
+    await button('Copy to a new draft');
+    await button('Submit');
+    await screen.findByLabelText('Withdraw');
+    [{id}] = (await app.office.ledger()).requests;
+  });
+  async function decideInBackground() {
+    await background();
+    await app.office.decideRequest({id});
+    await act(() => phone.runBackgroundTask());
+    expect(phone.notifications()).toMatchObject([{data: {refId: id}}]);
+  }
+  async function expectOneDetailAndNothingUnread() {
+    await screen.findByText('Request approved');
+    await eventually(phone.notifications, []);
+    await button('Back');
+    await expectUnread(0);
+  }
+
+  test('is read as it arrives on that request’s detail', async () => {
+    await app.office.decideRequest({id});
+    await expectOneDetailAndNothingUnread();
+  });
+
+  test('is announced in the background, and read on return', async () => {
+    await decideInBackground();
+    await foreground();
+    await expectOneDetailAndNothingUnread();
+  });
+
+  test('opens no second detail when it is tapped', async () => {
+    await decideInBackground();
+    await tap();
+    await foreground();
+    await expectOneDetailAndNothingUnread();
+  });
 });
 
 test('a tap does not leave one document’s sheet over another document', async () => {

@@ -1,8 +1,10 @@
 import {appNavigation, useAppDispatch} from '@companion/core';
 import {useEffect} from 'react';
+import {AppState} from 'react-native';
 import {askPermission, delivery} from '../state/delivery';
-import {openAlert, targetOnScreen} from '../state/openAlert';
+import {openAlert} from '../state/openAlert';
 import {markRead} from '../state/records';
+import {targetInSight} from '../state/targets';
 
 /** Does what needs a screen: asks for permission, opens tapped alerts, and notices what has been seen. */
 export function AlertOpener() {
@@ -18,16 +20,20 @@ export function AlertOpener() {
     [dispatch, channel],
   );
 
-  useEffect(
-    () =>
-      appNavigation.addListener('state', () => {
-        const target = targetOnScreen();
-        if (target) {
-          dispatch(markRead(target));
-        }
-      }),
-    [dispatch],
-  );
+  useEffect(() => {
+    const notice = () => {
+      const target = targetInSight();
+      if (target) {
+        dispatch(markRead(target));
+      }
+    };
+    const stopListening = appNavigation.addListener('state', notice);
+    const returning = AppState.addEventListener('change', notice);
+    return () => {
+      stopListening();
+      returning.remove();
+    };
+  }, [dispatch]);
 
   return null;
 }

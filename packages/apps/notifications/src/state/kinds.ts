@@ -1,12 +1,12 @@
-/** What each kind of alert opens, what it makes stale, and how it looks. */
+/** For each kind of alert: the screens of its target, of which it opens the first, what it makes stale, and how it looks. */
 export const KINDS = {
   approvalRouted: {
-    screen: 'ApprovalDetail',
+    screens: ['ApprovalDetail', 'PdfViewer'],
     topics: ['pendingApprovals'],
     icon: 'inbox',
   },
   requestDecided: {
-    screen: 'RequestDetail',
+    screens: ['RequestDetail'],
     topics: ['requests', 'leave'],
     icon: 'send',
   },

@@ -19,6 +19,7 @@ import {
   type AlertRecord,
 } from './alertsSlice';
 import {KINDS} from './kinds';
+import {isAbout, targetInSight} from './targets';
 
 const RECORDS = 'alerts/records';
 const MAX_RECORDS = 100;
@@ -83,7 +84,13 @@ export const receive =
     if (news.length > 0) {
       dispatch(markStale(...news.flatMap(({kind}) => KINDS[kind].topics)));
     }
-    const wanted = news.filter(({kind}) => !muted.includes(kind));
+    const seen = targetInSight();
+    if (seen) {
+      dispatch(markRead(seen));
+    }
+    const wanted = news.filter(
+      alert => !muted.includes(alert.kind) && !isAbout(alert, seen),
+    );
     await Promise.allSettled(
       wanted.length > MAX_NOTIFICATIONS
         ? [showSummary(owner, selectUnreadCount(getState()))]
@@ -97,11 +104,7 @@ export const markRead =
   (dispatch, getState) => {
     const {records} = getState().alerts;
     const ids = records
-      .filter(
-        ({read, kind, refId}) =>
-          !read &&
-          (!target || (kind === target.kind && refId === target.refId)),
-      )
+      .filter(record => !record.read && (!target || isAbout(record, target)))
       .map(({id}) => id);
     if (ids.length === 0) {
       return;

@@ -1,5 +1,6 @@
 import {useAppSelector, type ScreenProps} from '@companion/core';
 import {Screen} from '@companion/ui';
+import {useEffect} from 'react';
 import {DraftDetail} from '../components/DraftDetail';
 import {FiledDetail} from '../components/FiledDetail';
 import {selectDraft, selectRemark} from '../state/draftsSlice';
@@ -14,6 +15,12 @@ export function RequestDetailScreen({
   const ending = useAppSelector(state => state.drafts.endings[id]);
   const requestId = ending ? ending.requestId : id;
   const remark = useAppSelector(state => selectRemark(state, requestId));
+  // Alerts know a request only by the ERP's id.
+  useEffect(() => {
+    if (requestId && requestId !== id) {
+      navigation.setParams({id: requestId});
+    }
+  }, [navigation, id, requestId]);
   if (draft) {
     return <DraftDetail key={id} draft={draft} navigation={navigation} />;
   }
