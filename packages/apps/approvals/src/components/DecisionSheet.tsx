@@ -35,7 +35,7 @@ interface DecisionSheetProps {
 
 export function DecisionSheet({
   item,
-  review: {canDecide, hasChanged, openLatest},
+  review: {canDecide, hasChanged, isOvertaken, openLatest},
   action,
   onQueued,
   onClose,
@@ -70,6 +70,9 @@ export function DecisionSheet({
         />
       }>
       {hasChanged && <ChangedNotice onOpen={openNewVersion} />}
+      {isOvertaken && item.status === 'pending' && (
+        <Notice announced tone="waiting" message={t('detail.overtaken')} />
+      )}
       {item.status !== 'pending' && (
         <Notice
           announced

@@ -58,7 +58,7 @@ export const DraftPane = memo(function Drafts({kind, drafts}: PaneProps) {
       renderItem={renderRow}
       keyExtractor={keyOfRow}
       onRefresh={() =>
-        dispatch(requestList.freshen(EVERY_REQUEST, {force: true}))
+        dispatch(requestList.freshen(EVERY_REQUEST, {byUser: true}))
       }
       ListHeaderComponent={
         notice ? <View style={styles.inset}>{notice}</View> : undefined
