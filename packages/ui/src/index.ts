@@ -1,3 +1,4 @@
+export {AfterPaint, useAfterPaint} from './afterPaint';
 export {Divider} from './atoms/Divider';
 export {Emblem} from './atoms/Emblem';
 export {Icon} from './atoms/Icon';

@@ -3,7 +3,13 @@ import moment from 'moment';
 const ISO_DATE = 'YYYY-MM-DD';
 
 // UTC has no clock changes, so a date here is the same day on every phone.
-const dayOf = (date: string) => moment.utc(date, ISO_DATE, 'en', true);
+function dayOf(date: string) {
+  // From its numbers, because moment builds a parser for each string that it reads.
+  const [, year, month, day] = /^(\d{4})-(\d\d)-(\d\d)$/.exec(date) ?? [];
+  return moment
+    .utc([Number(year), Number(month) - 1, Number(day)])
+    .locale('en');
+}
 
 export const isCalendarDate = (date: string) => dayOf(date).isValid();
 

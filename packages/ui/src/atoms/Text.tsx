@@ -39,12 +39,13 @@ export function Text({
 }: TextProps) {
   const styles = useStyles();
   const limit = props.maxFontSizeMultiplier;
+  const isLimited = limit && limit < fontSizeFactor();
   return (
     <NativeText
       {...props}
       style={[
         styles.text,
-        limit ? fontOf(variant, limit) : styles[variant],
+        isLimited ? fontOf(variant, limit) : styles[variant],
         tone && styles[tone],
         centered && styles.centered,
         style,

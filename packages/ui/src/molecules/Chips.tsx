@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {ScrollView, View} from 'react-native';
 import {Text} from '../atoms/Text';
 import {Touchable} from '../atoms/Touchable';
@@ -19,6 +20,46 @@ interface ChipsProps<Value> {
   onSelect(value: Value): void;
 }
 
+interface ChipProps extends ChipOption<string> {
+  isSelected: boolean;
+  onSelect(value: string): void;
+}
+
+const Chip = memo(function Choice({
+  value,
+  label,
+  tone = 'primary',
+  count,
+  isSelected,
+  onSelect,
+}: ChipProps) {
+  const styles = useStyles();
+  const {fill, strong} = usePalette()[tone];
+  const text =
+    count === undefined ? label : `${label} ${count.toLocaleString('en')}`;
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={text}
+      onPress={() => onSelect(value)}
+      style={styles.target}>
+      <View
+        style={[
+          styles.chip,
+          isSelected && {backgroundColor: fill, borderColor: strong},
+        ]}>
+        <Text
+          variant={isSelected ? 'label' : 'small'}
+          tone={isSelected ? tone : 'muted'}
+          centered>
+          {text}
+        </Text>
+      </View>
+    </Touchable>
+  );
+});
+
 /** One choice among a few. The chips fill the width, and scroll when they need more. */
 export function Chips<Value extends string>({
   label,
@@ -27,7 +68,6 @@ export function Chips<Value extends string>({
   onSelect,
 }: ChipsProps<Value>) {
   const styles = useStyles();
-  const palette = usePalette();
   return (
     <ScrollView
       horizontal
@@ -37,38 +77,14 @@ export function Chips<Value extends string>({
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}
       contentContainerStyle={styles.row}>
-      {options.map(({value, tone = 'primary', count, ...option}) => {
-        const isSelected = value === selected;
-        const text =
-          count === undefined
-            ? option.label
-            : `${option.label} ${count.toLocaleString('en')}`;
-        return (
-          <Touchable
-            key={value}
-            role="radio"
-            aria-checked={isSelected}
-            aria-label={text}
-            onPress={() => onSelect(value)}
-            style={styles.target}>
-            <View
-              style={[
-                styles.chip,
-                isSelected && {
-                  backgroundColor: palette[tone].fill,
-                  borderColor: palette[tone].strong,
-                },
-              ]}>
-              <Text
-                variant={isSelected ? 'label' : 'small'}
-                tone={isSelected ? tone : 'muted'}
-                centered>
-                {text}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map(option => (
+        <Chip
+          key={option.value}
+          {...option}
+          isSelected={option.value === selected}
+          onSelect={onSelect}
+        />
+      ))}
     </ScrollView>
   );
 }

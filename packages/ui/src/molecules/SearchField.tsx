@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {memo, useState} from 'react';
 import {TextInput, View} from 'react-native';
 import {Icon} from '../atoms/Icon';
 import {t} from '../i18n';
@@ -15,7 +15,10 @@ interface SearchFieldProps {
   onChangeText(text: string): void;
 }
 
-export function SearchField({label, ...input}: SearchFieldProps) {
+export const SearchField = memo(function Search({
+  label,
+  ...input
+}: SearchFieldProps) {
   const styles = useStyles();
   const field = useFieldStyles();
   const [isFocused, setFocused] = useState(false);
@@ -44,7 +47,7 @@ export function SearchField({label, ...input}: SearchFieldProps) {
       )}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({page, line}) => ({
   frame: {

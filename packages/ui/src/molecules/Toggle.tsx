@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Icon} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
@@ -14,7 +15,7 @@ interface ToggleProps extends FieldProps {
   disabled?: boolean;
 }
 
-export function Toggle({
+export const Toggle = memo(function Tickable({
   role = 'checkbox',
   label,
   hint,
@@ -51,7 +52,7 @@ export function Toggle({
       </Touchable>
     </Field>
   );
-}
+});
 
 const useStyles = themedStyles(({fieldBorder, solid, onSolid}) => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.m},

@@ -6,7 +6,7 @@ const MAX_KEPT = 6;
 
 interface PanesProps<Name> {
   current: Name;
-  /** Return a memoised component, so that hidden panes cost nothing. */
+  /** Memoise what it returns, so that hidden panes cost nothing. */
   children(name: Name, isShown: boolean): ReactNode;
 }
 

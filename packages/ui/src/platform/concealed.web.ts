@@ -1,2 +1,2 @@
 // Opacity alone would leave it within reach of the Tab key.
-export const concealed = {visibility: 'hidden'};
+export const concealed = {contentVisibility: 'hidden', zIndex: -1};

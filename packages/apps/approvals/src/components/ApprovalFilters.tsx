@@ -12,7 +12,7 @@ import {
   useLargeText,
   useShortWindow,
 } from '@companion/ui';
-import {useState} from 'react';
+import {memo, useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDebouncedCallback} from 'use-debounce';
 import {t} from '../i18n';
@@ -28,26 +28,51 @@ interface ApprovalFiltersProps {
   onSearch(query: string | undefined): void;
 }
 
+const Segments = memo(function CountedSegments({
+  tab,
+  onTab,
+}: Omit<ApprovalFiltersProps, 'onSearch'>) {
+  const counts = useAppSelector(selectTabCounts);
+  return (
+    <Chips
+      label={t('tabs')}
+      options={TABS.map(value => ({
+        value,
+        label: STATUS_LOOK[value].label,
+        tone: STATUS_LOOK[value].tone,
+        count: counts?.[value],
+      }))}
+      selected={tab}
+      onSelect={onTab}
+    />
+  );
+});
+
 /** The typed text lives here, so that a keystroke draws nothing but the field. */
 export function ApprovalFilters({tab, onTab, onSearch}: ApprovalFiltersProps) {
-  const counts = useAppSelector(selectTabCounts);
   const isShort = useShortWindow();
   const [text, setText] = useState('');
   const searchSoon = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
 
-  const type = (typed: string) => {
-    setText(typed);
-    if (textLength(typed) >= MIN_SEARCH_LENGTH) {
-      searchSoon(typed.trim());
-    } else {
-      searchSoon.cancel();
-      onSearch(undefined);
-    }
-  };
-  const choose = (chosen: ApprovalTab) => {
-    type('');
-    onTab(chosen);
-  };
+  const type = useCallback(
+    (typed: string) => {
+      setText(typed);
+      if (textLength(typed) >= MIN_SEARCH_LENGTH) {
+        searchSoon(typed.trim());
+      } else {
+        searchSoon.cancel();
+        onSearch(undefined);
+      }
+    },
+    [searchSoon, onSearch],
+  );
+  const choose = useCallback(
+    (chosen: ApprovalTab) => {
+      type('');
+      onTab(chosen);
+    },
+    [type, onTab],
+  );
 
   return (
     <View style={isShort ? styles.beside : styles.stacked}>
@@ -63,17 +88,7 @@ export function ApprovalFilters({tab, onTab, onSearch}: ApprovalFiltersProps) {
         />
       </View>
       <View style={isShort && styles.half}>
-        <Chips
-          label={t('tabs')}
-          options={TABS.map(value => ({
-            value,
-            label: STATUS_LOOK[value].label,
-            tone: STATUS_LOOK[value].tone,
-            count: counts?.[value],
-          }))}
-          selected={tab}
-          onSelect={choose}
-        />
+        <Segments tab={tab} onTab={choose} />
       </View>
     </View>
   );

@@ -1,18 +1,24 @@
-import {ResourceList, rowsOf, STATUS_LOOK, useResource} from '@companion/core';
+import type {ApprovalItem} from '@companion/contract';
+import {
+  ResourceList,
+  rowsOf,
+  STATUS_LOOK,
+  useResource,
+  type ResourceView,
+} from '@companion/core';
 import {Placard} from '@companion/ui';
 import {memo, useMemo} from 'react';
 import {historyList, type HistoryTab} from '../api/resources';
 import {t} from '../i18n';
 import {idOf, renderCard} from './ApprovalCard';
 
-export const HistoryPane = memo(function HistoryList({
+const History = memo(function HistoryList({
   tab,
-  isShown,
+  view,
 }: {
   tab: HistoryTab;
-  isShown: boolean;
+  view: ResourceView<{items: ApprovalItem[]}>;
 }) {
-  const view = useResource(historyList, tab, {active: isShown});
   const rows = useMemo(() => rowsOf(view.pages), [view.pages]);
   return (
     <ResourceList
@@ -31,3 +37,19 @@ export const HistoryPane = memo(function HistoryList({
     />
   );
 });
+
+/** Being shown or hidden draws no row again. */
+export function HistoryPane({
+  tab,
+  isShown,
+}: {
+  tab: HistoryTab;
+  isShown: boolean;
+}) {
+  return (
+    <History
+      tab={tab}
+      view={useResource(historyList, tab, {active: isShown})}
+    />
+  );
+}

@@ -1,7 +1,16 @@
 import {formatAmount, type ApprovalItem} from '@companion/contract';
 import {Timeline} from '@companion/core';
-import {Button, Column, Divider, Fact, Panel, Row, Text} from '@companion/ui';
-import {Fragment, memo, useDeferredValue, useState} from 'react';
+import {
+  AfterPaint,
+  Button,
+  Column,
+  Divider,
+  Fact,
+  Panel,
+  Row,
+  Text,
+} from '@companion/ui';
+import {Fragment, memo, useState} from 'react';
 import {t} from '../i18n';
 
 const FIRST_LINES = 8;
@@ -44,8 +53,6 @@ export const ItemSections = memo(function Sections({
 }: {
   item: ApprovalItem;
 }) {
-  // The lines start below the screen's edge, so the first frame need not wait for them.
-  const isSettled = useDeferredValue(true, false);
   return (
     <>
       {item.fields.length > 0 && (
@@ -60,7 +67,7 @@ export const ItemSections = memo(function Sections({
           <Timeline steps={item.steps} status={item.documentStatus} />
         </Panel>
       )}
-      {isSettled && item.lines.length > 0 && <Lines item={item} />}
+      <AfterPaint>{item.lines.length > 0 && <Lines item={item} />}</AfterPaint>
     </>
   );
 });

@@ -10,6 +10,7 @@ import {
   type ScreenProps,
 } from '@companion/core';
 import {
+  AfterPaint,
   Button,
   Column,
   ConfirmSheet,
@@ -21,7 +22,7 @@ import {
   Screen,
   showToast,
 } from '@companion/ui';
-import {useDeferredValue, useState} from 'react';
+import {useState} from 'react';
 import {FooterNote} from '../forms/FooterNote';
 import {t} from '../i18n';
 import {KINDS} from '../kinds';
@@ -47,9 +48,6 @@ export function FiledDetail({id, remark, navigation}: FiledDetailProps) {
   const isOnline = useIsConnected();
   const {busy, failure, attempt} = useAttempt();
   const [withdrawal, setWithdrawal] = useState<'asking' | 'tried'>();
-
-  // The standing and the timeline are what it is opened for. The values follow in the next frame.
-  const isSettled = useDeferredValue(true, false);
 
   if (!copy) {
     return (
@@ -135,11 +133,11 @@ export function FiledDetail({id, remark, navigation}: FiledDetailProps) {
         <Panel title={t('detail.timeline')}>
           <RequestTimeline request={request} />
         </Panel>
-        {isSettled && (
+        <AfterPaint>
           <Panel title={t('detail.values')}>
             <kind.Details payload={request.payload} />
           </Panel>
-        )}
+        </AfterPaint>
       </Page>
       {withdrawal === 'asking' && canWithdraw(status) && (
         <ConfirmSheet

@@ -1,10 +1,11 @@
-import type {RequestKind, Status} from '@companion/contract';
+import type {FiledRequest, RequestKind, Status} from '@companion/contract';
 import {
   ResourceList,
   rowsOf,
   useAppDispatch,
   useAppSelector,
   useResource,
+  type ResourceView,
 } from '@companion/core';
 import {CardList, Notice, Placard, space} from '@companion/ui';
 import {memo, useMemo} from 'react';
@@ -68,14 +69,16 @@ export const DraftPane = memo(function Drafts({kind, drafts}: PaneProps) {
   );
 });
 
-/** The ERP's requests under one filter, with any drafts among them by date. */
-export const RequestPane = memo(function Requests({
+interface FilterProps extends PaneProps {
+  status?: Status;
+}
+
+const Requests = memo(function RequestList({
   status,
   kind,
   drafts,
-  isShown,
-}: PaneProps & {status?: Status; isShown: boolean}) {
-  const view = useResource(requestList, {status, kind}, {active: isShown});
+  view,
+}: FilterProps & {view: ResourceView<{items: FiledRequest[]}>}) {
   const unreadableNotice = useUnreadableNotice();
 
   // Until a filter has a copy of its own, the unfiltered list stands in.
@@ -118,6 +121,16 @@ export const RequestPane = memo(function Requests({
     />
   );
 });
+
+/** The ERP's requests under one filter, with any drafts among them by date. Being shown or hidden draws no row again. */
+export function RequestPane({
+  isShown,
+  ...filter
+}: FilterProps & {isShown: boolean}) {
+  const {status, kind} = filter;
+  const view = useResource(requestList, {status, kind}, {active: isShown});
+  return <Requests {...filter} view={view} />;
+}
 
 const styles = StyleSheet.create({
   inset: {paddingHorizontal: space.m, paddingTop: 10},

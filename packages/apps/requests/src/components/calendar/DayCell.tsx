@@ -1,5 +1,5 @@
 import {formatDate} from '@companion/core';
-import {Text, themedStyles, Touchable} from '@companion/ui';
+import {Text, themedStyles, TOUCH_TARGET, Touchable} from '@companion/ui';
 import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import {t} from '../../i18n';
@@ -28,6 +28,55 @@ interface DayCellProps {
   onPick(date: string): void;
 }
 
+interface FaceProps {
+  day: number;
+  marks?: Mark[];
+  isToday: boolean;
+  look: 'plain' | 'rest' | 'free' | 'end';
+  isStruck?: boolean;
+}
+
+const Face = memo(function DayFace({
+  day,
+  marks,
+  isToday,
+  look,
+  isStruck,
+}: FaceProps) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.face, isToday && styles.today, styles[look]]}>
+      <Text
+        variant={
+          (isToday && look === 'plain') || look === 'end' ? 'strong' : 'body'
+        }
+        tone={TONES[look]}
+        maxFontSizeMultiplier={CALENDAR_TEXT_SCALE}
+        style={isStruck && styles.struck}>
+        {day}
+      </Text>
+      {marks && marks.length > 0 && (
+        <View style={styles.marks}>
+          {marks.map(mark => (
+            <DayMark key={mark} mark={mark} onSolid={look === 'end'} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+});
+
+function lookOf(
+  place: Place | undefined,
+  notes: DayNotes | undefined,
+): FaceProps['look'] {
+  if (place === 'between') {
+    return notes?.isFree ? 'free' : 'plain';
+  }
+  return place ? 'end' : notes?.isRestDay ? 'rest' : 'plain';
+}
+
+/** A working day inside the range changes only its background, so a long range costs little more than a short one. */
 export const DayCell = memo(function CalendarDay({
   date,
   isToday,
@@ -38,70 +87,56 @@ export const DayCell = memo(function CalendarDay({
   const styles = useStyles();
   const notes = useMemo(() => notesOn?.(date), [notesOn, date]);
   const name = useMemo(() => formatDate(date, 'dddd D MMMM YYYY'), [date]);
-  const isEnd = place !== undefined && place !== 'between';
+  const hasHalfBand = place === 'first' || place === 'last';
   const label = [
     name,
     isToday && t('calendar.today'),
     ...(notes?.spoken ?? []),
     place && t('calendar.selected'),
-    (place === 'first' || place === 'last') && t(`calendar.${place}`),
+    hasHalfBand && t(`calendar.${place}`),
   ];
-  const plainTone = notes?.isRestDay ? 'muted' : undefined;
   return (
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
       onPress={() => onPick(date)}
-      style={styles.cell}>
-      <View
-        style={[
-          styles.band,
-          place && place !== 'only' && [styles.inRange, styles[place]],
-        ]}
+      style={[styles.cell, place === 'between' && styles.inRange]}>
+      {hasHalfBand && (
+        <View style={[styles.halfBand, styles.inRange, styles[place]]} />
+      )}
+      <Face
+        day={Number(date.slice(8))}
+        marks={notes?.marks}
+        isToday={isToday}
+        look={lookOf(place, notes)}
+        isStruck={Boolean(place && notes?.isFree)}
       />
-      <View
-        style={[
-          styles.face,
-          notes?.isRestDay && !place && styles.restDay,
-          isToday && styles.today,
-          isEnd && styles.end,
-        ]}>
-        <Text
-          variant={notes?.isRestDay || (!place && !isToday) ? 'body' : 'strong'}
-          tone={
-            isEnd ? 'onSolid' : place && !notes?.isFree ? 'primary' : plainTone
-          }
-          maxFontSizeMultiplier={CALENDAR_TEXT_SCALE}
-          style={place && notes?.isFree && styles.free}>
-          {Number(date.slice(8))}
-        </Text>
-        {notes && notes.marks.length > 0 && (
-          <View style={styles.marks}>
-            {notes.marks.map(mark => (
-              <DayMark key={mark} mark={mark} onSolid={isEnd} />
-            ))}
-          </View>
-        )}
-      </View>
     </Touchable>
   );
 });
 
 const FACE = 40;
+const TONES = {
+  plain: undefined,
+  rest: 'muted',
+  free: 'muted',
+  end: 'onSolid',
+} as const;
 
-const useStyles = themedStyles(({primary, neutral, solid}) => ({
-  // Seven share the width of the smallest phone.
+const useStyles = themedStyles(({primary, neutral, solid, surface}) => ({
   cell: {
+    // Seven share the width of the smallest phone.
     alignSelf: 'stretch',
     minWidth: 0,
-
     alignItems: 'center',
-    justifyContent: 'center',
+    // These part one week's band from the next.
+    borderTopWidth: (TOUCH_TARGET - FACE) / 2,
+    borderBottomWidth: (TOUCH_TARGET - FACE) / 2,
+    borderColor: surface,
   },
-  band: {position: 'absolute', height: FACE, start: 0, end: 0},
   inRange: {backgroundColor: primary.fill},
-  first: {start: '50%'},
-  between: {},
-  last: {end: '50%'},
+  halfBand: {position: 'absolute', height: FACE, width: '50%'},
+  first: {end: 0},
+  last: {start: 0},
   face: {
     width: FACE,
     maxWidth: '94%',
@@ -110,10 +145,12 @@ const useStyles = themedStyles(({primary, neutral, solid}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  restDay: {backgroundColor: neutral.fill},
-  today: {borderWidth: 1.5, borderColor: primary.strong},
+  plain: {},
+  free: {},
+  rest: {backgroundColor: neutral.fill},
   end: {backgroundColor: solid, borderColor: solid},
-  free: {textDecorationLine: 'line-through', fontWeight: '400'},
+  today: {borderWidth: 1.5, borderColor: primary.strong},
+  struck: {textDecorationLine: 'line-through', fontWeight: '400'},
   marks: {
     position: 'absolute',
     bottom: 2,

@@ -3,22 +3,13 @@ import {
   MAX_EXPENSE_LINES,
   type ExpenseOptions,
 } from '@companion/contract';
-import {
-  Button,
-  ConfirmSheet,
-  Notice,
-  Panel,
-  Row,
-  Select,
-  space,
-  Text,
-  TextField,
-} from '@companion/ui';
+import {Button, ConfirmSheet, Notice, Row, space, Text} from '@companion/ui';
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {FOOTER_TEXT_SCALE} from '../../forms/FooterNote';
 import {FormFrame} from '../../forms/FormFrame';
 import type {FormProps} from '../Kind';
+import {ClaimHeading} from './ClaimHeading';
 import {FoldedLine} from './FoldedLine';
 import {t} from './i18n';
 import {LineFields} from './LineFields';
@@ -32,6 +23,10 @@ import {
 
 // Past this many, lines fold away, so that a long claim is quick to scan, to open and to type in.
 const MOST_OPEN_LINES = 4;
+
+const FULL_NOTICE = (
+  <Notice message={t('mostLines', {max: MAX_EXPENSE_LINES})} />
+);
 
 const foldable = (earlier: Line[]) =>
   earlier.length < MOST_OPEN_LINES ? [] : earlier.map(({id}) => id);
@@ -86,8 +81,8 @@ export function ClaimForm({
     [change, retouch],
   );
   const askToRemove = useCallback(
-    ({amount, description, receipt}: Line, index: number) =>
-      amount || description || receipt ? setDoomed(index) : remove(index),
+    (index: number, isBlank: boolean) =>
+      isBlank ? remove(index) : setDoomed(index),
     [remove],
   );
   function addLine() {
@@ -103,22 +98,16 @@ export function ClaimForm({
 
   return (
     <FormFrame form={form} tally={<Total claim={values} />}>
-      <Panel>
-        <TextField
-          label={t('title')}
-          value={values.title}
-          error={errorOf('title')}
-          onChangeText={title => change({title})}
-          onBlur={() => touch('title')}
-        />
-        <Select
-          label={t('currency')}
-          options={currencies.map(value => ({value, label: value}))}
-          value={currency}
-          error={errorOf('currency')}
-          onChange={next => change({currency: next})}
-        />
-      </Panel>
+      <ClaimHeading
+        title={values.title}
+        titleError={errorOf('title')}
+        currency={currency}
+        currencyError={errorOf('currency')}
+        currencies={currencies}
+        change={change}
+        touch={touch}
+      />
+
       {lines.map((line, index) =>
         folded.includes(line.id) ? (
           <FoldedLine
@@ -144,10 +133,11 @@ export function ClaimForm({
           />
         ),
       )}
+
       {lines.length < MAX_EXPENSE_LINES ? (
         <Button icon="plus" label={t('addLine')} onPress={addLine} />
       ) : (
-        <Notice message={t('mostLines', {max: MAX_EXPENSE_LINES})} />
+        FULL_NOTICE
       )}
       {doomed !== undefined && (
         <ConfirmSheet

@@ -1,6 +1,7 @@
 import {readDate} from '@companion/contract';
-import {IconLine, Panel, Text, Touchable} from '@companion/ui';
+import {Column, IconLine, Panel, Text, Touchable} from '@companion/ui';
 import {memo} from 'react';
+import {StyleSheet} from 'react-native';
 import {t as formText} from '../../i18n';
 import {t} from './i18n';
 import {LineSummary} from './LineSummary';
@@ -30,29 +31,37 @@ export const FoldedLine = memo(function LineAtRest({
     <Touchable
       testID="folded-line"
       aria-expanded={false}
-      onPress={() => onOpen(line.id)}>
-      <Panel>
-        <Text variant="label" tone="primary">
-          {t('unfold', {number})}
-        </Text>
-        <LineSummary
-          line={{
-            ...line,
-            date: readDate(line.date).date ?? '',
-            amount: amountOf(line, currency) ?? '',
-          }}
-          number={number}
-          currency={currency}
-          hasReceipt={line.receipt !== undefined}
-        />
-        {problem && (
-          <IconLine
-            icon="alert"
-            tone="danger"
-            text={formText('form.firstProblem', problem)}
+      onPress={() => onOpen(line.id)}
+      style={styles.line}>
+      <Column grow>
+        <Panel>
+          <Text variant="label" tone="primary">
+            {t('unfold', {number})}
+          </Text>
+          <LineSummary
+            line={{
+              ...line,
+              date: readDate(line.date).date ?? '',
+              amount: amountOf(line, currency) ?? '',
+            }}
+            number={number}
+            currency={currency}
+            hasReceipt={line.receipt !== undefined}
           />
-        )}
-      </Panel>
+          {problem && (
+            <IconLine
+              icon="alert"
+              tone="danger"
+              text={formText('form.firstProblem', problem)}
+            />
+          )}
+        </Panel>
+      </Column>
     </Touchable>
   );
+});
+
+const styles = StyleSheet.create({
+  // Unstretched, so that it is not measured again whenever another line is.
+  line: {flexDirection: 'row', alignItems: 'flex-start'},
 });

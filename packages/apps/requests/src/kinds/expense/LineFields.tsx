@@ -85,6 +85,29 @@ const ReceiptField = memo(function Receipt({
   );
 });
 
+const LineHeading = memo(function NumberAndRemove({
+  index,
+  isBlank,
+  onRemove,
+}: Pick<LineFieldsProps, 'index' | 'onRemove'> & {isBlank: boolean}) {
+  const number = index + 1;
+  return (
+    <Row spread style={styles.heading}>
+      <Text role="heading" variant="title">
+        {t('line', {number})}
+      </Text>
+      {onRemove && (
+        <IconButton
+          icon="close"
+          tone="neutral"
+          label={t('remove', {number})}
+          onPress={() => onRemove(index, isBlank)}
+        />
+      )}
+    </Row>
+  );
+});
+
 interface LineFieldsProps extends Pick<Form, 'change' | 'touch' | 'keep'> {
   line: Line;
   index: number;
@@ -92,7 +115,7 @@ interface LineFieldsProps extends Pick<Form, 'change' | 'touch' | 'keep'> {
   categories: string[];
   touched: FormikTouched<Line> | undefined;
   /** Undefined for the only line. */
-  onRemove?(line: Line, index: number): void;
+  onRemove?(index: number, isBlank: boolean): void;
 }
 
 export const LineFields = memo(function ClaimLine({
@@ -106,8 +129,7 @@ export const LineFields = memo(function ClaimLine({
   touch,
   keep,
 }: LineFieldsProps) {
-  const number = index + 1;
-  const problems = checkLine(line, number, currency, categories);
+  const problems = checkLine(line, index + 1, currency, categories);
   const edit = useCallback(
     (update: Partial<Line>) =>
       change(claim => ({
@@ -127,19 +149,11 @@ export const LineFields = memo(function ClaimLine({
 
   return (
     <Panel>
-      <Row spread style={styles.heading}>
-        <Text role="heading" variant="title">
-          {t('line', {number})}
-        </Text>
-        {onRemove && (
-          <IconButton
-            icon="close"
-            tone="neutral"
-            label={t('remove', {number})}
-            onPress={() => onRemove(line, index)}
-          />
-        )}
-      </Row>
+      <LineHeading
+        index={index}
+        isBlank={!line.amount && !line.description && !line.receipt}
+        onRemove={onRemove}
+      />
       <TypedField name="date" touch={touch} {...field('date')} />
       <CategoryField categories={categories} {...field('category')} />
       <TypedField name="amount" touch={touch} {...field('amount')} />

@@ -7,7 +7,7 @@ import {
   type ExpenseOptions,
 } from '@companion/contract';
 import {defineResource, formatDate, today} from '@companion/core';
-import {weakMapMemoize} from '@reduxjs/toolkit';
+import {lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import {v4 as uuid} from 'uuid';
 import * as z from 'zod';
 import {
@@ -72,39 +72,49 @@ function amountSentence(text: string, currency: string) {
     : problem && t(`problem.${problem}`, {currency});
 }
 
-export const checkLine = weakMapMemoize(
-  (line: Line, number: number, currency: string, categories: string[]) => {
+const lineRules = weakMapMemoize(
+  (number: number, currency: string, categories: string[]) => {
     const label = (field: 'date' | 'category' | 'amount' | 'description') =>
       t('inLine', {label: t(field), number});
-    return problemsIn(
-      {
-        date: dateRule(label('date')),
-        category: choiceRule(label('category'), categories),
-        amount: rule(label('amount'), text => amountSentence(text, currency)),
-        description: textRule(label('description'), MAX_TITLE_LENGTH),
-      },
-      line,
-    );
+    return {
+      date: dateRule(label('date')),
+      category: choiceRule(label('category'), categories),
+      amount: rule(label('amount'), text => amountSentence(text, currency)),
+      description: textRule(label('description'), MAX_TITLE_LENGTH),
+    };
   },
 );
 
-export function checkClaim(
-  values: ClaimValues,
-  {currencies, categories}: ExpenseOptions,
-): Problems {
-  const inLines = values.lines.flatMap((line, index) =>
-    Object.entries(checkLine(line, index + 1, values.currency, categories)).map(
-      ([field, problem]) => [`lines[${index}].${field}`, problem],
+export const checkLine = weakMapMemoize(
+  (line: Line, number: number, currency: string, categories: string[]) =>
+    problemsIn(lineRules(number, currency, categories), line),
+);
+
+const checkLineInClaim = weakMapMemoize(
+  (line: Line, index: number, currency: string, categories: string[]) =>
+    Object.entries(checkLine(line, index + 1, currency, categories)).map(
+      ([field, problem]) => [`lines[${index}].${field}`, problem] as const,
     ),
-  );
-  return {
-    ...problemsIn(
+);
+
+const checkHeading = lruMemoize(
+  (title: string, currency: string, currencies: string[]) =>
+    problemsIn(
       {
         title: textRule(t('title'), MAX_TITLE_LENGTH, {required: true}),
         currency: choiceRule(t('currency'), currencies),
       },
-      values,
+      {title, currency},
     ),
-    ...Object.fromEntries(inLines),
-  };
-}
+);
+
+export const checkClaim = (
+  {title, currency, lines}: ClaimValues,
+  {currencies, categories}: ExpenseOptions,
+): Problems =>
+  Object.fromEntries([
+    ...Object.entries(checkHeading(title, currency, currencies)),
+    ...lines.flatMap((line, index) =>
+      checkLineInClaim(line, index, currency, categories),
+    ),
+  ]);

@@ -1,9 +1,16 @@
 import {chargeLeave, firstDayBack} from '@companion/contract';
 import {formatDate} from '@companion/core';
-import {Button, Divider, IconLine, Panel, Row, Text} from '@companion/ui';
+import {
+  Button,
+  Divider,
+  IconLine,
+  Panel,
+  Row,
+  Text,
+  useAfterPaint,
+} from '@companion/ui';
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useAfterPaint} from '../../hooks/useAfterPaint';
 import {BalanceFigures} from './BalanceFigures';
 import {formatDays} from './cautions';
 import {lineOfRun, runsOf, totalsOf, type CountLine} from './countLines';

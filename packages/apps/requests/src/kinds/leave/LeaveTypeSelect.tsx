@@ -1,7 +1,6 @@
 import {chargeLeave, type LeaveType} from '@companion/contract';
-import {Select} from '@companion/ui';
+import {Select, useAfterPaint} from '@companion/ui';
 import {memo} from 'react';
-import {useAfterPaint} from '../../hooks/useAfterPaint';
 import {formatDays} from './cautions';
 import {t} from './i18n';
 

@@ -1,5 +1,5 @@
 import {Column, Toggle, useLargeText} from '@companion/ui';
-import {memo} from 'react';
+import {memo, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {TypedDateField} from '../../forms/DateField';
 import type {DraftForm} from '../../forms/DraftForm';
@@ -28,6 +28,10 @@ export const RangeEnd = memo(function EndOfRange({
   change,
   touch,
 }: RangeEndProps) {
+  const halve = useCallback(
+    (next: boolean) => change({[`${end}Half`]: next}),
+    [change, end],
+  );
   return (
     <Column gap="s" style={useLargeText() ? styles.stacked : styles.beside}>
       <TypedDateField
@@ -42,7 +46,7 @@ export const RangeEnd = memo(function EndOfRange({
           label={t(`${end}.half`)}
           value={isHalf}
           disabled={!canHalve}
-          onChange={next => change({[`${end}Half`]: next})}
+          onChange={halve}
         />
       )}
     </Column>
