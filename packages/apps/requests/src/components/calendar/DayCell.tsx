@@ -98,6 +98,7 @@ export const DayCell = memo(function CalendarDay({
   return (
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
+      hitSlop={SLOP}
       onPress={() => onPick(date)}
       style={[styles.cell, place === 'between' && styles.inRange]}>
       {hasHalfBand && (
@@ -114,7 +115,10 @@ export const DayCell = memo(function CalendarDay({
   );
 });
 
-const FACE = 40;
+const FACE = 44;
+// It parts one week's band from the next, and still takes a tap.
+const GAP = (TOUCH_TARGET - FACE) / 2;
+const SLOP = {top: GAP, bottom: GAP};
 const TONES = {
   plain: undefined,
   rest: 'muted',
@@ -122,16 +126,14 @@ const TONES = {
   end: 'onSolid',
 } as const;
 
-const useStyles = themedStyles(({primary, neutral, solid, surface}) => ({
+const useStyles = themedStyles(({primary, neutral, solid}) => ({
   cell: {
     // Seven share the width of the smallest phone.
     alignSelf: 'stretch',
     minWidth: 0,
     alignItems: 'center',
-    // These part one week's band from the next.
-    borderTopWidth: (TOUCH_TARGET - FACE) / 2,
-    borderBottomWidth: (TOUCH_TARGET - FACE) / 2,
-    borderColor: surface,
+    minHeight: FACE,
+    marginVertical: GAP,
   },
   inRange: {backgroundColor: primary.fill},
   halfBand: {position: 'absolute', height: FACE, width: '50%'},
@@ -139,7 +141,7 @@ const useStyles = themedStyles(({primary, neutral, solid, surface}) => ({
   last: {start: 0},
   face: {
     width: FACE,
-    maxWidth: '94%',
+    maxWidth: '92%',
     height: FACE,
     borderRadius: 12,
     alignItems: 'center',
@@ -153,7 +155,7 @@ const useStyles = themedStyles(({primary, neutral, solid, surface}) => ({
   struck: {textDecorationLine: 'line-through', fontWeight: '400'},
   marks: {
     position: 'absolute',
-    bottom: 2,
+    bottom: 3,
     height: 8,
     flexDirection: 'row',
     alignItems: 'center',
