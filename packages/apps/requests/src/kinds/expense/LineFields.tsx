@@ -1,6 +1,14 @@
 import {MAX_RECEIPT_BYTES} from '@companion/contract';
 import {pickers} from '@companion/core';
-import {IconButton, Panel, Row, Select, Text, TextField} from '@companion/ui';
+import {
+  IconButton,
+  Panel,
+  Row,
+  Select,
+  Text,
+  TextField,
+  TOUCH_TARGET,
+} from '@companion/ui';
 import type {FormikTouched} from 'formik';
 import {memo, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
@@ -164,5 +172,5 @@ export const LineFields = memo(function ClaimLine({
 });
 
 const styles = StyleSheet.create({
-  heading: {minHeight: 48, marginVertical: -10, marginEnd: -12},
+  heading: {minHeight: TOUCH_TARGET, marginVertical: -10, marginEnd: -12},
 });
