@@ -66,7 +66,6 @@ export const files: Files = {
       await erase(stored(path));
       await erase(onDisk(places.sharedCopies, path));
     }),
-  uri: async path => uriOf(stored(path)),
   async toForm(part, {path, name, type}) {
     // Android would report a missing part as a network error, which reads as "may have arrived".
     if ((await files.size(path)) === undefined) {

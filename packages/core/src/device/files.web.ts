@@ -6,23 +6,12 @@ import type {Files} from './types';
 const blobs = createStore('companion-files', 'files');
 const takeTurn = createTurns();
 
-// One address per file, revoked when the file is replaced or removed.
-const addresses = new Map<string, string>();
-
-function revoke(key: string) {
-  URL.revokeObjectURL(addresses.get(key) ?? '');
-  addresses.delete(key);
-}
-
 const keyOf = (path: string) =>
   segmentsOf(path)
     .map(name => `/${name}`)
     .join('');
 
-async function put(path: string, blob: Blob) {
-  await set(keyOf(path), blob, blobs);
-  revoke(keyOf(path));
-}
+const put = (path: string, blob: Blob) => set(keyOf(path), blob, blobs);
 
 export async function readBlob(path: string): Promise<Blob> {
   const blob = await get<Blob>(keyOf(path), blobs);
@@ -72,17 +61,6 @@ export const files: Files = {
         `${key}/`.startsWith(prefix),
       );
       await delMany(doomed, blobs);
-      doomed.forEach(revoke);
-    }),
-  uri: path =>
-    takeTurn(async () => {
-      const key = keyOf(path);
-      const blob = await get<Blob>(key, blobs);
-      if (blob && !addresses.has(key)) {
-        addresses.set(key, URL.createObjectURL(blob));
-      }
-      // As on a phone, a missing file has an address that does not load.
-      return addresses.get(key) ?? 'data:,';
     }),
   async toForm(part, {path, name, type}) {
     const form = new FormData();

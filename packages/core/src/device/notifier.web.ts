@@ -61,9 +61,8 @@ export const notifier: Notifier = {
       latest?.banner.remove();
     }
   },
-  async setBadge(count) {
-    document.documentElement.dataset.badge = String(count);
-  },
+  // A page has no icon to count on.
+  async setBadge() {},
   onTap: taps.subscribe,
   listenInBackground() {},
 };

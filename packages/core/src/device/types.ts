@@ -66,8 +66,6 @@ export interface Files {
   list(folder: string): Promise<string[]>;
   /** Removes a file, or a folder with all it holds. A missing one is no error. */
   remove(path: string): Promise<void>;
-  /** An address that `<Image>` and the PDF view can read. */
-  uri(path: string): Promise<string>;
   /** A multipart body that holds this one file. */
   toForm(
     part: string,

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {phone} from '../../../../../test/native/phone';
+import {onDisk, places, uriOf} from '../disk';
 import {bytesOf, startApp} from './startApp';
 
-const textAt = async (files, path) =>
-  phone.readUri(await files.uri(path))?.toString();
+const uriAt = path => uriOf(onDisk(places.files, path));
 
 beforeEach(phone.reset);
 
@@ -17,7 +17,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
     ]);
     phone.purgeTemporaryFiles();
     const {files} = startApp(platform);
-    expect(await textAt(files, 'me/pdfs/a.pdf')).toBe('newer');
+    expect(String(phone.readUri(uriAt('me/pdfs/a.pdf')))).toBe('newer');
     expect(await files.size('me/pdfs/a.pdf')).toBe(5);
     expect(await files.size('me/pdfs')).toBeUndefined();
     expect((await files.list('me/pdfs')).sort()).toEqual(['a.pdf', 'b.pdf']);
@@ -60,7 +60,7 @@ test('any name is listed as given, and is plain on disk', async () => {
       await files.remove('me');
       await files.write(`me/${name}`, bytesOf('x'));
       expect(await files.list('me')).toEqual([name]);
-      expect(await files.uri(`me/${name}`)).not.toMatch(/^file:.*[%:#? ]/);
+      expect(uriAt(`me/${name}`)).not.toMatch(/^file:.*[%:#? ]/);
     }),
     {seed: 1},
   );
