@@ -1,11 +1,11 @@
 import type {ApprovalStep, Status} from '../wire/approvals';
 
-export const canWithdraw = (status: Status | 'draft') => status === 'pending';
+export const canWithdraw = (status: Status) => status === 'pending';
 
 /** Whose turn it is. Once a document has ended, its waiting steps were never reached. */
 export function currentStep<
   Step extends Pick<ApprovalStep, 'order' | 'status'>,
->(steps: readonly Step[], documentStatus: Status | 'draft'): Step | undefined {
+>(steps: readonly Step[], documentStatus: Status): Step | undefined {
   return documentStatus === 'pending'
     ? steps
         .filter(step => step.status === 'waiting')

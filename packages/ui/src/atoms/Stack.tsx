@@ -2,12 +2,15 @@ import {StyleSheet, View, type ViewProps} from 'react-native';
 import {space} from '../theme/metrics';
 
 interface StackProps extends ViewProps {
-  gap?: keyof typeof space;
+  gap?: keyof typeof gaps;
+}
+
+interface ColumnProps extends StackProps {
   /** Takes the room that its neighbours leave. */
   grow?: boolean;
 }
 
-export function Column({gap = 'm', grow, style, ...props}: StackProps) {
+export function Column({gap = 'm', grow, style, ...props}: ColumnProps) {
   return <View {...props} style={[gaps[gap], grow && styles.grow, style]} />;
 }
 
@@ -16,21 +19,13 @@ interface RowProps extends StackProps {
   spread?: boolean;
 }
 
-export function Row({
-  gap = 's',
-  grow,
-  wrap,
-  spread,
-  style,
-  ...props
-}: RowProps) {
+export function Row({gap = 's', wrap, spread, style, ...props}: RowProps) {
   return (
     <View
       {...props}
       style={[
         styles.row,
         gaps[gap],
-        grow && styles.grow,
         wrap && styles.wrap,
         spread && styles.spread,
         style,
@@ -44,7 +39,6 @@ const gaps = StyleSheet.create({
   s: {gap: space.s},
   m: {gap: space.m},
   l: {gap: space.l},
-  xl: {gap: space.xl},
 });
 
 const styles = StyleSheet.create({

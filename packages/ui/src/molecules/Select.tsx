@@ -3,7 +3,7 @@ import type {SelectOption} from '../platform/pickerChoice';
 import {PickerControl} from '../platform/PickerControl';
 import {Field, useFieldStyles, type FieldProps} from './Field';
 
-export interface SelectProps extends FieldProps {
+interface SelectProps extends Omit<FieldProps, 'hint'> {
   options: SelectOption[];
   /** One that is not among the options reads as "Choose…". */
   value: string;
@@ -16,7 +16,6 @@ export interface SelectProps extends FieldProps {
 
 export function Select({
   label,
-  hint,
   error,
   options,
   value,
@@ -28,7 +27,7 @@ export function Select({
   const chosen = options.find(option => option.value === value);
   const shown = chosen ?? {value: '', label: t('choose')};
   return (
-    <Field label={hideLabel ? undefined : label} hint={hint} error={error}>
+    <Field label={hideLabel ? undefined : label} error={error}>
       <PickerControl
         label={fullLabel ?? label}
         shown={shown.label}

@@ -7,7 +7,7 @@ import {space} from '../theme/metrics';
 import {themedStyles, usePalette} from '../theme/theme';
 import {Field, type FieldProps} from './Field';
 
-interface ToggleProps extends FieldProps {
+interface ToggleProps extends Omit<FieldProps, 'hint'> {
   /** A switch takes effect at once; a checkbox is an answer in a form. */
   role?: 'checkbox' | 'switch';
   value: boolean;
@@ -18,7 +18,6 @@ interface ToggleProps extends FieldProps {
 export const Toggle = memo(function Tickable({
   role = 'checkbox',
   label,
-  hint,
   error,
   value,
   onChange,
@@ -27,7 +26,7 @@ export const Toggle = memo(function Tickable({
   const styles = useStyles();
   const {onSolid} = usePalette();
   return (
-    <Field hint={hint} error={error}>
+    <Field error={error}>
       <Touchable
         role={role}
         aria-label={label}
