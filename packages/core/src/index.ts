@@ -42,7 +42,7 @@ export {
 } from './session/hooks';
 export {perSession} from './session/perSession';
 export type {AppThunk, RootState, Services} from './session/workspace';
-export {readStored, tryToStore} from './storage/json';
+export {keysUnder, readStored, tryToStore} from './storage/json';
 export {safeName} from './storage/ownerStorage';
 export {defineUnsentRecords, withRoom} from './storage/unsentRecords';
 export {erpClock} from './time/erpClock';

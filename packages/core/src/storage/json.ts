@@ -17,6 +17,13 @@ export const readStored = <Value>(
   schema: z.ZodType<Value>,
 ) => schema.safeParse(parseJson(store.get(key))).data;
 
+/** What follows the prefix in each key that has it. */
+export const keysUnder = (store: KeyValueStore, prefix: string) =>
+  store
+    .keys()
+    .filter(key => key.startsWith(prefix))
+    .map(key => key.slice(prefix.length));
+
 /** For what can be lost without harm. Returns whether it was stored. */
 export function tryToStore(store: KeyValueStore, key: string, value: unknown) {
   try {

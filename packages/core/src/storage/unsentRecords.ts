@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {ErpError} from '../network/failure';
 import type {Services} from '../session/workspace';
-import {readStored} from './json';
+import {keysUnder, readStored} from './json';
 
 /** Raise it with any change to a record's shape, and migrate the older ones in `load`. */
 const FORMAT = 1;
@@ -30,16 +30,22 @@ export function defineUnsentRecords<Value>(
 ) {
   const prefix = `${kind}/`;
   const envelope = z.object({format: z.literal(FORMAT), record: schema});
+  const ids = ({stores}: Services) => keysUnder(stores.unsent, prefix);
   return {
+    /** Of every stored record, readable or not. */
+    ids,
     /** A record that cannot be read is counted, and left where it is. */
-    load({stores: {unsent}}: Services) {
-      const keys = unsent.keys().filter(key => key.startsWith(prefix));
-      const records = keys.flatMap(key => {
-        const stored = readStored(unsent, key, envelope) as
-          {record: Value} | undefined;
+    load(services: Services) {
+      const all = ids(services);
+      const records = all.flatMap(id => {
+        const stored = readStored(
+          services.stores.unsent,
+          prefix + id,
+          envelope,
+        ) as {record: Value} | undefined;
         return stored ? [stored.record] : [];
       });
-      return {records, unreadable: keys.length - records.length};
+      return {records, unreadable: all.length - records.length};
     },
     /** Synchronous, and throws if the disk is full: see `withRoom`. */
     save: ({stores}: Services, id: string, record: Value) =>

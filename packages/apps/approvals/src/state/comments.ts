@@ -1,4 +1,9 @@
-import {readStored, tryToStore, type AppThunk} from '@companion/core';
+import {
+  keysUnder,
+  readStored,
+  tryToStore,
+  type AppThunk,
+} from '@companion/core';
 import * as z from 'zod';
 
 const PREFIX = 'comment/';
@@ -18,10 +23,7 @@ export const keepComment =
 export const forgetCommentsExcept =
   (ids: string[]): AppThunk =>
   (dispatch, _, {stores}) => {
-    const commented = stores.notes
-      .keys()
-      .flatMap(key => (key.startsWith(PREFIX) ? key.slice(PREFIX.length) : []));
-    commented
+    keysUnder(stores.notes, PREFIX)
       .filter(id => !ids.includes(id))
       .forEach(id => dispatch(keepComment(id, '')));
   };

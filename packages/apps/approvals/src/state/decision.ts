@@ -28,9 +28,8 @@ const storedDecisionSchema = decisionSchema.extend({
 });
 export type Decision = z.infer<typeof storedDecisionSchema>;
 
-export const RECORD_KIND = 'decision';
 export const storedDecisions = defineUnsentRecords(
-  RECORD_KIND,
+  'decision',
   storedDecisionSchema,
 );
 

@@ -1,17 +1,15 @@
 import type {ApprovalItem, DecisionAction} from '@companion/contract';
 import {erpClock, withRoom, type AppThunk} from '@companion/core';
 import {v4 as randomUuid} from 'uuid';
-import {pendingList} from '../api/resources';
 import {keepComment} from './comments';
 import {
   isQueued,
   isShownAsFailed,
-  RECORD_KIND,
   storedDecisions,
   type Decision,
 } from './decision';
 import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
-import {selectCanDecide} from './selectors';
+import {selectCanDecide, selectPendingCopy} from './selectors';
 
 const {loaded, stored, removed, unreadableDiscarded} = outboxSlice.actions;
 
@@ -100,7 +98,7 @@ export const cancelDecision =
 export const forgetSettled =
   (): AppThunk<Promise<void>> => (dispatch, getState, services) =>
     withRoom(services, () => {
-      const askedAt = pendingList.selectPages(getState())?.[0]?.askedAt ?? 0;
+      const askedAt = selectPendingCopy(getState())?.askedAt ?? 0;
       for (const decision of selectDecisions(getState())) {
         if (
           !isShownAsFailed(decision) &&
@@ -127,12 +125,8 @@ export const dismissFailure =
 export const discardUnreadable =
   (): AppThunk<Promise<void>> => (dispatch, getState, services) =>
     withRoom(services, () => {
-      const prefix = `${RECORD_KIND}/`;
-      services.stores.unsent
-        .keys()
-        .flatMap(key =>
-          key.startsWith(prefix) ? key.slice(prefix.length) : [],
-        )
+      storedDecisions
+        .ids(services)
         .filter(id => !selectDecision(getState(), id))
         .forEach(id => storedDecisions.remove(services, id));
       dispatch(unreadableDiscarded());
