@@ -102,6 +102,12 @@ export function defineResource<Value extends object, Arg = void>({
     (_, getState, {shelf}) =>
       selectPages(getState(), arg) ?? shelf.read(keyOf(arg), pagesSchema);
 
+  /** The same, as the value alone or a list's first page. */
+  const peekValue =
+    (arg: Arg): AppThunk<Value | undefined> =>
+    dispatch =>
+      dispatch(peek(arg))?.[0]?.value;
+
   /** Brings a stored copy into memory. */
   const restore =
     (arg: Arg, peeked?: Copy<Value>[]): AppThunk =>
@@ -260,6 +266,7 @@ export function defineResource<Value extends object, Arg = void>({
     keyOf,
     selectPages,
     peek,
+    peekValue,
     hold,
     keepPages,
     freshen,

@@ -29,7 +29,7 @@ const searchPhone =
     if (inStorage) {
       items.push(
         ...dispatch(approvalDetail.knownArgs()).flatMap(
-          id => dispatch(approvalDetail.peek(id))?.[0]?.value ?? [],
+          id => dispatch(approvalDetail.peekValue(id)) ?? [],
         ),
       );
     }

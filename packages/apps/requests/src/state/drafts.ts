@@ -12,7 +12,6 @@ import {
 } from '@companion/core';
 import {v4 as uuid} from 'uuid';
 import * as z from 'zod';
-import {copyOf} from '../api/setup';
 import {KINDS} from '../kinds';
 import {discardFiles, draftPath, isKept, type DraftFile} from './draftFiles';
 import {
@@ -162,7 +161,7 @@ export const payloadOf =
   ): AppThunk<FiledRequest['payload']> =>
   dispatch =>
     KINDS[kind].toPayload(values, {
-      peek: (resource, arg) => dispatch(copyOf(resource, arg)),
+      peek: (resource, arg) => dispatch(resource.peekValue(arg)),
       uriOf: (file?: DraftFile) =>
         isKept(file) ? (uploaded.get(file.id) ?? file.id) : file?.uri,
     });

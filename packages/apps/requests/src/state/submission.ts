@@ -14,7 +14,6 @@ import {
   type AppThunk,
   type Failure,
 } from '@companion/core';
-import {copyOf} from '../api/setup';
 import {t} from '../i18n';
 import {KINDS} from '../kinds';
 import {draftPath} from './draftFiles';
@@ -77,7 +76,7 @@ const lock =
   (draft: Draft): AppThunk<Promise<Submission>> =>
   async dispatch => {
     const kind = KINDS[draft.kind];
-    const setup = dispatch(copyOf(kind.setup, undefined));
+    const setup = dispatch(kind.setup.peekValue());
     if (!setup || Object.keys(kind.check(draft.values, setup)).length > 0) {
       throw new Obstacle(t('submit.incomplete'));
     }

@@ -3,7 +3,7 @@ import {formatDate, useResource} from '@companion/core';
 import {Notice, Panel, Row} from '@companion/ui';
 import {useCallback, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
-import {bookedLeave} from '../../api/setup';
+import {bookedLeave} from '../../api/bookedLeave';
 import {FormFrame} from '../../forms/FormFrame';
 import type {FormProps} from '../Kind';
 import {cautionsOf} from './cautions';

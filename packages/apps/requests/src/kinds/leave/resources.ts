@@ -1,6 +1,6 @@
 import {routes} from '@companion/contract';
 import {defineResource, today, type AppThunk} from '@companion/core';
-import {bookedLeave} from '../../api/setup';
+import {bookedLeave} from '../../api/bookedLeave';
 
 const HALF_A_DAY_MS = 12 * 3_600_000;
 

@@ -1,6 +1,6 @@
 import {canReturnFrom, readDate} from '@companion/contract';
 import {formatDate, today} from '@companion/core';
-import {bookedLeave} from '../../api/setup';
+import {bookedLeave} from '../../api/bookedLeave';
 import {Facts} from '../../components/Facts';
 import {defineKind} from '../Kind';
 import {t} from './i18n';

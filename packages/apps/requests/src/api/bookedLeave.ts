@@ -1,0 +1,10 @@
+import {routes} from '@companion/contract';
+import {defineResource} from '@companion/core';
+
+/** Shared by the leave form's calendar and the return to work. */
+export const bookedLeave = defineResource({
+  name: 'bookedLeave',
+  topic: 'leave',
+  schema: routes.listBookedLeave.reply,
+  load: client => client.call(routes.listBookedLeave, {}),
+});
