@@ -87,7 +87,8 @@ export function countLeave(leave: LeaveRange & LeaveCalendar): LeaveCount {
   return {total: days.reduce((sum, day) => sum + day.cost, 0), days};
 }
 
-const wholeDayCost = (date: string, calendar: LeaveCalendar) =>
+/** What one date costs when it is taken whole. */
+export const wholeDayCost = (date: string, calendar: LeaveCalendar) =>
   countLeave({
     ...calendar,
     startDate: date,

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import {setUpApp} from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
 import {KINDS} from '../kinds';
-import {formatDays} from '../kinds/leave/cautions';
+import {formatDays} from '../kinds/leave/formatDays';
 import {
   choose,
   daysAfter,

@@ -11,7 +11,7 @@ import {
   type Tone,
 } from '@companion/ui';
 import {View} from 'react-native';
-import {formatDays} from './cautions';
+import {formatDays} from './formatDays';
 import {t} from './i18n';
 
 function Figure({

@@ -12,7 +12,7 @@ import {
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BalanceFigures} from './BalanceFigures';
-import {formatDays} from './cautions';
+import {formatDays} from './formatDays';
 import {lineOfRun, runsOf, totalsOf, type CountLine} from './countLines';
 import {t} from './i18n';
 import type {Reckoning} from './reckoning';

@@ -2,7 +2,8 @@ import {formatDateRange} from '@companion/core';
 import {Column, Text, useAnnouncement} from '@companion/ui';
 import {StyleSheet} from 'react-native';
 import {FOOTER_TEXT_SCALE, FooterNote} from '../../forms/FooterNote';
-import {formatDays, type Cautions} from './cautions';
+import type {Cautions} from './cautions';
+import {formatDays} from './formatDays';
 import {t} from './i18n';
 import type {Reckoning} from './reckoning';
 

@@ -1,5 +1,5 @@
 import {
-  countLeave,
+  wholeDayCost,
   type BookedLeave,
   type LeaveCalendar as Calendar,
   type LeaveType,
@@ -23,18 +23,8 @@ function notesOf(
   calendar: Calendar,
   booked: BookedLeave[],
 ): DayNotes {
-  const day = {
-    startDate: date,
-    endDate: date,
-    startHalf: false,
-    endHalf: false,
-  };
-  const isRestDay =
-    countLeave({
-      ...day,
-      workingWeekdays: calendar.workingWeekdays,
-      holidays: [],
-    }).total === 0;
+  const {workingWeekdays} = calendar;
+  const isRestDay = wholeDayCost(date, {workingWeekdays, holidays: []}) === 0;
   const holiday = calendar.holidays.find(other => other.date === date);
   const own = booked.filter(
     leave => leave.startDate <= date && date <= leave.endDate,
@@ -46,7 +36,7 @@ function notesOf(
     isRestDay,
     isFree:
       (isRestDay || holiday !== undefined) &&
-      countLeave({...day, ...calendar}).total === 0,
+      wholeDayCost(date, calendar) === 0,
     marks: MARKS.filter(mark =>
       mark === 'holiday' ? holiday : own.some(({status}) => status === mark),
     ),

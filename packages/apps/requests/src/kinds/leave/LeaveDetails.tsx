@@ -2,7 +2,7 @@ import {startsAtNoon} from '@companion/contract';
 import {formatDate} from '@companion/core';
 import {Facts} from '../../components/Facts';
 import type {PayloadOf} from '../Kind';
-import {formatDays} from './cautions';
+import {formatDays} from './formatDays';
 import {t} from './i18n';
 
 export function LeaveDetails({payload}: {payload: PayloadOf<'leave'>}) {

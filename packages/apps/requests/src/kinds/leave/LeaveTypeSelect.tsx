@@ -1,7 +1,7 @@
 import {chargeLeave, type LeaveType} from '@companion/contract';
 import {Select, useAfterPaint} from '@companion/ui';
 import {memo} from 'react';
-import {formatDays} from './cautions';
+import {formatDays} from './formatDays';
 import {t} from './i18n';
 
 interface LeaveTypeSelectProps {

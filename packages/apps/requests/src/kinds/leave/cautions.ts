@@ -8,13 +8,10 @@ import {
 } from '@companion/contract';
 import {formatDateRange} from '@companion/core';
 import type {Problems} from '../../forms/rules';
+import {formatDays} from './formatDays';
 import {t} from './i18n';
 import type {Reckoning} from './reckoning';
 import type {LeaveValues} from './values';
-
-// Accrued balances such as 2.3 or a twelfth of 25 are not exact in binary.
-export const formatDays = (days: number) =>
-  t('days', {count: Number(days.toFixed(3))}).replace('-', '−');
 
 function shortfallOf({periods}: LeaveCharge) {
   const period = periods.find(({after}) => after !== null && after < 0);

@@ -2,7 +2,7 @@ import {MAX_COMMENT_LENGTH} from '@companion/contract';
 import {formatDate, formatDateRange, today} from '@companion/core';
 import {choiceRule, dateRule, problemsIn, textRule} from '../../forms/rules';
 import {defineKind} from '../Kind';
-import {formatDays} from './cautions';
+import {formatDays} from './formatDays';
 import {t} from './i18n';
 import {LeaveDetails} from './LeaveDetails';
 import {LeaveForm} from './LeaveForm';
