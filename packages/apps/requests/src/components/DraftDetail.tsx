@@ -5,7 +5,6 @@ import {
 } from '@companion/core';
 import {
   Button,
-  Column,
   HeaderPanel,
   Notice,
   Page,
@@ -20,7 +19,7 @@ import {t} from '../i18n';
 import type {Draft} from '../state/draftsSlice';
 import {submitDraft} from '../state/submission';
 import {DeleteDraftSheet} from './DeleteDraftSheet';
-import {Synopsis} from './Synopsis';
+import {SynopsisPanel} from './Synopsis';
 import {UploadProgress} from './UploadProgress';
 import {useDraftOverview} from '../hooks/useDraftOverview';
 
@@ -98,11 +97,7 @@ export function DraftDetail({draft, navigation}: DraftDetailProps) {
             message={t('submit.failed', {reason: setback})}
           />
         ) : null}
-        <Panel tone={standing.tone}>
-          <Column gap="s">
-            <Synopsis large kind={kind} summary={summary} standing={standing} />
-          </Column>
-        </Panel>
+        <SynopsisPanel kind={kind} summary={summary} standing={standing} />
         <Panel title={t('detail.values')}>
           <kind.Details payload={payload} />
         </Panel>

@@ -12,7 +12,6 @@ import {
 import {
   AfterPaint,
   Button,
-  Column,
   ConfirmSheet,
   HeaderPanel,
   hideToast,
@@ -30,7 +29,7 @@ import {copyToDraft} from '../state/drafts';
 import {withdrawRequest} from '../state/replies';
 import {RequestTimeline} from './RequestTimeline';
 import {standingOf} from './standing';
-import {Synopsis} from './Synopsis';
+import {SynopsisPanel} from './Synopsis';
 import {useRequest} from '../hooks/useRequest';
 
 interface FiledDetailProps extends Pick<
@@ -120,16 +119,11 @@ export function FiledDetail({id, remark, navigation}: FiledDetailProps) {
           />
         )}
         {remark ? <Notice announced message={remark} /> : null}
-        <Panel tone={standing.tone}>
-          <Column gap="s">
-            <Synopsis
-              large
-              kind={kind}
-              summary={kind.summarise(request.payload)}
-              standing={standing}
-            />
-          </Column>
-        </Panel>
+        <SynopsisPanel
+          kind={kind}
+          summary={kind.summarise(request.payload)}
+          standing={standing}
+        />
         <Panel title={t('detail.timeline')}>
           <RequestTimeline request={request} />
         </Panel>

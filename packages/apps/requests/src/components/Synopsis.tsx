@@ -1,4 +1,4 @@
-import {Badge, IconLine, Row, Text} from '@companion/ui';
+import {Badge, Column, IconLine, Panel, Row, Text} from '@companion/ui';
 import {StyleSheet} from 'react-native';
 import type {Kind, Summary} from '../kinds/Kind';
 import type {Standing} from './standing';
@@ -7,8 +7,6 @@ interface SynopsisProps {
   kind: Kind;
   summary: Summary;
   standing: Standing;
-  /** At the head of the detail screen, and not in a row. */
-  large?: boolean;
 }
 
 /** What a request is and where it stands. */
@@ -17,7 +15,7 @@ export function Synopsis({
   summary: {title, figure, line},
   standing,
   large,
-}: SynopsisProps) {
+}: SynopsisProps & {large?: boolean}) {
   return (
     <>
       <Row wrap spread>
@@ -42,5 +40,14 @@ export function Synopsis({
     </>
   );
 }
+
+/** The same, larger, at the head of the detail screen. */
+export const SynopsisPanel = (props: SynopsisProps) => (
+  <Panel tone={props.standing.tone}>
+    <Column gap="s">
+      <Synopsis large {...props} />
+    </Column>
+  </Panel>
+);
 
 const styles = StyleSheet.create({lead: {flexGrow: 1, flexBasis: 170}});
