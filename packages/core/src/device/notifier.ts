@@ -7,8 +7,8 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
-import {t} from 'i18next';
 import {Linking, Platform} from 'react-native';
+import {t} from '../i18n';
 import {createTaps} from './taps';
 import type {Notifier} from './types';
 
@@ -59,7 +59,7 @@ export const notifier: Notifier = {
   async show(notification) {
     await notifee.createChannel({
       id: CHANNEL,
-      name: t('core:alertsChannel'),
+      name: t('alertsChannel'),
       importance: AndroidImportance.HIGH,
       visibility: AndroidVisibility.PRIVATE,
       sound: 'default',

@@ -5,10 +5,6 @@ const alert = id => ({id, title: 'Approval', body: 'Open it', data: {id}});
 
 async function startNotifier(platform) {
   const {notifier} = startApp(platform);
-  await require('i18next').init({
-    lng: 'en',
-    resources: {en: {core: {alertsChannel: 'Alerts'}}},
-  });
   notifier.listenInBackground();
   await notifier.requestPermission();
   return notifier;
@@ -29,7 +25,9 @@ describe.each(['ios', 'android'])('on %s', platform => {
     for (const id of ['a', 'a', 'b']) {
       await notifier.show(alert(id));
     }
-    expect(phone.channels()).toMatchObject([{name: 'Alerts', visibility: 0}]);
+    expect(phone.channels()).toMatchObject([
+      {name: 'Approvals and requests', visibility: 0},
+    ]);
     expect(phone.notifications()).toMatchObject([
       {id: 'a', android: {visibility: 0}},
       {id: 'b'},
