@@ -1,6 +1,5 @@
 import type {ApprovalItem} from '@companion/contract';
 import {
-  appNavigation,
   formatDay,
   STATUS_LOOK,
   useAppSelector,
@@ -13,6 +12,7 @@ import {StyleSheet, View} from 'react-native';
 import {t} from '../i18n';
 import {selectCachedPdf} from '../pdfs/pdfIndexSlice';
 import {isQueued, isShownAsFailed} from '../state/decision';
+import {openItem} from '../state/nextItem';
 import {selectDecision} from '../state/outboxSlice';
 import {selectItem} from '../state/selectors';
 import {RefusalNotice} from './RefusalNotice';
@@ -52,9 +52,7 @@ export const ApprovalCard = memo(function ApprovalRow({
 
   return (
     <>
-      <Card
-        tone={standing.tone}
-        onPress={() => appNavigation.navigate('ApprovalDetail', {id: item.id})}>
+      <Card tone={standing.tone} onPress={() => openItem(item.id)}>
         <Row wrap spread>
           <Text variant="strong">{item.docNumber}</Text>
           {amount && (

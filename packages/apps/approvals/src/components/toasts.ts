@@ -1,42 +1,15 @@
 import type {ApprovalItem, DecisionAction} from '@companion/contract';
-import {
-  appNavigation,
-  connectivity,
-  erpClock,
-  type AppThunk,
-} from '@companion/core';
+import {appNavigation, connectivity, type AppThunk} from '@companion/core';
 import {showToast} from '@companion/ui';
 import {t} from '../i18n';
 import type {Decision} from '../state/decision';
-import {selectOpenIds, selectPendingRows} from '../state/selectors';
+import {nextAfter, openItem} from '../state/nextItem';
 import {describeRefusal} from './wording';
-
-const open = (id: string) => appNavigation.navigate('ApprovalDetail', {id});
 
 let offered: string | undefined;
 
-/** The open item that follows one in the list, wrapping round to the top. */
-const nextAfter =
-  (id: string | undefined): AppThunk<string | undefined> =>
-  (_, getState) => {
-    const ids = selectPendingRows(getState(), erpClock.now()).map(
-      row => row.id,
-    );
-    const from = Math.max(0, ids.indexOf(id ?? ''));
-    return [...ids.slice(from), ...ids].find(other =>
-      selectOpenIds(getState()).has(other),
-    );
-  };
-
-export const openFirstUndecided = (): AppThunk => dispatch => {
-  const id = dispatch(nextAfter(undefined));
-  if (id) {
-    open(id);
-  }
-};
-
 const offerOf = (id: string | undefined) =>
-  id ? {label: t('toast.next'), onPress: () => open(id)} : undefined;
+  id ? {label: t('toast.next'), onPress: () => openItem(id)} : undefined;
 
 export const toastQueued =
   ({id, docNumber}: ApprovalItem, action: DecisionAction): AppThunk =>
@@ -70,7 +43,7 @@ const toastAnswers =
           total > 1
             ? t('toast.someFailed', {count: failed.length, total})
             : t('toast.failed', {number, reason: describeRefusal(refusal)}),
-        action: {label: t('toast.view'), onPress: () => open(item.id)},
+        action: {label: t('toast.view'), onPress: () => openItem(item.id)},
       });
     } else {
       // By now the user may be reading the next one already.

@@ -7,10 +7,10 @@ import {
 } from '@companion/core';
 import {Notice} from '@companion/ui';
 import {t} from '../i18n';
+import {openFirstUndecided} from '../state/nextItem';
 import {discardUnreadable} from '../state/outbox';
 import {selectOpenCount, selectQueuedCount} from '../state/selectors';
 import {sender} from '../state/sender';
-import {openFirstUndecided} from './toasts';
 
 /** What goes above the Pending list while the outbox needs explaining. Undefined otherwise. */
 export function useOutboxNotices() {
