@@ -1,9 +1,10 @@
-import {fromByteArray} from 'base64-js';
+import {Buffer} from 'buffer';
 import {element, PLAIN_BUTTON, SYSTEM_SURFACE} from './systemUi.web';
 import type {Authorize} from './types';
 
 const base64Url = (bytes: Uint8Array) =>
-  fromByteArray(bytes)
+  Buffer.from(bytes)
+    .toString('base64')
     .replace(/\+/g, '-')
     .replace(/\//g, '_')
     .replace(/[=]/g, '');

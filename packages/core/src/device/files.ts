@@ -1,4 +1,4 @@
-import {fromByteArray} from 'base64-js';
+import {Buffer} from 'buffer';
 import {
   discard,
   erase,
@@ -44,7 +44,7 @@ function storeWhole(
 export const files: Files = {
   write: (path, bytes) =>
     storeWhole(path, scratch =>
-      fs.writeFile(scratch, fromByteArray(new Uint8Array(bytes)), 'base64'),
+      fs.writeFile(scratch, Buffer.from(bytes).toString('base64'), 'base64'),
     ),
   async keep(picked, path) {
     const source = locationOf(picked.uri);

@@ -1,4 +1,4 @@
-import {fromByteArray} from 'base64-js';
+import {Buffer} from 'buffer';
 import {createMMKV} from 'react-native-mmkv';
 import {erase, places} from './disk';
 import {onceSucceeded} from './pacing';
@@ -20,7 +20,9 @@ const encryptionKey = onceSucceeded(async () => {
   }
   // Under another key, old files would pass MMKV's checksum and read as noise.
   await erase(places.stores);
-  const key = fromByteArray(crypto.getRandomValues(new Uint8Array(KEY_BYTES)));
+  const key = Buffer.from(
+    crypto.getRandomValues(new Uint8Array(KEY_BYTES)),
+  ).toString('base64');
   await secrets.write(KEY_NAME, key);
   return key;
 });
