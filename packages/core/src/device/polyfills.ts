@@ -1,4 +1,4 @@
-// What Hermes lacks. The entry file imports this first.
+// What Hermes lacks. This package's index imports it first.
 import 'react-native-get-random-values';
 
 // As much of it as i18next uses. Another language needs its own rules here.

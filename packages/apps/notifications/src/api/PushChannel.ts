@@ -24,7 +24,7 @@ export interface PushChannel {
   ): Unsubscribe;
   /** Each tap once, including one from before anyone listened. A tap on a summary has no target. */
   onOpen(listener: (target?: AlertTarget) => void): Unsubscribe;
-  /** For a channel that has to ask. Called after sign-in and in the background task. */
+  /** For a channel that has to ask. Called after sign-in, on pull-to-refresh and in the background task. */
   catchUp?(): Promise<void>;
 }
 
