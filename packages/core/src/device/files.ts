@@ -1,4 +1,4 @@
-import {fromByteArray} from 'base64-js';
+import {Buffer} from 'buffer';
 import {
   discard,
   erase,
@@ -44,7 +44,7 @@ function storeWhole(
 export const files: Files = {
   write: (path, bytes) =>
     storeWhole(path, scratch =>
-      fs.writeFile(scratch, fromByteArray(new Uint8Array(bytes)), 'base64'),
+      fs.writeFile(scratch, Buffer.from(bytes).toString('base64'), 'base64'),
     ),
   async keep(picked, path) {
     const source = locationOf(picked.uri);
@@ -66,7 +66,6 @@ export const files: Files = {
       await erase(stored(path));
       await erase(onDisk(places.sharedCopies, path));
     }),
-  uri: async path => uriOf(stored(path)),
   async toForm(part, {path, name, type}) {
     // Android would report a missing part as a network error, which reads as "may have arrived".
     if ((await files.size(path)) === undefined) {
