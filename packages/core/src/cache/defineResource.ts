@@ -151,7 +151,8 @@ export function defineResource<Value extends object, Arg = void>({
       const allPages = dispatch(scrolledFar).has(keyOf(arg));
       const isTooLong =
         allPages && (data?.pages.length ?? 0) > MAX_PAGES_REFETCHED;
-      if (!byUser && (isTooLong || waitAskedBy(error))) {
+      // A failure is on show, so its retries go ahead.
+      if (!byUser && (error ? waitAskedBy(error) : isTooLong)) {
         return error;
       }
       const first = () => selectPages(getState(), arg)?.[0];

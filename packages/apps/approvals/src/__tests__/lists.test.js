@@ -13,6 +13,7 @@ import {
 import {phone} from '../../../../../test/native/phone';
 import {
   cards,
+  decide,
   expectHeld,
   expectNoCard,
   expectOnCard,
@@ -155,6 +156,45 @@ test('a list keeps to Retry-After through retries, polls and wakes, but not agai
   await expectNoCard(PO.number);
 });
 
+test('the badge catches up when a Retry-After ends, with the list out of sight', async () => {
+  await app.open();
+  await findCard(PO.number);
+  await waitFor(async () => expect(await listCalls('rejected')).toBe(1));
+  await openTab('Profile');
+  await app.office.addFault({
+    route: 'listApprovals',
+    kind: 'status',
+    status: 429,
+    retryAfter: 1,
+  });
+  await app.office.routeDocument();
+  await screen.findByRole('tab', {name: 'Approvals, 13'});
+});
+
+test('far down a long history, a refresh that failed is still retried', async () => {
+  const intervals = jest.spyOn(global, 'setInterval');
+  await app.office.reset({history: 200});
+  await app.open();
+  await openSegment('Approved');
+  await scrollThrough(4);
+  await app.office.addFault({
+    route: 'listApprovals',
+    kind: 'status',
+    status: 500,
+  });
+  await act(() => shownList().refreshControl.props.onRefresh());
+  await screen.findByText(/Couldn’t refresh/);
+  const retryOf = () =>
+    intervals.mock.calls.find(call => call[1] === 15_000)?.[0];
+  await waitFor(() => expect(retryOf()).toBeDefined());
+  await act(retryOf());
+  intervals.mockRestore();
+  await waitFor(() =>
+    expect(screen.queryByText(/Couldn’t refresh/)).toBeNull(),
+  );
+  expect(shownNumbers()).toHaveLength(100);
+});
+
 test('cached rows and details show while the ERP has not answered', async () => {
   await app.open();
   await findCard(PO.number);
@@ -204,18 +244,44 @@ describe('an open item that a refresh of Pending no longer lists', () => {
     await screen.findByText(/withdrawn by its requester/);
   });
 
-  test('says so over its PDF too, and who decided on its detail', async () => {
+  test('says who decided, over its PDF and on its detail', async () => {
     await press('View PDF');
     await screen.findByText('Page 1 of 2');
     await app.office.decideElsewhere({id: PO.id, by: 'Sam Deputy'});
     await refreshPending();
-    await screen.findByText('This no longer needs your decision.');
+    const whoDecided =
+      /^This no longer needs your decision. Approved by Sam Deputy, today/;
+    await screen.findByText(whoDecided);
     expect(approveButton()).toBeNull();
     await press('Back');
-    await screen.findByText(/^Approved by Sam Deputy, today/);
-    expect(
-      screen.getByText('This no longer needs your decision.'),
-    ).toBeVisible();
+    await screen.findByLabelText('View PDF');
+    expect(screen.getByText(whoDecided)).toBeVisible();
+  });
+
+  test('says so though its screen opened with a decision queued', async () => {
+    await press('Back');
+    await setOnline(false);
+    await decide(PO.number);
+    await openItem(PO.number);
+    await press('Cancel decision');
+    await app.office.decideElsewhere({id: PO.id, by: 'Sam Deputy'});
+    await setOnline(true);
+    await screen.findByText(/^This no longer needs your decision. Approved by/);
+  });
+
+  test('stops asking for a failed decision to be made again', async () => {
+    await press('Back');
+    await setOnline(false);
+    await decide(PO.number);
+    await app.office.changeDocument({id: PO.id});
+    await setOnline(true);
+    await expectOnCard(PO.number, 'Not applied');
+    await openItem(PO.number);
+    await screen.findByText(/decide again/);
+    await app.office.withdrawDocument({id: PO.id});
+    await refreshPending();
+    await screen.findByText(/withdrawn by its requester/);
+    expect(screen.queryByText(/decide again/)).toBeNull();
   });
 });
 

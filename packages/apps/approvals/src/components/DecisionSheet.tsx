@@ -20,6 +20,7 @@ import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
 import {keepComment, keptComment} from '../state/comments';
 import {decide} from '../state/outbox';
+import {ClosedNotice} from './ClosedNotice';
 import {ACTION_LOOK} from './DecisionButtons';
 import {ChangedNotice} from './ReviewNotices';
 import {amountOf} from './wording';
@@ -70,20 +71,7 @@ export function DecisionSheet({
         />
       }>
       {hasChanged && <ChangedNotice onOpen={openNewVersion} />}
-      {isOvertaken && item.status === 'pending' && (
-        <Notice announced tone="waiting" message={t('detail.overtaken')} />
-      )}
-      {item.status !== 'pending' && (
-        <Notice
-          announced
-          tone="waiting"
-          message={t(
-            item.status === 'withdrawn'
-              ? 'refusal.withdrawn'
-              : 'refusal.alreadyDecided',
-          )}
-        />
-      )}
+      {isOvertaken && <ClosedNotice item={item} />}
       {failure && (
         <Notice announced tone="danger" message={describeFailure(failure)} />
       )}

@@ -1,8 +1,9 @@
-import {useAppDispatch, useAttempt} from '@companion/core';
+import {useAppDispatch, useAppSelector, useAttempt} from '@companion/core';
 import {Notice, Text} from '@companion/ui';
 import {t} from '../i18n';
 import type {Decision} from '../state/decision';
 import {dismissFailure} from '../state/outbox';
+import {selectOpenIds} from '../state/selectors';
 import {describeRefusal} from './wording';
 
 /** Why a decision was not applied, and what to do about it. */
@@ -13,10 +14,12 @@ export function RefusalNotice({
 }) {
   const dispatch = useAppDispatch();
   const {attempt} = useAttempt();
+  const isOpen = useAppSelector(state => selectOpenIds(state).has(itemId));
   if (!refusal) {
     return null;
   }
-  const canRedo = refusal.cause === 'changed' || refusal.cause === 'refused';
+  const canRedo =
+    isOpen && (refusal.cause === 'changed' || refusal.cause === 'refused');
   return (
     <Notice
       tone="danger"

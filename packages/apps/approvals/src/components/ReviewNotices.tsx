@@ -2,6 +2,7 @@ import {Notice} from '@companion/ui';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
 import {isQueued, isShownAsFailed} from '../state/decision';
+import {ClosedNotice} from './ClosedNotice';
 import {QueuedNotice} from './QueuedNotice';
 import {RefusalNotice} from './RefusalNotice';
 
@@ -22,24 +23,15 @@ export function ReviewNotices({
 }: {
   review: Review;
 }) {
+  const failed = decision && isShownAsFailed(decision) ? decision : undefined;
+  const isSaidAlready = isOvertaken || failed?.refusal?.cause === 'withdrawn';
   return (
     <>
       {hasChanged && <ChangedNotice onOpen={openLatest} />}
       {decision && isQueued(decision) && <QueuedNotice decision={decision} />}
-      {decision && isShownAsFailed(decision) ? (
-        <RefusalNotice decision={decision} />
-      ) : item?.status === 'withdrawn' ? (
-        <Notice
-          announced={isOvertaken}
-          tone="withdrawn"
-          icon="withdraw"
-          message={t('detail.withdrawn')}
-        />
-      ) : (
-        isOvertaken &&
-        !isQueued(decision) && (
-          <Notice announced tone="waiting" message={t('detail.overtaken')} />
-        )
+      {failed && <RefusalNotice decision={failed} />}
+      {item?.status === 'withdrawn' && !isSaidAlready && (
+        <ClosedNotice item={item} />
       )}
     </>
   );

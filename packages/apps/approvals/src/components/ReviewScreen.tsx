@@ -5,6 +5,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
+import {ClosedNotice} from './ClosedNotice';
 import {DecisionButtons, offersDecision} from './DecisionButtons';
 import {DecisionSheet} from './DecisionSheet';
 import {toastQueued} from './toasts';
@@ -34,6 +35,11 @@ export function ReviewScreen({
     />
   );
 
+  // In the buttons' place, so that it is seen however far the page is scrolled.
+  const closed = item && review.isOvertaken && (
+    <ClosedNotice announced item={item} />
+  );
+
   const returnToList = () => {
     setAction(undefined);
     navigation.dispatch(StackActions.popToTop());
@@ -44,7 +50,7 @@ export function ReviewScreen({
   };
 
   return (
-    <Screen footer={!isShort && buttons}>
+    <Screen footer={closed || (!isShort && buttons)}>
       <HeaderPanel
         title={item?.docNumber ?? t('detail.title')}
         onBack={navigation.goBack}

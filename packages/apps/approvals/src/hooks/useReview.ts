@@ -1,6 +1,7 @@
 import {useAppDispatch, useAppSelector, useResource} from '@companion/core';
 import {useEffect, useState} from 'react';
 import {approvalDetail} from '../api/resources';
+import {isQueued} from '../state/decision';
 import {selectDecision} from '../state/outboxSlice';
 import {
   selectCanDecide,
@@ -33,7 +34,10 @@ export function useReview(id: string) {
   const canDecide = useAppSelector(
     state => item !== undefined && selectCanDecide(state, item),
   );
-  const [wasOpen] = useState(canDecide);
+  const [wasOpen, setWasOpen] = useState(canDecide);
+  if (canDecide && !wasOpen) {
+    setWasOpen(true);
+  }
 
   // The list only tells that it has gone. The item itself tells why.
   const hasLeft = useAppSelector(
@@ -53,7 +57,9 @@ export function useReview(id: string) {
     hasChanged,
     canDecide,
     /** Withdrawn or decided, and not from this screen. */
-    isOvertaken: hasLeft || (wasOpen && item?.status !== 'pending'),
+    isOvertaken:
+      !isQueued(decision) &&
+      (hasLeft || (wasOpen && item?.status !== 'pending')),
     openLatest: () => setReviewed(latest),
   };
 }

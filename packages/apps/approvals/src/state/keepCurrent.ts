@@ -1,7 +1,9 @@
 import {
   connectivity,
   notifier,
+  retryDelay,
   selectStaleSince,
+  waitAskedBy,
   type AppThunk,
 } from '@companion/core';
 import {AppState} from 'react-native';
@@ -49,8 +51,21 @@ export const keepApprovalsCurrent =
     dispatch(loadPdfIndex());
     const {flush} = dispatch(sender);
     const {fetchAhead} = dispatch(downloads);
-    const freshen = (force = false) =>
-      dispatch(pendingList.freshen(undefined, {force}));
+    let refusals = 0;
+    let retry: ReturnType<typeof setTimeout> | undefined;
+    // The badge shows on every tab, so a Retry-After is followed up even with the list out of sight.
+    const freshen = async (force = false) => {
+      const failure = await dispatch(pendingList.freshen(undefined, {force}));
+      clearTimeout(retry);
+      if (failure && waitAskedBy(failure) && !lifetime.aborted) {
+        retry = setTimeout(
+          () => freshen(true),
+          retryDelay(++refusals, failure),
+        );
+      } else {
+        refusals = 0;
+      }
+    };
     const showBadge = () =>
       notifier.setBadge(selectOpenCount(getState())).catch(ignore);
 
@@ -84,6 +99,7 @@ export const keepApprovalsCurrent =
     );
     lifetime.addEventListener('abort', () => {
       clearInterval(poll);
+      clearTimeout(retry);
       releases.forEach(release => release());
     });
 

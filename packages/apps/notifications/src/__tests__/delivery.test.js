@@ -122,6 +122,24 @@ describe('an alert about the request that was just submitted', () => {
     await expectOneDetailAndNothingUnread();
   });
 
+  test('is told on that detail even if the detail cannot refresh', async () => {
+    for (const name of ['getRequest', 'listRequests']) {
+      await app.office.addFault({
+        route: name,
+        kind: 'status',
+        status: 503,
+        count: 'always',
+      });
+    }
+    await app.office.decideRequest({
+      id,
+      action: 'reject',
+      comment: 'No receipt',
+    });
+    await screen.findByText(/rejected/);
+    expect(screen.getByLabelText('Withdraw')).toBeVisible();
+  });
+
   test('is announced in the background, and read on return', async () => {
     await decideInBackground();
     await foreground();

@@ -9,6 +9,7 @@ import {
   uniqueById,
   type AppThunk,
 } from '@companion/core';
+import {showToast} from '@companion/ui';
 import * as z from 'zod';
 import type {AlertTarget, PushMessage} from '../api/PushChannel';
 import {showAlert, showSummary, SUMMARY_ID} from '../api/systemNotifications';
@@ -85,8 +86,15 @@ export const receive =
       dispatch(markStale(...news.flatMap(({kind}) => KINDS[kind].topics)));
     }
     const seen = targetInSight();
-    if (seen) {
-      dispatch(markRead(seen));
+    const inSight = news.filter(alert => isAbout(alert, seen)).at(-1);
+    if (inSight) {
+      // The screen may fail to refresh, so the alert is read only because this says it.
+      showToast({
+        tone: 'primary',
+        icon: KINDS[inSight.kind].icon,
+        message: inSight.title,
+      });
+      dispatch(markRead(inSight));
     }
     const wanted = news.filter(
       alert => !muted.includes(alert.kind) && !isAbout(alert, seen),

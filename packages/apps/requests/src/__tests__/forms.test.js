@@ -283,6 +283,20 @@ describe('in the app', () => {
     ).toHaveLength(0);
   });
 
+  test('removing a line asks first, though it has only a category', async () => {
+    await app.open('Employee');
+    await openDraft(
+      'expense',
+      await makeDraft(app, 'expense', {
+        title: 'Trip',
+        currency: 'EUR',
+        lines: [line('9'), line('')],
+      }),
+    );
+    await tap('Remove line 2');
+    await sees('Remove line 2?');
+  });
+
   test('a folded line shows its problem, and opens to have it put right', async () => {
     await app.open('Employee');
     const lines = ['1', '1,234', '1', '1', '1'].map((amount, index) =>

@@ -76,7 +76,7 @@ function lookOf(
   return place ? 'end' : notes?.isRestDay ? 'rest' : 'plain';
 }
 
-/** A working day inside the range changes only its background, so a long range costs little more than a short one. */
+/** A working day inside the range changes only its frame, so a long range costs little more than a short one. */
 export const DayCell = memo(function CalendarDay({
   date,
   isToday,
@@ -132,10 +132,18 @@ const useStyles = themedStyles(({primary, neutral, solid}) => ({
     alignSelf: 'stretch',
     minWidth: 0,
     alignItems: 'center',
+    justifyContent: 'center',
+    height: FACE,
     minHeight: FACE,
     marginVertical: GAP,
   },
-  inRange: {backgroundColor: primary.fill},
+  // The tint alone is too faint to tell by.
+  inRange: {
+    backgroundColor: primary.fill,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
+    borderColor: primary.strong,
+  },
   halfBand: {position: 'absolute', height: FACE, width: '50%'},
   first: {end: 0},
   last: {start: 0},

@@ -159,7 +159,9 @@ export const LineFields = memo(function ClaimLine({
     <Panel>
       <LineHeading
         index={index}
-        isBlank={!line.amount && !line.description && !line.receipt}
+        isBlank={
+          !(line.category || line.amount || line.description || line.receipt)
+        }
         onRemove={onRemove}
       />
       <TypedField name="date" touch={touch} {...field('date')} />

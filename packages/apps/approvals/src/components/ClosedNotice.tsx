@@ -1,0 +1,34 @@
+import type {ApprovalItem} from '@companion/contract';
+import {useNow, useServices} from '@companion/core';
+import {Notice} from '@companion/ui';
+import {t} from '../i18n';
+import {outcomeOf} from './wording';
+
+/** Why an item can no longer be decided, as far as the phone knows. */
+export function ClosedNotice({
+  item,
+  announced,
+}: {
+  item: ApprovalItem;
+  announced?: boolean;
+}) {
+  const outcome = outcomeOf(item, useServices().employee.displayName, useNow());
+  return item.status === 'withdrawn' ? (
+    <Notice
+      announced={announced}
+      tone="withdrawn"
+      icon="withdraw"
+      message={t('detail.withdrawn')}
+    />
+  ) : (
+    <Notice
+      announced={announced}
+      tone="waiting"
+      message={
+        outcome
+          ? t('detail.overtakenBy', {outcome: outcome.text})
+          : t('detail.overtaken')
+      }
+    />
+  );
+}
