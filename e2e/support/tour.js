@@ -133,6 +133,11 @@ async function deciding({page, office, see}) {
   await open(page, 'PO-10503');
   await until(page, 'has changed');
   await see('approval-changed');
+  await office.decideElsewhere({id: 'po-10503', by: 'Sam Deputy'});
+  await setOffline(page, office, true);
+  await setOffline(page, office, false);
+  await until(page, 'no longer needs your decision. Approved');
+  await see('approval-closed');
 }
 
 async function pdfTrouble({page, office, see}) {

@@ -36,7 +36,7 @@ export {hideToast, showToast, Toasts} from './organisms/Toasts';
 export {announce} from './platform/announce';
 
 export type {IconName} from './theme/icons';
-export {radius, space, TOUCH_TARGET} from './theme/metrics';
+export {FOOTER_TEXT_SCALE, radius, space, TOUCH_TARGET} from './theme/metrics';
 export type {Tone} from './theme/palettes';
 export {themedStyles, ThemeProvider, usePalette} from './theme/theme';
 export {useAnnouncement} from './useAnnouncement';

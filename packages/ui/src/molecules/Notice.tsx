@@ -5,7 +5,7 @@ import {Column, Row} from '../atoms/Stack';
 import {Text} from '../atoms/Text';
 import {useAnnouncement} from '../useAnnouncement';
 import type {IconName} from '../theme/icons';
-import {radius, space} from '../theme/metrics';
+import {FOOTER_TEXT_SCALE, radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
 import {usePalette} from '../theme/theme';
 import {Button} from './Button';
@@ -17,6 +17,7 @@ interface NoticeProps {
   action?: {label: string; onPress(): void};
   /** Spoken when it appears or changes. */
   announced?: boolean;
+  inFooter?: boolean;
 }
 
 /** Something the user should know, and what they can do about it. */
@@ -26,6 +27,7 @@ export function Notice({
   icon,
   action,
   announced,
+  inFooter,
   children,
 }: PropsWithChildren<NoticeProps>) {
   useAnnouncement(announced ? message : undefined);
@@ -35,7 +37,10 @@ export function Notice({
       <Row style={[styles.words, Boolean(children) && styles.wholeWidth]}>
         <Icon name={icon ?? (isProblem ? 'alert' : 'info')} tone={tone} />
         <Column grow gap="xs">
-          <Text variant="small" tone={tone}>
+          <Text
+            variant="small"
+            tone={tone}
+            maxFontSizeMultiplier={inFooter ? FOOTER_TEXT_SCALE : undefined}>
             {message}
           </Text>
           {children}

@@ -7,22 +7,24 @@ import {outcomeOf} from './wording';
 /** Why an item can no longer be decided, as far as the phone knows. */
 export function ClosedNotice({
   item,
-  announced,
+  inFooter,
 }: {
   item: ApprovalItem;
-  announced?: boolean;
+  inFooter?: boolean;
 }) {
   const outcome = outcomeOf(item, useServices().employee.displayName, useNow());
   return item.status === 'withdrawn' ? (
     <Notice
-      announced={announced}
+      announced={inFooter}
+      inFooter={inFooter}
       tone="withdrawn"
       icon="withdraw"
       message={t('detail.withdrawn')}
     />
   ) : (
     <Notice
-      announced={announced}
+      announced={inFooter}
+      inFooter={inFooter}
       tone="waiting"
       message={
         outcome

@@ -37,7 +37,7 @@ export function ReviewScreen({
 
   // In the buttons' place, so that it is seen however far the page is scrolled.
   const closed = item && review.isOvertaken && (
-    <ClosedNotice announced item={item} />
+    <ClosedNotice inFooter item={item} />
   );
 
   const returnToList = () => {

@@ -1,7 +1,11 @@
-import {Icon, Row, Text, useAnnouncement, type Tone} from '@companion/ui';
-
-/** Text in a footer grows less than the rest, or it would leave no room for the form. */
-export const FOOTER_TEXT_SCALE = 1.3;
+import {
+  FOOTER_TEXT_SCALE,
+  Icon,
+  Row,
+  Text,
+  useAnnouncement,
+  type Tone,
+} from '@companion/ui';
 
 /** A warning, or why the form cannot be submitted. */
 export function FooterNote({

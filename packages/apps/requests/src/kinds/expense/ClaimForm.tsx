@@ -3,10 +3,17 @@ import {
   MAX_EXPENSE_LINES,
   type ExpenseOptions,
 } from '@companion/contract';
-import {Button, ConfirmSheet, Notice, Row, space, Text} from '@companion/ui';
+import {
+  Button,
+  ConfirmSheet,
+  FOOTER_TEXT_SCALE,
+  Notice,
+  Row,
+  space,
+  Text,
+} from '@companion/ui';
 import {useCallback, useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {FOOTER_TEXT_SCALE} from '../../forms/FooterNote';
 import {FormFrame} from '../../forms/FormFrame';
 import type {FormProps} from '../Kind';
 import {ClaimHeading} from './ClaimHeading';

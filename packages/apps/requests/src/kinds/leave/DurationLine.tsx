@@ -1,7 +1,7 @@
 import {formatDateRange} from '@companion/core';
-import {Column, Text, useAnnouncement} from '@companion/ui';
+import {Column, FOOTER_TEXT_SCALE, Text, useAnnouncement} from '@companion/ui';
 import {StyleSheet} from 'react-native';
-import {FOOTER_TEXT_SCALE, FooterNote} from '../../forms/FooterNote';
+import {FooterNote} from '../../forms/FooterNote';
 import type {Cautions} from './cautions';
 import {formatDays} from './formatDays';
 import {t} from './i18n';
