@@ -175,3 +175,40 @@ test('the employee submits, the approver decides, and the employee sees who, whe
     'Sick leave · 6 days left',
   );
 });
+
+test('a range’s band lies behind its days and no others, in each of its months', async ({
+  page,
+}) => {
+  await signIn(page, 'Employee');
+  await startForm(page, 'Leave request');
+  // April 2029 starts on a Sunday and takes six weeks.
+  await field(page, 'Start date').fill('22 Mar 2029');
+  await field(page, 'End date').fill('9 May 2029');
+  const banded = () =>
+    page.getByRole('button', {name: /^\w+day \d+ \w+ 2029/}).evaluateAll(days =>
+      days
+        .filter(day => {
+          const {x, y, width, height} = day.getBoundingClientRect();
+          return [...document.querySelectorAll('[data-testid=range-band]')]
+            .map(band => band.getBoundingClientRect())
+            .some(
+              band =>
+                Math.abs(band.y - y) < 1 &&
+                Math.abs(band.height - height) < 1 &&
+                band.left < x + width - 1 &&
+                band.right > x + 1,
+            );
+        })
+        .map(day => Number(day.textContent)),
+    );
+  const run = (first, last) =>
+    Array.from({length: last - first + 1}, (_, index) => first + index);
+
+  for (const days of [run(1, 9), run(1, 30), run(22, 31), []]) {
+    await expect.poll(banded).toEqual(days);
+    await expect(
+      page.getByRole('button', {name: /2029.*, selected/i}),
+    ).toHaveCount(days.length);
+    await button(page, 'Previous month').click();
+  }
+});

@@ -7,19 +7,14 @@ import {App} from '../../src/App';
 enableScreens();
 
 // A click leaves an unseen caret, as no tap on a phone does. In a covered screen, Chromium hunts for it at every layout.
-addEventListener(
-  'click',
-  () => {
-    const selection = getSelection();
-    if (
-      selection?.isCollapsed &&
-      !document.querySelector('input:focus, textarea:focus')
-    ) {
-      selection.removeAllRanges();
-    }
-  },
-  {capture: true},
-);
+function dropStrayCaret() {
+  const selection = getSelection();
+  const isTyping = document.querySelector('input:focus, textarea:focus');
+  if (selection?.isCollapsed && !isTyping) {
+    selection.removeAllRanges();
+  }
+}
+addEventListener('click', () => setTimeout(dropStrayCaret, 100), true);
 
 AppRegistry.registerComponent('App', () => App);
 AppRegistry.runApplication('App', {rootTag: document.getElementById('root')});

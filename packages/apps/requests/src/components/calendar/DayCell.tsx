@@ -6,6 +6,11 @@ import {t} from '../../i18n';
 import {DayMark, type Mark} from './DayMark';
 
 export const CALENDAR_TEXT_SCALE = 1.3;
+export const DAY_SIZE = 44;
+export const DAY_RADIUS = 12;
+/** It parts one week from the next, and still takes a tap. */
+export const DAY_GAP = (TOUCH_TARGET - DAY_SIZE) / 2;
+const SLOP = {top: DAY_GAP, bottom: DAY_GAP};
 
 /** What there is to know about a day, whatever is selected. */
 export interface DayNotes {
@@ -76,7 +81,6 @@ function lookOf(
   return place ? 'end' : notes?.isRestDay ? 'rest' : 'plain';
 }
 
-/** A working day inside the range changes only its frame, so a long range costs little more than a short one. */
 export const DayCell = memo(function CalendarDay({
   date,
   isToday,
@@ -87,23 +91,19 @@ export const DayCell = memo(function CalendarDay({
   const styles = useStyles();
   const notes = useMemo(() => notesOn?.(date), [notesOn, date]);
   const name = useMemo(() => formatDate(date, 'dddd D MMMM YYYY'), [date]);
-  const hasHalfBand = place === 'first' || place === 'last';
   const label = [
     name,
     isToday && t('calendar.today'),
     ...(notes?.spoken ?? []),
     place && t('calendar.selected'),
-    hasHalfBand && t(`calendar.${place}`),
+    (place === 'first' || place === 'last') && t(`calendar.${place}`),
   ];
   return (
     <Touchable
       aria-label={label.filter(Boolean).join(', ')}
       hitSlop={SLOP}
       onPress={() => onPick(date)}
-      style={[styles.cell, place === 'between' && styles.inRange]}>
-      {hasHalfBand && (
-        <View style={[styles.halfBand, styles.inRange, styles[place]]} />
-      )}
+      style={styles.cell}>
       <Face
         day={Number(date.slice(8))}
         marks={notes?.marks}
@@ -115,10 +115,6 @@ export const DayCell = memo(function CalendarDay({
   );
 });
 
-const FACE = 44;
-// It parts one week's band from the next, and still takes a tap.
-const GAP = (TOUCH_TARGET - FACE) / 2;
-const SLOP = {top: GAP, bottom: GAP};
 const TONES = {
   plain: undefined,
   rest: 'muted',
@@ -132,26 +128,14 @@ const useStyles = themedStyles(({primary, neutral, solid}) => ({
     alignSelf: 'stretch',
     minWidth: 0,
     alignItems: 'center',
-    justifyContent: 'center',
-    height: FACE,
-    minHeight: FACE,
-    marginVertical: GAP,
+    minHeight: DAY_SIZE,
+    marginVertical: DAY_GAP,
   },
-  // The tint alone is too faint to tell by.
-  inRange: {
-    backgroundColor: primary.fill,
-    borderTopWidth: 1,
-    borderBottomWidth: 1,
-    borderColor: primary.strong,
-  },
-  halfBand: {position: 'absolute', height: FACE, width: '50%'},
-  first: {end: 0},
-  last: {start: 0},
   face: {
-    width: FACE,
+    width: DAY_SIZE,
     maxWidth: '92%',
-    height: FACE,
-    borderRadius: 12,
+    height: DAY_SIZE,
+    borderRadius: DAY_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
   },

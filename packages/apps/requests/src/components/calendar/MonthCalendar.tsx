@@ -1,5 +1,12 @@
 import {formatDate, today} from '@companion/core';
-import {announce, IconButton, Row, space, Text} from '@companion/ui';
+import {
+  announce,
+  IconButton,
+  Row,
+  space,
+  Text,
+  useAfterPaint,
+} from '@companion/ui';
 import moment from 'moment';
 import {createContext, memo, useContext, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -14,14 +21,18 @@ import {
   type Place,
 } from './DayCell';
 import {monthsAfter} from './months';
+import {RangeBand} from './RangeBand';
 
 const MONDAY = 1;
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map(day => moment.weekdaysShort(day));
 const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
 
-interface Selection {
+interface Range {
   first?: string;
   last?: string;
+}
+
+interface Selection extends Range {
   /** Keep these two the same between renders, or every day is drawn again. */
   notesOn?(date: string): DayNotes;
   onPick(date: string): void;
@@ -32,22 +43,31 @@ interface Paging {
   onMonthChange(month: string): void;
 }
 
-const SelectionContext = createContext<Selection & {today: string}>({
+const SelectionContext = createContext<
+  Selection & {today: string; settled: Range}
+>({
   today: '',
+  settled: {},
   onPick() {},
 });
 
 function placeOf(
   date: string,
-  {first, last = first}: Selection,
+  {first, last = first}: Range,
+  settled: Range,
 ): Place | undefined {
-  if (!first || !last || date < first || date > last) {
-    return undefined;
+  if (first && date === first) {
+    return first === last ? 'only' : 'first';
   }
-  if (first === last) {
-    return 'only';
+  if (first && date === last) {
+    return 'last';
   }
-  return date === first ? 'first' : date === last ? 'last' : 'between';
+  return settled.first &&
+    settled.last &&
+    settled.first < date &&
+    date < settled.last
+    ? 'between'
+    : undefined;
 }
 
 // The range comes by context, not by `markedDates`, so a tap draws only the days that it changes.
@@ -58,7 +78,7 @@ function SelectableDay({date: day}: {date?: DateData}) {
     <DayCell
       date={date}
       isToday={date === selection.today}
-      place={placeOf(date, selection)}
+      place={placeOf(date, selection, selection.settled)}
       notesOn={selection.notesOn}
       onPick={selection.onPick}
     />
@@ -67,6 +87,14 @@ function SelectableDay({date: day}: {date?: DateData}) {
 
 // The library's own header hides its arrows from screen readers.
 const NoHeader = () => null;
+
+function SelectedBand({month}: {month: string}) {
+  const {first, last} = useContext(SelectionContext);
+  return first && last ? (
+    <RangeBand month={month} first={first} last={last} />
+  ) : null;
+}
+
 const titleOf = (month: string) => formatDate(month, 'MMMM YYYY');
 
 const Month = memo(function MonthGrid({month, onMonthChange}: Paging) {
@@ -109,16 +137,19 @@ const Month = memo(function MonthGrid({month, onMonthChange}: Paging) {
           </Text>
         ))}
       </View>
-      <Calendar
-        key={month}
-        current={month}
-        firstDay={MONDAY}
-        hideExtraDays
-        customHeader={NoHeader}
-        dayComponent={SelectableDay}
-        theme={THEME}
-        style={styles.grid}
-      />
+      <View>
+        <SelectedBand month={month} />
+        <Calendar
+          key={month}
+          current={month}
+          firstDay={MONDAY}
+          hideExtraDays
+          customHeader={NoHeader}
+          dayComponent={SelectableDay}
+          theme={THEME}
+          style={styles.grid}
+        />
+      </View>
     </View>
   );
 });
@@ -131,9 +162,11 @@ export function MonthCalendar({
   notesOn,
   onPick,
 }: Selection & Paging) {
+  // The ends and the band answer a tap. The days between, which could be a whole month, follow.
+  const settled = useAfterPaint(useMemo(() => ({first, last}), [first, last]));
   const selection = useMemo(
-    () => ({first, last, notesOn, onPick, today: today()}),
-    [first, last, notesOn, onPick],
+    () => ({first, last, settled, notesOn, onPick, today: today()}),
+    [first, last, settled, notesOn, onPick],
   );
   return (
     <SelectionContext value={selection}>
