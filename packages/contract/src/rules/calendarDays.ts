@@ -1,39 +1,30 @@
-import moment from 'moment';
+// These run on every tap, where moment's parser would cost more than the count.
+// A date alone is read as UTC, which has no clock changes, so it is the same day on every phone.
+const DAY_MS = 86_400_000;
 
-const ISO_DATE = 'YYYY-MM-DD';
+const dateOf = (day: Date) => day.toISOString().slice(0, 10);
 
-// UTC has no clock changes, so a date here is the same day on every phone.
-function dayOf(date: string) {
-  // From its numbers, because moment builds a parser for each string that it reads.
-  const [, year, month, day] = /^(\d{4})-(\d\d)-(\d\d)$/.exec(date) ?? [];
-  return moment
-    .utc([Number(year), Number(month) - 1, Number(day)])
-    .locale('en');
-}
-
-export const isCalendarDate = (date: string) => dayOf(date).isValid();
+export const isCalendarDate = (date: string) =>
+  /^\d{4}-(0[1-9]|1[0-2])-\d\d$/.test(date) &&
+  new Date(date).getUTCDate() === Number(date.slice(8));
 
 export const daysFrom = (start: string, end: string) =>
-  dayOf(end).diff(dayOf(start), 'days');
+  (Date.parse(end) - Date.parse(start)) / DAY_MS;
 
 export const dayAfter = (date: string) =>
-  dayOf(date).add(1, 'day').format(ISO_DATE);
+  dateOf(new Date(Date.parse(date) + DAY_MS));
 
 /** Monday is 1. */
-export const weekdayOf = (date: string) => dayOf(date).isoWeekday();
+export const weekdayOf = (date: string) => new Date(date).getUTCDay() || 7;
 
-/** Both ends included. It asks moment once a month, because it runs on every tap. */
+/** Both ends included. It formats once a month. */
 export function datesBetween(start: string, end: string) {
-  const length = daysFrom(start, end) + 1;
-  const dates: string[] = [];
-  const month = dayOf(start);
-  while (dates.length < length) {
-    const prefix = month.format('YYYY-MM-');
-    const last = month.daysInMonth();
-    for (let day = month.date(); day <= last && dates.length < length; day++) {
-      dates.push(prefix + (day < 10 ? `0${day}` : day));
-    }
-    month.date(last + 1);
-  }
-  return dates;
+  const day = new Date(start);
+  let month = start.slice(0, 8);
+  return Array.from({length: daysFrom(start, end) + 1}, () => {
+    const number = day.getUTCDate();
+    month = number === 1 ? dateOf(day).slice(0, 8) : month;
+    day.setUTCDate(number + 1);
+    return month + String(number).padStart(2, '0');
+  });
 }
