@@ -13,24 +13,18 @@ export function ClosedNotice({
   inFooter?: boolean;
 }) {
   const outcome = outcomeOf(item, useServices().employee.displayName, useNow());
-  return item.status === 'withdrawn' ? (
-    <Notice
-      announced={inFooter}
-      inFooter={inFooter}
-      tone="withdrawn"
-      icon="withdraw"
-      message={t('detail.withdrawn')}
-    />
-  ) : (
-    <Notice
-      announced={inFooter}
-      inFooter={inFooter}
-      tone="waiting"
-      message={
-        outcome
-          ? t('detail.overtakenBy', {outcome: outcome.text})
-          : t('detail.overtaken')
-      }
-    />
-  );
+  const look =
+    item.status === 'withdrawn'
+      ? ({
+          tone: 'withdrawn',
+          icon: 'withdraw',
+          message: t('detail.withdrawn'),
+        } as const)
+      : ({
+          tone: 'waiting',
+          message: outcome
+            ? t('detail.overtakenBy', {outcome: outcome.text})
+            : t('detail.overtaken'),
+        } as const);
+  return <Notice {...look} announced={inFooter} inFooter={inFooter} />;
 }
