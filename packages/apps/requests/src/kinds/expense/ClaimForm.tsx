@@ -114,7 +114,6 @@ export function ClaimForm({
         change={change}
         touch={touch}
       />
-
       {lines.map((line, index) =>
         folded.includes(line.id) ? (
           <FoldedLine
@@ -140,7 +139,6 @@ export function ClaimForm({
           />
         ),
       )}
-
       {lines.length < MAX_EXPENSE_LINES ? (
         <Button icon="plus" label={t('addLine')} onPress={addLine} />
       ) : (

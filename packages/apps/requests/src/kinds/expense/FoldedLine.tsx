@@ -62,6 +62,6 @@ export const FoldedLine = memo(function LineAtRest({
 });
 
 const styles = StyleSheet.create({
-  // Unstretched, so that it is not measured again whenever another line is.
+  // Unstretched, or Chromium lays it out again for each keystroke in another line.
   line: {flexDirection: 'row', alignItems: 'flex-start'},
 });
