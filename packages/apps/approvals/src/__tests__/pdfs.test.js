@@ -174,6 +174,13 @@ test('PDFs are fetched ahead only when unmetered, one at a time, and after the o
 
 describe('fetching ahead', () => {
   beforeEach(() => app.office.reset({pending: 8, history: 0}));
+  const askToWait = retryAfter =>
+    app.office.addFault({
+      route: 'pdf',
+      kind: 'status',
+      status: 429,
+      retryAfter,
+    });
 
   test('goes on past a file that breaks off', async () => {
     await app.office.addFault({route: 'pdf', kind: 'cutOff'});
@@ -182,12 +189,7 @@ describe('fetching ahead', () => {
   });
 
   test('keeps to Retry-After, though a PDF that is asked for opens', async () => {
-    await app.office.addFault({
-      route: 'pdf',
-      kind: 'status',
-      status: 429,
-      retryAfter: 600,
-    });
+    await askToWait(600);
     await app.open();
     await waitFor(async () => expect(await app.callsTo('pdf')).toHaveLength(1));
     await act(() => app.session.sync());
@@ -197,12 +199,7 @@ describe('fetching ahead', () => {
   });
 
   test('goes on by itself when Retry-After has passed', async () => {
-    await app.office.addFault({
-      route: 'pdf',
-      kind: 'status',
-      status: 429,
-      retryAfter: 1,
-    });
+    await askToWait(1);
     await app.open();
     await expectOnCard(PO.number, 'Ready offline');
   });

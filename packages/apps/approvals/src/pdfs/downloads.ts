@@ -137,8 +137,9 @@ export const downloads = perSession((dispatch, getState, services) => {
         await current.done.catch(() => {});
         continue;
       }
-      if (waitAskedBy(lastBusy)) {
-        await pause(waitAskedBy(lastBusy), lifetime);
+      const wait = waitAskedBy(lastBusy);
+      if (wait) {
+        await pause(wait, lifetime);
         continue;
       }
       const {key, done} = begin(item);

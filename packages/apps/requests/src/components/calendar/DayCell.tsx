@@ -37,25 +37,34 @@ interface FaceProps {
   day: number;
   marks?: Mark[];
   isToday: boolean;
-  look: 'plain' | 'rest' | 'free' | 'end';
-  isStruck?: boolean;
+  isEnd: boolean;
+  /** A rest day outside the range. */
+  isShaded: boolean;
+  /** A free day inside it. */
+  isStruck: boolean;
 }
 
 const Face = memo(function DayFace({
   day,
   marks,
   isToday,
-  look,
+  isEnd,
+  isShaded,
   isStruck,
 }: FaceProps) {
   const styles = useStyles();
+  const isMuted = isShaded || isStruck;
   return (
-    <View style={[styles.face, isToday && styles.today, styles[look]]}>
+    <View
+      style={[
+        styles.face,
+        isToday && styles.today,
+        isShaded && styles.shaded,
+        isEnd && styles.end,
+      ]}>
       <Text
-        variant={
-          (isToday && look === 'plain') || look === 'end' ? 'strong' : 'body'
-        }
-        tone={TONES[look]}
+        variant={isEnd || (isToday && !isMuted) ? 'strong' : 'body'}
+        tone={isEnd ? 'onSolid' : isMuted ? 'muted' : undefined}
         maxFontSizeMultiplier={CALENDAR_TEXT_SCALE}
         style={isStruck && styles.struck}>
         {day}
@@ -63,23 +72,13 @@ const Face = memo(function DayFace({
       {marks && marks.length > 0 && (
         <View style={styles.marks}>
           {marks.map(mark => (
-            <DayMark key={mark} mark={mark} onSolid={look === 'end'} />
+            <DayMark key={mark} mark={mark} onSolid={isEnd} />
           ))}
         </View>
       )}
     </View>
   );
 });
-
-function lookOf(
-  place: Place | undefined,
-  notes: DayNotes | undefined,
-): FaceProps['look'] {
-  if (place === 'between') {
-    return notes?.isFree ? 'free' : 'plain';
-  }
-  return place ? 'end' : notes?.isRestDay ? 'rest' : 'plain';
-}
 
 export const DayCell = memo(function CalendarDay({
   date,
@@ -108,19 +107,13 @@ export const DayCell = memo(function CalendarDay({
         day={Number(date.slice(8))}
         marks={notes?.marks}
         isToday={isToday}
-        look={lookOf(place, notes)}
+        isEnd={place !== undefined && place !== 'between'}
+        isShaded={Boolean(!place && notes?.isRestDay)}
         isStruck={Boolean(place && notes?.isFree)}
       />
     </Touchable>
   );
 });
-
-const TONES = {
-  plain: undefined,
-  rest: 'muted',
-  free: 'muted',
-  end: 'onSolid',
-} as const;
 
 const useStyles = themedStyles(({primary, neutral, solid}) => ({
   cell: {
@@ -139,9 +132,7 @@ const useStyles = themedStyles(({primary, neutral, solid}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  plain: {},
-  free: {},
-  rest: {backgroundColor: neutral.fill},
+  shaded: {backgroundColor: neutral.fill},
   end: {backgroundColor: solid, borderColor: solid},
   today: {borderWidth: 1.5, borderColor: primary.strong},
   struck: {textDecorationLine: 'line-through', fontWeight: '400'},

@@ -43,9 +43,13 @@ interface Paging {
   onMonthChange(month: string): void;
 }
 
-const SelectionContext = createContext<
-  Selection & {today: string; settled: Range}
->({
+interface Shown extends Selection {
+  today: string;
+  /** The range as it was a frame ago. */
+  settled: Range;
+}
+
+const SelectionContext = createContext<Shown>({
   today: '',
   settled: {},
   onPick() {},
@@ -53,8 +57,7 @@ const SelectionContext = createContext<
 
 function placeOf(
   date: string,
-  {first, last = first}: Range,
-  settled: Range,
+  {first, last = first, settled}: Shown,
 ): Place | undefined {
   if (first && date === first) {
     return first === last ? 'only' : 'first';
@@ -78,7 +81,7 @@ function SelectableDay({date: day}: {date?: DateData}) {
     <DayCell
       date={date}
       isToday={date === selection.today}
-      place={placeOf(date, selection, selection.settled)}
+      place={placeOf(date, selection)}
       notesOn={selection.notesOn}
       onPick={selection.onPick}
     />

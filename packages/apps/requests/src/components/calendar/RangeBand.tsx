@@ -22,14 +22,13 @@ export function RangeBand({
   const styles = useStyles();
   const {blanks, length} = useMemo(() => shapeOf(month), [month]);
   // In days from the grid's top corner. A date in another month is at this one's edge.
-  const placeOf = (date: string) =>
-    blanks +
-    (monthOf(date) === month
-      ? Number(date.slice(8)) - 0.5
-      : date < month
-        ? 0
-        : length);
-  const [from, to] = [placeOf(first), placeOf(last)];
+  function offsetOf(date: string) {
+    if (monthOf(date) === month) {
+      return blanks + Number(date.slice(8)) - 0.5;
+    }
+    return date < month ? blanks : blanks + length;
+  }
+  const [from, to] = [offsetOf(first), offsetOf(last)];
 
   return WEEKS.map(week => {
     const start = Math.max(0, from - week * WEEK);
