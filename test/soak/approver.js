@@ -16,7 +16,7 @@ import {
   selectPendingRows,
   selectTabCounts,
 } from '../../packages/apps/approvals/src/state/selectors';
-import {pick} from './mishaps';
+import {pick} from './disruptions';
 
 const rowsIn = state => selectPendingRows(state, 0);
 const idsOf = items => items.map(({id}) => id).sort();
@@ -49,7 +49,7 @@ export function approver(run) {
   const read = ({getState, dispatch}, which) => {
     reading = pick(rowsIn(getState()), which);
     if (reading) {
-      dispatch(approvalDetail.freshen(reading.id));
+      dispatch(approvalDetail.refetchIfStale(reading.id));
     }
   };
   const confirm = ({dispatch}, action) => {
@@ -118,9 +118,9 @@ export function approver(run) {
         dispatch(
           pick(
             [
-              pendingList.freshen(undefined, {force: true}),
-              historyList.freshen('approved'),
-              searchResults.freshen('po'),
+              pendingList.refetchIfStale(undefined, {force: true}),
+              historyList.refetchIfStale('approved'),
+              searchResults.refetchIfStale('po'),
             ],
             which,
           ),
@@ -163,7 +163,7 @@ export function approver(run) {
     );
 
     for (const status of ['approved', 'rejected']) {
-      await dispatch(historyList.freshen(status));
+      await dispatch(historyList.refetchIfStale(status));
       const {items, total} = await services.client.call(routes.listApprovals, {
         query: {status},
       });

@@ -2,10 +2,10 @@ import {routes} from '@companion/contract';
 import {pickers} from '@companion/core';
 import {randomUUID} from 'node:crypto';
 import {
-  EVERY_REQUEST,
+  ALL_REQUESTS,
   requestList,
 } from '../../packages/apps/requests/src/api/requests';
-import {keepFile} from '../../packages/apps/requests/src/state/draftFiles';
+import {storeFile} from '../../packages/apps/requests/src/state/draftFiles';
 import {
   deleteDraft,
   saveDraft,
@@ -17,7 +17,7 @@ import {
 import {withdrawRequest} from '../../packages/apps/requests/src/state/replies';
 import {submitDraft} from '../../packages/apps/requests/src/state/submission';
 import {phone} from '../native/phone';
-import {pick} from './mishaps';
+import {pick} from './disruptions';
 
 const claim = (title, receipt) => ({
   title,
@@ -33,7 +33,7 @@ const claim = (title, receipt) => ({
     },
   ],
 });
-const standings = requests =>
+const displayStatuses = requests =>
   requests.map(({id, status}) => `${id} ${status}`).sort();
 
 /** Somebody typing, submitting and withdrawing expense claims, and what must hold for them. */
@@ -62,7 +62,7 @@ export function requester(run) {
       return draft && act(workspace, draft, other);
     });
   const listed = getState =>
-    requestList.selectPages(getState(), EVERY_REQUEST)?.[0].value.items ?? [];
+    requestList.selectPages(getState(), ALL_REQUESTS)?.[0].value.items ?? [];
 
   const steps = {
     draft: [
@@ -75,7 +75,7 @@ export function requester(run) {
           bytes: [1, 2, 3],
         });
         const attach = async () =>
-          workspace.dispatch(keepFile(localId, await pickers.document()));
+          workspace.dispatch(storeFile(localId, await pickers.document()));
         await save(
           workspace,
           localId,
@@ -157,7 +157,7 @@ export function requester(run) {
     const {items} = await services.client.call(routes.listRequests, {
       query: {},
     });
-    expect(standings(listed(getState))).toEqual(standings(items));
+    expect(displayStatuses(listed(getState))).toEqual(displayStatuses(items));
   }
 
   return {steps, check};

@@ -15,8 +15,9 @@ function subscribe(listener: () => void) {
   };
 }
 
-const isCramped = () =>
+const keyboardHidesFooter = () =>
   Keyboard.isVisible() && Dimensions.get('window').height < SHORT_WINDOW;
 
 /** Whether the keyboard, in landscape, leaves room for a field or a footer but not both. */
-export const useCramped = () => useSyncExternalStore(subscribe, isCramped);
+export const useKeyboardHidesFooter = () =>
+  useSyncExternalStore(subscribe, keyboardHidesFooter);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import {approver} from '../approver';
-import {mishaps, pick, recover} from '../mishaps';
+import {disruptions, pick, recover} from '../disruptions';
 import {requester} from '../requester';
 import {Run} from '../Run';
 import {createWorld} from '../world';
@@ -52,7 +52,7 @@ async function play(steps, tally) {
   world.reset();
   const run = new Run(world);
   const people = [approver(run), requester(run)];
-  const choices = [mishaps, ...people.map(person => person.steps)]
+  const choices = [disruptions, ...people.map(person => person.steps)]
     .flatMap(Object.entries)
     .flatMap(([name, [weight, act]]) => Array(weight).fill({name, act}));
   const told = [];

@@ -7,7 +7,7 @@ import {SignInScreen} from './screens/SignInScreen';
 
 export const accountModule: AppModule = {
   name: 'account',
-  gates: {
+  authScreens: {
     connect: CompanyConnectScreen,
     signIn: SignInScreen,
     blocked: BlockedScreen,

@@ -1,16 +1,16 @@
 import type {AppModule} from '@companion/core';
-import {toastOutcomes} from './components/toasts';
+import {startDecisionToasts} from './components/toasts';
 import {t} from './i18n';
 import {freePdfSpace} from './pdfs/pdfCache';
 import {pdfIndexSlice} from './pdfs/pdfIndexSlice';
 import {ApprovalDetailScreen} from './screens/ApprovalDetailScreen';
 import {ApprovalsScreen} from './screens/ApprovalsScreen';
 import {PdfViewerScreen} from './screens/PdfViewerScreen';
-import {keepApprovalsCurrent, syncApprovals} from './state/keepCurrent';
+import {startApprovalsSync, syncApprovals} from './state/sync';
 import {outboxSlice} from './state/outboxSlice';
 import {
   selectOpenCount,
-  selectPendingCopy,
+  selectPendingPage,
   selectPendingRows,
   selectQueuedCount,
 } from './state/selectors';
@@ -23,10 +23,10 @@ export const approvalsModule: AppModule = {
     icon: 'inbox',
     component: ApprovalsScreen,
     selectCount: selectOpenCount,
-    opensFirst:
+    isInitialTab:
       () =>
       (_, getState, {employee}) =>
-        selectPendingCopy(getState())
+        selectPendingPage(getState())
           ? selectPendingRows(getState(), 0).length > 0
           : employee.isApprover,
   },
@@ -37,9 +37,9 @@ export const approvalsModule: AppModule = {
     return count > 0 ? t('unsent', {count}) : undefined;
   },
   start: () => dispatch => {
-    dispatch(keepApprovalsCurrent());
-    dispatch(toastOutcomes());
+    dispatch(startApprovalsSync());
+    dispatch(startDecisionToasts());
   },
   sync: syncApprovals,
-  makeRoom: () => freePdfSpace(),
+  freeDiskSpace: () => freePdfSpace(),
 };

@@ -5,7 +5,7 @@ import {AlertSettings} from './components/AlertSettings';
 import {t} from './i18n';
 import {NotificationsScreen} from './screens/NotificationsScreen';
 import {alertsSlice, selectUnreadCount} from './state/alertsSlice';
-import {catchUp, removeDevice, startDelivery} from './state/delivery';
+import {syncAlerts, removeDevice, startDelivery} from './state/delivery';
 
 export {pollingChannel} from './api/pollingChannel';
 export type {OpenPushChannel};
@@ -22,9 +22,9 @@ export const notificationsModule = (
     selectCount: selectUnreadCount,
   },
   slices: [alertsSlice],
-  Resident: AlertOpener,
+  Listener: AlertOpener,
   ProfileSection: AlertSettings,
   start: () => startDelivery(openChannel),
-  sync: catchUp,
+  sync: syncAlerts,
   beforeSignOut: removeDevice,
 });

@@ -3,9 +3,9 @@ import {t} from './i18n';
 import {RequestDetailScreen} from './screens/RequestDetailScreen';
 import {RequestFormScreen} from './screens/RequestFormScreen';
 import {RequestsScreen} from './screens/RequestsScreen';
-import {catchUp, startRequests} from './state/catchUp';
+import {syncRequests, startRequests} from './state/sync';
 import {draftsSlice, selectDrafts} from './state/draftsSlice';
-import {toastRemarks} from './state/toastRemarks';
+import {startAdjustmentToasts} from './state/adjustmentToasts';
 
 export const requestsModule: AppModule = {
   name: 'requests',
@@ -14,15 +14,15 @@ export const requestsModule: AppModule = {
     label: t('tab'),
     icon: 'send',
     component: RequestsScreen,
-    opensFirst: () => () => true,
+    isInitialTab: () => () => true,
   },
   screens: {RequestDetail: RequestDetailScreen, RequestForm: RequestFormScreen},
   slices: [draftsSlice],
   start: () => dispatch => {
     dispatch(startRequests());
-    dispatch(toastRemarks());
+    dispatch(startAdjustmentToasts());
   },
-  sync: catchUp,
+  sync: syncRequests,
   selectUnsent(state) {
     const count = selectDrafts(state).length + state.drafts.unreadable;
     return count > 0 ? t('draft.count', {count}) : undefined;

@@ -12,7 +12,7 @@ export interface ModuleTab {
   component: ComponentType;
   selectCount?(state: RootState): number;
   /** Home opens on the first tab that says yes. */
-  opensFirst?(): AppThunk<boolean>;
+  isInitialTab?(): AppThunk<boolean>;
 }
 
 /** All that the app knows of a feature. */
@@ -21,20 +21,20 @@ export interface AppModule {
   tab?: ModuleTab;
   screens?: {[Name in keyof Routes]?: ComponentType<ScreenProps<Name>>};
   /** Shown in place of Home when nobody is signed in, or the ERP blocks the app. */
-  gates?: Record<'connect' | 'signIn' | 'blocked', ComponentType>;
+  authScreens?: Record<'connect' | 'signIn' | 'blocked', ComponentType>;
   slices?: Pick<Slice, 'reducerPath' | 'reducer'>[];
   /** Mounted for as long as someone is signed in and screens can be opened. */
-  Resident?: ComponentType;
+  Listener?: ComponentType;
   ProfileSection?: ComponentType;
   /** Names what a sign-out would lose, such as "2 drafts". */
   selectUnsent?(state: RootState): string | undefined;
 
-  /** Loads what is stored and begins any standing work. It runs in the background task too. */
+  /** Loads what is stored and begins any ongoing work. It runs in the background task too. */
   start?(): AppThunk;
   /** One round of catching up: after sign-in, and in the background task. */
   sync?(): AppThunk<Promise<unknown>>;
   /** Deletes files that can be fetched again. */
-  makeRoom?(): AppThunk<Promise<void>>;
+  freeDiskSpace?(): AppThunk<Promise<void>>;
   /** Last calls to the ERP, with a client that outlives the session. Nobody waits for them. */
   beforeSignOut?(client: ErpClient): AppThunk<Promise<unknown>>;
 }

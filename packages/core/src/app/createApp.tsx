@@ -1,7 +1,7 @@
 import {
   Button,
   Page,
-  Placard,
+  EmptyState,
   Screen,
   ThemeProvider,
   Toasts,
@@ -17,7 +17,7 @@ import {scheduleBackgroundTask} from '../device/backgroundTask';
 import {notifier} from '../device/notifier';
 import {t} from '../i18n';
 import {Navigator} from '../navigation/Navigator';
-import type {Resolver} from '../session/CompanyLink';
+import type {Resolver} from '../session/CompanyConnection';
 import {SessionContext, useSession, useSessionState} from '../session/hooks';
 import {Session} from '../session/Session';
 import type {AppModule} from './AppModule';
@@ -25,7 +25,9 @@ import type {AppModule} from './AppModule';
 function CurrentPhase() {
   const session = useSession();
   const state = useSessionState();
-  const gates = session.modules.find(module => module.gates)?.gates;
+  const authScreens = session.modules.find(
+    module => module.authScreens,
+  )?.authScreens;
   useEffect(() => {
     void session.start();
   }, [session]);
@@ -37,24 +39,24 @@ function CurrentPhase() {
       return (
         <Screen>
           <Page centered>
-            <Placard
+            <EmptyState
               icon="lock"
               tone="danger"
               title={t('startFailed')}
               message={t('startFailedHint')}>
               <Button label={t('retry')} onPress={session.start} />
-            </Placard>
+            </EmptyState>
           </Page>
         </Screen>
       );
     case 'connect':
-      return gates && <gates.connect />;
+      return authScreens && <authScreens.connect />;
     case 'signIn':
-      return gates && <gates.signIn />;
+      return authScreens && <authScreens.signIn />;
     case 'signedIn':
       return (
         <Provider store={state.workspace.store}>
-          {state.block ? gates && <gates.blocked /> : <Navigator />}
+          {state.block ? authScreens && <authScreens.blocked /> : <Navigator />}
           <Toasts />
         </Provider>
       );

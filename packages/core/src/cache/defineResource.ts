@@ -1,6 +1,6 @@
 import {createSelector} from '@reduxjs/toolkit';
 import type * as z from 'zod';
-import {waitAskedBy} from '../network/backoff';
+import {remainingRetryAfter} from '../network/backoff';
 import type {ErpClient} from '../network/ErpClient';
 import type {Failure} from '../network/failure';
 import {perSession} from '../session/perSession';
@@ -8,14 +8,14 @@ import type {AppThunk, RootState} from '../session/workspace';
 import {erpClock} from '../time/erpClock';
 import {
   cacheKeyOf,
-  copiesApi,
-  entryAt,
+  cacheApi,
+  selectCacheEntry,
   loaders,
   type CacheEntry,
-  type Copy,
-} from './copiesApi';
-import {passingResources, storedPagesSchema} from './CopyShelf';
-import {sameUnlessChanged} from './sameUnlessChanged';
+  type CachedPage,
+} from './cacheApi';
+import {memoryOnlyResources, storedPagesSchema} from './PersistedCache';
+import {shallowEqualResult} from './shallowEqualResult';
 import {selectStaleSince, type Topic} from './staleness';
 
 const DEFAULT_MAX_AGE_MS = 60_000;
@@ -31,50 +31,50 @@ interface Definition<Arg, Value> {
   schema: z.ZodType<Value>;
   /** A reply with a `nextCursor` is one page of a list. */
   load(client: ErpClient, arg: Arg, cursor?: string): Promise<Value>;
-  /** How old a copy may be before a visit refreshes it. */
+  /** How old cached data may be before a visit refreshes it. */
   maxAgeMs?: number;
-  /** Not kept between runs. */
-  passing?: boolean;
+  /** False keeps it in memory only. */
+  persist?: boolean;
 }
 
-interface Freshening {
+interface RefetchOptions {
   /** Even if nothing says that it is stale. */
   force?: boolean;
   /** The user asked, so it is never put off. */
   byUser?: boolean;
 }
 
-const {copy: endpoint} = copiesApi.endpoints;
+const {page: endpoint} = cacheApi.endpoints;
 
 const scrolledFar = perSession(() => new Set<string>());
 
-/** Something that the ERP has and the phone keeps a copy of. `Arg` must be plain JSON. */
+/** Something that the ERP has and the phone caches. `Arg` must be plain JSON. */
 export function defineResource<Value extends object, Arg = void>({
   name,
   topic,
   schema,
   load,
   maxAgeMs = DEFAULT_MAX_AGE_MS,
-  passing,
+  persist = true,
 }: Definition<Arg, Value>) {
   loaders.set(name, load);
-  if (passing) {
-    passingResources.add(name);
+  if (!persist) {
+    memoryOnlyResources.add(name);
   }
   const pagesSchema = storedPagesSchema(schema);
   const keyOf = (arg: Arg) => cacheKeyOf({name, arg});
   const selectPages = (state: RootState, arg: Arg) =>
-    entryAt<Value>(state, keyOf(arg))?.data?.pages;
+    selectCacheEntry<Value>(state, keyOf(arg))?.data?.pages;
 
   // A reply that is still on its way is dropped, so it cannot undo this.
   const upsert =
-    (arg: Arg, pages: Copy<Value>[]): AppThunk =>
+    (arg: Arg, pages: CachedPage<Value>[]): AppThunk =>
     (dispatch, _, {lifetime}) =>
       lifetime.aborted ||
       dispatch(
-        copiesApi.util.upsertQueryEntries([
+        cacheApi.util.upsertQueryEntries([
           {
-            endpointName: 'copy',
+            endpointName: 'page',
             arg: {name, arg},
             value: {
               pages,
@@ -88,19 +88,20 @@ export function defineResource<Value extends object, Arg = void>({
       );
 
   const replace =
-    (arg: Arg, pages: Copy<Value>[]): AppThunk =>
-    (dispatch, _, {shelf}) => {
-      if (!passing) {
-        shelf.write(keyOf(arg), pages);
+    (arg: Arg, pages: CachedPage<Value>[]): AppThunk =>
+    (dispatch, _, {persistedCache}) => {
+      if (persist) {
+        persistedCache.write(keyOf(arg), pages);
       }
       dispatch(upsert(arg, pages));
     };
 
   /** What the phone has, from memory or storage. It changes nothing. */
   const peek =
-    (arg: Arg): AppThunk<Copy<Value>[] | undefined> =>
-    (_, getState, {shelf}) =>
-      selectPages(getState(), arg) ?? shelf.read(keyOf(arg), pagesSchema);
+    (arg: Arg): AppThunk<CachedPage<Value>[] | undefined> =>
+    (_, getState, {persistedCache}) =>
+      selectPages(getState(), arg) ??
+      persistedCache.read(keyOf(arg), pagesSchema);
 
   /** The same, as the value alone or a list's first page. */
   const peekValue =
@@ -108,9 +109,9 @@ export function defineResource<Value extends object, Arg = void>({
     dispatch =>
       dispatch(peek(arg))?.[0]?.value;
 
-  /** Brings a stored copy into memory. */
+  /** Brings a persisted entry into memory. */
   const restore =
-    (arg: Arg, peeked?: Copy<Value>[]): AppThunk =>
+    (arg: Arg, peeked?: CachedPage<Value>[]): AppThunk =>
     (dispatch, getState) => {
       const stored = selectPages(getState(), arg)
         ? undefined
@@ -121,8 +122,8 @@ export function defineResource<Value extends object, Arg = void>({
     };
 
   /** Keeps it in memory until the returned function is called. */
-  const hold =
-    (arg: Arg, peeked?: Copy<Value>[]): AppThunk<() => void> =>
+  const subscribe =
+    (arg: Arg, peeked?: CachedPage<Value>[]): AppThunk<() => void> =>
     dispatch => {
       dispatch(restore(arg, peeked));
       return dispatch(endpoint.initiate({name, arg})).unsubscribe;
@@ -137,22 +138,22 @@ export function defineResource<Value extends object, Arg = void>({
     };
 
   /** Fetches it if it is missing, stale or old. Resolves to the failure, if there is one. */
-  const freshen =
+  const refetchIfStale =
     (
       arg: Arg,
-      {byUser, force = byUser}: Freshening = {},
+      {byUser, force = byUser}: RefetchOptions = {},
     ): AppThunk<Promise<Failure | undefined>> =>
     async (dispatch, getState, {sequence, lifetime}) => {
       if (lifetime.aborted) {
         return {kind: 'cancelled'};
       }
       dispatch(restore(arg));
-      const {data, error} = entryAt(getState(), keyOf(arg)) ?? {};
+      const {data, error} = selectCacheEntry(getState(), keyOf(arg)) ?? {};
       const allPages = dispatch(scrolledFar).has(keyOf(arg));
       const isTooLong =
         allPages && (data?.pages.length ?? 0) > MAX_PAGES_REFETCHED;
       // A failure is on show, so its retries go ahead.
-      if (!byUser && (error ? waitAskedBy(error) : isTooLong)) {
+      if (!byUser && (error ? remainingRetryAfter(error) : isTooLong)) {
         return error;
       }
       const first = () => selectPages(getState(), arg)?.[0];
@@ -182,7 +183,11 @@ export function defineResource<Value extends object, Arg = void>({
           ),
         );
         if (isError) {
-          return entryAt(getState(), keyOf(arg))?.error ?? {kind: 'cancelled'};
+          return (
+            selectCacheEntry(getState(), keyOf(arg))?.error ?? {
+              kind: 'cancelled',
+            }
+          );
         }
       }
       return undefined;
@@ -191,11 +196,9 @@ export function defineResource<Value extends object, Arg = void>({
   const loadMore =
     (arg: Arg): AppThunk<Promise<void>> =>
     async (dispatch, getState) => {
-      const entry = entryAt(getState(), keyOf(arg));
+      const entry = selectCacheEntry(getState(), keyOf(arg));
       if (entry?.status === 'pending' && !entry.direction) {
-        await dispatch(
-          copiesApi.util.getRunningQueryThunk('copy', {name, arg}),
-        );
+        await dispatch(cacheApi.util.getRunningQueryThunk('page', {name, arg}));
       }
       if (selectPages(getState(), arg)?.at(-1)?.nextCursor) {
         await dispatch(
@@ -207,7 +210,7 @@ export function defineResource<Value extends object, Arg = void>({
       }
     };
 
-  /** Takes a value from another call's reply as the current copy. */
+  /** Takes a value from another call's reply as the cached one. */
   const put =
     (arg: Arg, value: Value): AppThunk =>
     (dispatch, _, {sequence}) =>
@@ -222,7 +225,7 @@ export function defineResource<Value extends object, Arg = void>({
         ]),
       );
 
-  /** Rewrites each page of a copy, if there is one. */
+  /** Rewrites each cached page, if there are any. */
   const patch =
     (arg: Arg, change: (value: Value, pageIndex: number) => Value): AppThunk =>
     dispatch => {
@@ -240,17 +243,22 @@ export function defineResource<Value extends object, Arg = void>({
       }
     };
 
-  /** Every argument that there is a copy for. */
-  const knownArgs =
+  /** Every argument that has a cache entry. */
+  const cachedArgs =
     (): AppThunk<Arg[]> =>
-    (_, getState, {shelf}) =>
-      [...new Set([...Object.keys(getState().copies.queries), ...shelf.keys()])]
+    (_, getState, {persistedCache}) =>
+      [
+        ...new Set([
+          ...Object.keys(getState().cache.queries),
+          ...persistedCache.keys(),
+        ]),
+      ]
         .filter(key => key.startsWith(`${name}/`))
         .map(key => JSON.parse(key.slice(name.length + 1)));
 
   /** Every page that is in memory, whatever its argument. The same array until one of them changes. */
   const selectAllPages = createSelector(
-    (state: RootState) => state.copies.queries,
+    (state: RootState) => state.cache.queries,
     queries =>
       Object.keys(queries).flatMap(
         key =>
@@ -258,7 +266,7 @@ export function defineResource<Value extends object, Arg = void>({
             (queries[key] as CacheEntry<Value>).data?.pages) ||
           [],
       ),
-    sameUnlessChanged,
+    shallowEqualResult,
   );
 
   return {
@@ -268,13 +276,13 @@ export function defineResource<Value extends object, Arg = void>({
     selectPages,
     peek,
     peekValue,
-    hold,
+    subscribe,
     keepPages,
-    freshen,
+    refetchIfStale,
     loadMore,
     put,
     patch,
-    knownArgs,
+    cachedArgs,
   };
 }
 

@@ -1,4 +1,4 @@
-import type {Copy} from './copiesApi';
+import type {CachedPage} from './cacheApi';
 
 /** The first row for each id. A row can shift from one page to the next while a list is fetched. */
 export function uniqueById<Row extends {id: string}>(rows: Row[]) {
@@ -7,5 +7,5 @@ export function uniqueById<Row extends {id: string}>(rows: Row[]) {
 }
 
 export const rowsOf = <Row extends {id: string}>(
-  pages: Copy<{items: Row[]}>[] = [],
+  pages: CachedPage<{items: Row[]}>[] = [],
 ) => uniqueById(pages.flatMap(page => page.value.items));

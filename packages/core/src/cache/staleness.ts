@@ -1,13 +1,13 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {AppThunk, RootState} from '../session/workspace';
 
-/** What a copy is about. One module can tell another that something changed without importing it. */
+/** What a resource is about. One module can tell another that something changed without importing it. */
 export type Topic =
   'pendingApprovals' | 'approvalHistory' | 'requests' | 'leave' | 'setup';
 
 type Marks = Partial<Record<Topic | 'all', number>>;
 
-// RTK Query's own tags would drop a copy that is off screen, and refetch every page of one that is on.
+// RTK Query's own tags would drop an entry that is off screen, and refetch every page of one that is on.
 export const stalenessSlice = createSlice({
   name: 'staleness',
   initialState: {} as Marks,
@@ -19,7 +19,7 @@ export const stalenessSlice = createSlice({
   },
 });
 
-/** The copies stay on show, and are fetched again now if they are on screen, or else at their next visit. */
+/** Cached data stays on show, and is fetched again now if it is on screen, or else when it next is. */
 export const markStale =
   (...topics: (keyof Marks)[]): AppThunk =>
   (dispatch, _, {sequence}) => {

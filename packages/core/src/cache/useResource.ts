@@ -2,17 +2,17 @@ import {NavigationContext} from '@react-navigation/native';
 import {useCallback, useContext, useEffect, useMemo, useState} from 'react';
 import type {Failure} from '../network/failure';
 import {useAppDispatch, useAppSelector} from '../session/hooks';
-import {entryAt, type Copy} from './copiesApi';
+import {selectCacheEntry, type CachedPage} from './cacheApi';
 import type {Resource} from './defineResource';
 import {selectStaleSince} from './staleness';
 
 const RETRY_EVERY_MS = 15_000;
 
 export interface ResourceView<Value> {
-  /** The copy, or a list's first page. Undefined until the phone has one. */
+  /** The cached value, or a list's first page. Undefined until the phone has one. */
   value: Value | undefined;
-  pages: Copy<Value>[] | undefined;
-  /** Why the last refresh failed. Any copy stays on show. */
+  pages: CachedPage<Value>[] | undefined;
+  /** Why the last refresh failed. Cached data stays on show. */
   failure: Failure | undefined;
   /** Why the next page failed to load. */
   moreFailure: Failure | undefined;
@@ -42,10 +42,11 @@ export function useResource<Value extends object, Arg>(
     [dispatch, resource, arg],
   );
   const pages =
-    useAppSelector(state => entryAt<Value>(state, key)?.data?.pages) ?? peeked;
-  const error = useAppSelector(state => entryAt(state, key)?.error);
+    useAppSelector(state => selectCacheEntry<Value>(state, key)?.data?.pages) ??
+    peeked;
+  const error = useAppSelector(state => selectCacheEntry(state, key)?.error);
   const failedOnMore = useAppSelector(state =>
-    Boolean(error && entryAt(state, key)?.direction),
+    Boolean(error && selectCacheEntry(state, key)?.direction),
   );
   const staleSince = useAppSelector(state =>
     active ? selectStaleSince(state, resource.topic) : 0,
@@ -60,7 +61,7 @@ export function useResource<Value extends object, Arg>(
   useEffect(() => {
     let release: (() => void) | undefined;
     const timer = setTimeout(
-      () => (release = dispatch(resource.hold(arg, peeked))),
+      () => (release = dispatch(resource.subscribe(arg, peeked))),
     );
     return () => {
       clearTimeout(timer);
@@ -73,15 +74,15 @@ export function useResource<Value extends object, Arg>(
     if (!active) {
       return;
     }
-    const freshen = () => {
+    const refetchIfStale = () => {
       if (navigation?.isFocused() ?? true) {
-        void dispatch(resource.freshen(arg));
+        void dispatch(resource.refetchIfStale(arg));
       }
     };
-    let timer = setTimeout(freshen);
+    let timer = setTimeout(refetchIfStale);
     const stopListening = navigation?.addListener('focus', () => {
       clearTimeout(timer);
-      timer = setTimeout(freshen);
+      timer = setTimeout(refetchIfStale);
     });
     return () => {
       clearTimeout(timer);
@@ -90,7 +91,7 @@ export function useResource<Value extends object, Arg>(
   }, [dispatch, navigation, resource, arg, active, staleSince, isScrolledFar]);
 
   const refresh = useCallback(
-    () => dispatch(resource.freshen(arg, {byUser: true})),
+    () => dispatch(resource.refetchIfStale(arg, {byUser: true})),
     [dispatch, resource, arg],
   );
   const loadMore = useCallback(
@@ -107,7 +108,7 @@ export function useResource<Value extends object, Arg>(
       ? setInterval(
           () =>
             (navigation?.isFocused() ?? true) &&
-            dispatch(resource.freshen(arg, {force: true})),
+            dispatch(resource.refetchIfStale(arg, {force: true})),
           RETRY_EVERY_MS,
         )
       : undefined;

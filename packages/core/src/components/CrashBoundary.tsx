@@ -1,18 +1,18 @@
-import {Button, Page, Placard, Screen} from '@companion/ui';
+import {Button, Page, EmptyState, Screen} from '@companion/ui';
 import type {PropsWithChildren} from 'react';
 import {ErrorBoundary, useErrorBoundary} from 'react-error-boundary';
 import {t} from '../i18n';
 
-interface WayBack {
+interface BackProps {
   onBack?(): void;
 }
 
-function CrashScreen({onBack}: WayBack) {
+function CrashScreen({onBack}: BackProps) {
   const {resetBoundary} = useErrorBoundary();
   return (
     <Screen>
       <Page centered>
-        <Placard
+        <EmptyState
           icon="alert"
           tone="danger"
           title={t('crash.title')}
@@ -26,7 +26,10 @@ function CrashScreen({onBack}: WayBack) {
 }
 
 /** Shows a way on instead of a white screen when rendering throws. */
-export function CrashBoundary({onBack, children}: PropsWithChildren<WayBack>) {
+export function CrashBoundary({
+  onBack,
+  children,
+}: PropsWithChildren<BackProps>) {
   return (
     <ErrorBoundary fallback={<CrashScreen onBack={onBack} />}>
       {children}

@@ -13,8 +13,8 @@ import type {ResourceView} from '../cache/useResource';
 import {t} from '../i18n';
 import {describeFailure} from '../network/describeFailure';
 import {useIsConnected} from '../network/useIsConnected';
-import {Freshness} from './Freshness';
-import {Loading} from './Loading';
+import {StaleDataNotice} from './StaleDataNotice';
+import {LoadingOrError} from './LoadingOrError';
 
 const FAR_DOWN = 1500;
 
@@ -27,8 +27,8 @@ interface ResourceListProps<Row> extends Pick<
   rows: Row[];
   /** Shown once it is known that there are no rows. */
   empty: ReactElement;
-  /** The rows are all there is to show, though the view has no copy. */
-  standsAlone?: boolean;
+  /** The rows are all there is to show, though the view has no pages. */
+  rowsAreComplete?: boolean;
   /** Notices above the first row. */
   notices?: ReactNode;
 }
@@ -39,7 +39,7 @@ export function ResourceList<Row>({
   rows,
   empty,
   notices,
-  standsAlone,
+  rowsAreComplete,
   ...list
 }: ResourceListProps<Row>) {
   const {pages, failure, moreFailure, refresh, loadMore, setScrolledFar} = view;
@@ -49,21 +49,21 @@ export function ResourceList<Row>({
   const unreadable =
     pages?.reduce((sum, page) => sum + page.unreadable, 0) ?? 0;
   const hasMore = Boolean(pages?.at(-1)?.nextCursor);
-  const loading = !first && !standsAlone && <Loading {...view} />;
-  const freshness = first && (failure || !isOnline) && (
-    <Freshness
+  const loading = !first && !rowsAreComplete && <LoadingOrError {...view} />;
+  const staleNotice = first && (failure || !isOnline) && (
+    <StaleDataNotice
       fetchedAt={first.fetchedAt}
       failure={failure}
       onRetry={refresh}
     />
   );
   // It stays in sight above the list, unless it would take most of the screen.
-  const scrollsAway = (useLargeText() || isShort) && freshness;
+  const scrollsAway = (useLargeText() || isShort) && staleNotice;
 
   return (
     <>
-      {freshness && !scrollsAway && (
-        <View style={styles.inset}>{freshness}</View>
+      {staleNotice && !scrollsAway && (
+        <View style={styles.inset}>{staleNotice}</View>
       )}
       <CardList
         {...list}

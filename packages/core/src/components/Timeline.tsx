@@ -1,6 +1,6 @@
 import {currentStep, type ApprovalStep, type Status} from '@companion/contract';
 import {
-  Emblem,
+  IconCircle,
   radius,
   space,
   Text,
@@ -12,7 +12,7 @@ import {View} from 'react-native';
 import {t} from '../i18n';
 import {formatTime, formatTimeSince, formatTimestamp} from '../time/format';
 import {useNow} from '../time/useNow';
-import {STATUS_LOOK} from './statusLook';
+import {STATUS_DISPLAY} from './statusDisplay';
 
 export interface TimelineEvent {
   icon: IconName;
@@ -41,7 +41,7 @@ function eventsOf(steps: ApprovalStep[], status: Status, now: number) {
     const {approverName: name, reachedAt, decidedAt, comment} = step;
     if (step.status === 'approved' || step.status === 'rejected') {
       return {
-        ...STATUS_LOOK[step.status],
+        ...STATUS_DISPLAY[step.status],
         title: t(`timeline.${step.status}`, {name}),
         detail: decidedAt ? formatTimestamp(decidedAt) : undefined,
         comment,
@@ -55,7 +55,7 @@ function eventsOf(steps: ApprovalStep[], status: Status, now: number) {
           })
         : undefined;
       return {
-        ...STATUS_LOOK.pending,
+        ...STATUS_DISPLAY.pending,
         title: t('timeline.current', {name}),
         detail,
       };
@@ -102,7 +102,7 @@ export function Timeline({steps, status, opening, closing}: TimelineProps) {
         return (
           <View key={index} accessible role="listitem" style={styles.event}>
             <View style={styles.rail}>
-              <Emblem icon={icon} tone={tone} size={32} />
+              <IconCircle icon={icon} tone={tone} size={32} />
               {!isLast && <View style={styles.thread} />}
             </View>
             <View style={[styles.words, !isLast && styles.spaced]}>

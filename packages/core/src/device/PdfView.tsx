@@ -1,9 +1,9 @@
 import {useImperativeHandle, useRef, useState} from 'react';
 import {Platform, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Pdf, {type PdfRef} from 'react-native-pdf';
-import {onDisk, places, uriOf} from './disk';
+import {onDisk, directories, uriOf} from './disk';
 import type {PdfViewProps} from './types';
-import {MAX_ZOOM, MIN_ZOOM, withinZoomRange} from './zoom';
+import {MAX_ZOOM, MIN_ZOOM, clampZoom} from './zoom';
 
 const FIT_WIDTH = 0;
 const PAGE_GAP = 8;
@@ -57,7 +57,7 @@ function OpenDocument({ref, zoom, ...props}: PdfViewProps) {
         key={view.key}
         ref={native}
         style={styles.pages}
-        source={{uri: uriOf(onDisk(places.files, props.path))}}
+        source={{uri: uriOf(onDisk(directories.files, props.path))}}
         // Its default is true. It is never given a network address either way.
         trustAllCerts={false}
         password={props.password}
@@ -78,7 +78,7 @@ function OpenDocument({ref, zoom, ...props}: PdfViewProps) {
         onPageChanged={turnTo}
         onScaleChanged={scale => {
           // Android measures against the first frame that it drew.
-          const pinched = withinZoomRange(
+          const pinched = clampZoom(
             Platform.OS === 'android' ? scale * view.zoom : scale,
           );
           if (pinched !== (pinches.at(-1) ?? zoom)) {

@@ -12,7 +12,7 @@ import {pageBeingRead, stackPages} from './pageLayout.web';
 import {PdfPage} from './PdfPage.web';
 import type {PdfViewProps} from './types';
 import {usePdfPages} from './usePdfPages.web';
-import {MIN_ZOOM, withinZoomRange} from './zoom';
+import {MIN_ZOOM, clampZoom} from './zoom';
 
 const DOUBLE_TAP_ZOOM = 2;
 const NO_PAGES: PDFPageProxy[] = [];
@@ -92,7 +92,7 @@ function OpenDocument(props: PdfViewProps) {
   const pinch = useEffectEvent((event: WheelEvent) => {
     if (event.ctrlKey) {
       event.preventDefault();
-      onZoomChange(withinZoomRange(zoom * Math.exp(-event.deltaY / 200)));
+      onZoomChange(clampZoom(zoom * Math.exp(-event.deltaY / 200)));
     }
   });
 

@@ -43,7 +43,7 @@ export const authorize: Authorize = async settings => {
     if (code === 'access_denied') {
       return {outcome: 'denied'};
     }
-    if (CANCELLED.some(wording => wording.test(message))) {
+    if (CANCELLED.some(pattern => pattern.test(message))) {
       return {outcome: 'cancelled'};
     }
     throw error;

@@ -1,6 +1,6 @@
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
-import {onceSucceeded} from './pacing';
+import {memoizeAsync} from './async';
 import {segmentsOf} from './paths';
 
 export const {fs} = BlobUtil;
@@ -8,11 +8,11 @@ export const {fs} = BlobUtil;
 // Never stored: iOS moves the app's container on update.
 const privateFolder = `${fs.dirs.DocumentDir}/private`;
 
-export const places = {
+export const directories = {
   installMark: `${privateFolder}/installed`,
   stores: `${privateFolder}/stores`,
   files: `${privateFolder}/files`,
-  halfWritten: `${privateFolder}/incoming`,
+  partialFiles: `${privateFolder}/incoming`,
   // Android shares only from the cache folder.
   sharedCopies: `${fs.dirs.CacheDir}/shared`,
 };
@@ -61,12 +61,12 @@ export async function erase(location: string) {
 /** For temporary files, which the system clears in the end anyway. */
 export const discard = (location: string) => erase(location).catch(() => {});
 
-export const prepareDisk = onceSucceeded(async () => {
+export const prepareDisk = memoizeAsync(async () => {
   await makeFolder(privateFolder);
   await Promise.all([
     // Android's backups are switched off in its manifest.
     Platform.OS === 'ios' && BlobUtil.ios.excludeFromBackupKey(privateFolder),
-    discard(places.halfWritten),
-    discard(places.sharedCopies),
+    discard(directories.partialFiles),
+    discard(directories.sharedCopies),
   ]);
 });

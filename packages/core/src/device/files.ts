@@ -7,27 +7,27 @@ import {
   makeFolder,
   nameFromDisk,
   onDisk,
-  places,
+  directories,
   prepareDisk,
   uriOf,
 } from './disk';
-import {createTurns} from './pacing';
+import {createSerialQueue} from './async';
 import type {Files} from './types';
 
-const stored = (path: string) => onDisk(places.files, path);
+const stored = (path: string) => onDisk(directories.files, path);
 
 // In turn, so that a removal also takes what was still being written when it was asked for.
-const takeTurn = createTurns();
+const enqueue = createSerialQueue();
 
 function storeWhole(
   path: string,
   fill: (location: string) => Promise<unknown>,
 ) {
-  return takeTurn(async () => {
+  return enqueue(async () => {
     const target = stored(path);
-    const scratch = `${places.halfWritten}/file`;
+    const scratch = `${directories.partialFiles}/file`;
     await prepareDisk();
-    await makeFolder(places.halfWritten);
+    await makeFolder(directories.partialFiles);
     try {
       await fill(scratch);
       await makeFolder(target.slice(0, target.lastIndexOf('/')));
@@ -62,9 +62,9 @@ export const files: Files = {
       : [];
   },
   remove: path =>
-    takeTurn(async () => {
+    enqueue(async () => {
       await erase(stored(path));
-      await erase(onDisk(places.sharedCopies, path));
+      await erase(onDisk(directories.sharedCopies, path));
     }),
   async toForm(part, {path, name, type}) {
     // Android would report a missing part as a network error, which reads as "may have arrived".

@@ -1,10 +1,10 @@
 import {createStore, delMany, get, keys, set} from 'idb-keyval';
-import {createTurns} from './pacing';
+import {createSerialQueue} from './async';
 import {segmentsOf} from './paths';
 import type {Files} from './types';
 
 const blobs = createStore('companion-files', 'files');
-const takeTurn = createTurns();
+const enqueue = createSerialQueue();
 
 const keyOf = (path: string) =>
   segmentsOf(path)
@@ -36,9 +36,9 @@ function releasePicked() {
 }
 
 export const files: Files = {
-  write: (path, bytes) => takeTurn(() => put(path, new Blob([bytes]))),
+  write: (path, bytes) => enqueue(() => put(path, new Blob([bytes]))),
   keep: ({uri, type}, path) =>
-    takeTurn(async () => {
+    enqueue(async () => {
       if (latestPick?.uri !== uri) {
         throw new Error('The picked file is gone.');
       }
@@ -55,12 +55,12 @@ export const files: Files = {
     return [...new Set(names)];
   },
   remove: path =>
-    takeTurn(async () => {
+    enqueue(async () => {
       const prefix = `${keyOf(path)}/`;
-      const doomed = (await keys<string>(blobs)).filter(key =>
+      const toRemove = (await keys<string>(blobs)).filter(key =>
         `${key}/`.startsWith(prefix),
       );
-      await delMany(doomed, blobs);
+      await delMany(toRemove, blobs);
     }),
   async toForm(part, {path, name, type}) {
     const form = new FormData();

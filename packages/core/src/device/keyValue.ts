@@ -1,7 +1,7 @@
 import {Buffer} from 'buffer';
 import {createMMKV} from 'react-native-mmkv';
-import {erase, places} from './disk';
-import {onceSucceeded} from './pacing';
+import {erase, directories} from './disk';
+import {memoizeAsync} from './async';
 import {secrets} from './secrets';
 import type {OpenKeyValueStore} from './types';
 
@@ -13,13 +13,13 @@ const KEY_NAME = 'storage-key';
 const KEY_BYTES = 24;
 
 // A failed read rejects. Only a keychain that answers "no such item" leads to a new key.
-const encryptionKey = onceSucceeded(async () => {
+const encryptionKey = memoizeAsync(async () => {
   const stored = await secrets.read(KEY_NAME);
   if (stored !== undefined) {
     return stored;
   }
   // Under another key, old files would pass MMKV's checksum and read as noise.
-  await erase(places.stores);
+  await erase(directories.stores);
   const key = Buffer.from(
     crypto.getRandomValues(new Uint8Array(KEY_BYTES)),
   ).toString('base64');
@@ -30,7 +30,7 @@ const encryptionKey = onceSucceeded(async () => {
 export const openKeyValueStore: OpenKeyValueStore = async name => {
   const store = createMMKV({
     id: name,
-    path: places.stores,
+    path: directories.stores,
     encryptionKey: await encryptionKey(),
     encryptionType: 'AES-256',
     // The default discards the whole file when its checksum is wrong.

@@ -9,12 +9,12 @@ import notifee, {
 } from '@notifee/react-native';
 import {Linking, Platform} from 'react-native';
 import {t} from '../i18n';
-import {createTaps} from './taps';
+import {createTapQueue} from './tapQueue';
 import type {Notifier} from './types';
 
 const CHANNEL = 'alerts';
 
-const taps = createTaps();
+const taps = createTapQueue();
 // A tap that starts the app arrives twice: as an event, and as the initial notification.
 const tapped = new Set<string>();
 

@@ -1,11 +1,11 @@
 import {element, PLAIN_BUTTON, SYSTEM_SURFACE} from './systemUi.web';
-import {createTaps} from './taps';
+import {createTapQueue} from './tapQueue';
 import type {Notifier, SystemNotification} from './types';
 
 const PERMISSION = 'companion-preview-notifications';
 const SHOWN_FOR_MS = 6000;
 
-const taps = createTaps();
+const taps = createTapQueue();
 const isPermitted = async () => localStorage.getItem(PERMISSION) !== 'denied';
 
 // One at a time, as on a phone.

@@ -4,7 +4,7 @@ import {
   VerbosityLevel,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import workerUrl from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?url';
-import {onceSucceeded} from './pacing';
+import {memoizeAsync} from './async';
 
 const assetUrls = import.meta.glob<string>(
   '../../../../node_modules/pdfjs-dist/{cmaps,standard_fonts,wasm}/*.{bcmap,pfb,ttf,wasm}',
@@ -14,7 +14,7 @@ const assetUrls = import.meta.glob<string>(
 const assets = new Map(
   Object.entries(assetUrls).map(([path, url]) => [
     path.slice(path.lastIndexOf('/') + 1),
-    onceSucceeded(async () => (await fetch(url)).arrayBuffer()),
+    memoizeAsync(async () => (await fetch(url)).arrayBuffer()),
   ]),
 );
 

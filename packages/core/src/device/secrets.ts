@@ -5,38 +5,38 @@ import {
   resetGenericPassword,
   setGenericPassword,
 } from 'react-native-keychain';
-import {fs, makeFolder, places, prepareDisk} from './disk';
-import {createTurns, onceSucceeded} from './pacing';
+import {fs, makeFolder, directories, prepareDisk} from './disk';
+import {createSerialQueue, memoizeAsync} from './async';
 import type {Secrets} from './types';
 
 const PREFIX = 'com.companion.approvals.';
 
 // iOS keeps an app's keychain items after it is uninstalled.
-const clearLeftovers = onceSucceeded(async () => {
+const clearLeftovers = memoizeAsync(async () => {
   await prepareDisk();
-  if (await fs.exists(places.installMark)) {
+  if (await fs.exists(directories.installMark)) {
     return;
   }
   const services = await getAllGenericPasswordServices();
   for (const service of services.filter(name => name.startsWith(PREFIX))) {
     await resetGenericPassword({service});
   }
-  await makeFolder(places.installMark);
+  await makeFolder(directories.installMark);
 });
 
 // iOS writes by deleting and inserting, so a read in between would find nothing.
-const takeTurn = createTurns();
-const inTurn = <T>(task: () => Promise<T>) =>
-  takeTurn(() => clearLeftovers().then(task));
+const enqueue = createSerialQueue();
+const queued = <T>(task: () => Promise<T>) =>
+  enqueue(() => clearLeftovers().then(task));
 
 export const secrets: Secrets = {
   read: name =>
-    inTurn(async () => {
+    queued(async () => {
       const found = await getGenericPassword({service: PREFIX + name});
       return found ? found.password : undefined;
     }),
   write: (name, value) =>
-    inTurn(async () => {
+    queued(async () => {
       const stored = await setGenericPassword(name, value, {
         service: PREFIX + name,
         // Background work runs while the phone is locked.
@@ -47,7 +47,7 @@ export const secrets: Secrets = {
       }
     }),
   remove: name =>
-    inTurn(async () => {
+    queued(async () => {
       await resetGenericPassword({service: PREFIX + name});
     }),
 };

@@ -4,7 +4,7 @@ import {
   fs,
   makeFolder,
   onDisk,
-  places,
+  directories,
   prepareDisk,
   uriOf,
 } from './disk';
@@ -14,12 +14,12 @@ import type {SharePdf} from './types';
 export const sharePdf: SharePdf = async (path, name) => {
   // Android's receiver reads the copy after the sheet has closed. So it stays until the next
   // share, the next start, or the removal of its original.
-  const folder = onDisk(places.sharedCopies, path);
+  const folder = onDisk(directories.sharedCopies, path);
   const copy = `${folder}/${pdfFileName(name)}`;
   await prepareDisk();
-  await erase(places.sharedCopies);
+  await erase(directories.sharedCopies);
   await makeFolder(folder);
-  await fs.cp(onDisk(places.files, path), copy);
+  await fs.cp(onDisk(directories.files, path), copy);
   await Share.open({
     url: uriOf(copy),
     type: 'application/pdf',

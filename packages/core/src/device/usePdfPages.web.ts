@@ -1,10 +1,10 @@
 import type {PDFDocumentLoadingTask, PDFPageProxy} from 'pdfjs-dist';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {readBlob} from './files.web';
-import {onceSucceeded} from './pacing';
+import {memoizeAsync} from './async';
 import type {PdfViewProps} from './types';
 
-const loadEngine = onceSucceeded(() => import('./pdfEngine.web'));
+const loadEngine = memoizeAsync(() => import('./pdfEngine.web'));
 
 // A phone has its PDF engine built in. Fetch ours once the app is up, before it can go offline.
 const WARM_UP_DELAY_MS = 300;

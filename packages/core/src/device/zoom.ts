@@ -1,5 +1,5 @@
 export const MIN_ZOOM = 1;
 export const MAX_ZOOM = 4;
 
-export const withinZoomRange = (zoom: number) =>
+export const clampZoom = (zoom: number) =>
   Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, zoom));

@@ -16,25 +16,27 @@ const SCREEN_OPTIONS = {headerShown: false};
 
 const useTabs = () => useSession().modules.flatMap(({tab}) => tab ?? []);
 
-const HomeTab = memo(function CountedTab({
-  tab: {name, label, icon, selectCount},
-  selected,
-}: {
-  tab: ModuleTab;
-  selected: boolean;
-}) {
-  const count = useAppSelector(state => selectCount?.(state) ?? 0);
-  return (
-    <Tab
-      icon={icon}
-      label={label}
-      fullLabel={count > 0 ? t('tabWithCount', {label, total: count}) : label}
-      count={count}
-      selected={selected}
-      onPress={() => appNavigation.navigate('Home', {screen: name})}
-    />
-  );
-});
+const HomeTab = memo(
+  ({
+    tab: {name, label, icon, selectCount},
+    selected,
+  }: {
+    tab: ModuleTab;
+    selected: boolean;
+  }) => {
+    const count = useAppSelector(state => selectCount?.(state) ?? 0);
+    return (
+      <Tab
+        icon={icon}
+        label={label}
+        fullLabel={count > 0 ? t('tabWithCount', {label, total: count}) : label}
+        count={count}
+        selected={selected}
+        onPress={() => appNavigation.navigate('Home', {screen: name})}
+      />
+    );
+  },
+);
 
 function HomeTabBar({index}: {index: number}) {
   return (
@@ -49,7 +51,7 @@ function HomeTabBar({index}: {index: number}) {
 const tabBar = ({state}: BottomTabBarProps) => (
   <HomeTabBar index={state.index} />
 );
-const guarded = ({children}: {children: ReactElement}) => (
+const screenLayout = ({children}: {children: ReactElement}) => (
   <ScreenFrame>{children}</ScreenFrame>
 );
 
@@ -57,7 +59,7 @@ export function HomeTabs() {
   const dispatch = useAppDispatch();
   const tabs = useTabs();
   const [first] = useState(() =>
-    tabs.find(({opensFirst}) => opensFirst && dispatch(opensFirst())),
+    tabs.find(({isInitialTab}) => isInitialTab && dispatch(isInitialTab())),
   );
   return (
     <Tabs.Navigator
@@ -65,7 +67,7 @@ export function HomeTabs() {
       backBehavior="initialRoute"
       screenOptions={SCREEN_OPTIONS}
       tabBar={tabBar}
-      screenLayout={guarded}>
+      screenLayout={screenLayout}>
       {tabs.map(({name, component}) => (
         <Tabs.Screen key={name} name={name} component={component} />
       ))}

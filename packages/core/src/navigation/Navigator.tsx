@@ -16,7 +16,7 @@ const Stack = createNativeStackNavigator<Routes>();
 const SCREEN_OPTIONS = {headerShown: false};
 const NO_TITLE = {enabled: false};
 
-const guarded = ({
+const screenLayout = ({
   children,
   navigation,
 }: {
@@ -46,7 +46,9 @@ export function Navigator() {
   );
   const stack = useMemo(
     () => (
-      <Stack.Navigator screenOptions={SCREEN_OPTIONS} screenLayout={guarded}>
+      <Stack.Navigator
+        screenOptions={SCREEN_OPTIONS}
+        screenLayout={screenLayout}>
         <Stack.Screen name="Home" component={HomeTabs} />
         {modules.flatMap(({screens = {}}) =>
           Object.entries(screens).map(([name, component]) => (
@@ -72,7 +74,7 @@ export function Navigator() {
         {stack}
       </NavigationContainer>
       {isReady &&
-        modules.map(({name, Resident}) => Resident && <Resident key={name} />)}
+        modules.map(({name, Listener}) => Listener && <Listener key={name} />)}
     </>
   );
 }

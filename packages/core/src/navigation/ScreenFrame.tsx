@@ -1,4 +1,4 @@
-import {ScreenInFront} from '@companion/ui';
+import {ScreenFocusContext} from '@companion/ui';
 import {useIsFocused} from '@react-navigation/native';
 import type {ComponentProps} from 'react';
 import {CrashBoundary} from '../components/CrashBoundary';
@@ -6,8 +6,8 @@ import {CrashBoundary} from '../components/CrashBoundary';
 /** Goes around every screen and tab. */
 export function ScreenFrame(props: ComponentProps<typeof CrashBoundary>) {
   return (
-    <ScreenInFront value={useIsFocused()}>
+    <ScreenFocusContext value={useIsFocused()}>
       <CrashBoundary {...props} />
-    </ScreenInFront>
+    </ScreenFocusContext>
   );
 }

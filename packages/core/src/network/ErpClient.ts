@@ -13,14 +13,14 @@ import {
   type WithUnreadable,
 } from './readReply';
 import {routeUrl, type RouteParts} from './routeUrl';
-import type {Incoming, Outgoing, Transfer, Transport} from './Transport';
+import type {HttpResponse, HttpRequest, Transfer, Transport} from './Transport';
 
-export interface SessionTies extends Pick<Outgoing, 'lifetime'> {
+export interface SessionOptions extends Pick<HttpRequest, 'lifetime'> {
   onErpTime?(time: number): void;
   onBlocked?(block: Block): void;
 }
 
-interface Connection extends SessionTies, Pick<Outgoing, 'accessToken'> {
+interface Connection extends SessionOptions, Pick<HttpRequest, 'accessToken'> {
   transport: Transport;
   baseUrl(): string;
 }
@@ -88,7 +88,7 @@ export class ErpClient {
     );
   }
 
-  private read(route: Route, reply: Incoming) {
+  private read(route: Route, reply: HttpResponse) {
     if (!route.reply) {
       return readNoReply(reply);
     }
@@ -99,8 +99,8 @@ export class ErpClient {
   }
 
   private async exchange<Value>(
-    request: Outgoing,
-    read: (reply: Incoming) => Value,
+    request: HttpRequest,
+    read: (reply: HttpResponse) => Value,
   ) {
     const {transport, accessToken, lifetime, onBlocked} = this.connection;
     try {

@@ -6,9 +6,9 @@ import axios, {
 } from 'axios';
 import {Buffer} from 'buffer';
 import {ErpError, failureOf} from './failure';
-import {parseUrl, type Trust} from './Trust';
-import {SILENCE_LIMIT_MS, watchCall} from './watchCall';
-import {watchKey} from './watchKey';
+import {parseUrl, type PinnedOrigins} from './PinnedOrigins';
+import {SILENCE_LIMIT_MS, watchRequest} from './watchRequest';
+import {watchPinMismatch} from './watchPinMismatch';
 
 /** Gives a usable access token. Told which one was rejected, it gives another. */
 type AccessTokenSource = (rejected?: string) => Promise<string>;
@@ -17,7 +17,7 @@ declare module 'axios' {
   interface AxiosRequestConfig {
     accessToken?: AccessTokenSource;
     rejectedToken?: string;
-    admit?(): Promise<void>;
+    ensurePinned?(): Promise<void>;
   }
 }
 
@@ -27,7 +27,7 @@ export interface Transfer {
   onProgress?(bytes: number, total: number | undefined): void;
 }
 
-export interface Outgoing extends Transfer {
+export interface HttpRequest extends Transfer {
   url: string;
   method?: string;
   data?: unknown;
@@ -40,7 +40,7 @@ export interface Outgoing extends Transfer {
   lifetime?: AbortSignal;
 }
 
-export interface Incoming {
+export interface HttpResponse {
   status: number;
   header(name: string): string | undefined;
   text(): string;
@@ -68,7 +68,7 @@ http.interceptors.request.use(async config => {
       BEARER + (await config.accessToken(config.rejectedToken));
   }
   // Last of all, because the pins may have been replaced while the token was refreshed.
-  await config.admit?.();
+  await config.ensurePinned?.();
   return config;
 });
 
@@ -91,11 +91,11 @@ http.interceptors.response.use(response => {
     : response;
 });
 
-function toIncoming({
+function toHttpResponse({
   status,
   headers,
   data,
-}: AxiosResponse<ArrayBuffer | string>): Incoming {
+}: AxiosResponse<ArrayBuffer | string>): HttpResponse {
   return {
     status,
     header: name => headers[name]?.toString(),
@@ -108,20 +108,20 @@ function toIncoming({
 /** The one door to the network: listed origins only, pinned, and never silent for over 30 seconds. */
 export class Transport {
   constructor(
-    private readonly trust: Trust,
+    private readonly pinnedOrigins: PinnedOrigins,
     /** Fetches the company's pins again. */
     private readonly renewPins: () => Promise<void>,
   ) {}
 
-  async send(request: Outgoing): Promise<Incoming> {
-    const {version} = this.trust;
+  async send(request: HttpRequest): Promise<HttpResponse> {
+    const {version} = this.pinnedOrigins;
     try {
       return await this.attempt(request);
     } catch (error) {
       if (failureOf(error).kind === 'pinMismatch' && !request.toResolver) {
         await this.renewPins();
         // This renewal or another may have brought new pins since the call began.
-        if (this.trust.version !== version) {
+        if (this.pinnedOrigins.version !== version) {
           return this.attempt(request);
         }
       }
@@ -140,15 +140,15 @@ export class Transport {
     signal,
     lifetime,
     onProgress,
-  }: Outgoing) {
+  }: HttpRequest) {
     const url = parseUrl(address);
     if (!url) {
       throw new ErpError({kind: 'untrusted'});
     }
-    const watch = watchCall([signal, lifetime]);
-    const key = watchKey(url);
+    const watch = watchRequest([signal, lifetime]);
+    const key = watchPinMismatch(url);
     const progress = ({loaded, total}: AxiosProgressEvent) => {
-      watch.heard();
+      watch.resetTimer();
       try {
         onProgress?.(loaded, total);
       } catch (error) {
@@ -161,7 +161,11 @@ export class Transport {
         data,
         headers,
         accessToken,
-        admit: () => this.trust.admit(url, toResolver ? 'resolver' : 'company'),
+        ensurePinned: () =>
+          this.pinnedOrigins.ensurePinned(
+            url,
+            toResolver ? 'resolver' : 'company',
+          ),
         // As it was checked. The platform may read the original differently.
         url: url.href,
         signal: watch.signal,
@@ -173,7 +177,7 @@ export class Transport {
         }),
       });
       // Axios heeds no signal while an interceptor waits, as it does for a refresh.
-      return toIncoming(await Promise.race([watch.stopped, exchange]));
+      return toHttpResponse(await Promise.race([watch.stopped, exchange]));
     } catch (error) {
       throw isAxiosError(error)
         ? new ErpError({

@@ -5,7 +5,7 @@ const LONGEST_DELAY_MS = 60_000;
 export const LONGEST_RETRY_AFTER_MS = 3_600_000;
 
 /** What is left of a failure's `Retry-After`. By the clock, because Android stops timers in the background. */
-export function waitAskedBy(failure?: Failure) {
+export function remainingRetryAfter(failure?: Failure) {
   const left =
     ((failure?.kind === 'busy' && failure.retryAt) || 0) - Date.now();
   // More than any reply can ask for means that the clock has been set back.
@@ -18,5 +18,8 @@ export function retryDelay(failures: number, failure: Failure) {
     FIRST_DELAY_MS * 2 ** (failures - 1),
     LONGEST_DELAY_MS,
   );
-  return Math.max(waitAskedBy(failure), delay * (1 + Math.random() / 4));
+  return Math.max(
+    remainingRetryAfter(failure),
+    delay * (1 + Math.random() / 4),
+  );
 }

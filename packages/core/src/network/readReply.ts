@@ -4,7 +4,7 @@ import {parseJson} from '../storage/json';
 import {erpClock} from '../time/erpClock';
 import {LONGEST_RETRY_AFTER_MS} from './backoff';
 import {ErpError, type Failure} from './failure';
-import type {Incoming} from './Transport';
+import type {HttpResponse} from './Transport';
 
 const NETWORK_LOGIN_REQUIRED = 511;
 
@@ -23,7 +23,7 @@ function retryAt(header = '') {
     : undefined;
 }
 
-function failureIn({status, header, text}: Incoming): Failure {
+function failureIn({status, header, text}: HttpResponse): Failure {
   if (status < 400 || status === NETWORK_LOGIN_REQUIRED) {
     return {kind: 'offline'};
   }
@@ -41,14 +41,14 @@ function failureIn({status, header, text}: Incoming): Failure {
     : {kind: 'refused', status, problem};
 }
 
-export function expectSuccess(reply: Incoming) {
+export function expectSuccess(reply: HttpResponse) {
   if (reply.status < 200 || reply.status > 299) {
     throw new ErpError(failureIn(reply));
   }
 }
 
 /** For a call that returns nothing. A page in its place is a captive portal's. */
-export function readNoReply(reply: Incoming) {
+export function readNoReply(reply: HttpResponse) {
   expectSuccess(reply);
   if (reply.header('content-type')?.includes('html') && reply.text()) {
     throw new ErpError({kind: 'offline'});
@@ -59,7 +59,7 @@ export function readNoReply(reply: Incoming) {
 export type WithUnreadable<Value> = Value & {unreadable?: number};
 
 export function readReply<Value>(
-  reply: Incoming,
+  reply: HttpResponse,
   schema: z.ZodType<Value>,
 ): Value {
   expectSuccess(reply);

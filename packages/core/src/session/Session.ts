@@ -10,8 +10,8 @@ import {
 } from '../storage/ownerStorage';
 import {erpClock} from '../time/erpClock';
 import {pause} from '../time/pause';
-import {Access} from './Access';
-import {CompanyLink, type Resolver} from './CompanyLink';
+import {TokenManager} from './TokenManager';
+import {CompanyConnection, type Resolver} from './CompanyConnection';
 import {openSavedSession, type SavedSession} from './savedSession';
 import {redeemCode} from './tokenEndpoint';
 import {createWorkspace, type Workspace} from './workspace';
@@ -27,9 +27,9 @@ export type SessionState =
 const ownerOf = (company: Company, employee: Employee) =>
   safeName(company.code, employee.id);
 
-interface Visit {
+interface ActiveSession {
   workspace: Workspace;
-  access: Access;
+  tokenManager: TokenManager;
   block?: Block;
   end(): void;
   seal(): void;
@@ -41,8 +41,8 @@ export class Session {
   private readonly listeners = new Set<() => void>();
   private starting?: Promise<void>;
   private saved!: SavedSession;
-  private link!: CompanyLink;
-  private visit?: Visit;
+  private companyConnection!: CompanyConnection;
+  private active?: ActiveSession;
 
   constructor(
     private readonly resolver: Resolver,
@@ -65,20 +65,20 @@ export class Session {
 
   /** Resolves to false if there is no such company. */
   async connect(typed: string) {
-    const isKnown = await this.link.choose(typed);
-    this.showGate();
+    const isKnown = await this.companyConnection.choose(typed);
+    this.showAuthScreen();
     return isKnown;
   }
 
   leaveCompany() {
-    this.link.forget();
-    this.showGate();
+    this.companyConnection.forget();
+    this.showAuthScreen();
   }
 
   async signIn() {
     // Endpoints may have changed since the company was chosen. If the resolver is down, try the old ones.
-    await this.link.renew();
-    const settings = this.link.signInSettings();
+    await this.companyConnection.renew();
+    const settings = this.companyConnection.signInSettings();
     const authorization = await authorize(settings);
     if (authorization.outcome === 'cancelled') {
       return;
@@ -86,35 +86,39 @@ export class Session {
     if (authorization.outcome === 'denied') {
       throw new ErpError({kind: 'accountInactive'});
     }
-    const access = new Access(
-      this.link,
-      await redeemCode(this.link.transport, settings, authorization),
+    const tokenManager = new TokenManager(
+      this.companyConnection,
+      await redeemCode(
+        this.companyConnection.transport,
+        settings,
+        authorization,
+      ),
     );
-    const employee = await access
+    const employee = await tokenManager
       .client()
       .call(routes.getProfile, {})
       .catch(error => {
-        void access.revoke();
+        void tokenManager.revoke();
         throw error;
       });
     await this.finishErasing();
     await this.saved.writeTokens(
-      ownerOf(access.company(), employee),
-      access.tokens,
+      ownerOf(tokenManager.company(), employee),
+      tokenManager.tokens,
     );
     this.saved.set('employee', employee);
     this.saved.set('block', undefined);
 
-    const visit = await this.enter(employee, access);
+    const active = await this.enter(employee, tokenManager);
     const waited = new AbortController();
     await Promise.race([this.sync(), pause(FIRST_SYNC_WAIT_MS, waited.signal)]);
     waited.abort();
-    this.show(visit);
+    this.show(active);
   }
 
   /** Sends what is waiting and fetches what is new, as the background task does. */
   async sync() {
-    const workspace = this.visit?.workspace;
+    const workspace = this.active?.workspace;
     await Promise.allSettled(
       this.modules.map(({sync}) => sync && workspace?.dispatch(sync())),
     );
@@ -122,78 +126,88 @@ export class Session {
 
   /** Asks the ERP whether a block has lifted, and throws if it has not. */
   async retryBlocked() {
-    if (this.visit) {
-      await this.checkIn(this.visit);
+    if (this.active) {
+      await this.refreshProfile(this.active);
     }
   }
 
   /** Erases everything here first, so that it works offline, and then tells the server if it can. */
   async signOut() {
-    const {visit} = this;
-    if (!visit) {
+    const {active} = this;
+    if (!active) {
       return;
     }
-    const {services, dispatch} = visit.workspace;
-    const client = visit.access.client();
-    const farewells = this.modules.map(
+    const {services, dispatch} = active.workspace;
+    const client = active.tokenManager.client();
+    const signOutCalls = this.modules.map(
       ({beforeSignOut}) => beforeSignOut && dispatch(beforeSignOut(client)),
     );
-    void Promise.allSettled(farewells).then(() => visit.access.revoke());
+    void Promise.allSettled(signOutCalls).then(() =>
+      active.tokenManager.revoke(),
+    );
 
-    visit.seal();
+    active.seal();
     this.saved.set('erasing', services.owner);
     this.leave();
     try {
       await this.erase(services.owner);
     } finally {
-      this.showGate();
+      this.showAuthScreen();
     }
   }
 
   /** Ends all calls and timers, and changes nothing that is stored. */
   stop() {
-    this.visit?.end();
-    this.visit = undefined;
+    this.active?.end();
+    this.active = undefined;
   }
 
   private async resume() {
     this.saved = await openSavedSession();
-    this.link = new CompanyLink(this.resolver, this.saved);
+    this.companyConnection = new CompanyConnection(this.resolver, this.saved);
     erpClock.restore(this.saved.get('clockOffset') ?? 0);
     await this.finishErasing();
 
-    const {company} = this.link;
+    const {company} = this.companyConnection;
     const employee = this.saved.get('employee');
     const tokens =
       company &&
       employee &&
       (await this.saved.readTokens(ownerOf(company, employee)));
     if (!employee || !tokens) {
-      this.showGate();
+      this.showAuthScreen();
       return;
     }
-    const access = new Access(this.link, tokens);
-    const visit = await this.enter(employee, access, this.saved.get('block'));
-    this.show(visit);
-    void this.link.renew();
-    this.checkIn(visit).catch(() => {});
+    const tokenManager = new TokenManager(this.companyConnection, tokens);
+    const active = await this.enter(
+      employee,
+      tokenManager,
+      this.saved.get('block'),
+    );
+    this.show(active);
+    void this.companyConnection.renew();
+    this.refreshProfile(active).catch(() => {});
   }
 
-  private async enter(employee: Employee, access: Access, block?: Block) {
-    const company = access.company();
+  private async enter(
+    employee: Employee,
+    tokenManager: TokenManager,
+    block?: Block,
+  ) {
+    const company = tokenManager.company();
     const owner = ownerOf(company, employee);
     const {stores, seal} = await openOwnerStorage(owner);
     const lifetime = new AbortController();
     const isCurrent = () => !lifetime.signal.aborted;
 
-    access.keeper = {
+    tokenManager.persistence = {
       store: async tokens =>
         isCurrent() ? this.saved.writeTokens(owner, tokens) : undefined,
       onRefused: () => isCurrent() && this.expire(),
     };
-    const client = access.client({
+    const client = tokenManager.client({
       lifetime: lifetime.signal,
-      onBlocked: reason => this.setBlock(visit, reason),
+      onBlocked: reason => this.setBlock(active, reason),
       onErpTime: time =>
         erpClock.learn(time, offset => this.saved.set('clockOffset', offset)),
     });
@@ -205,52 +219,52 @@ export class Session {
         stores,
         client,
         lifetime: lifetime.signal,
-        isBlocked: () => visit.block !== undefined,
+        isBlocked: () => active.block !== undefined,
       },
       this.modules,
     );
-    const visit: Visit = {
+    const active: ActiveSession = {
       workspace,
-      access,
+      tokenManager,
       block,
       seal,
       end: () => lifetime.abort(),
     };
     this.stop();
-    this.visit = visit;
+    this.active = active;
     this.modules.forEach(({start}) => start && workspace.dispatch(start()));
-    return visit;
+    return active;
   }
 
   /** Fetches the profile. An answer also shows that an earlier block has lifted. */
-  private async checkIn(visit: Visit) {
-    const {workspace, block} = visit;
+  private async refreshProfile(active: ActiveSession) {
+    const {workspace, block} = active;
     const employee = await workspace.services.client.call(
       routes.getProfile,
       {},
     );
-    if (visit === this.visit) {
+    if (active === this.active) {
       this.saved.set('employee', employee);
       if (block) {
-        this.setBlock(visit, undefined);
+        this.setBlock(active, undefined);
         workspace.wake();
       }
     }
   }
 
   /** It is stored, or a restart with no connection would get past it. */
-  private setBlock(visit: Visit, block: Block | undefined) {
-    if (visit === this.visit && block !== visit.block) {
-      visit.block = block;
+  private setBlock(active: ActiveSession, block: Block | undefined) {
+    if (active === this.active && block !== active.block) {
+      active.block = block;
       this.saved.set('block', block);
-      this.show(visit);
+      this.show(active);
     }
   }
 
   /** Unless the session ended meanwhile. */
-  private show(visit: Visit) {
-    if (visit === this.visit) {
-      const {workspace, block} = visit;
+  private show(active: ActiveSession) {
+    if (active === this.active) {
+      const {workspace, block} = active;
       this.setState({phase: 'signedIn', workspace, block});
     }
   }
@@ -259,7 +273,7 @@ export class Session {
   private expire() {
     this.leave();
     this.saved.removeTokens().catch(() => {});
-    this.showGate({kind: 'signedOut'});
+    this.showAuthScreen({kind: 'signedOut'});
   }
 
   private leave() {
@@ -283,8 +297,8 @@ export class Session {
     this.saved.set('erasing', undefined);
   }
 
-  private showGate(endedBy?: Failure) {
-    const {company} = this.link;
+  private showAuthScreen(endedBy?: Failure) {
+    const {company} = this.companyConnection;
     this.setState(
       company ? {phase: 'signIn', company, endedBy} : {phase: 'connect'},
     );

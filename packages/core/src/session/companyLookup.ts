@@ -3,7 +3,7 @@ import {failureOf} from '../network/failure';
 import {readReply} from '../network/readReply';
 import {routeUrl} from '../network/routeUrl';
 import type {Transport} from '../network/Transport';
-import {parseUrl} from '../network/Trust';
+import {parseUrl} from '../network/PinnedOrigins';
 
 /** What the resolver knows a company by: its code in upper case, or its server's host in lower case. */
 export function lookupKey(typed: string) {

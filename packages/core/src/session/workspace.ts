@@ -8,8 +8,8 @@ import {
 } from '@reduxjs/toolkit';
 import {AppState} from 'react-native';
 import type {AppModule} from '../app/AppModule';
-import {copiesApi} from '../cache/copiesApi';
-import {CopyShelf, keepCopies} from '../cache/CopyShelf';
+import {cacheApi} from '../cache/cacheApi';
+import {PersistedCache, persistCacheMiddleware} from '../cache/PersistedCache';
 import {markStale, stalenessSlice} from '../cache/staleness';
 import {connectivity} from '../device/connectivity';
 import type {ErpClient} from '../network/ErpClient';
@@ -18,7 +18,7 @@ import {Sequence} from './Sequence';
 
 /** Each module adds its own slices to this, by declaration merging. */
 export interface RootState {
-  copies: ReturnType<typeof copiesApi.reducer>;
+  cache: ReturnType<typeof cacheApi.reducer>;
   staleness: ReturnType<typeof stalenessSlice.reducer>;
 }
 
@@ -30,7 +30,7 @@ export interface Services {
   employee: Employee;
   client: ErpClient;
   stores: Stores;
-  shelf: CopyShelf;
+  persistedCache: PersistedCache;
   sequence: Sequence;
   /** Aborts when the session ends. */
   lifetime: AbortSignal;
@@ -44,7 +44,7 @@ export interface Services {
     listener: (value: Value, before: Value) => void,
   ): void;
   /** Deletes what can be fetched again. */
-  makeRoom(): Promise<void>;
+  freeDiskSpace(): Promise<void>;
 }
 
 export type AppThunk<Result = void> = ThunkAction<
@@ -55,19 +55,19 @@ export type AppThunk<Result = void> = ThunkAction<
 >;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 
-type Given = Omit<
+type ServiceInputs = Omit<
   Services,
-  'shelf' | 'sequence' | 'onWake' | 'watch' | 'makeRoom'
+  'persistedCache' | 'sequence' | 'onWake' | 'watch' | 'freeDiskSpace'
 >;
 
 /** A store of its own for each sign-in, so that nothing late can reach the next person's. */
-export function createWorkspace(given: Given, modules: AppModule[]) {
+export function createWorkspace(given: ServiceInputs, modules: AppModule[]) {
   const wakeListeners: (() => void)[] = [];
   const sequence = new Sequence();
   const services: Services = {
     ...given,
     sequence,
-    shelf: new CopyShelf(given.stores.copies, sequence),
+    persistedCache: new PersistedCache(given.stores.copies, sequence),
     onWake: listener => wakeListeners.push(listener),
     watch(select, listener) {
       let value = select(getState());
@@ -79,16 +79,18 @@ export function createWorkspace(given: Given, modules: AppModule[]) {
         }
       });
     },
-    async makeRoom() {
+    async freeDiskSpace() {
       await Promise.all(
-        modules.map(({makeRoom}) => makeRoom && dispatch(makeRoom())),
+        modules.map(
+          ({freeDiskSpace}) => freeDiskSpace && dispatch(freeDiskSpace()),
+        ),
       );
     },
   };
 
   const store = configureStore({
     reducer: combineSlices(
-      copiesApi,
+      cacheApi,
       stalenessSlice,
       ...modules.flatMap(({slices = []}) => slices),
     ),
@@ -98,7 +100,10 @@ export function createWorkspace(given: Given, modules: AppModule[]) {
         thunk: {extraArgument: services},
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(copiesApi.middleware, keepCopies(services.shelf)),
+      }).concat(
+        cacheApi.middleware,
+        persistCacheMiddleware(services.persistedCache),
+      ),
     enhancers: defaults => defaults({autoBatch: {type: 'tick'}}),
     devTools: false,
   });
@@ -120,7 +125,7 @@ export function createWorkspace(given: Given, modules: AppModule[]) {
     foreground.remove();
     stopWatchingConnection();
     // Its timers would hold this person's data in memory for minutes more.
-    dispatch(copiesApi.util.resetApiState());
+    dispatch(cacheApi.util.resetApiState());
   });
 
   return {services, store, dispatch, getState, wake};

@@ -7,15 +7,15 @@ import {keysUnder, readStored} from './json';
 const FORMAT = 1;
 
 /** Runs a write. If the disk is full, gives up what can be fetched again and tries once more. */
-export async function withRoom(
-  {makeRoom}: Pick<Services, 'makeRoom'>,
+export async function retryIfDiskFull(
+  {freeDiskSpace}: Pick<Services, 'freeDiskSpace'>,
   write: () => void | Promise<void>,
 ) {
   try {
     await write();
   } catch {
     try {
-      await makeRoom();
+      await freeDiskSpace();
       await write();
     } catch {
       throw new ErpError({kind: 'storageFull'});
@@ -47,7 +47,7 @@ export function defineUnsentRecords<Value>(
       });
       return {records, unreadable: all.length - records.length};
     },
-    /** Synchronous, and throws if the disk is full: see `withRoom`. */
+    /** Synchronous, and throws if the disk is full: see `retryIfDiskFull`. */
     save: ({stores}: Services, id: string, record: Value) =>
       stores.unsent.set(prefix + id, JSON.stringify({format: FORMAT, record})),
     remove: ({stores}: Services, id: string) =>

@@ -17,12 +17,7 @@ interface IconProps {
 }
 
 /** Decoration only: the text or control beside it carries the meaning. */
-export const Icon = memo(function IconShape({
-  name,
-  size = 16,
-  tone,
-  color,
-}: IconProps) {
+export const Icon = memo(({name, size = 16, tone, color}: IconProps) => {
   const palette = usePalette();
   return (
     <Svg

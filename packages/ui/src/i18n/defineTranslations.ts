@@ -1,6 +1,6 @@
 import i18next from 'i18next';
 
-const MAX_REMEMBERED = 500;
+const MAX_CACHED = 500;
 const RIGHT_TO_LEFT = /[\u0590-\u08ff\ufb1d-\ufdff\ufe70-\ufefc]/;
 
 /** Without this, an Arabic name drags the date or number beside it into its own direction. */
@@ -25,19 +25,19 @@ export function defineTranslations<Sentences extends Record<string, string>>(
   {en}: {en: Sentences},
 ) {
   i18next.addResourceBundle('en', namespace, en);
-  const said = new Map<string, string>();
+  const cache = new Map<string, string>();
   return (
     key: Singular<keyof Sentences & string>,
     values?: Record<string, string | number>,
   ) => {
     // A screen asks for dozens of sentences on each render, and i18next is slow to find one.
-    const question = values ? key + JSON.stringify(values) : key;
+    const cacheKey = values ? key + JSON.stringify(values) : key;
     const sentence =
-      said.get(question) ?? i18next.t(`${namespace}:${key}`, values ?? {});
-    if (said.size >= MAX_REMEMBERED) {
-      said.clear();
+      cache.get(cacheKey) ?? i18next.t(`${namespace}:${key}`, values ?? {});
+    if (cache.size >= MAX_CACHED) {
+      cache.clear();
     }
-    said.set(question, sentence);
+    cache.set(cacheKey, sentence);
     return sentence;
   };
 }

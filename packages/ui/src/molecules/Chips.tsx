@@ -25,40 +25,42 @@ interface ChipProps extends ChipOption<string> {
   onSelect(value: string): void;
 }
 
-const Chip = memo(function Choice({
-  value,
-  label,
-  tone = 'primary',
-  count,
-  isSelected,
-  onSelect,
-}: ChipProps) {
-  const styles = useStyles();
-  const {fill, strong} = usePalette()[tone];
-  const text =
-    count === undefined ? label : `${label} ${count.toLocaleString('en')}`;
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      aria-label={text}
-      onPress={() => onSelect(value)}
-      style={styles.target}>
-      <View
-        style={[
-          styles.chip,
-          isSelected && {backgroundColor: fill, borderColor: strong},
-        ]}>
-        <Text
-          variant={isSelected ? 'label' : 'small'}
-          tone={isSelected ? tone : 'muted'}
-          centered>
-          {text}
-        </Text>
-      </View>
-    </Touchable>
-  );
-});
+const Chip = memo(
+  ({
+    value,
+    label,
+    tone = 'primary',
+    count,
+    isSelected,
+    onSelect,
+  }: ChipProps) => {
+    const styles = useStyles();
+    const {fill, strong} = usePalette()[tone];
+    const text =
+      count === undefined ? label : `${label} ${count.toLocaleString('en')}`;
+    return (
+      <Touchable
+        role="radio"
+        aria-checked={isSelected}
+        aria-label={text}
+        onPress={() => onSelect(value)}
+        style={styles.target}>
+        <View
+          style={[
+            styles.chip,
+            isSelected && {backgroundColor: fill, borderColor: strong},
+          ]}>
+          <Text
+            variant={isSelected ? 'label' : 'small'}
+            tone={isSelected ? tone : 'muted'}
+            centered>
+            {text}
+          </Text>
+        </View>
+      </Touchable>
+    );
+  },
+);
 
 /** One choice among a few. The chips fill the width, and scroll when they need more. */
 export function Chips<Value extends string>({

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {Emblem} from '../atoms/Emblem';
+import {IconCircle} from '../atoms/IconCircle';
 import {Icon} from '../atoms/Icon';
 import {Column} from '../atoms/Stack';
 import {Text} from '../atoms/Text';
@@ -18,7 +18,7 @@ interface MenuRowProps {
 export function MenuRow({icon, label, hint, onPress}: MenuRowProps) {
   return (
     <Touchable onPress={() => onPress()} style={styles.row}>
-      <Emblem icon={icon} />
+      <IconCircle icon={icon} />
       <Column grow style={styles.words}>
         <Text variant="strong">{label}</Text>
         {hint !== undefined && (

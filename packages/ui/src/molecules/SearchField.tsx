@@ -15,10 +15,7 @@ interface SearchFieldProps {
   onChangeText(text: string): void;
 }
 
-export const SearchField = memo(function Search({
-  label,
-  ...input
-}: SearchFieldProps) {
+export const SearchField = memo(({label, ...input}: SearchFieldProps) => {
   const styles = useStyles();
   const field = useFieldStyles();
   const [isFocused, setFocused] = useState(false);

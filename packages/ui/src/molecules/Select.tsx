@@ -1,5 +1,5 @@
 import {t} from '../i18n';
-import type {SelectOption} from '../platform/pickerChoice';
+import type {SelectOption} from '../platform/pickerShared';
 import {PickerControl} from '../platform/PickerControl';
 import {Field, useFieldStyles, type FieldProps} from './Field';
 

@@ -15,43 +15,45 @@ interface ToggleProps extends Omit<FieldProps, 'hint'> {
   disabled?: boolean;
 }
 
-export const Toggle = memo(function Tickable({
-  role = 'checkbox',
-  label,
-  error,
-  value,
-  onChange,
-  disabled,
-}: ToggleProps) {
-  const styles = useStyles();
-  const {onSolid} = usePalette();
-  return (
-    <Field error={error}>
-      <Touchable
-        role={role}
-        aria-label={label}
-        aria-checked={value}
-        disabled={disabled}
-        onPress={() => onChange(!value)}
-        style={[
-          styles.row,
-          role === 'switch' && styles.switchRow,
-          disabled && styles.disabled,
-        ]}>
-        {role === 'switch' ? (
-          <View style={[styles.outline, styles.track, value && styles.on]}>
-            <View style={[styles.thumb, value && styles.thumbOn]} />
-          </View>
-        ) : (
-          <View style={[styles.outline, styles.box, value && styles.on]}>
-            {value && <Icon name="check" size={18} color={onSolid} />}
-          </View>
-        )}
-        <Text>{label}</Text>
-      </Touchable>
-    </Field>
-  );
-});
+export const Toggle = memo(
+  ({
+    role = 'checkbox',
+    label,
+    error,
+    value,
+    onChange,
+    disabled,
+  }: ToggleProps) => {
+    const styles = useStyles();
+    const {onSolid} = usePalette();
+    return (
+      <Field error={error}>
+        <Touchable
+          role={role}
+          aria-label={label}
+          aria-checked={value}
+          disabled={disabled}
+          onPress={() => onChange(!value)}
+          style={[
+            styles.row,
+            role === 'switch' && styles.switchRow,
+            disabled && styles.disabled,
+          ]}>
+          {role === 'switch' ? (
+            <View style={[styles.outline, styles.track, value && styles.on]}>
+              <View style={[styles.thumb, value && styles.thumbOn]} />
+            </View>
+          ) : (
+            <View style={[styles.outline, styles.box, value && styles.on]}>
+              {value && <Icon name="check" size={18} color={onSolid} />}
+            </View>
+          )}
+          <Text>{label}</Text>
+        </Touchable>
+      </Field>
+    );
+  },
+);
 
 const useStyles = themedStyles(({fieldBorder, solid, onSolid}) => ({
   row: {flexDirection: 'row', alignItems: 'center', gap: space.m},

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {concealed} from '../platform/concealed';
+import {hiddenStyle} from '../platform/hiddenStyle';
 
 const MAX_KEPT = 6;
 
@@ -27,7 +27,7 @@ export function Panes<Name extends string>({
           aria-hidden={name !== current}
           style={[
             StyleSheet.absoluteFill,
-            name !== current && styles.concealed,
+            name !== current && styles.hiddenStyle,
           ]}>
           {children(name, name === current)}
         </View>
@@ -36,4 +36,4 @@ export function Panes<Name extends string>({
   );
 }
 
-const styles = StyleSheet.create({frame: {flex: 1}, concealed});
+const styles = StyleSheet.create({frame: {flex: 1}, hiddenStyle});

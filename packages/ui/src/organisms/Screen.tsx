@@ -6,10 +6,10 @@ import {
   type ScrollViewProps,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {FieldScroller} from '../platform/FieldScroller';
+import {KeyboardAwareScrollView} from '../platform/KeyboardAwareScrollView';
 import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/theme';
-import {useCramped} from '../shortWindow';
+import {useKeyboardHidesFooter} from '../shortWindow';
 
 /** The frame of a screen: clear of the notch in landscape, and of the keyboard. */
 export function Screen({
@@ -18,7 +18,7 @@ export function Screen({
 }: PropsWithChildren<{footer?: ReactNode}>) {
   const styles = useStyles();
   const {left, right, bottom} = useSafeAreaInsets();
-  const isCramped = useCramped();
+  const keyboardHidesFooter = useKeyboardHidesFooter();
   return (
     // Edge to edge, Android no longer resizes the window, so both platforms need the padding.
     <KeyboardAvoidingView
@@ -30,7 +30,7 @@ export function Screen({
           style={[
             styles.footer,
             {paddingBottom: Math.max(bottom, space.m)},
-            isCramped && styles.away,
+            keyboardHidesFooter && styles.hidden,
           ]}>
           {footer}
         </View>
@@ -50,7 +50,7 @@ export function Page({
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
   return (
-    <FieldScroller
+    <KeyboardAwareScrollView
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[
@@ -87,5 +87,5 @@ const useStyles = themedStyles(({page, surface, shadow}) => ({
     backgroundColor: surface,
     boxShadow: shadow,
   },
-  away: {display: 'none'},
+  hidden: {display: 'none'},
 }));

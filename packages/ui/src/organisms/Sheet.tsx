@@ -20,15 +20,15 @@ import {Row} from '../atoms/Stack';
 import {Text} from '../atoms/Text';
 import {t} from '../i18n';
 import {IconButton} from '../molecules/IconButton';
-import {FieldScroller} from '../platform/FieldScroller';
+import {KeyboardAwareScrollView} from '../platform/KeyboardAwareScrollView';
 import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/theme';
-import {useCramped} from '../shortWindow';
+import {useKeyboardHidesFooter} from '../shortWindow';
 
 const RISE = 48;
 
 /** False under a screen that another has covered. A sheet floats over every screen, so it then hides. */
-export const ScreenInFront = createContext(true);
+export const ScreenFocusContext = createContext(true);
 
 interface SheetProps {
   title: string;
@@ -45,9 +45,9 @@ export function Sheet({
   children,
 }: PropsWithChildren<SheetProps>) {
   const styles = useStyles();
-  const isInFront = useContext(ScreenInFront);
+  const isInFront = useContext(ScreenFocusContext);
   const {top, bottom} = useSafeAreaInsets();
-  const isCramped = useCramped();
+  const keyboardHidesFooter = useKeyboardHidesFooter();
   const [translateY] = useState(() => new Animated.Value(RISE));
   useEffect(() => {
     void AccessibilityInfo.isReduceMotionEnabled().then(reduced =>
@@ -96,14 +96,14 @@ export function Sheet({
               onPress={onClose}
             />
           </Row>
-          <FieldScroller
+          <KeyboardAwareScrollView
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}>
             {children}
-          </FieldScroller>
+          </KeyboardAwareScrollView>
           {footer ? (
-            <View style={[styles.footer, isCramped && styles.away]}>
+            <View style={[styles.footer, keyboardHidesFooter && styles.hidden]}>
               {footer}
             </View>
           ) : null}
@@ -143,5 +143,5 @@ const useStyles = themedStyles(({scrim, surface, line}) => ({
   title: {flex: 1},
   body: {gap: space.m, paddingHorizontal: space.l, paddingVertical: space.xs},
   footer: {gap: space.s, paddingHorizontal: space.l, paddingTop: space.m},
-  away: {display: 'none'},
+  hidden: {display: 'none'},
 }));

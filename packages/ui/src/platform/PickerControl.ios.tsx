@@ -7,7 +7,7 @@ import {t} from '../i18n';
 import {Button} from '../molecules/Button';
 import {Sheet} from '../organisms/Sheet';
 import {usePalette} from '../theme/theme';
-import {choiceStyles, type PickerControlProps} from './pickerChoice';
+import {pickerStyles, type PickerControlProps} from './pickerShared';
 
 // On iOS the picker is a tall wheel, so it waits in a sheet.
 export function PickerControl({
@@ -27,7 +27,7 @@ export function PickerControl({
         aria-label={label}
         aria-valuetext={shown}
         onPress={() => setOpen(true)}
-        style={[style, choiceStyles.face]}>
+        style={[style, pickerStyles.face]}>
         <Text tone={value ? undefined : 'muted'}>{shown}</Text>
         <Icon name="down" />
       </Touchable>

@@ -2,7 +2,7 @@ import {Picker} from '@react-native-picker/picker';
 import {Platform, StyleSheet, View} from 'react-native';
 import {Icon} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
-import {choiceStyles, type PickerControlProps} from './pickerChoice';
+import {pickerStyles, type PickerControlProps} from './pickerShared';
 
 // The system's picker lies unseen over our own text, which can wrap and follows the theme.
 export function PickerControl({
@@ -14,7 +14,7 @@ export function PickerControl({
   style,
 }: PickerControlProps) {
   return (
-    <View style={[style, choiceStyles.face]}>
+    <View style={[style, pickerStyles.face]}>
       <Text aria-hidden tone={value ? undefined : 'muted'}>
         {shown}
       </Text>

@@ -1,4 +1,4 @@
-import {useAppSelector, useAttempt, useSession} from '@companion/core';
+import {useAppSelector, useAsyncAction, useSession} from '@companion/core';
 import {Button, ConfirmSheet} from '@companion/ui';
 import {useState} from 'react';
 import {t} from '../i18n';
@@ -10,7 +10,7 @@ const inWords = (parts: string[]) =>
 
 function SignOutSheet({onClose}: {onClose(): void}) {
   const session = useSession();
-  const {busy, attempt} = useAttempt();
+  const {busy, run} = useAsyncAction();
   const work = useAppSelector(state =>
     inWords(
       session.modules.flatMap(({selectUnsent}) => selectUnsent?.(state) ?? []),
@@ -22,7 +22,7 @@ function SignOutSheet({onClose}: {onClose(): void}) {
       message={work ? t('signOut.unsent', {work}) : t('signOut.message')}
       confirmLabel={t(work ? 'signOut.confirmLoss' : 'signOut.action')}
       busy={busy}
-      onConfirm={() => attempt(() => session.signOut())}
+      onConfirm={() => run(() => session.signOut())}
       onClose={onClose}
     />
   );

@@ -1,11 +1,11 @@
 import {
   describeFailure,
-  useAttempt,
+  useAsyncAction,
   useServices,
   useSession,
   useSessionState,
 } from '@companion/core';
-import {Button, Notice, Page, Placard, Screen} from '@companion/ui';
+import {Button, Notice, Page, EmptyState, Screen} from '@companion/ui';
 import {SignOutButton} from '../components/SignOutButton';
 import {t} from '../i18n';
 
@@ -13,7 +13,7 @@ export function BlockedScreen() {
   const session = useSession();
   const state = useSessionState();
   const {companyName} = useServices();
-  const {busy, failure, attempt} = useAttempt();
+  const {busy, failure, run} = useAsyncAction();
   const block = state.phase === 'signedIn' && state.block;
   if (!block) {
     return null;
@@ -22,7 +22,7 @@ export function BlockedScreen() {
   return (
     <Screen>
       <Page centered>
-        <Placard
+        <EmptyState
           icon="lock"
           tone="danger"
           title={describeFailure({kind: block})}
@@ -43,7 +43,7 @@ export function BlockedScreen() {
           look="solid"
           label={t('blocked.tryAgain')}
           busy={busy}
-          onPress={() => attempt(() => session.retryBlocked())}
+          onPress={() => run(() => session.retryBlocked())}
         />
         <SignOutButton />
       </Page>

@@ -1,5 +1,5 @@
-import {describeFailure, useAttempt, useSession} from '@companion/core';
-import {Button, Page, Placard, Screen, TextField} from '@companion/ui';
+import {describeFailure, useAsyncAction, useSession} from '@companion/core';
+import {Button, Page, EmptyState, Screen, TextField} from '@companion/ui';
 import {useState} from 'react';
 import {t} from '../i18n';
 
@@ -7,12 +7,12 @@ const MAX_ADDRESS_LENGTH = 300;
 
 export function CompanyConnectScreen() {
   const session = useSession();
-  const {busy, failure, attempt} = useAttempt();
+  const {busy, failure, run} = useAsyncAction();
   const [code, setCode] = useState('');
   const [problem, setProblem] = useState<'empty' | 'unknown'>();
 
   const connect = () =>
-    attempt(async () => {
+    run(async () => {
       setProblem(undefined);
       if (!code.trim()) {
         setProblem('empty');
@@ -24,7 +24,7 @@ export function CompanyConnectScreen() {
   return (
     <Screen>
       <Page centered>
-        <Placard
+        <EmptyState
           icon="company"
           title={t('connect.title')}
           message={t('connect.message')}

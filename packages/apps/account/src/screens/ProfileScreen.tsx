@@ -1,7 +1,7 @@
 import {useServices, useSession} from '@companion/core';
 import {
-  Emblem,
-  Fact,
+  IconCircle,
+  DetailRow,
   HeaderPanel,
   Page,
   Panel,
@@ -21,11 +21,11 @@ export function ProfileScreen() {
       <Page>
         <Panel>
           <Row gap="m">
-            <Emblem icon="person" size={52} />
+            <IconCircle icon="person" size={52} />
             <Text variant="title">{employee.displayName}</Text>
           </Row>
-          <Fact label={t('profile.number')} value={employee.number} />
-          <Fact label={t('profile.company')} value={companyName} />
+          <DetailRow label={t('profile.number')} value={employee.number} />
+          <DetailRow label={t('profile.company')} value={companyName} />
         </Panel>
         {modules.map(
           ({name, ProfileSection}) =>

@@ -1,16 +1,16 @@
 import {
   describeFailure,
-  useAttempt,
+  useAsyncAction,
   useSession,
   useSessionState,
 } from '@companion/core';
-import {Button, Notice, Page, Placard, Screen} from '@companion/ui';
+import {Button, Notice, Page, EmptyState, Screen} from '@companion/ui';
 import {t} from '../i18n';
 
 export function SignInScreen() {
   const session = useSession();
   const state = useSessionState();
-  const {busy, failure, attempt} = useAttempt();
+  const {busy, failure, run} = useAsyncAction();
   if (state.phase !== 'signIn') {
     return null;
   }
@@ -19,7 +19,7 @@ export function SignInScreen() {
   return (
     <Screen>
       <Page centered>
-        <Placard
+        <EmptyState
           icon="lock"
           title={company.name}
           message={t('signIn.message')}
@@ -42,7 +42,7 @@ export function SignInScreen() {
           look="solid"
           label={t('signIn.action')}
           busy={busy}
-          onPress={() => attempt(() => session.signIn())}
+          onPress={() => run(() => session.signIn())}
         />
         <Button
           look="plain"

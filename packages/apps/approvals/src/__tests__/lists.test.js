@@ -366,7 +366,7 @@ describe('search', () => {
     await waitFor(() => expect(shownNumbers()).toHaveLength(8));
     const [number] = shownNumbers();
     await setOnline(false);
-    // Copies that nothing holds leave memory after five minutes, which here is at once.
+    // Cache entries with no subscriber leave memory after five minutes, which here is at once.
     const realTimeout = setTimeout;
     global.setTimeout = (run, ms) => realTimeout(run, ms === 300_000 ? 0 : ms);
     await app.restart();

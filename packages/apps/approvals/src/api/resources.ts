@@ -39,7 +39,7 @@ async function loadAllPending(client: ErpClient) {
   };
 }
 
-/** All of Pending as one copy, so that its count and its order can be worked out on the phone. */
+/** All of Pending as one cached page, so that its count and its order can be worked out on the phone. */
 export const pendingList = defineResource<ApprovalPage>({
   name: 'pendingApprovals',
   topic: 'pendingApprovals',
@@ -64,7 +64,7 @@ export const searchResults = defineResource({
   load: (client, q: string, cursor) =>
     client.call(routes.listApprovals, {query: {q, cursor}}),
   maxAgeMs: 0,
-  passing: true,
+  persist: false,
 });
 
 export const approvalDetail = defineResource({

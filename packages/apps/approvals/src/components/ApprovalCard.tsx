@@ -1,7 +1,7 @@
 import type {ApprovalItem} from '@companion/contract';
 import {
   formatDay,
-  STATUS_LOOK,
+  STATUS_DISPLAY,
   useAppSelector,
   useNow,
   useServices,
@@ -16,19 +16,16 @@ import {openItem} from '../state/nextItem';
 import {selectDecision} from '../state/outboxSlice';
 import {selectItem} from '../state/selectors';
 import {RefusalNotice} from './RefusalNotice';
-import {standingOf} from './standing';
-import {amountOf, decidingStep, laterFate, outcomeOf} from './wording';
+import {displayStatusOf} from './displayStatus';
+import {amountOf, decidingStep, finalOutcomeOf, outcomeOf} from './format';
 
 interface ApprovalCardProps {
   row: ApprovalItem;
   /** For a list that mixes tabs. */
-  namesStatus?: boolean;
+  showStatus?: boolean;
 }
 
-export const ApprovalCard = memo(function ApprovalRow({
-  row,
-  namesStatus,
-}: ApprovalCardProps) {
+export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
   const now = useNow();
   const {employee} = useServices();
   const item = useAppSelector(state => selectItem(state, row.id) ?? row);
@@ -40,19 +37,19 @@ export const ApprovalCard = memo(function ApprovalRow({
       (!item.pdfUrl || selectCachedPdf(state, item) !== undefined),
   );
 
-  const standing = standingOf(item, decision, isSending, now);
-  const status = STATUS_LOOK[item.status];
+  const displayStatus = displayStatusOf(item, decision, isSending, now);
+  const status = STATUS_DISPLAY[item.status];
   const amount = amountOf(item);
   const outcome = outcomeOf(item, employee.displayName, now);
   const comment = decidingStep(item)?.comment;
-  const fate = laterFate(item);
+  const finalOutcome = finalOutcomeOf(item);
   const requester = (
     <IconLine icon="person" text={item.requesterName} numberOfLines={2} />
   );
 
   return (
     <>
-      <Card tone={standing.tone} onPress={() => openItem(item.id)}>
+      <Card tone={displayStatus.tone} onPress={() => openItem(item.id)}>
         <Row wrap spread>
           <Text variant="strong">{item.docNumber}</Text>
           {amount && (
@@ -66,10 +63,10 @@ export const ApprovalCard = memo(function ApprovalRow({
             ? t('typeAndSubject', {type: item.docType, subject: item.subject})
             : item.docType}
         </Text>
-        {namesStatus || standing.label !== status.label ? (
+        {showStatus || displayStatus.label !== status.label ? (
           <Row wrap spread>
             {requester}
-            <Badge {...standing} />
+            <Badge {...displayStatus} />
           </Row>
         ) : (
           requester
@@ -96,7 +93,7 @@ export const ApprovalCard = memo(function ApprovalRow({
         {comment ? (
           <IconLine icon="comment" text={comment} numberOfLines={2} />
         ) : null}
-        {fate && <IconLine {...fate} />}
+        {finalOutcome && <IconLine {...finalOutcome} />}
       </Card>
       {decision && isShownAsFailed(decision) && (
         <View style={styles.failure}>

@@ -4,7 +4,7 @@ import {
   textLength,
   type ApprovalTab,
 } from '@companion/contract';
-import {STATUS_LOOK, useAppSelector} from '@companion/core';
+import {STATUS_DISPLAY, useAppSelector} from '@companion/core';
 import {
   Chips,
   SearchField,
@@ -28,25 +28,24 @@ interface ApprovalFiltersProps {
   onSearch(query: string | undefined): void;
 }
 
-const Segments = memo(function CountedSegments({
-  tab,
-  onTab,
-}: Omit<ApprovalFiltersProps, 'onSearch'>) {
-  const counts = useAppSelector(selectTabCounts);
-  return (
-    <Chips
-      label={t('tabs')}
-      options={TABS.map(value => ({
-        value,
-        label: STATUS_LOOK[value].label,
-        tone: STATUS_LOOK[value].tone,
-        count: counts?.[value],
-      }))}
-      selected={tab}
-      onSelect={onTab}
-    />
-  );
-});
+const StatusChips = memo(
+  ({tab, onTab}: Omit<ApprovalFiltersProps, 'onSearch'>) => {
+    const counts = useAppSelector(selectTabCounts);
+    return (
+      <Chips
+        label={t('tabs')}
+        options={TABS.map(value => ({
+          value,
+          label: STATUS_DISPLAY[value].label,
+          tone: STATUS_DISPLAY[value].tone,
+          count: counts?.[value],
+        }))}
+        selected={tab}
+        onSelect={onTab}
+      />
+    );
+  },
+);
 
 /** The typed text lives here, so that a keystroke draws nothing but the field. */
 export function ApprovalFilters({tab, onTab, onSearch}: ApprovalFiltersProps) {
@@ -88,7 +87,7 @@ export function ApprovalFilters({tab, onTab, onSearch}: ApprovalFiltersProps) {
         />
       </View>
       <View style={isShort && styles.half}>
-        <Segments tab={tab} onTab={choose} />
+        <StatusChips tab={tab} onTab={choose} />
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import type {ApprovalItem} from '@companion/contract';
 import {useNow, useServices} from '@companion/core';
 import {Notice} from '@companion/ui';
 import {t} from '../i18n';
-import {outcomeOf} from './wording';
+import {outcomeOf} from './format';
 
 /** Why an item can no longer be decided, as far as the phone knows. */
 export function ClosedNotice({
@@ -23,8 +23,8 @@ export function ClosedNotice({
       : ({
           tone: 'waiting',
           message: outcome
-            ? t('detail.overtakenBy', {outcome: outcome.text})
-            : t('detail.overtaken'),
+            ? t('detail.closedElsewhereBy', {outcome: outcome.text})
+            : t('detail.closedElsewhere'),
         } as const);
   return <Notice {...look} announced={inFooter} inFooter={inFooter} />;
 }

@@ -4,13 +4,17 @@ import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
 import {isQueued} from '../state/decision';
 
-export const ACTION_LOOK = {
+export const ACTION_DISPLAY = {
   approve: {tone: 'success', icon: 'approve'},
   reject: {tone: 'danger', icon: 'reject'},
 } as const;
 
-export const offersDecision = ({item, decision, isOvertaken}: Review) =>
-  item?.status === 'pending' && !isOvertaken && !isQueued(decision);
+export const showsDecisionButtons = ({
+  item,
+  decision,
+  isClosedElsewhere,
+}: Review) =>
+  item?.status === 'pending' && !isClosedElsewhere && !isQueued(decision);
 
 interface DecisionButtonsProps {
   /** Not in a header, where on a phone they would take its whole width. */
@@ -34,7 +38,7 @@ export function DecisionButtons({
         <Button
           key={action}
           grow={grow}
-          {...ACTION_LOOK[action]}
+          {...ACTION_DISPLAY[action]}
           label={t(`action.${action}`)}
           disabled={disabled}
           onPress={() => choose(action)}

@@ -5,7 +5,7 @@ import {
   type ApprovalItem,
   type DecisionAction,
 } from '@companion/contract';
-import {describeFailure, useAppDispatch, useAttempt} from '@companion/core';
+import {describeFailure, useAppDispatch, useAsyncAction} from '@companion/core';
 import {
   Button,
   Column,
@@ -18,12 +18,12 @@ import {
 import {useState} from 'react';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
-import {keepComment, keptComment} from '../state/comments';
+import {saveComment, loadComment} from '../state/comments';
 import {decide} from '../state/outbox';
 import {ClosedNotice} from './ClosedNotice';
-import {ACTION_LOOK} from './DecisionButtons';
+import {ACTION_DISPLAY} from './DecisionButtons';
 import {ChangedNotice} from './ReviewNotices';
-import {amountOf} from './wording';
+import {amountOf} from './format';
 
 interface DecisionSheetProps {
   item: ApprovalItem;
@@ -36,23 +36,23 @@ interface DecisionSheetProps {
 
 export function DecisionSheet({
   item,
-  review: {canDecide, hasChanged, isOvertaken, openLatest},
+  review: {canDecide, hasChanged, isClosedElsewhere, openLatest},
   action,
   onQueued,
   onClose,
 }: DecisionSheetProps) {
   const dispatch = useAppDispatch();
-  const {failure, attempt} = useAttempt();
-  const [comment, setComment] = useState(() => dispatch(keptComment(item.id)));
+  const {failure, run} = useAsyncAction();
+  const [comment, setComment] = useState(() => dispatch(loadComment(item.id)));
   const problem = commentProblem(action, comment);
   const length = textLength(comment);
 
   const type = (text: string) => {
     setComment(text);
-    dispatch(keepComment(item.id, text));
+    dispatch(saveComment(item.id, text));
   };
   const confirm = () =>
-    attempt(() => dispatch(decide(item, action, comment, onQueued)));
+    run(() => dispatch(decide(item, action, comment, onQueued)));
   const openNewVersion = () => {
     openLatest();
     onClose();
@@ -64,14 +64,14 @@ export function DecisionSheet({
       onClose={onClose}
       footer={
         <Button
-          {...ACTION_LOOK[action]}
+          {...ACTION_DISPLAY[action]}
           label={t(`sheet.confirm.${action}`)}
           disabled={problem !== undefined || !canDecide}
           onPress={confirm}
         />
       }>
       {hasChanged && <ChangedNotice onOpen={openNewVersion} />}
-      {isOvertaken && <ClosedNotice item={item} />}
+      {isClosedElsewhere && <ClosedNotice item={item} />}
       {failure && (
         <Notice announced tone="danger" message={describeFailure(failure)} />
       )}

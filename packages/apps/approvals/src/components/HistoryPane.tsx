@@ -2,41 +2,43 @@ import type {ApprovalItem} from '@companion/contract';
 import {
   ResourceList,
   rowsOf,
-  STATUS_LOOK,
+  STATUS_DISPLAY,
   useResource,
   type ResourceView,
 } from '@companion/core';
-import {Placard} from '@companion/ui';
+import {EmptyState} from '@companion/ui';
 import {memo, useMemo} from 'react';
 import {historyList, type HistoryTab} from '../api/resources';
 import {t} from '../i18n';
 import {idOf, renderCard} from './ApprovalCard';
 
-const History = memo(function HistoryList({
-  tab,
-  view,
-}: {
-  tab: HistoryTab;
-  view: ResourceView<{items: ApprovalItem[]}>;
-}) {
-  const rows = useMemo(() => rowsOf(view.pages), [view.pages]);
-  return (
-    <ResourceList
-      view={view}
-      rows={rows}
-      keyExtractor={idOf}
-      renderItem={renderCard}
-      empty={
-        <Placard
-          icon={STATUS_LOOK[tab].icon}
-          tone="neutral"
-          title={t(`empty.${tab}`)}
-          message={t('empty.historyHint')}
-        />
-      }
-    />
-  );
-});
+const HistoryList = memo(
+  ({
+    tab,
+    view,
+  }: {
+    tab: HistoryTab;
+    view: ResourceView<{items: ApprovalItem[]}>;
+  }) => {
+    const rows = useMemo(() => rowsOf(view.pages), [view.pages]);
+    return (
+      <ResourceList
+        view={view}
+        rows={rows}
+        keyExtractor={idOf}
+        renderItem={renderCard}
+        empty={
+          <EmptyState
+            icon={STATUS_DISPLAY[tab].icon}
+            tone="neutral"
+            title={t(`empty.${tab}`)}
+            message={t('empty.historyHint')}
+          />
+        }
+      />
+    );
+  },
+);
 
 /** Being shown or hidden draws no row again. */
 export function HistoryPane({
@@ -47,7 +49,7 @@ export function HistoryPane({
   isShown: boolean;
 }) {
   return (
-    <History
+    <HistoryList
       tab={tab}
       view={useResource(historyList, tab, {active: isShown})}
     />

@@ -5,7 +5,7 @@ import {
   Button,
   Column,
   Divider,
-  Fact,
+  DetailRow,
   Panel,
   Row,
   Text,
@@ -48,17 +48,13 @@ function Lines({item: {lines, currency}}: {item: ApprovalItem}) {
 }
 
 /** The whole document as text, so that it can be reviewed without the PDF. */
-export const ItemSections = memo(function Sections({
-  item,
-}: {
-  item: ApprovalItem;
-}) {
+export const ItemSections = memo(({item}: {item: ApprovalItem}) => {
   return (
     <>
       {item.fields.length > 0 && (
         <Panel title={t('detail.fields')}>
           {item.fields.map((field, index) => (
-            <Fact key={index} {...field} />
+            <DetailRow key={index} {...field} />
           ))}
         </Panel>
       )}

@@ -5,8 +5,8 @@ import type {PropsWithChildren} from 'react';
 import {t} from '../i18n';
 import type {Decision} from '../state/decision';
 import {isOverdue} from '../state/selectors';
-import {standingOf} from './standing';
-import {amountOf, laterFate, outcomeOf} from './wording';
+import {displayStatusOf} from './displayStatus';
+import {amountOf, finalOutcomeOf, outcomeOf} from './format';
 
 export function ItemSummary({
   item,
@@ -16,17 +16,17 @@ export function ItemSummary({
   const now = useNow();
   const {employee} = useServices();
   const isSending = useAppSelector(state => state.outbox.sending === item.id);
-  const standing = standingOf(item, decision, isSending, now);
+  const displayStatus = displayStatusOf(item, decision, isSending, now);
   const outcome = outcomeOf(item, employee.displayName, now);
-  const fate = laterFate(item);
+  const finalOutcome = finalOutcomeOf(item);
   return (
-    <Panel tone={standing.tone}>
+    <Panel tone={displayStatus.tone}>
       <Column gap="xs">
         <Row wrap spread>
           <Text variant="label" tone="muted">
             {item.docType}
           </Text>
-          <Badge {...standing} />
+          <Badge {...displayStatus} />
         </Row>
         {item.amount && (
           <Text
@@ -55,7 +55,7 @@ export function ItemSummary({
           />
         )}
         {outcome && <IconLine {...outcome} />}
-        {fate && <IconLine {...fate} />}
+        {finalOutcome && <IconLine {...finalOutcome} />}
       </Column>
       {children}
     </Panel>

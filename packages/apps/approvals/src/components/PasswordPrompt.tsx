@@ -1,4 +1,4 @@
-import {Button, Page, Placard, TextField} from '@companion/ui';
+import {Button, Page, EmptyState, TextField} from '@companion/ui';
 import {useState} from 'react';
 import {t} from '../i18n';
 
@@ -13,7 +13,7 @@ export function PasswordPrompt({
   const submit = () => password && onSubmit(password);
   return (
     <Page centered>
-      <Placard icon="lock" title={t('pdf.locked')} />
+      <EmptyState icon="lock" title={t('pdf.locked')} />
       <TextField
         secureTextEntry
         label={t('pdf.password')}

@@ -1,7 +1,7 @@
 import type {ApprovalItem} from '@companion/contract';
 import {
   describeFailure,
-  Freshness,
+  StaleDataNotice,
   PdfView,
   useAppDispatch,
   useAppSelector,
@@ -11,7 +11,7 @@ import {
 import {
   Button,
   Page,
-  Placard,
+  EmptyState,
   ProgressBar,
   space,
   Spinner,
@@ -38,9 +38,9 @@ interface ProblemProps {
 function PdfProblem({title, message, onRetry}: ProblemProps) {
   return (
     <Page centered>
-      <Placard icon="pdf" tone="waiting" title={title} message={message}>
+      <EmptyState icon="pdf" tone="waiting" title={title} message={message}>
         {onRetry && <Button label={t('retry')} onPress={onRetry} />}
-      </Placard>
+      </EmptyState>
     </Page>
   );
 }
@@ -143,7 +143,7 @@ export function PdfReader({
       <ScrollView
         style={styles.notices}
         contentContainerStyle={styles.noticeList}>
-        {fetchedAt !== undefined && <Freshness fetchedAt={fetchedAt} />}
+        {fetchedAt !== undefined && <StaleDataNotice fetchedAt={fetchedAt} />}
         {children}
       </ScrollView>
       {path ? (
@@ -157,11 +157,11 @@ export function PdfReader({
       ) : (
         <Page centered>
           {progress ? (
-            <Placard
+            <EmptyState
               icon="pdf"
               title={t('pdf.progress', {percent: Math.round(progress * 100)})}>
               <ProgressBar label={t('pdf.downloading')} fraction={progress} />
-            </Placard>
+            </EmptyState>
           ) : (
             <Spinner label={t('pdf.downloading')} />
           )}

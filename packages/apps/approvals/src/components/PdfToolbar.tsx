@@ -1,5 +1,5 @@
 import {readNumber} from '@companion/contract';
-import {MAX_ZOOM, MIN_ZOOM, withinZoomRange} from '@companion/core';
+import {MAX_ZOOM, MIN_ZOOM, clampZoom} from '@companion/core';
 import {
   Button,
   IconButton,
@@ -106,13 +106,13 @@ export function PdfToolbar({
         icon="minus"
         label={t('pdf.zoomOut')}
         disabled={zoom <= MIN_ZOOM}
-        onPress={() => onZoom(withinZoomRange(zoom - ZOOM_STEP))}
+        onPress={() => onZoom(clampZoom(zoom - ZOOM_STEP))}
       />
       <IconButton
         icon="plus"
         label={t('pdf.zoomIn')}
         disabled={zoom >= MAX_ZOOM}
-        onPress={() => onZoom(withinZoomRange(zoom + ZOOM_STEP))}
+        onPress={() => onZoom(clampZoom(zoom + ZOOM_STEP))}
       />
       {isJumping && (
         <JumpSheet

@@ -4,7 +4,7 @@ import {
   useNow,
   useResource,
 } from '@companion/core';
-import {Placard} from '@companion/ui';
+import {EmptyState} from '@companion/ui';
 import {memo} from 'react';
 import {pendingList} from '../api/resources';
 import {t} from '../i18n';
@@ -12,7 +12,7 @@ import {selectPendingRows} from '../state/selectors';
 import {idOf, renderCard} from './ApprovalCard';
 import {useOutboxNotices} from './useOutboxNotices';
 
-export const PendingPane = memo(function PendingList() {
+export const PendingPane = memo(() => {
   const view = useResource(pendingList, undefined);
   const now = useNow();
   const rows = useAppSelector(state => selectPendingRows(state, now));
@@ -25,7 +25,7 @@ export const PendingPane = memo(function PendingList() {
       keyExtractor={idOf}
       renderItem={renderCard}
       empty={
-        <Placard
+        <EmptyState
           icon="approve"
           tone="success"
           title={t('empty.pending')}

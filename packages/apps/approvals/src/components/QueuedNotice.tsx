@@ -2,7 +2,7 @@ import {
   describeFailure,
   useAppDispatch,
   useAppSelector,
-  useAttempt,
+  useAsyncAction,
   useIsConnected,
 } from '@companion/core';
 import {Notice, Text} from '@companion/ui';
@@ -17,10 +17,10 @@ export function QueuedNotice({
   decision: Decision;
 }) {
   const dispatch = useAppDispatch();
-  const {failure, attempt} = useAttempt();
+  const {failure, run} = useAsyncAction();
   const isOnline = useIsConnected();
-  const holdup = useAppSelector(state => state.outbox.holdup);
-  const problem = failure ?? (isOnline ? holdup : undefined);
+  const sendError = useAppSelector(state => state.outbox.sendError);
+  const problem = failure ?? (isOnline ? sendError : undefined);
   const details = [
     problem && describeFailure(problem),
     comment && t('yourComment', {comment}),
@@ -34,7 +34,7 @@ export function QueuedNotice({
           ? undefined
           : {
               label: t('queued.cancel'),
-              onPress: () => attempt(() => dispatch(cancelDecision(itemId))),
+              onPress: () => run(() => dispatch(cancelDecision(itemId))),
             }
       }>
       {details.length > 0 &&

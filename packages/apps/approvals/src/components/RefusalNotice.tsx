@@ -1,10 +1,10 @@
-import {useAppDispatch, useAppSelector, useAttempt} from '@companion/core';
+import {useAppDispatch, useAppSelector, useAsyncAction} from '@companion/core';
 import {Notice, Text} from '@companion/ui';
 import {t} from '../i18n';
 import type {Decision} from '../state/decision';
 import {dismissFailure} from '../state/outbox';
 import {selectOpenIds} from '../state/selectors';
-import {describeRefusal} from './wording';
+import {describeRefusal} from './format';
 
 /** Why a decision was not applied, and what to do about it. */
 export function RefusalNotice({
@@ -13,7 +13,7 @@ export function RefusalNotice({
   decision: Decision;
 }) {
   const dispatch = useAppDispatch();
-  const {attempt} = useAttempt();
+  const {run} = useAsyncAction();
   const isOpen = useAppSelector(state => selectOpenIds(state).has(itemId));
   if (!refusal) {
     return null;
@@ -26,7 +26,7 @@ export function RefusalNotice({
       message={describeRefusal(refusal)}
       action={{
         label: t('refusal.dismiss'),
-        onPress: () => attempt(() => dispatch(dismissFailure(itemId))),
+        onPress: () => run(() => dispatch(dismissFailure(itemId))),
       }}>
       <Text variant="small" tone="danger">
         {t(canRedo ? `refusal.redo.${action}` : `refusal.notApplied.${action}`)}

@@ -19,12 +19,13 @@ export function ChangedNotice({onOpen}: {onOpen(): void}) {
 
 /** Whatever stands between the user and deciding an item. */
 export function ReviewNotices({
-  review: {item, decision, hasChanged, isOvertaken, openLatest},
+  review: {item, decision, hasChanged, isClosedElsewhere, openLatest},
 }: {
   review: Review;
 }) {
   const failed = decision && isShownAsFailed(decision) ? decision : undefined;
-  const isSaidAlready = isOvertaken || failed?.refusal?.cause === 'withdrawn';
+  const isSaidAlready =
+    isClosedElsewhere || failed?.refusal?.cause === 'withdrawn';
   return (
     <>
       {hasChanged && <ChangedNotice onOpen={openLatest} />}

@@ -6,9 +6,9 @@ import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
 import {ClosedNotice} from './ClosedNotice';
-import {DecisionButtons, offersDecision} from './DecisionButtons';
+import {DecisionButtons, showsDecisionButtons} from './DecisionButtons';
 import {DecisionSheet} from './DecisionSheet';
-import {toastQueued} from './toasts';
+import {showQueuedToast} from './toasts';
 
 interface ReviewScreenProps {
   review: Review;
@@ -27,7 +27,7 @@ export function ReviewScreen({
   const {item} = review;
   // In landscape, a footer would leave too little of the page.
   const isShort = useShortWindow();
-  const buttons = offersDecision(review) && (
+  const buttons = showsDecisionButtons(review) && (
     <DecisionButtons
       grow={!isShort}
       disabled={!review.canDecide}
@@ -36,7 +36,7 @@ export function ReviewScreen({
   );
 
   // In the buttons' place, so that it is seen however far the page is scrolled.
-  const closed = item && review.isOvertaken && (
+  const closed = item && review.isClosedElsewhere && (
     <ClosedNotice inFooter item={item} />
   );
 
@@ -45,7 +45,7 @@ export function ReviewScreen({
     navigation.dispatch(StackActions.popToTop());
     if (item && action) {
       // Once the list is drawn.
-      setTimeout(() => dispatch(toastQueued(item, action)));
+      setTimeout(() => dispatch(showQueuedToast(item, action)));
     }
   };
 

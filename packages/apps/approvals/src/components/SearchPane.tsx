@@ -8,32 +8,32 @@ import {
   useResource,
   type AppThunk,
 } from '@companion/core';
-import {Notice, Placard, Text, useAnnouncement} from '@companion/ui';
+import {Notice, EmptyState, Text, useAnnouncement} from '@companion/ui';
 import {memo, useMemo} from 'react';
 import {approvalDetail, searchResults} from '../api/resources';
 import {t} from '../i18n';
-import {selectPendingRows, selectSightings} from '../state/selectors';
+import {selectPendingRows, selectLatestItems} from '../state/selectors';
 import {ApprovalCard, idOf} from './ApprovalCard';
 
 const renderMatch = ({item}: {item: ApprovalItem}) => (
-  <ApprovalCard row={item} namesStatus />
+  <ApprovalCard row={item} showStatus />
 );
 
 /** Matches among what is in memory, and if asked among everything in storage too. */
-const searchPhone =
+const searchCache =
   (query: string, inStorage: boolean): AppThunk<ApprovalItem[]> =>
   (dispatch, getState) => {
-    const items = [...selectSightings(getState()).values()].map(
+    const items = [...selectLatestItems(getState()).values()].map(
       ({item}) => item,
     );
     if (inStorage) {
       items.push(
-        ...dispatch(approvalDetail.knownArgs()).flatMap(
+        ...dispatch(approvalDetail.cachedArgs()).flatMap(
           id => dispatch(approvalDetail.peekValue(id)) ?? [],
         ),
       );
     }
-    // An old copy still reads as pending after its item was settled on the desktop.
+    // An old cache entry still reads as pending after its item was settled on the desktop.
     const listed = new Set(selectPendingRows(getState(), 0).map(idOf));
     return uniqueById(items)
       .filter(({id, status}) => status !== 'pending' || listed.has(id))
@@ -44,18 +44,14 @@ const searchPhone =
   };
 
 /** The phone's own matches show at once, and the ERP's replace them. */
-export const SearchPane = memo(function SearchResults({
-  query,
-}: {
-  query: string;
-}) {
+export const SearchPane = memo(({query}: {query: string}) => {
   const dispatch = useAppDispatch();
   const view = useResource(searchResults, query);
   const {pages, value, failure, refresh} = view;
-  const isPhoneOnly = !pages && failure !== undefined;
+  const isCacheOnly = !pages && failure !== undefined;
   const rows = useMemo(
-    () => (pages ? rowsOf(pages) : dispatch(searchPhone(query, isPhoneOnly))),
-    [dispatch, pages, query, isPhoneOnly],
+    () => (pages ? rowsOf(pages) : dispatch(searchCache(query, isCacheOnly))),
+    [dispatch, pages, query, isCacheOnly],
   );
   const summary =
     value &&
@@ -69,11 +65,11 @@ export const SearchPane = memo(function SearchResults({
     <ResourceList
       view={view}
       rows={rows}
-      standsAlone={isPhoneOnly}
+      rowsAreComplete={isCacheOnly}
       keyExtractor={idOf}
       renderItem={renderMatch}
       empty={
-        <Placard
+        <EmptyState
           icon="search"
           tone="neutral"
           title={t('search.none', {query})}
@@ -81,7 +77,7 @@ export const SearchPane = memo(function SearchResults({
         />
       }
       notices={
-        isPhoneOnly ? (
+        isCacheOnly ? (
           <Notice
             announced
             tone="neutral"

@@ -4,27 +4,27 @@ import {showToast} from '@companion/ui';
 import {t} from '../i18n';
 import type {Decision} from '../state/decision';
 import {nextAfter, openItem} from '../state/nextItem';
-import {describeRefusal} from './wording';
+import {describeRefusal} from './format';
 
-let offered: string | undefined;
+let nextItemId: string | undefined;
 
-const offerOf = (id: string | undefined) =>
+const nextItemAction = (id: string | undefined) =>
   id ? {label: t('toast.next'), onPress: () => openItem(id)} : undefined;
 
-export const toastQueued =
+export const showQueuedToast =
   ({id, docNumber}: ApprovalItem, action: DecisionAction): AppThunk =>
   dispatch => {
-    offered = dispatch(nextAfter(id));
+    nextItemId = dispatch(nextAfter(id));
     const state = connectivity.current().online ? 'sending' : 'queued';
     showToast({
       tone: 'primary',
       icon: 'send',
       message: t(`toast.${state}.${action}`, {number: docNumber}),
-      action: offerOf(offered),
+      action: nextItemAction(nextItemId),
     });
   };
 
-const toastAnswers =
+const showResultToast =
   (answered: Decision[]): AppThunk =>
   dispatch => {
     const failed = answered.filter(({refusal}) => refusal);
@@ -53,17 +53,19 @@ const toastAnswers =
           total > 1
             ? t('toast.allSent', {total})
             : t(`toast.done.${action}`, {number}),
-        action: isOnList ? offerOf(dispatch(nextAfter(offered))) : undefined,
+        action: isOnList
+          ? nextItemAction(dispatch(nextAfter(nextItemId)))
+          : undefined,
       });
     }
   };
 
 /** Tells the user, and their screen reader, how decisions ended. Those sent together share a toast, so no success hides a failure. */
-export const toastOutcomes =
+export const startDecisionToasts =
   (): AppThunk =>
   (dispatch, _, {watch}) =>
     watch(
       state => state.outbox.lastAnswered,
       (answered = []) =>
-        appNavigation.isReady() && dispatch(toastAnswers(answered)),
+        appNavigation.isReady() && dispatch(showResultToast(answered)),
     );

@@ -2,7 +2,7 @@ import {
   describeFailure,
   useAppDispatch,
   useAppSelector,
-  useAttempt,
+  useAsyncAction,
   useIsConnected,
 } from '@companion/core';
 import {Notice} from '@companion/ui';
@@ -15,28 +15,30 @@ import {sender} from '../state/sender';
 /** What goes above the Pending list while the outbox needs explaining. Undefined otherwise. */
 export function useOutboxNotices() {
   const dispatch = useAppDispatch();
-  const {failure, attempt} = useAttempt();
+  const {failure, run} = useAsyncAction();
   const isOnline = useIsConnected();
   const unreadable = useAppSelector(state => state.outbox.unreadable);
-  const holdup = useAppSelector(state =>
-    isOnline && selectQueuedCount(state) > 0 ? state.outbox.holdup : undefined,
+  const sendError = useAppSelector(state =>
+    isOnline && selectQueuedCount(state) > 0
+      ? state.outbox.sendError
+      : undefined,
   );
-  const stranded = useAppSelector(state =>
+  const offlineCount = useAppSelector(state =>
     isOnline ? 0 : selectQueuedCount(state),
   );
   const hasOpen = useAppSelector(state => selectOpenCount(state) > 0);
   // Queued rows keep their places, so a long run of them pushes the open ones out of sight.
-  const isBacklog = stranded > 1;
-  if (!holdup && !isBacklog && unreadable === 0) {
+  const isBacklog = offlineCount > 1;
+  if (!sendError && !isBacklog && unreadable === 0) {
     return undefined;
   }
 
   return (
     <>
-      {holdup && (
+      {sendError && (
         <Notice
           icon="send"
-          message={t('queued.holdup', {reason: describeFailure(holdup)})}
+          message={t('queued.sendError', {reason: describeFailure(sendError)})}
           action={{
             label: t('queued.sendNow'),
             onPress: () => dispatch(sender).flush(),
@@ -46,7 +48,7 @@ export function useOutboxNotices() {
       {isBacklog && (
         <Notice
           icon="send"
-          message={t('queued.backlog', {total: stranded})}
+          message={t('queued.backlog', {total: offlineCount})}
           action={
             hasOpen
               ? {
@@ -67,7 +69,7 @@ export function useOutboxNotices() {
           }
           action={{
             label: t('refusal.dismiss'),
-            onPress: () => attempt(() => dispatch(discardUnreadable())),
+            onPress: () => run(() => dispatch(discardUnreadable())),
           }}
         />
       )}

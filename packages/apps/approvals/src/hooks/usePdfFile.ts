@@ -8,7 +8,7 @@ import {
 } from '@companion/core';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {downloads} from '../pdfs/downloads';
-import {forgetPdfs} from '../pdfs/pdfCache';
+import {removePdfs} from '../pdfs/pdfCache';
 import {pdfKey} from '../pdfs/pdfIndexSlice';
 
 interface PdfFile {
@@ -51,7 +51,7 @@ export function usePdfFile(item: ApprovalItem) {
 
   async function fetchAgain() {
     // Offline, even a file that would not open is worth more than none.
-    await dispatch(forgetPdfs(isOnline ? [pdfKey(item)] : []));
+    await dispatch(removePdfs(isOnline ? [pdfKey(item)] : []));
     await open();
   }
 

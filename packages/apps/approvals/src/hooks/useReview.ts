@@ -7,7 +7,7 @@ import {
   selectCanDecide,
   selectHasLeftPending,
   selectItem,
-  selectSightings,
+  selectLatestItems,
 } from '../state/selectors';
 
 /** An item as one screen shows it: the version first shown stays until the user opens a newer one. */
@@ -16,7 +16,7 @@ export function useReview(id: string) {
   const view = useResource(approvalDetail, id);
   const stored = view.pages?.[0];
   const latest = useAppSelector(state =>
-    stored && stored.askedAt > (selectSightings(state).get(id)?.at ?? -1)
+    stored && stored.askedAt > (selectLatestItems(state).get(id)?.at ?? -1)
       ? stored.value
       : selectItem(state, id),
   );
@@ -46,7 +46,7 @@ export function useReview(id: string) {
   );
   useEffect(() => {
     if (hasLeft) {
-      void dispatch(approvalDetail.freshen(id, {force: true}));
+      void dispatch(approvalDetail.refetchIfStale(id, {force: true}));
     }
   }, [dispatch, id, hasLeft]);
 
@@ -57,7 +57,7 @@ export function useReview(id: string) {
     hasChanged,
     canDecide,
     /** Withdrawn or decided, and not from this screen. */
-    isOvertaken:
+    isClosedElsewhere:
       !isQueued(decision) &&
       (hasLeft || (wasOpen && item?.status !== 'pending')),
     openLatest: () => setReviewed(latest),

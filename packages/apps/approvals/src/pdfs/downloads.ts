@@ -6,8 +6,8 @@ import {
   files,
   pause,
   perSession,
-  waitAskedBy,
-  withRoom,
+  remainingRetryAfter,
+  retryIfDiskFull,
   type Failure,
 } from '@companion/core';
 import {selectOpenIds, selectPendingRows} from '../state/selectors';
@@ -15,7 +15,7 @@ import {bytesIn, CACHE_BYTES} from './eviction';
 import {fetchPdf} from './fetchPdf';
 import {
   cachePdf,
-  forgetPdfs,
+  removePdfs,
   freePdfSpace,
   pathOf,
   reconcilePdfs,
@@ -42,13 +42,13 @@ export const downloads = perSession((dispatch, getState, services) => {
   const {client, owner, lifetime, isBlocked} = services;
   const reconciled = dispatch(reconcilePdfs()).catch(() => {});
   // Asking again on every refresh would not help, and could cost 25 MB each time.
-  const hopeless = new Set<string>();
+  const permanentlyFailed = new Set<string>();
   // One bad answer may be the network's doing, such as half a file or a login page.
   const badOnce = new Set<string>();
   // A file that failed goes behind the others next time.
   const failedBefore = new Set<string>();
   let current: Download | undefined;
-  let isFetchingAhead = false;
+  let isPrefetching = false;
   let lastBusy: Failure | undefined;
 
   function begin(item: ApprovalItem) {
@@ -60,9 +60,11 @@ export const downloads = perSession((dispatch, getState, services) => {
         download.onProgress?.(fraction),
       );
       // Only a file that somebody is waiting for is worth deleting others for.
-      const makeRoom = async () =>
+      const freeDiskSpace = async () =>
         download.onProgress && dispatch(freePdfSpace(bytes.byteLength));
-      await withRoom({makeRoom}, () => dispatch(cachePdf(key, bytes)));
+      await retryIfDiskFull({freeDiskSpace}, () =>
+        dispatch(cachePdf(key, bytes)),
+      );
     }
     const download: Download = {
       key,
@@ -92,7 +94,7 @@ export const downloads = perSession((dispatch, getState, services) => {
     if (cached && (await files.size(path)) === cached.bytes) {
       return path;
     }
-    await dispatch(forgetPdfs(cached ? [key] : []));
+    await dispatch(removePdfs(cached ? [key] : []));
     const download =
       current?.key === key && !current.controller.signal.aborted
         ? current
@@ -111,7 +113,7 @@ export const downloads = perSession((dispatch, getState, services) => {
       selectOpenIds(state).has(item.id) &&
       !selectCachedPdf(state, item) &&
       !tried.has(pdfKey(item)) &&
-      !hopeless.has(pdfKey(item)) &&
+      !permanentlyFailed.has(pdfKey(item)) &&
       (item.pdfBytes ?? MAX_PDF_BYTES) <= room;
     const rows =
       isUnmetered() && !lifetime.aborted && !isBlocked()
@@ -124,11 +126,11 @@ export const downloads = perSession((dispatch, getState, services) => {
   }
 
   /** Goes down the Pending list once, on an unmetered connection, unless the ERP keeps failing. */
-  async function fetchAhead() {
-    if (isFetchingAhead) {
+  async function prefetch() {
+    if (isPrefetching) {
       return;
     }
-    isFetchingAhead = true;
+    isPrefetching = true;
     await reconciled;
     const tried = new Set<string>();
     let failuresInARow = 0;
@@ -137,7 +139,7 @@ export const downloads = perSession((dispatch, getState, services) => {
         await current.done.catch(() => {});
         continue;
       }
-      const wait = waitAskedBy(lastBusy);
+      const wait = remainingRetryAfter(lastBusy);
       if (wait) {
         await pause(wait, lifetime);
         continue;
@@ -159,7 +161,7 @@ export const downloads = perSession((dispatch, getState, services) => {
         kind === 'untrusted' ||
         (isBad && badOnce.has(key))
       ) {
-        hopeless.add(key);
+        permanentlyFailed.add(key);
       } else {
         failedBefore.add(key);
         if (isBad) {
@@ -173,7 +175,7 @@ export const downloads = perSession((dispatch, getState, services) => {
         }
       }
     }
-    isFetchingAhead = false;
+    isPrefetching = false;
   }
 
   const stopWatching = connectivity.subscribe(() => {
@@ -183,5 +185,5 @@ export const downloads = perSession((dispatch, getState, services) => {
   });
   lifetime.addEventListener('abort', stopWatching);
 
-  return {open, fetchAhead};
+  return {open, prefetch};
 });

@@ -8,7 +8,7 @@ import {
   type AppThunk,
   type RootState,
 } from '@companion/core';
-import {selectPendingCopy} from '../state/selectors';
+import {selectPendingPage} from '../state/selectors';
 import {bytesIn, CACHE_BYTES, keysToEvict} from './eviction';
 import {
   pdfIndexSchema,
@@ -26,7 +26,7 @@ export const pathOf = (owner: string, key: string) =>
   `${folderOf(owner)}/${fileNameOf(key)}`;
 
 export const selectPendingKeys = (state: RootState) =>
-  selectPendingCopy(state)?.value.items.map(pdfKey) ?? [];
+  selectPendingPage(state)?.value.items.map(pdfKey) ?? [];
 
 const nextUse = (index: PdfIndex) =>
   Math.max(0, ...Object.values(index).map(({used}) => used)) + 1;
@@ -49,7 +49,7 @@ export const loadPdfIndex =
     );
   };
 
-export const forgetPdfs =
+export const removePdfs =
   (keys: string[]): AppThunk<Promise<void>> =>
   async (dispatch, _, {owner}) => {
     if (keys.length > 0) {
@@ -69,7 +69,7 @@ const shrinkTo =
   (maxBytes: number): AppThunk<Promise<void>> =>
   (dispatch, getState) =>
     dispatch(
-      forgetPdfs(
+      removePdfs(
         keysToEvict(
           getState().pdfIndex,
           new Set(selectPendingKeys(getState())),
@@ -123,7 +123,7 @@ export const reconcilePdfs =
     if (keys.length !== onDisk.size) {
       // What is left in the set afterwards has no entry.
       await dispatch(
-        forgetPdfs(keys.filter(key => !onDisk.delete(fileNameOf(key)))),
+        removePdfs(keys.filter(key => !onDisk.delete(fileNameOf(key)))),
       );
       await Promise.all(
         [...onDisk].map(name => files.remove(`${folderOf(owner)}/${name}`)),

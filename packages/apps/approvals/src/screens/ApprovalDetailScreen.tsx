@@ -1,6 +1,6 @@
 import {
-  Freshness,
-  Loading,
+  StaleDataNotice,
+  LoadingOrError,
   useAppSelector,
   type ScreenProps,
 } from '@companion/core';
@@ -11,13 +11,13 @@ import {ReviewNotices} from '../components/ReviewNotices';
 import {ReviewScreen} from '../components/ReviewScreen';
 import {useReview} from '../hooks/useReview';
 import {t} from '../i18n';
-import {selectSightings} from '../state/selectors';
+import {selectLatestItems} from '../state/selectors';
 
 function ApprovalDetail({id, onViewPdf}: {id: string; onViewPdf(): void}) {
   const review = useReview(id);
   const {view, item, decision, hasChanged} = review;
   const fetchedAt = useAppSelector(
-    state => selectSightings(state).get(id)?.fetchedAt,
+    state => selectLatestItems(state).get(id)?.fetchedAt,
   );
   return (
     <ReviewScreen review={review}>
@@ -25,7 +25,7 @@ function ApprovalDetail({id, onViewPdf}: {id: string; onViewPdf(): void}) {
         {item ? (
           <>
             {fetchedAt !== undefined && (
-              <Freshness
+              <StaleDataNotice
                 fetchedAt={fetchedAt}
                 failure={view.failure}
                 onRetry={view.refresh}
@@ -45,7 +45,7 @@ function ApprovalDetail({id, onViewPdf}: {id: string; onViewPdf(): void}) {
             <ItemSections item={item} />
           </>
         ) : (
-          <Loading {...view} />
+          <LoadingOrError {...view} />
         )}
       </Page>
     </ReviewScreen>

@@ -1,13 +1,13 @@
 import {
   describeFailure,
   failureOf,
-  Loading,
+  LoadingOrError,
   sharePdf,
   useAppSelector,
   useServices,
   type ScreenProps,
 } from '@companion/core';
-import {IconButton, Page, Placard, showToast} from '@companion/ui';
+import {IconButton, Page, EmptyState, showToast} from '@companion/ui';
 import {PdfReader} from '../components/PdfReader';
 import {ReviewNotices} from '../components/ReviewNotices';
 import {ReviewScreen} from '../components/ReviewScreen';
@@ -48,9 +48,9 @@ export function PdfViewerScreen({route}: ScreenProps<'PdfViewer'>) {
       ) : (
         <Page centered>
           {item ? (
-            <Placard icon="pdf" tone="neutral" title={t('pdf.none')} />
+            <EmptyState icon="pdf" tone="neutral" title={t('pdf.none')} />
           ) : (
-            <Loading {...view} />
+            <LoadingOrError {...view} />
           )}
         </Page>
       )}

@@ -1,7 +1,7 @@
 import type {ApprovalItem, DecisionAction} from '@companion/contract';
-import {erpClock, withRoom, type AppThunk} from '@companion/core';
+import {erpClock, retryIfDiskFull, type AppThunk} from '@companion/core';
 import {v4 as randomUuid} from 'uuid';
-import {keepComment} from './comments';
+import {saveComment} from './comments';
 import {
   isQueued,
   isShownAsFailed,
@@ -9,7 +9,7 @@ import {
   type Decision,
 } from './decision';
 import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
-import {selectCanDecide, selectPendingCopy} from './selectors';
+import {selectCanDecide, selectPendingPage} from './selectors';
 
 const {loaded, stored, removed, unreadableDiscarded} = outboxSlice.actions;
 
@@ -57,7 +57,7 @@ export const decide =
   ): AppThunk<Promise<void>> =>
   (dispatch, getState, services) =>
     // The check and the write are one step, so two taps cannot both pass.
-    withRoom(services, () => {
+    retryIfDiskFull(services, () => {
       if (selectCanDecide(getState(), item)) {
         dispatch(
           storeDecision({
@@ -77,7 +77,7 @@ export const decide =
             item,
           }),
         );
-        dispatch(keepComment(item.id, ''));
+        dispatch(saveComment(item.id, ''));
         onStored();
       }
     });
@@ -86,19 +86,19 @@ export const decide =
 export const cancelDecision =
   (id: string): AppThunk<Promise<void>> =>
   (dispatch, getState, services) =>
-    withRoom(services, () => {
+    retryIfDiskFull(services, () => {
       const decision = selectDecision(getState(), id);
       if (decision && isQueued(decision) && !decision.attempted) {
         dispatch(removeDecision(id));
-        dispatch(keepComment(id, decision.comment));
+        dispatch(saveComment(id, decision.comment));
       }
     });
 
 /** Forgets answered decisions once a Pending list that was asked for after the answer has landed. */
-export const forgetSettled =
+export const removeSettledDecisions =
   (): AppThunk<Promise<void>> => (dispatch, getState, services) =>
-    withRoom(services, () => {
-      const askedAt = selectPendingCopy(getState())?.askedAt ?? 0;
+    retryIfDiskFull(services, () => {
+      const askedAt = selectPendingPage(getState())?.askedAt ?? 0;
       for (const decision of selectDecisions(getState())) {
         if (
           !isShownAsFailed(decision) &&
@@ -112,19 +112,19 @@ export const forgetSettled =
 export const dismissFailure =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
-    await withRoom(services, () => {
+    await retryIfDiskFull(services, () => {
       const decision = selectDecision(getState(), id);
       if (decision && isShownAsFailed(decision)) {
         dispatch(storeDecision({...decision, dismissed: true}));
       }
     });
-    await dispatch(forgetSettled());
+    await dispatch(removeSettledDecisions());
   };
 
 /** Deletes the stored decisions that could not be read, once the user has been told of them. */
 export const discardUnreadable =
   (): AppThunk<Promise<void>> => (dispatch, getState, services) =>
-    withRoom(services, () => {
+    retryIfDiskFull(services, () => {
       storedDecisions
         .ids(services)
         .filter(id => !selectDecision(getState(), id))

@@ -8,7 +8,7 @@ interface Outbox {
   /** The item whose decision is on its way. */
   sending?: string;
   /** Why the queue is waiting. */
-  holdup?: Failure;
+  sendError?: Failure;
   /** What the ERP answered in the sender's last run through the queue. */
   lastAnswered?: Decision[];
   /** Stored decisions that could not be read. */
@@ -45,7 +45,7 @@ export const outboxSlice = createSlice({
     },
     sendingEnded(outbox, {payload}: PayloadAction<Failure | undefined>) {
       outbox.sending = undefined;
-      outbox.holdup = payload;
+      outbox.sendError = payload;
     },
     runEnded(outbox, {payload}: PayloadAction<Decision[]>) {
       outbox.lastAnswered = payload;

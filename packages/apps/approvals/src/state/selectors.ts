@@ -1,5 +1,5 @@
 import type {ApprovalItem} from '@companion/contract';
-import {sameUnlessChanged, type RootState} from '@companion/core';
+import {shallowEqualResult, type RootState} from '@companion/core';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {
   approvalDetail,
@@ -10,18 +10,18 @@ import {
 import {isQueued, isShownAsFailed} from './decision';
 import {selectDecision, selectDecisions} from './outboxSlice';
 
-interface Sighting {
+interface LatestItem {
   item: ApprovalItem;
   /** It reflects all that happened before this `Sequence` stamp. */
   at: number;
   fetchedAt?: number;
 }
 
-export const selectPendingCopy = (state: RootState) =>
+export const selectPendingPage = (state: RootState) =>
   pendingList.selectPages(state)?.[0];
 
-/** The newest word on each item, from any list, detail or answer. So a late reply cannot undo a newer one. */
-export const selectSightings = createSelector(
+/** The latest state of each item, from any list, detail or answer. So a late reply cannot undo a newer one. */
+export const selectLatestItems = createSelector(
   [
     pendingList.selectAllPages,
     historyList.selectAllPages,
@@ -30,7 +30,7 @@ export const selectSightings = createSelector(
     selectDecisions,
   ],
   (pending, history, searches, details, decisions) => {
-    const newest = new Map<string, Sighting>();
+    const newest = new Map<string, LatestItem>();
     const see = (item: ApprovalItem, at: number, fetchedAt?: number) => {
       if (at >= (newest.get(item.id)?.at ?? 0)) {
         newest.set(item.id, {item, at, fetchedAt});
@@ -52,7 +52,7 @@ export const selectSightings = createSelector(
 );
 
 export const selectItem = (state: RootState, id: string) =>
-  selectSightings(state).get(id)?.item;
+  selectLatestItems(state).get(id)?.item;
 
 /** Last seen as pending, but missing from a whole Pending list that was asked for since. */
 export function selectHasLeftPending(
@@ -61,12 +61,12 @@ export function selectHasLeftPending(
   shownAt = 0,
 ) {
   // There is none if its row was all that the phone had of it.
-  const {item = shown, at = 0} = selectSightings(state).get(shown.id) ?? {};
-  const copy = selectPendingCopy(state);
+  const {item = shown, at = 0} = selectLatestItems(state).get(shown.id) ?? {};
+  const pendingPage = selectPendingPage(state);
   return (
     item.status === 'pending' &&
-    copy?.unreadable === 0 &&
-    Math.max(at, shownAt) < copy.askedAt
+    pendingPage?.unreadable === 0 &&
+    Math.max(at, shownAt) < pendingPage.askedAt
   );
 }
 
@@ -81,12 +81,12 @@ export function selectCanDecide(state: RootState, reviewed: ApprovalItem) {
 }
 
 const selectStillPending = createSelector(
-  [selectPendingCopy, selectSightings],
-  (copy, sightings) =>
-    (copy?.value.items ?? [])
-      .map(row => sightings.get(row.id)?.item ?? row)
+  [selectPendingPage, selectLatestItems],
+  (pendingPage, latestItems) =>
+    (pendingPage?.value.items ?? [])
+      .map(row => latestItems.get(row.id)?.item ?? row)
       .filter(({status}) => status === 'pending'),
-  sameUnlessChanged,
+  shallowEqualResult,
 );
 
 export const isOverdue = ({status, dueAt}: ApprovalItem, now: number) =>
@@ -97,11 +97,12 @@ export const selectPendingRows = createSelector(
   [
     selectStillPending,
     selectDecisions,
-    selectSightings,
+    selectLatestItems,
     (_: RootState, now: number) => now,
   ],
-  (pending, decisions, sightings, now) => {
-    const latest = (item: ApprovalItem) => sightings.get(item.id)?.item ?? item;
+  (pending, decisions, latestItems, now) => {
+    const latest = (item: ApprovalItem) =>
+      latestItems.get(item.id)?.item ?? item;
     const failed = decisions
       .filter(isShownAsFailed)
       .map(({item}) => latest(item));
@@ -115,7 +116,7 @@ export const selectPendingRows = createSelector(
     const queued = decisions.filter(isQueued).map(({item}) => latest(item));
     return [...new Set([...failed, ...overdue, ...pending, ...queued])];
   },
-  sameUnlessChanged,
+  shallowEqualResult,
 );
 
 /** The items that wait for the user, and not for the network. */
@@ -137,19 +138,19 @@ export const selectQueuedCount = (state: RootState) =>
 
 /** The ERP's totals, plus what has been decided since it gave them. */
 export const selectTabCounts = createSelector(
-  [selectPendingCopy, selectSightings, selectOpenCount],
-  (copy, sightings, pending) => {
-    if (!copy) {
+  [selectPendingPage, selectLatestItems, selectOpenCount],
+  (pendingPage, latestItems, pending) => {
+    if (!pendingPage) {
       return undefined;
     }
-    const counts = {...copy.value.counts, pending};
-    for (const {id} of copy.value.items) {
-      const status = sightings.get(id)?.item.status;
+    const counts = {...pendingPage.value.counts, pending};
+    for (const {id} of pendingPage.value.items) {
+      const status = latestItems.get(id)?.item.status;
       if (status === 'approved' || status === 'rejected') {
         counts[status]++;
       }
     }
     return counts;
   },
-  sameUnlessChanged,
+  shallowEqualResult,
 );

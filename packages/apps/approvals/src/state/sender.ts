@@ -5,11 +5,11 @@ import {
   markStale,
   perSession,
   retryDelay,
-  waitAskedBy,
-  withRoom,
+  remainingRetryAfter,
+  retryIfDiskFull,
   type Failure,
 } from '@companion/core';
-import {recordAccepted, recordRefused} from './answers';
+import {recordAccepted, recordRefused} from './decisionResults';
 import {isQueued, type Decision} from './decision';
 import {storeDecision} from './outbox';
 import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
@@ -20,30 +20,31 @@ const {sendingBegan, sendingEnded, runEnded} = outboxSlice.actions;
 export const sender = perSession((dispatch, getState, services) => {
   const {client, lifetime, isBlocked} = services;
   // One that the ERP keeps choking on goes behind the others, so that it cannot hold them up.
-  const stumbles = new Map<string, number>();
-  const stumblesOf = ({clientId}: Decision) => stumbles.get(clientId) ?? 0;
+  const failureCounts = new Map<string, number>();
+  const failureCountOf = ({clientId}: Decision) =>
+    failureCounts.get(clientId) ?? 0;
   let failuresInARow = 0;
-  let rest:
+  let backoff:
     {timer: ReturnType<typeof setTimeout>; failure: Failure} | undefined;
   let draining: Promise<void> | undefined;
 
   function nextToSend() {
     const canSend =
-      !rest &&
+      !backoff &&
       !lifetime.aborted &&
       !isBlocked() &&
       connectivity.current().online;
     const queue = canSend ? selectDecisions(getState()).filter(isQueued) : [];
     return queue.sort(
       (one, other) =>
-        stumblesOf(one) - stumblesOf(other) || one.order - other.order,
+        failureCountOf(one) - failureCountOf(other) || one.order - other.order,
     )[0];
   }
 
   /** Stored before the request leaves, so that not even a restart offers to cancel what the ERP may have. */
   async function claim({itemId, clientId}: Decision) {
     let claimed: Decision | undefined;
-    await withRoom(services, () => {
+    await retryIfDiskFull(services, () => {
       const decision = selectDecision(getState(), itemId);
       if (decision?.clientId === clientId) {
         const attempted = {...decision, attempted: true};
@@ -79,15 +80,15 @@ export const sender = perSession((dispatch, getState, services) => {
     return undefined;
   }
 
-  function restAfter(decision: Decision, failure: Failure) {
+  function startBackoff(decision: Decision, failure: Failure) {
     if (failure.kind !== 'offline') {
-      stumbles.set(decision.clientId, stumblesOf(decision) + 1);
+      failureCounts.set(decision.clientId, failureCountOf(decision) + 1);
     }
     const resume = () => {
-      rest = undefined;
+      backoff = undefined;
       void flush();
     };
-    rest = {
+    backoff = {
       timer: setTimeout(resume, retryDelay(++failuresInARow, failure)),
       failure,
     };
@@ -105,7 +106,7 @@ export const sender = perSession((dispatch, getState, services) => {
       if (!failure) {
         failuresInARow = 0;
       } else if (!lifetime.aborted) {
-        restAfter(decision, failure);
+        startBackoff(decision, failure);
       }
     }
     // Once for the whole run, which after a flight holds dozens.
@@ -117,9 +118,9 @@ export const sender = perSession((dispatch, getState, services) => {
 
   /** Sends what it can now. It cuts a backoff short, but never a wait that the ERP asked for. */
   function flush(): Promise<void> {
-    if (rest && !waitAskedBy(rest.failure)) {
-      clearTimeout(rest.timer);
-      rest = undefined;
+    if (backoff && !remainingRetryAfter(backoff.failure)) {
+      clearTimeout(backoff.timer);
+      backoff = undefined;
     }
     return (draining ??= drain().finally(() => {
       draining = undefined;
@@ -128,6 +129,6 @@ export const sender = perSession((dispatch, getState, services) => {
     }));
   }
 
-  lifetime.addEventListener('abort', () => clearTimeout(rest?.timer));
+  lifetime.addEventListener('abort', () => clearTimeout(backoff?.timer));
   return {flush};
 });

@@ -13,7 +13,7 @@ import * as z from 'zod';
 import {AlertFeed} from './AlertFeed';
 import type {OpenPushChannel, PushMessage} from './PushChannel';
 import {onOwnTap} from './systemNotifications';
-import {whileInFront} from './whileInFront';
+import {runInForeground} from './runInForeground';
 
 const TOKEN = 'alerts/token';
 const SHORTEST_GAP_MS = 100;
@@ -25,19 +25,19 @@ async function follow(
   {isBlocked}: Services,
   signal: AbortSignal,
 ) {
-  let setbacks = 0;
+  let failures = 0;
   while (!signal.aborted && !isBlocked()) {
     const askedAt = Date.now();
     let delay = SHORTEST_GAP_MS;
     try {
       const hasMoved = await feed.follow(ALERT_WAIT_SECONDS, signal);
       if (hasMoved || Date.now() - askedAt >= SHORTEST_WAIT_MS) {
-        setbacks = 0;
+        failures = 0;
       } else {
-        delay = retryDelay(++setbacks, {kind: 'busy'});
+        delay = retryDelay(++failures, {kind: 'busy'});
       }
     } catch (error) {
-      delay = retryDelay(++setbacks, failureOf(error));
+      delay = retryDelay(++failures, failureOf(error));
     }
     await pause(delay, signal);
   }
@@ -59,7 +59,7 @@ export const pollingChannel: OpenPushChannel = services => {
   const feed = new AlertFeed(services, messages =>
     Promise.all([...listeners].map(listener => listener(...messages))),
   );
-  whileInFront(services, signal => follow(feed, services, signal));
+  runInForeground(services, signal => follow(feed, services, signal));
 
   return {
     requestPermission: notifier.requestPermission,

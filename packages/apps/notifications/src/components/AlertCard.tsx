@@ -6,7 +6,7 @@ import type {AlertRecord} from '../state/alertsSlice';
 import {KINDS} from '../state/kinds';
 import {openAlert} from '../state/openAlert';
 
-export const AlertCard = memo(function Alert({alert}: {alert: AlertRecord}) {
+export const AlertCard = memo(({alert}: {alert: AlertRecord}) => {
   const dispatch = useAppDispatch();
   const {kind, title, body, createdAt, read} = alert;
   const time = formatTime(createdAt, useNow());

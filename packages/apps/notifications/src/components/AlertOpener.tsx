@@ -4,7 +4,7 @@ import {AppState} from 'react-native';
 import {askPermission, delivery} from '../state/delivery';
 import {openAlert} from '../state/openAlert';
 import {markRead} from '../state/records';
-import {targetInSight} from '../state/targets';
+import {visibleTarget} from '../state/targets';
 
 /** Does what needs a screen: asks for permission, opens tapped alerts, and notices what has been seen. */
 export function AlertOpener() {
@@ -22,7 +22,7 @@ export function AlertOpener() {
 
   useEffect(() => {
     const notice = () => {
-      const target = targetInSight();
+      const target = visibleTarget();
       if (target) {
         dispatch(markRead(target));
       }

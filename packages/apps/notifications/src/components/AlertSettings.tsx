@@ -4,7 +4,7 @@ import {
   notifier,
   useAppDispatch,
   useAppSelector,
-  useAttempt,
+  useAsyncAction,
 } from '@companion/core';
 import {Notice, Panel, Text, Toggle} from '@companion/ui';
 import {t} from '../i18n';
@@ -14,9 +14,9 @@ export function AlertSettings() {
   const dispatch = useAppDispatch();
   const muted = useAppSelector(({alerts}) => alerts.muted);
   const isPermitted = useAppSelector(({alerts}) => alerts.isPermitted);
-  const {failure, attempt} = useAttempt();
+  const {failure, run} = useAsyncAction();
   const openSettings = () =>
-    attempt(async () => {
+    run(async () => {
       await notifier.openSettings();
       dispatch(checkPermission());
     });
@@ -37,7 +37,7 @@ export function AlertSettings() {
           role="switch"
           label={t(`${kind}.setting`)}
           value={!muted.includes(kind)}
-          onChange={isOn => attempt(() => dispatch(setWanted(kind, isOn)))}
+          onChange={isOn => run(() => dispatch(setWanted(kind, isOn)))}
         />
       ))}
       {failure && (

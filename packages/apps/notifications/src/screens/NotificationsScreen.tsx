@@ -8,7 +8,7 @@ import {
   Button,
   CardList,
   HeaderPanel,
-  Placard,
+  EmptyState,
   Row,
   Screen,
   showToast,
@@ -17,7 +17,7 @@ import {
 import {AlertCard} from '../components/AlertCard';
 import {t} from '../i18n';
 import {selectUnreadCount, type AlertRecord} from '../state/alertsSlice';
-import {catchUp} from '../state/delivery';
+import {syncAlerts} from '../state/delivery';
 import {markRead} from '../state/records';
 
 const renderAlert = ({item}: {item: AlertRecord}) => <AlertCard alert={item} />;
@@ -27,7 +27,7 @@ export function NotificationsScreen() {
   const records = useAppSelector(({alerts}) => alerts.records);
   const unread = useAppSelector(selectUnreadCount);
   const refresh = () =>
-    dispatch(catchUp()).catch(error =>
+    dispatch(syncAlerts()).catch(error =>
       showToast({tone: 'waiting', message: describeFailure(failureOf(error))}),
     );
 
@@ -54,7 +54,7 @@ export function NotificationsScreen() {
         renderItem={renderAlert}
         onRefresh={refresh}
         ListEmptyComponent={
-          <Placard
+          <EmptyState
             icon="bell"
             title={t('empty.title')}
             message={t('empty.message')}

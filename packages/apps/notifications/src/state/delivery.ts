@@ -4,12 +4,12 @@ import {
   perSession,
   readStored,
   tryToStore,
-  withRoom,
+  retryIfDiskFull,
   type AppThunk,
   type ErpClient,
 } from '@companion/core';
 import * as z from 'zod';
-import {keepRegistered} from '../api/keepRegistered';
+import {startDeviceRegistration} from '../api/deviceRegistration';
 import type {OpenPushChannel, PushChannel} from '../api/PushChannel';
 import {changed, selectWantedKinds} from './alertsSlice';
 import {loadRecords, receive} from './records';
@@ -37,14 +37,14 @@ export const startDelivery =
     lifetime.addEventListener('abort', () => stopListening());
     Object.assign(dispatch(delivery), {
       channel,
-      register: keepRegistered(services, channel, () =>
+      register: startDeviceRegistration(services, channel, () =>
         selectWantedKinds(getState()),
       ),
     });
     onWake(() => dispatch(checkPermission()));
   };
 
-export const catchUp = (): AppThunk<Promise<void>> => async dispatch =>
+export const syncAlerts = (): AppThunk<Promise<void>> => async dispatch =>
   dispatch(delivery).channel?.catchUp?.();
 
 export const removeDevice =
@@ -60,7 +60,7 @@ export const removeDevice =
 export const setWanted =
   (kind: AlertKind, isWanted: boolean): AppThunk<Promise<void>> =>
   (dispatch, getState, services) =>
-    withRoom(services, () => {
+    retryIfDiskFull(services, () => {
       const others = getState().alerts.muted.filter(other => other !== kind);
       const muted = isWanted ? others : [...others, kind];
       services.stores.notes.set(MUTED, JSON.stringify(muted));

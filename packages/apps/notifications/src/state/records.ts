@@ -20,7 +20,7 @@ import {
   type AlertRecord,
 } from './alertsSlice';
 import {KINDS} from './kinds';
-import {isAbout, targetInSight} from './targets';
+import {isAbout, visibleTarget} from './targets';
 
 const RECORDS = 'alerts/records';
 const MAX_RECORDS = 100;
@@ -85,7 +85,7 @@ export const receive =
     if (news.length > 0) {
       dispatch(markStale(...news.flatMap(({kind}) => KINDS[kind].topics)));
     }
-    const seen = targetInSight();
+    const seen = visibleTarget();
     const inSight = news.filter(alert => isAbout(alert, seen)).at(-1);
     if (inSight) {
       // The screen may fail to refresh, so the alert is read only because this says it.

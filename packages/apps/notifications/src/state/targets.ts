@@ -19,5 +19,5 @@ export function targetOnScreen(): AlertTarget | undefined {
 }
 
 /** The same, unless nobody can be looking at it. */
-export const targetInSight = () =>
+export const visibleTarget = () =>
   AppState.currentState === 'background' ? undefined : targetOnScreen();

@@ -11,7 +11,7 @@ export interface RequestFilter {
   kind?: RequestKind;
 }
 
-export const EVERY_REQUEST: RequestFilter = {};
+export const ALL_REQUESTS: RequestFilter = {};
 
 export const requestList = defineResource({
   name: 'requests',
@@ -21,7 +21,7 @@ export const requestList = defineResource({
     client.call(routes.listRequests, {query: {...filter, cursor}}),
 });
 
-export const oneRequest = defineResource({
+export const requestDetail = defineResource({
   name: 'request',
   topic: 'requests',
   schema: routes.getRequest.reply,
@@ -36,11 +36,11 @@ export const passesFilter = (
 ) => (!status || request.status === status) && (!kind || request.kind === kind);
 
 /** Moves a request into the cached lists where it now belongs, and out of the others. */
-export const relist =
+export const updateCachedLists =
   (request: FiledRequest): AppThunk =>
   dispatch => {
     const submitted = Date.parse(request.submittedAt);
-    const filters = dispatch(requestList.knownArgs()).filter(({kind}) =>
+    const filters = dispatch(requestList.cachedArgs()).filter(({kind}) =>
       passesFilter(request, {kind}),
     );
     for (const filter of filters) {

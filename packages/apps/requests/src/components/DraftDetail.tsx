@@ -19,7 +19,7 @@ import {t} from '../i18n';
 import type {Draft} from '../state/draftsSlice';
 import {submitDraft} from '../state/submission';
 import {DeleteDraftSheet} from './DeleteDraftSheet';
-import {SynopsisPanel} from './Synopsis';
+import {RequestSummaryPanel} from './RequestSummary';
 import {UploadProgress} from './UploadProgress';
 import {useDraftOverview} from '../hooks/useDraftOverview';
 
@@ -33,7 +33,8 @@ interface DraftDetailProps extends Pick<
 export function DraftDetail({draft, navigation}: DraftDetailProps) {
   const dispatch = useAppDispatch();
   const {localId, unconfirmed, setback} = draft;
-  const {kind, payload, summary, standing, isSending} = useDraftOverview(draft);
+  const {kind, payload, summary, displayStatus, isSending} =
+    useDraftOverview(draft);
   const isUnstored = useAppSelector(state => state.drafts.unstored[localId]);
   const [isDeleting, setDeleting] = useState(false);
 
@@ -97,7 +98,11 @@ export function DraftDetail({draft, navigation}: DraftDetailProps) {
             message={t('submit.failed', {reason: setback})}
           />
         ) : null}
-        <SynopsisPanel kind={kind} summary={summary} standing={standing} />
+        <RequestSummaryPanel
+          kind={kind}
+          summary={summary}
+          displayStatus={displayStatus}
+        />
         <Panel title={t('detail.values')}>
           <kind.Details payload={payload} />
         </Panel>

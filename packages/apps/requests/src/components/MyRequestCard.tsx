@@ -4,27 +4,23 @@ import {Card, IconLine} from '@companion/ui';
 import {memo} from 'react';
 import {KINDS} from '../kinds';
 import type {Draft} from '../state/draftsSlice';
-import {standingOf} from './standing';
-import {Synopsis} from './Synopsis';
+import {displayStatusOf} from './displayStatus';
+import {RequestSummary} from './RequestSummary';
 import {useDraftOverview} from '../hooks/useDraftOverview';
 
 export type ListRow = FiledRequest | Draft;
 
 const open = (id: string) => appNavigation.navigate('RequestDetail', {id});
 
-const MyRequestCard = memo(function FiledCard({
-  request,
-}: {
-  request: FiledRequest;
-}) {
+const MyRequestCard = memo(({request}: {request: FiledRequest}) => {
   const kind = KINDS[request.kind];
-  const standing = standingOf(request, useNow());
+  const displayStatus = displayStatusOf(request, useNow());
   return (
-    <Card tone={standing.tone} onPress={() => open(request.id)}>
-      <Synopsis
+    <Card tone={displayStatus.tone} onPress={() => open(request.id)}>
+      <RequestSummary
         kind={kind}
         summary={kind.summarise(request.payload)}
-        standing={standing}
+        displayStatus={displayStatus}
       />
       {request.decisionComment ? (
         <IconLine
@@ -37,11 +33,15 @@ const MyRequestCard = memo(function FiledCard({
   );
 });
 
-const DraftCard = memo(function UnsentCard({draft}: {draft: Draft}) {
-  const {kind, summary, standing} = useDraftOverview(draft);
+const DraftCard = memo(({draft}: {draft: Draft}) => {
+  const {kind, summary, displayStatus} = useDraftOverview(draft);
   return (
-    <Card tone={standing.tone} onPress={() => open(draft.localId)}>
-      <Synopsis kind={kind} summary={summary} standing={standing} />
+    <Card tone={displayStatus.tone} onPress={() => open(draft.localId)}>
+      <RequestSummary
+        kind={kind}
+        summary={summary}
+        displayStatus={displayStatus}
+      />
       {draft.setback && !draft.unconfirmed ? (
         <IconLine
           icon="alert"

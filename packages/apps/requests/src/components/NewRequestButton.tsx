@@ -1,5 +1,5 @@
 import {appNavigation} from '@companion/core';
-import {CornerButton, hideToast, MenuRow, Sheet} from '@companion/ui';
+import {Fab, hideToast, MenuRow, Sheet} from '@companion/ui';
 import {useState} from 'react';
 import {v4 as uuid} from 'uuid';
 import {t} from '../i18n';
@@ -9,7 +9,7 @@ export function NewRequestButton() {
   const [isChoosing, setChoosing] = useState(false);
   return (
     <>
-      <CornerButton label={t('new')} onPress={() => setChoosing(true)} />
+      <Fab label={t('new')} onPress={() => setChoosing(true)} />
       {isChoosing && (
         <Sheet title={t('new')} onClose={() => setChoosing(false)}>
           {KIND_NAMES.map(kind => (

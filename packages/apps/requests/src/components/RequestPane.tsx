@@ -7,10 +7,10 @@ import {
   useResource,
   type ResourceView,
 } from '@companion/core';
-import {CardList, Notice, Placard, space} from '@companion/ui';
+import {CardList, Notice, EmptyState, space} from '@companion/ui';
 import {memo, useMemo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {EVERY_REQUEST, passesFilter, requestList} from '../api/requests';
+import {ALL_REQUESTS, passesFilter, requestList} from '../api/requests';
 import {t} from '../i18n';
 
 import type {Draft} from '../state/draftsSlice';
@@ -29,10 +29,10 @@ const timeOf = (row: ListRow) =>
 const ofKind = (drafts: Draft[] = [], kind?: RequestKind) =>
   drafts.filter(draft => !kind || draft.kind === kind);
 
-function Nothing({chip, kind}: {chip: Chip; kind?: RequestKind}) {
+function EmptyList({chip, kind}: {chip: Chip; kind?: RequestKind}) {
   const hint = chip === 'draft' ? t('empty.draftHint') : t('empty.allHint');
   return (
-    <Placard
+    <EmptyState
       icon={chip === 'draft' ? 'edit' : 'send'}
       title={t(`empty.${chip}`)}
       message={kind ? t('empty.ofKind') : hint}
@@ -49,7 +49,7 @@ function useUnreadableNotice() {
   );
 }
 
-export const DraftPane = memo(function Drafts({kind, drafts}: PaneProps) {
+export const DraftPane = memo(({kind, drafts}: PaneProps) => {
   const dispatch = useAppDispatch();
   const notice = useUnreadableNotice();
   return (
@@ -59,12 +59,12 @@ export const DraftPane = memo(function Drafts({kind, drafts}: PaneProps) {
       renderItem={renderRow}
       keyExtractor={keyOfRow}
       onRefresh={() =>
-        dispatch(requestList.freshen(EVERY_REQUEST, {byUser: true}))
+        dispatch(requestList.refetchIfStale(ALL_REQUESTS, {byUser: true}))
       }
       ListHeaderComponent={
         notice ? <View style={styles.inset}>{notice}</View> : undefined
       }
-      ListEmptyComponent={<Nothing chip="draft" kind={kind} />}
+      ListEmptyComponent={<EmptyList chip="draft" kind={kind} />}
     />
   );
 });
@@ -73,54 +73,59 @@ interface FilterProps extends PaneProps {
   status?: Status;
 }
 
-const Requests = memo(function RequestList({
-  status,
-  kind,
-  drafts,
-  view,
-}: FilterProps & {view: ResourceView<{items: FiledRequest[]}>}) {
-  const unreadableNotice = useUnreadableNotice();
+const RequestList = memo(
+  ({
+    status,
+    kind,
+    drafts,
+    view,
+  }: FilterProps & {view: ResourceView<{items: FiledRequest[]}>}) => {
+    const unreadableNotice = useUnreadableNotice();
 
-  // Until a filter has a copy of its own, the unfiltered list stands in.
-  const unfiltered = useResource(requestList, EVERY_REQUEST, {active: false});
-  const standIn = view.pages ? undefined : unfiltered.pages;
-  const requests = useMemo(
-    () =>
-      view.pages
-        ? rowsOf(view.pages)
-        : rowsOf(standIn).filter(row => passesFilter(row, {status, kind})),
-    [view.pages, standIn, status, kind],
-  );
+    // Until a filter has a cache entry of its own, the unfiltered list stands in.
+    const unfiltered = useResource(requestList, ALL_REQUESTS, {active: false});
+    const fallbackPages = view.pages ? undefined : unfiltered.pages;
+    const requests = useMemo(
+      () =>
+        view.pages
+          ? rowsOf(view.pages)
+          : rowsOf(fallbackPages).filter(row =>
+              passesFilter(row, {status, kind}),
+            ),
+      [view.pages, fallbackPages, status, kind],
+    );
 
-  const rows = useMemo(() => {
-    const unsent = ofKind(drafts, kind);
-    return unsent.length > 0
-      ? [...unsent, ...requests].sort(
-          (one, other) => timeOf(other) - timeOf(one),
-        )
-      : requests;
-  }, [drafts, kind, requests]);
+    const rows = useMemo(() => {
+      const unsent = ofKind(drafts, kind);
+      return unsent.length > 0
+        ? [...unsent, ...requests].sort(
+            (one, other) => timeOf(other) - timeOf(one),
+          )
+        : requests;
+    }, [drafts, kind, requests]);
 
-  const lastResort = view.failure && requests.length > 0 && standIn?.at(-1);
-  const partialNotice = lastResort && lastResort.nextCursor && (
-    <Notice tone="neutral" message={t('filter.partial')} />
-  );
-  return (
-    <ResourceList<ListRow>
-      aria-label={t('title')}
-      view={
-        lastResort
-          ? {...view, pages: [{...lastResort, nextCursor: undefined}]}
-          : view
-      }
-      rows={rows}
-      renderItem={renderRow}
-      keyExtractor={keyOfRow}
-      notices={partialNotice || (drafts && unreadableNotice)}
-      empty={<Nothing chip={status ?? 'all'} kind={kind} />}
-    />
-  );
-});
+    const fallbackPage =
+      view.failure && requests.length > 0 && fallbackPages?.at(-1);
+    const partialNotice = fallbackPage && fallbackPage.nextCursor && (
+      <Notice tone="neutral" message={t('filter.partial')} />
+    );
+    return (
+      <ResourceList<ListRow>
+        aria-label={t('title')}
+        view={
+          fallbackPage
+            ? {...view, pages: [{...fallbackPage, nextCursor: undefined}]}
+            : view
+        }
+        rows={rows}
+        renderItem={renderRow}
+        keyExtractor={keyOfRow}
+        notices={partialNotice || (drafts && unreadableNotice)}
+        empty={<EmptyList chip={status ?? 'all'} kind={kind} />}
+      />
+    );
+  },
+);
 
 /** The ERP's requests under one filter, with any drafts among them by date. Being shown or hidden draws no row again. */
 export function RequestPane({
@@ -129,7 +134,7 @@ export function RequestPane({
 }: FilterProps & {isShown: boolean}) {
   const {status, kind} = filter;
   const view = useResource(requestList, {status, kind}, {active: isShown});
-  return <Requests {...filter} view={view} />;
+  return <RequestList {...filter} view={view} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import type {FiledRequest} from '@companion/contract';
 import {
   formatTimestamp,
-  STATUS_LOOK,
+  STATUS_DISPLAY,
   Timeline,
   type TimelineEvent,
 } from '@companion/core';
@@ -19,9 +19,9 @@ function outcomeOf(request: FiledRequest): TimelineEvent | undefined {
     name &&
     !steps.some(step => step.approverName === name && step.status === status);
   return {
-    ...STATUS_LOOK[status],
+    ...STATUS_DISPLAY[status],
     title: namesSomeoneNew
-      ? t(`standing.${status}By`, {name})
+      ? t(`displayStatus.${status}By`, {name})
       : t(`timeline.${status}`),
     detail: time ? formatTimestamp(time) : undefined,
     comment: steps.some(step => step.comment === decisionComment)

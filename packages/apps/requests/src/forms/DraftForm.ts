@@ -21,11 +21,11 @@ export interface DraftForm<Values> {
   change(update: Partial<Values> | ((values: Values) => Values)): void;
   touch(field: string): void;
   /** Rewrites which fields show their problems, and forgets that Submit was tried. */
-  retouch(
+  resetTouched(
     update: (touched: FormikTouched<Values>) => FormikTouched<Values>,
   ): void;
   /** Stores a file with the draft, once it is picked. */
-  keep(
+  attachFile(
     picking: Promise<PickedFile | undefined>,
   ): Promise<DraftFile | undefined>;
 

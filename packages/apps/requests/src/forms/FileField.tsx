@@ -8,7 +8,7 @@ import {
 import {
   Button,
   Column,
-  Emblem,
+  IconCircle,
   Field,
   IconButton,
   Row,
@@ -17,7 +17,7 @@ import {
 } from '@companion/ui';
 import {useState} from 'react';
 import {t} from '../i18n';
-import {isKept, type DraftFile} from '../state/draftFiles';
+import {isStoredFile, type DraftFile} from '../state/draftFiles';
 import type {DraftForm} from './DraftForm';
 
 export interface FileSource {
@@ -33,7 +33,7 @@ interface FileFieldProps {
   file: DraftFile | undefined;
   sources: FileSource[];
   maxBytes: number;
-  keep: DraftForm<object>['keep'];
+  attachFile: DraftForm<object>['attachFile'];
   onChange(file: DraftFile | undefined): void;
 }
 
@@ -58,7 +58,7 @@ export function FileField({
   file,
   sources,
   maxBytes,
-  keep,
+  attachFile,
   onChange,
 }: FileFieldProps) {
   const [picking, setPicking] = useState<string>();
@@ -75,7 +75,7 @@ export function FileField({
     setPicking(source.label);
     setError(undefined);
     try {
-      const kept = await keep(pickFrom(source));
+      const kept = await attachFile(pickFrom(source));
       if (kept) {
         onChange(kept);
       }
@@ -94,10 +94,10 @@ export function FileField({
     <Field label={label} hint={file ? undefined : hint} error={error}>
       {file ? (
         <Row gap="m">
-          <Emblem icon="attach" />
+          <IconCircle icon="attach" />
           <Column grow gap="xs">
             <Text>{file.name}</Text>
-            {isKept(file) && (
+            {isStoredFile(file) && (
               <Text variant="small" tone="muted">
                 {formatBytes(file.size)}
               </Text>

@@ -14,62 +14,62 @@ type From<Keys extends keyof DraftForm<object>> = Pick<
 const useIsSending = (localId: string) =>
   useAppSelector(state => selectIsSending(state, localId));
 
-export const FormHeader = memo(function Header({
-  localId,
-  title,
-  close,
-  askToDelete,
-}: From<'title' | 'close' | 'askToDelete'>) {
-  const exists = useAppSelector(state => Boolean(selectDraft(state, localId)));
-  const isSending = useIsSending(localId);
-  return (
-    <HeaderPanel
-      title={title}
-      onBack={close}
-      actions={
-        exists && (
-          <IconButton
-            icon="trash"
-            tone="neutral"
-            label={t('delete.confirm')}
-            disabled={isSending}
-            onPress={askToDelete}
-          />
-        )
-      }
-    />
-  );
-});
+export const FormHeader = memo(
+  ({
+    localId,
+    title,
+    close,
+    askToDelete,
+  }: From<'title' | 'close' | 'askToDelete'>) => {
+    const exists = useAppSelector(state =>
+      Boolean(selectDraft(state, localId)),
+    );
+    const isSending = useIsSending(localId);
+    return (
+      <HeaderPanel
+        title={title}
+        onBack={close}
+        actions={
+          exists && (
+            <IconButton
+              icon="trash"
+              tone="neutral"
+              label={t('delete.confirm')}
+              disabled={isSending}
+              onPress={askToDelete}
+            />
+          )
+        }
+      />
+    );
+  },
+);
 
-export const SaveButton = memo(function Save({
-  localId,
-  saveAndClose,
-  grow,
-}: From<'saveAndClose'> & {grow: boolean}) {
-  return (
-    <Button
-      grow={grow}
-      label={t('form.save')}
-      disabled={useIsSending(localId)}
-      onPress={saveAndClose}
-    />
-  );
-});
+export const SaveButton = memo(
+  ({localId, saveAndClose, grow}: From<'saveAndClose'> & {grow: boolean}) => {
+    return (
+      <Button
+        grow={grow}
+        label={t('form.save')}
+        disabled={useIsSending(localId)}
+        onPress={saveAndClose}
+      />
+    );
+  },
+);
 
-export const SubmitButton = memo(function Submit({
-  localId,
-  submit,
-  isBlocked,
-}: From<'submit'> & {isBlocked?: boolean}) {
-  const isSending = useIsSending(localId);
-  return (
-    <Button
-      grow
-      look="solid"
-      label={t('form.submit')}
-      busy={isSending}
-      disabled={isBlocked && !isSending}
-      onPress={submit}
-    />
-  );
-});
+export const SubmitButton = memo(
+  ({localId, submit, isBlocked}: From<'submit'> & {isBlocked?: boolean}) => {
+    const isSending = useIsSending(localId);
+    return (
+      <Button
+        grow
+        look="solid"
+        label={t('form.submit')}
+        busy={isSending}
+        disabled={isBlocked && !isSending}
+        onPress={submit}
+      />
+    );
+  },
+);

@@ -13,7 +13,7 @@ import type {Problems} from './rules';
 interface FormFrameProps<Values> {
   form: DraftForm<Values>;
   /** Stays in view above the buttons. It says why, if the form is blocked. */
-  tally?: ReactNode;
+  footerSummary?: ReactNode;
   isBlocked?: boolean;
 }
 
@@ -29,7 +29,7 @@ function sentenceOf(problems: Problems) {
 /** What every form has around its fields. */
 export function FormFrame<Values>({
   form,
-  tally,
+  footerSummary,
   isBlocked,
   children,
 }: PropsWithChildren<FormFrameProps<Values>>) {
@@ -56,7 +56,7 @@ export function FormFrame<Values>({
     <Screen
       footer={
         <>
-          {tally}
+          {footerSummary}
           {problem ? <FooterNote tone="danger" text={problem} /> : null}
           {isUnstored && (
             <FooterNote tone="danger" text={t('draft.unstored')} />

@@ -14,13 +14,13 @@ export type Problems = Partial<
   Record<string, {label: string; message: string}>
 >;
 
-export const dateSentence = (problem: DateProblem) =>
+export const dateMessage = (problem: DateProblem) =>
   t(`problem.date.${problem}`);
-export const numberSentence = (problem: NumberProblem) =>
+export const numberMessage = (problem: NumberProblem) =>
   t(`problem.number.${problem}`);
-export const choiceSentence = (choice: string) =>
+export const choiceMessage = (choice: string) =>
   t(choice ? 'problem.notAnOption' : 'problem.choose');
-export const textSentence = (text: string, max: number) =>
+export const textMessage = (text: string, max: number) =>
   text.trim()
     ? t('problem.tooLong', {max, length: textLength(text)})
     : t('problem.required');
@@ -45,17 +45,17 @@ export const dateRule = (
 ) =>
   rule(label, text => {
     const {date, problem} = readDate(text);
-    return problem ? dateSentence(problem) : problemOf?.(date);
+    return problem ? dateMessage(problem) : problemOf?.(date);
   });
 
 export const textRule = (label: string, max: number, {required = false} = {}) =>
   rule(
     label,
-    text => textProblem(text, max, {required}) && textSentence(text, max),
+    text => textProblem(text, max, {required}) && textMessage(text, max),
   );
 
 export const choiceRule = (label: string, offered: string[]) =>
-  rule(label, choice => !offered.includes(choice) && choiceSentence(choice));
+  rule(label, choice => !offered.includes(choice) && choiceMessage(choice));
 
 /** Synchronous, so that a problem shows in the same frame as its cause. */
 export function problemsIn(fields: yup.ObjectShape, values: object): Problems {

@@ -6,7 +6,7 @@ import {useCallback, useEffect, useMemo, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {t} from '../i18n';
 import {KINDS} from '../kinds';
-import {keepFile} from '../state/draftFiles';
+import {storeFile} from '../state/draftFiles';
 import {isEditable, saveDraft} from '../state/drafts';
 import {selectDraft} from '../state/draftsSlice';
 import {submitDraft} from '../state/submission';
@@ -14,7 +14,10 @@ import type {DraftForm} from './DraftForm';
 
 type Form = DraftForm<object>;
 
-interface Opening extends Pick<Form, 'localId' | 'close' | 'askToDelete'> {
+interface DraftFormOptions extends Pick<
+  Form,
+  'localId' | 'close' | 'askToDelete'
+> {
   kind: RequestKind;
   setup: object;
 }
@@ -26,7 +29,7 @@ export function useDraftForm({
   setup,
   close,
   askToDelete,
-}: Opening): Form {
+}: DraftFormOptions): Form {
   const dispatch = useAppDispatch();
   const {blank, check, label} = KINDS[kind];
   const stored = useAppSelector(state => selectDraft(state, localId)?.values);
@@ -110,7 +113,7 @@ export function useDraftForm({
         : undefined,
     change,
     touch: setFieldTouched,
-    retouch: useCallback<Form['retouch']>(
+    resetTouched: useCallback<Form['resetTouched']>(
       update =>
         setFormikState(state => ({
           ...state,
@@ -119,12 +122,12 @@ export function useDraftForm({
         })),
       [setFormikState],
     ),
-    keep: useCallback<Form['keep']>(
+    attachFile: useCallback<Form['attachFile']>(
       async picking => {
         setFilesAwaited(count => count + 1);
         try {
           const picked = await picking;
-          return picked && (await dispatch(keepFile(localId, picked)));
+          return picked && (await dispatch(storeFile(localId, picked)));
         } finally {
           setFilesAwaited(count => count - 1);
         }

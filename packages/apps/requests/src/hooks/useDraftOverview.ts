@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {KINDS} from '../kinds';
 import {payloadOf} from '../state/drafts';
 import {selectIsSending, type Draft} from '../state/draftsSlice';
-import {standingOfDraft} from '../components/standing';
+import {displayStatusOfDraft} from '../components/displayStatus';
 
 /** A draft, made ready to be shown as a filed request is. */
 export function useDraftOverview(draft: Draft) {
@@ -18,6 +18,6 @@ export function useDraftOverview(draft: Draft) {
     payload,
     isSending,
     summary: kind.summarise(payload),
-    standing: standingOfDraft(draft, isSending, useNow()),
+    displayStatus: displayStatusOfDraft(draft, isSending, useNow()),
   };
 }

@@ -3,16 +3,16 @@ import {
   useAppDispatch,
   useAppSelector,
   useResource,
-  type Copy,
+  type CachedPage,
 } from '@companion/core';
 import {useEffect, useMemo} from 'react';
-import {EVERY_REQUEST, oneRequest, requestList} from '../api/requests';
-import {noteChange} from '../state/replies';
+import {ALL_REQUESTS, requestDetail, requestList} from '../api/requests';
+import {applyRequestChange} from '../state/replies';
 
-const latestOf = (copies: (Copy<FiledRequest> | undefined)[]) =>
-  copies.reduce(
-    (latest, copy) =>
-      copy && copy.askedAt > (latest?.askedAt ?? 0) ? copy : latest,
+const latestOf = (candidates: (CachedPage<FiledRequest> | undefined)[]) =>
+  candidates.reduce(
+    (latest, cached) =>
+      cached && cached.askedAt > (latest?.askedAt ?? 0) ? cached : latest,
     undefined,
   );
 
@@ -22,9 +22,9 @@ const progressOf = ({status, steps}: FiledRequest) =>
 /** A request, from its row at first and then from the ERP. What that reveals goes back to the lists. */
 export function useRequest(id: string) {
   const dispatch = useAppDispatch();
-  const view = useResource(oneRequest, id);
+  const view = useResource(requestDetail, id);
   // An alert can open a request before any list has been shown.
-  useResource(requestList, EVERY_REQUEST, {active: false});
+  useResource(requestList, ALL_REQUESTS, {active: false});
   const pages = useAppSelector(requestList.selectAllPages);
   const listed = useMemo(
     () =>
@@ -36,11 +36,15 @@ export function useRequest(id: string) {
       ),
     [pages, id],
   );
-  const copy = latestOf([view.pages?.[0], listed]);
+  const cached = latestOf([view.pages?.[0], listed]);
   useEffect(() => {
-    if (copy && listed && progressOf(copy.value) !== progressOf(listed.value)) {
-      dispatch(noteChange(copy.value));
+    if (
+      cached &&
+      listed &&
+      progressOf(cached.value) !== progressOf(listed.value)
+    ) {
+      dispatch(applyRequestChange(cached.value));
     }
-  }, [dispatch, copy, listed]);
-  return {copy, view};
+  }, [dispatch, cached, listed]);
+  return {cached, view};
 }

@@ -46,7 +46,7 @@ export interface Kind<
   /** What the form cannot be drawn without. It is fetched ahead, and again when the form opens. */
   setup: Resource<Setup, void>;
   /** Anything more that the form needs offline. */
-  fetchAhead?(): AppThunk<Promise<unknown>>;
+  prefetch?(): AppThunk<Promise<unknown>>;
 
   /** What a draft stores. A change to it is a change to the stored format. */
   valuesSchema: z.ZodType<Values>;
@@ -61,7 +61,7 @@ export interface Kind<
   summarise(payload: PayloadOf<Name>): Summary;
   Details(props: {payload: PayloadOf<Name>}): ReactNode;
   /** Says so if the ERP filed something other than what was sent. */
-  remarkOn?(
+  describeAdjustment?(
     sent: Extract<Submission, {kind: Name}>['payload'],
     filed: PayloadOf<Name>,
   ): string | undefined;

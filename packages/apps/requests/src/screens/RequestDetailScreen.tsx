@@ -2,8 +2,8 @@ import {useAppSelector, type ScreenProps} from '@companion/core';
 import {Screen} from '@companion/ui';
 import {useEffect} from 'react';
 import {DraftDetail} from '../components/DraftDetail';
-import {FiledDetail} from '../components/FiledDetail';
-import {selectDraft, selectRemark} from '../state/draftsSlice';
+import {SubmittedDetail} from '../components/SubmittedDetail';
+import {selectDraft, selectAdjustment} from '../state/draftsSlice';
 
 /** The id is a request's, or a draft's `localId`. A draft that is filed turns into its request. */
 export function RequestDetailScreen({
@@ -12,9 +12,11 @@ export function RequestDetailScreen({
 }: ScreenProps<'RequestDetail'>) {
   const {id} = route.params;
   const draft = useAppSelector(state => selectDraft(state, id));
-  const ending = useAppSelector(state => state.drafts.endings[id]);
-  const requestId = ending ? ending.requestId : id;
-  const remark = useAppSelector(state => selectRemark(state, requestId));
+  const result = useAppSelector(state => state.drafts.results[id]);
+  const requestId = result ? result.requestId : id;
+  const adjustment = useAppSelector(state =>
+    selectAdjustment(state, requestId),
+  );
   // Alerts know a request only by the ERP's id.
   useEffect(() => {
     if (requestId && requestId !== id) {
@@ -25,10 +27,10 @@ export function RequestDetailScreen({
     return <DraftDetail key={id} draft={draft} navigation={navigation} />;
   }
   return requestId ? (
-    <FiledDetail
+    <SubmittedDetail
       key={requestId}
       id={requestId}
-      remark={remark}
+      adjustment={adjustment}
       navigation={navigation}
     />
   ) : (

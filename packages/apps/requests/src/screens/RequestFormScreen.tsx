@@ -1,5 +1,5 @@
 import {
-  Loading,
+  LoadingOrError,
   useAppSelector,
   useResource,
   type ScreenProps,
@@ -50,7 +50,7 @@ export function RequestFormScreen({route, navigation}: Props) {
   // Once it is filed, or may have been, it can only be looked at.
   const isOver = useAppSelector(
     state =>
-      Boolean(state.drafts.endings[localId]?.requestId) ||
+      Boolean(state.drafts.results[localId]?.requestId) ||
       (Boolean(selectDraft(state, localId)?.unconfirmed) &&
         !selectIsSending(state, localId)),
   );
@@ -71,7 +71,7 @@ export function RequestFormScreen({route, navigation}: Props) {
   ) : (
     <Screen>
       <HeaderPanel title={KINDS[kind].label} onBack={navigation.goBack} />
-      <Loading {...view} />
+      <LoadingOrError {...view} />
     </Screen>
   );
 }

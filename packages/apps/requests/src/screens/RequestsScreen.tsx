@@ -1,5 +1,5 @@
 import {statusSchema, type RequestKind} from '@companion/contract';
-import {STATUS_LOOK} from '@companion/core';
+import {STATUS_DISPLAY} from '@companion/core';
 import {
   Chips,
   HeaderPanel,
@@ -13,7 +13,7 @@ import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {NewRequestButton} from '../components/NewRequestButton';
 import {DraftPane, RequestPane, type Chip} from '../components/RequestPane';
-import {useDraftsOnShow} from '../hooks/useDraftsOnShow';
+import {useDraftsWhileFocused} from '../hooks/useDraftsWhileFocused';
 import {t} from '../i18n';
 import {KIND_NAMES, KINDS} from '../kinds';
 import type {Draft} from '../state/draftsSlice';
@@ -24,7 +24,7 @@ const CHIPS = [
   {value: 'all' as const, label: t('filter.all')},
   ...(['draft', ...statusSchema.options] as const).map(value => ({
     value,
-    ...STATUS_LOOK[value],
+    ...STATUS_DISPLAY[value],
   })),
 ];
 
@@ -49,7 +49,7 @@ function paneOf(name: string, isShown: boolean, drafts: Draft[]) {
 export function RequestsScreen() {
   const [chip, setChip] = useState<Chip>('all');
   const [kind, setKind] = useState('all');
-  const drafts = useDraftsOnShow();
+  const drafts = useDraftsWhileFocused();
   const isLargeText = useLargeText();
   const kindFilter = (
     <Select

@@ -7,13 +7,18 @@ import {
   defineUnsentRecords,
   erpClock,
   files,
-  withRoom,
+  retryIfDiskFull,
   type AppThunk,
 } from '@companion/core';
 import {v4 as uuid} from 'uuid';
 import * as z from 'zod';
 import {KINDS} from '../kinds';
-import {discardFiles, draftPath, isKept, type DraftFile} from './draftFiles';
+import {
+  discardFiles,
+  draftPath,
+  isStoredFile,
+  type DraftFile,
+} from './draftFiles';
 import {
   draftsSlice,
   selectDraft,
@@ -39,8 +44,8 @@ const storedDrafts = defineUnsentRecords<Draft>(
     ),
 );
 
-export const keptFilesOf = ({kind, values}: Pick<Draft, 'kind' | 'values'>) =>
-  KINDS[kind].filesOf?.(values).filter(isKept) ?? [];
+export const storedFilesOf = ({kind, values}: Pick<Draft, 'kind' | 'values'>) =>
+  KINDS[kind].filesOf?.(values).filter(isStoredFile) ?? [];
 
 export const loadDrafts =
   (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
@@ -61,12 +66,12 @@ export const storeDraft =
   (draft: Draft): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, services) => {
     const {localId} = draft;
-    if (getState().drafts.endings[localId] || services.lifetime.aborted) {
+    if (getState().drafts.results[localId] || services.lifetime.aborted) {
       return false;
     }
     dispatch(actions.changed(draft));
-    // By the time that room has been made, more may have been typed.
-    const isStored = await withRoom(services, () => {
+    // By the time that space has been freed, more may have been typed.
+    const isStored = await retryIfDiskFull(services, () => {
       const latest = selectDraft(getState(), localId);
       return latest && storedDrafts.save(services, localId, latest);
     }).then(
@@ -82,7 +87,7 @@ export const storeDraft =
 export const isEditable =
   (localId: string): AppThunk<boolean> =>
   (_, getState) =>
-    !getState().drafts.endings[localId] &&
+    !getState().drafts.results[localId] &&
     !selectIsSending(getState(), localId) &&
     !selectDraft(getState(), localId)?.unconfirmed;
 
@@ -101,8 +106,8 @@ export const saveDraft =
       storeDraft({localId, kind, values, updatedAt: erpClock.now()}),
     );
     if (isStored && before) {
-      const wanted = new Set(keptFilesOf(edit).map(({id}) => id));
-      const dropped = keptFilesOf(before).filter(({id}) => !wanted.has(id));
+      const wanted = new Set(storedFilesOf(edit).map(({id}) => id));
+      const dropped = storedFilesOf(before).filter(({id}) => !wanted.has(id));
       await Promise.all(
         dropped.map(({id}) => discardFiles(services, localId, id)),
       );
@@ -114,7 +119,7 @@ export const saveDraft =
 export const deleteDraft =
   (localId: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
-    await withRoom(services, () => {
+    await retryIfDiskFull(services, () => {
       if (!selectIsSending(getState(), localId)) {
         storedDrafts.remove(services, localId);
         dispatch(actions.ended({localId}));
@@ -131,12 +136,13 @@ export const replaceDrafts =
       const draft = localId && selectDraft(getState(), localId);
       if (draft) {
         const sent = draft.unconfirmed?.payload;
-        const remark = sent && KINDS[kind].remarkOn?.(sent, payload);
+        const adjustment =
+          sent && KINDS[kind].describeAdjustment?.(sent, payload);
         // One that stays on the disk is locked there, and is replaced again in the next run.
-        withRoom(services, () => storedDrafts.remove(services, localId)).catch(
-          () => {},
-        );
-        dispatch(actions.ended({localId, requestId: id, remark}));
+        retryIfDiskFull(services, () =>
+          storedDrafts.remove(services, localId),
+        ).catch(() => {});
+        dispatch(actions.ended({localId, requestId: id, adjustment}));
         void discardFiles(services, localId);
       }
     }
@@ -163,5 +169,5 @@ export const payloadOf =
     KINDS[kind].toPayload(values, {
       peek: (resource, arg) => dispatch(resource.peekValue(arg)),
       uriOf: (file?: DraftFile) =>
-        isKept(file) ? (uploaded.get(file.id) ?? file.id) : file?.uri,
+        isStoredFile(file) ? (uploaded.get(file.id) ?? file.id) : file?.uri,
     });

@@ -19,9 +19,9 @@ export interface Draft {
 }
 
 /** What became of a draft in this run. One that was deleted has no request. */
-interface Ending {
+interface DraftResult {
   requestId?: string;
-  remark?: string;
+  adjustment?: string;
 }
 
 interface DraftsState {
@@ -31,7 +31,7 @@ interface DraftsState {
   unstored: Record<string, true>;
   /** Drafts being submitted, with the share of their files that is uploaded. */
   sending: Record<string, number>;
-  endings: Record<string, Ending>;
+  results: Record<string, DraftResult>;
 }
 
 declare module '@companion/core' {
@@ -45,7 +45,7 @@ const initialState: DraftsState = {
   unreadable: 0,
   unstored: {},
   sending: {},
-  endings: {},
+  results: {},
 };
 
 type About<Rest> = PayloadAction<{localId: string} & Rest>;
@@ -79,10 +79,10 @@ export const draftsSlice = createSlice({
     stoppedSending(state, {payload: localId}: PayloadAction<string>) {
       delete state.sending[localId];
     },
-    ended(state, {payload: {localId, ...ending}}: About<Ending>) {
+    ended(state, {payload: {localId, ...result}}: About<DraftResult>) {
       delete state.byId[localId];
       delete state.unstored[localId];
-      state.endings[localId] = ending;
+      state.results[localId] = result;
     },
   },
 });
@@ -100,7 +100,7 @@ export const selectDrafts = createSelector(
 export const selectIsSending = (state: RootState, localId: string) =>
   state.drafts.sending[localId] !== undefined;
 
-export const selectRemark = (state: RootState, requestId?: string) =>
-  Object.values(state.drafts.endings).find(
-    ending => ending.requestId === requestId,
-  )?.remark;
+export const selectAdjustment = (state: RootState, requestId?: string) =>
+  Object.values(state.drafts.results).find(
+    result => result.requestId === requestId,
+  )?.adjustment;

@@ -1,29 +1,29 @@
 import {routes, type FiledRequest} from '@companion/contract';
 import {failureOf, markStale, type AppThunk} from '@companion/core';
-import {oneRequest, relist} from '../api/requests';
+import {requestDetail, updateCachedLists} from '../api/requests';
 import {KINDS} from '../kinds';
 
 /** Shows a changed request in every list, and fetches the balances that it bears on. */
-export const noteChange =
+export const applyRequestChange =
   (request: FiledRequest): AppThunk =>
   dispatch => {
-    dispatch(relist(request));
+    dispatch(updateCachedLists(request));
     dispatch(markStale('leave'));
     for (const {setup} of Object.values(KINDS)) {
       if (setup.topic === 'leave') {
-        void dispatch(setup.freshen());
+        void dispatch(setup.refetchIfStale());
       }
     }
   };
 
 /** Applies the ERP's answer to a submission or a withdrawal. */
-export const takeReply =
+export const applyReply =
   (request: FiledRequest): AppThunk =>
   dispatch => {
-    // A list whose first page is still on its way has no copy to patch.
+    // A list whose first page is still on its way has no cache entry to patch.
     dispatch(markStale('requests'));
-    dispatch(oneRequest.put(request.id, request));
-    dispatch(noteChange(request));
+    dispatch(requestDetail.put(request.id, request));
+    dispatch(applyRequestChange(request));
   };
 
 /** Resolves to the request as it now stands, which is decided if a decision came first. */
@@ -42,6 +42,6 @@ export const withdrawRequest =
         dispatch(markStale('requests'));
         throw error;
       });
-    dispatch(takeReply(request));
+    dispatch(applyReply(request));
     return request;
   };

@@ -17,14 +17,14 @@ import {
 import {t} from '../i18n';
 import {KINDS} from '../kinds';
 import {draftPath} from './draftFiles';
-import {keptFilesOf, payloadOf, replaceDrafts, storeDraft} from './drafts';
+import {storedFilesOf, payloadOf, replaceDrafts, storeDraft} from './drafts';
 import {
   draftsSlice,
   selectDraft,
   selectIsSending,
   type Draft,
 } from './draftsSlice';
-import {takeReply} from './replies';
+import {applyReply} from './replies';
 
 const {actions} = draftsSlice;
 
@@ -39,19 +39,19 @@ type Outcome =
   'submitted' | 'offline' | 'notSubmitted' | 'unconfirmed' | 'ignored';
 
 /** Stops a submission before it is sent. Its message is for the user. */
-class Obstacle extends Error {}
+class SubmitError extends Error {}
 
 const uploadFiles =
   (draft: Draft): AppThunk<Promise<Map<string, string>>> =>
   async (dispatch, _, services) => {
     const {localId} = draft;
-    const kept = keptFilesOf(draft).map(file => ({
+    const kept = storedFilesOf(draft).map(file => ({
       ...file,
       path: draftPath(services, localId, file.id),
     }));
     for (const {path, name} of kept) {
       if ((await files.size(path)) === undefined) {
-        throw new Obstacle(t('file.missing', {name}));
+        throw new SubmitError(t('file.missing', {name}));
       }
     }
     const uris = new Map<string, string>();
@@ -78,7 +78,7 @@ const lock =
     const kind = KINDS[draft.kind];
     const setup = dispatch(kind.setup.peekValue());
     if (!setup || Object.keys(kind.check(draft.values, setup)).length > 0) {
-      throw new Obstacle(t('submit.incomplete'));
+      throw new SubmitError(t('submit.incomplete'));
     }
     const payload = dispatch(
       payloadOf(draft, await dispatch(uploadFiles(draft))),
@@ -91,7 +91,7 @@ const lock =
       updatedAt: erpClock.now(),
     };
     if (!(await dispatch(storeDraft(locked)))) {
-      throw new Obstacle(describeFailure({kind: 'storageFull'}));
+      throw new SubmitError(describeFailure({kind: 'storageFull'}));
     }
     return unconfirmed;
   };
@@ -107,7 +107,7 @@ const accept =
   ({localId}: Draft, request: FiledRequest): AppThunk<Outcome> =>
   dispatch => {
     // In this order, a kill in between leaves both and not neither.
-    dispatch(takeReply(request));
+    dispatch(applyReply(request));
     dispatch(replaceDrafts([{...request, localId}]));
     return 'submitted';
   };
@@ -124,7 +124,7 @@ const leaveLocked =
     return 'unconfirmed';
   };
 
-const takeFailure =
+const handleFailure =
   (draft: Draft, failure: Failure): AppThunk<Promise<Outcome>> =>
   async (dispatch, _, {client}) => {
     const setback = describeFailure(failure);
@@ -156,7 +156,7 @@ const send =
   (dispatch, _, {client}) =>
     client.call(routes.submitRequest, {body}).then(
       request => dispatch(accept(draft, request)),
-      error => dispatch(takeFailure(draft, failureOf(error))),
+      error => dispatch(handleFailure(draft, failureOf(error))),
     );
 
 /** Submits a draft, or tries an unconfirmed one again. Nothing else ever sends one. */
@@ -170,7 +170,7 @@ export const submitDraft =
     if (!draft.unconfirmed && !connectivity.current().online) {
       return 'offline';
     }
-    const hasUploads = !draft.unconfirmed && keptFilesOf(draft).length > 0;
+    const hasUploads = !draft.unconfirmed && storedFilesOf(draft).length > 0;
     dispatch(actions.sending({localId, uploaded: hasUploads ? 0 : 1}));
     try {
       return await (
@@ -183,7 +183,7 @@ export const submitDraft =
           dispatch(
             unlock(
               draft,
-              error instanceof Obstacle
+              error instanceof SubmitError
                 ? error.message
                 : describeFailure(failureOf(error)),
             ),

@@ -33,7 +33,7 @@ interface DayCellProps {
   onPick(date: string): void;
 }
 
-interface FaceProps {
+interface DayFaceProps {
   day: number;
   marks?: Mark[];
   isToday: boolean;
@@ -44,76 +44,67 @@ interface FaceProps {
   isStruck: boolean;
 }
 
-const Face = memo(function DayFace({
-  day,
-  marks,
-  isToday,
-  isEnd,
-  isShaded,
-  isStruck,
-}: FaceProps) {
-  const styles = useStyles();
-  const isMuted = isShaded || isStruck;
-  return (
-    <View
-      style={[
-        styles.face,
-        isToday && styles.today,
-        isShaded && styles.shaded,
-        isEnd && styles.end,
-      ]}>
-      <Text
-        variant={isEnd || (isToday && !isMuted) ? 'strong' : 'body'}
-        tone={isEnd ? 'onSolid' : isMuted ? 'muted' : undefined}
-        maxFontSizeMultiplier={CALENDAR_TEXT_SCALE}
-        style={isStruck && styles.struck}>
-        {day}
-      </Text>
-      {marks && marks.length > 0 && (
-        <View style={styles.marks}>
-          {marks.map(mark => (
-            <DayMark key={mark} mark={mark} onSolid={isEnd} />
-          ))}
-        </View>
-      )}
-    </View>
-  );
-});
+const DayFace = memo(
+  ({day, marks, isToday, isEnd, isShaded, isStruck}: DayFaceProps) => {
+    const styles = useStyles();
+    const isMuted = isShaded || isStruck;
+    return (
+      <View
+        style={[
+          styles.face,
+          isToday && styles.today,
+          isShaded && styles.shaded,
+          isEnd && styles.end,
+        ]}>
+        <Text
+          variant={isEnd || (isToday && !isMuted) ? 'strong' : 'body'}
+          tone={isEnd ? 'onSolid' : isMuted ? 'muted' : undefined}
+          maxFontSizeMultiplier={CALENDAR_TEXT_SCALE}
+          style={isStruck && styles.struck}>
+          {day}
+        </Text>
+        {marks && marks.length > 0 && (
+          <View style={styles.marks}>
+            {marks.map(mark => (
+              <DayMark key={mark} mark={mark} onSolid={isEnd} />
+            ))}
+          </View>
+        )}
+      </View>
+    );
+  },
+);
 
-export const DayCell = memo(function CalendarDay({
-  date,
-  isToday,
-  place,
-  notesOn,
-  onPick,
-}: DayCellProps) {
-  const styles = useStyles();
-  const notes = useMemo(() => notesOn?.(date), [notesOn, date]);
-  const name = useMemo(() => formatDate(date, 'dddd D MMMM YYYY'), [date]);
-  const label = [
-    name,
-    isToday && t('calendar.today'),
-    ...(notes?.spoken ?? []),
-    place && t('calendar.selected'),
-    (place === 'first' || place === 'last') && t(`calendar.${place}`),
-  ];
-  return (
-    <Touchable
-      aria-label={label.filter(Boolean).join(', ')}
-      hitSlop={SLOP}
-      onPress={() => onPick(date)}
-      style={styles.cell}>
-      <Face
-        day={Number(date.slice(8))}
-        marks={notes?.marks}
-        isToday={isToday}
-        isEnd={place !== undefined && place !== 'between'}
-        isShaded={Boolean(!place && notes?.isRestDay)}
-        isStruck={Boolean(place && notes?.isFree)}
-      />
-    </Touchable>
-  );
-});
+export const DayCell = memo(
+  ({date, isToday, place, notesOn, onPick}: DayCellProps) => {
+    const styles = useStyles();
+    const notes = useMemo(() => notesOn?.(date), [notesOn, date]);
+    const name = useMemo(() => formatDate(date, 'dddd D MMMM YYYY'), [date]);
+    const label = [
+      name,
+      isToday && t('calendar.today'),
+      ...(notes?.spoken ?? []),
+      place && t('calendar.selected'),
+      (place === 'first' || place === 'last') && t(`calendar.${place}`),
+    ];
+    return (
+      <Touchable
+        aria-label={label.filter(Boolean).join(', ')}
+        hitSlop={SLOP}
+        onPress={() => onPick(date)}
+        style={styles.cell}>
+        <DayFace
+          day={Number(date.slice(8))}
+          marks={notes?.marks}
+          isToday={isToday}
+          isEnd={place !== undefined && place !== 'between'}
+          isShaded={Boolean(!place && notes?.isRestDay)}
+          isStruck={Boolean(place && notes?.isFree)}
+        />
+      </Touchable>
+    );
+  },
+);
 
 const useStyles = themedStyles(({primary, neutral, solid}) => ({
   cell: {

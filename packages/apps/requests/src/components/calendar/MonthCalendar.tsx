@@ -100,7 +100,7 @@ function SelectedBand({month}: {month: string}) {
 
 const titleOf = (month: string) => formatDate(month, 'MMMM YYYY');
 
-const Month = memo(function MonthGrid({month, onMonthChange}: Paging) {
+const Month = memo(({month, onMonthChange}: Paging) => {
   function turn(count: number) {
     const next = monthsAfter(month, count);
     onMonthChange(next);

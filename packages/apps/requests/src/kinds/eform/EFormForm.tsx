@@ -23,7 +23,7 @@ export function EFormForm({
     <FormFrame
       form={form}
       isBlocked={Boolean(blocker)}
-      tally={blocker && <FooterNote tone="danger" text={blocker} />}>
+      footerSummary={blocker && <FooterNote tone="danger" text={blocker} />}>
       <Panel>
         <Select
           label={t('template')}
@@ -31,7 +31,7 @@ export function EFormForm({
           value={values.templateId}
           error={errorOf('templateId')}
           onChange={templateId => {
-            form.retouch(() => ({}));
+            form.resetTouched(() => ({}));
             change({templateId});
           }}
         />

@@ -23,75 +23,72 @@ interface QuestionProps extends Pick<
 }
 
 /** One field of a template, drawn from its definition. */
-export const Question = memo(function DefinedField({
-  name,
-  field,
-  typed,
-  error,
-  change,
-  touch,
-}: QuestionProps) {
-  const {key, type, required, max} = field;
-  const label =
-    required || type === 'checkbox'
-      ? field.label
-      : t('optional', {label: field.label});
-  const text = typeof typed === 'string' ? typed : '';
-  const answer = (next: Typed) =>
-    change(values => withAnswer(values, key, next));
-  const input = {
-    label,
-    error,
-    value: text,
-    onChangeText: answer,
-    onBlur: () => touch(name),
-  };
+export const Question = memo(
+  ({name, field, typed, error, change, touch}: QuestionProps) => {
+    const {key, type, required, max} = field;
+    const label =
+      required || type === 'checkbox'
+        ? field.label
+        : t('optional', {label: field.label});
+    const text = typeof typed === 'string' ? typed : '';
+    const answer = (next: Typed) =>
+      change(values => withAnswer(values, key, next));
+    const input = {
+      label,
+      error,
+      value: text,
+      onChangeText: answer,
+      onBlur: () => touch(name),
+    };
 
-  switch (type) {
-    case 'text':
-    case 'number':
-      return (
-        <TextField
-          {...input}
-          hint={typeof max === 'number' ? t(`max.${type}`, {max}) : undefined}
-          multiline={type === 'text' && (max ?? Infinity) > LONGEST_SINGLE_LINE}
-          keyboardType={type === 'number' ? SIGNED_NUMBER_KEYS : undefined}
-        />
-      );
-    case 'date':
-      return <DateField {...input} />;
-    case 'choice': {
-      const options = [...new Set(field.options)].map(value => ({
-        value,
-        label: value,
-      }));
-      return (
-        <Select
-          label={label}
-          error={error}
-          options={
-            required ? options : [{value: '', label: t('none')}, ...options]
-          }
-          value={text}
-          onChange={answer}
-        />
-      );
+    switch (type) {
+      case 'text':
+      case 'number':
+        return (
+          <TextField
+            {...input}
+            hint={typeof max === 'number' ? t(`max.${type}`, {max}) : undefined}
+            multiline={
+              type === 'text' && (max ?? Infinity) > LONGEST_SINGLE_LINE
+            }
+            keyboardType={type === 'number' ? SIGNED_NUMBER_KEYS : undefined}
+          />
+        );
+      case 'date':
+        return <DateField {...input} />;
+      case 'choice': {
+        const options = [...new Set(field.options)].map(value => ({
+          value,
+          label: value,
+        }));
+        return (
+          <Select
+            label={label}
+            error={error}
+            options={
+              required ? options : [{value: '', label: t('none')}, ...options]
+            }
+            value={text}
+            onChange={answer}
+          />
+        );
+      }
+      case 'checkbox':
+        return (
+          <Toggle
+            label={label}
+            error={error}
+            value={typed === true}
+            onChange={answer}
+          />
+        );
+      default:
+        return required ? null : (
+          <Notice
+            tone="neutral"
+            message={t('unknownOptional', {label: field.label})}
+          />
+        );
     }
-    case 'checkbox':
-      return (
-        <Toggle
-          label={label}
-          error={error}
-          value={typed === true}
-          onChange={answer}
-        />
-      );
-    default:
-      return required ? null : (
-        <Notice
-          tone="neutral"
-          message={t('unknownOptional', {label: field.label})}
-        />
-      );
-  }
-});
+  },
+);

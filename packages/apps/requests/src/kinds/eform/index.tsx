@@ -6,13 +6,13 @@ import {
   type FieldDef,
 } from '@companion/contract';
 import {formatDate} from '@companion/core';
-import {Facts} from '../../components/Facts';
+import {DetailList} from '../../components/DetailList';
 import {defineKind, type PayloadOf} from '../Kind';
 import {EFormForm} from './EFormForm';
 import {t} from './i18n';
 import {checkEForm, eformValuesSchema, templates, typedFor} from './values';
 
-function wordAnswer(field: FieldDef, answer: Answer) {
+function formatAnswer(field: FieldDef, answer: Answer) {
   if (typeof answer === 'boolean') {
     return t(answer ? 'yes' : 'no');
   }
@@ -66,7 +66,7 @@ export const eform = defineKind({
         typeof answer === 'number'
           ? writeNumber(answer)
           : typeof answer === 'string'
-            ? wordAnswer(field, answer)
+            ? formatAnswer(field, answer)
             : answer,
     })),
   }),
@@ -76,16 +76,16 @@ export const eform = defineKind({
     );
     return {
       title: payload.templateTitle,
-      line: first && wordAnswer(first.field, first.answer),
+      line: first && formatAnswer(first.field, first.answer),
     };
   },
   Details: ({payload}) => (
-    <Facts
+    <DetailList
       of={[
         [t('template'), payload.templateTitle],
         ...answered(payload).map(({field, answer}): [string, string] => [
           field.label,
-          wordAnswer(field, answer),
+          formatAnswer(field, answer),
         ]),
       ]}
     />

@@ -11,12 +11,12 @@ import {defineResource} from '@companion/core';
 import * as z from 'zod';
 import {
   choiceRule,
-  choiceSentence,
-  dateSentence,
-  numberSentence,
+  choiceMessage,
+  dateMessage,
+  numberMessage,
   problemsIn,
   rule,
-  textSentence,
+  textMessage,
 } from '../../forms/rules';
 import {t} from './i18n';
 
@@ -56,7 +56,7 @@ export const withAnswer = (
   ],
 });
 
-function sentenceFor(field: FieldDef, typed: Answer) {
+function messageFor(field: FieldDef, typed: Answer) {
   const {problem} = readAnswer(field, typed);
   const max = field.max ?? Infinity;
   switch (problem) {
@@ -69,15 +69,15 @@ function sentenceFor(field: FieldDef, typed: Answer) {
   }
   switch (field.type) {
     case 'number':
-      return numberSentence(problem as NumberProblem);
+      return numberMessage(problem as NumberProblem);
     case 'date':
-      return dateSentence(problem as DateProblem);
+      return dateMessage(problem as DateProblem);
     case 'choice':
-      return choiceSentence(String(typed));
+      return choiceMessage(String(typed));
     case 'checkbox':
       return t('problem.tick');
     default:
-      return textSentence(String(typed), max);
+      return textMessage(String(typed), max);
   }
 }
 
@@ -98,7 +98,7 @@ export function checkEForm(
         items.map(({id}) => id),
       ),
       ...byName(field =>
-        rule<Typed>(field.label, typed => sentenceFor(field, typed)),
+        rule<Typed>(field.label, typed => messageFor(field, typed)),
       ),
     },
     {templateId, ...byName(field => typedFor(values, field))},

@@ -61,9 +61,9 @@ export function ClaimForm({
   form,
   setup: {currencies, categories},
 }: FormProps<ClaimValues, ExpenseOptions>) {
-  const {values, change, touch, retouch, keep, errorOf} = form;
+  const {values, change, touch, resetTouched, attachFile, errorOf} = form;
   const {lines, currency} = values;
-  const [doomed, setDoomed] = useState<number>();
+  const [indexToRemove, setDoomed] = useState<number>();
 
   const [folded, setFolded] = useState(() => foldable(lines.slice(0, -1)));
   const unfold = useCallback(
@@ -77,7 +77,7 @@ export function ClaimForm({
         items.filter((_, position) => position !== index);
       setDoomed(undefined);
       // Lines that were never touched leave holes, which `filter` would close up.
-      retouch(touched => ({
+      resetTouched(touched => ({
         ...touched,
         lines: others(Array.from(touched.lines ?? [])),
       }));
@@ -85,7 +85,7 @@ export function ClaimForm({
         claim.lines.length > 1 ? {...claim, lines: others(claim.lines)} : claim,
       );
     },
-    [change, retouch],
+    [change, resetTouched],
   );
   const askToRemove = useCallback(
     (index: number, isBlank: boolean) =>
@@ -104,7 +104,7 @@ export function ClaimForm({
   }
 
   return (
-    <FormFrame form={form} tally={<Total claim={values} />}>
+    <FormFrame form={form} footerSummary={<Total claim={values} />}>
       <ClaimHeading
         title={values.title}
         titleError={errorOf('title')}
@@ -135,7 +135,7 @@ export function ClaimForm({
             onRemove={lines.length > 1 ? askToRemove : undefined}
             change={change}
             touch={touch}
-            keep={keep}
+            attachFile={attachFile}
           />
         ),
       )}
@@ -144,12 +144,12 @@ export function ClaimForm({
       ) : (
         FULL_NOTICE
       )}
-      {doomed !== undefined && (
+      {indexToRemove !== undefined && (
         <ConfirmSheet
-          title={t('remove.title', {number: doomed + 1})}
+          title={t('remove.title', {number: indexToRemove + 1})}
           message={t('remove.message')}
           confirmLabel={t('remove.confirm')}
-          onConfirm={() => remove(doomed)}
+          onConfirm={() => remove(indexToRemove)}
           onClose={() => setDoomed(undefined)}
         />
       )}

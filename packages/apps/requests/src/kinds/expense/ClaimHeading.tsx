@@ -13,31 +13,33 @@ interface ClaimHeadingProps
   currencies: string[];
 }
 
-export const ClaimHeading = memo(function TitleAndCurrency({
-  title,
-  titleError,
-  currency,
-  currencyError,
-  currencies,
-  change,
-  touch,
-}: ClaimHeadingProps) {
-  return (
-    <Panel>
-      <TextField
-        label={t('title')}
-        value={title}
-        error={titleError}
-        onChangeText={text => change({title: text})}
-        onBlur={() => touch('title')}
-      />
-      <Select
-        label={t('currency')}
-        options={currencies.map(value => ({value, label: value}))}
-        value={currency}
-        error={currencyError}
-        onChange={next => change({currency: next})}
-      />
-    </Panel>
-  );
-});
+export const ClaimHeading = memo(
+  ({
+    title,
+    titleError,
+    currency,
+    currencyError,
+    currencies,
+    change,
+    touch,
+  }: ClaimHeadingProps) => {
+    return (
+      <Panel>
+        <TextField
+          label={t('title')}
+          value={title}
+          error={titleError}
+          onChangeText={text => change({title: text})}
+          onBlur={() => touch('title')}
+        />
+        <Select
+          label={t('currency')}
+          options={currencies.map(value => ({value, label: value}))}
+          value={currency}
+          error={currencyError}
+          onChange={next => change({currency: next})}
+        />
+      </Panel>
+    );
+  },
+);

@@ -16,50 +16,46 @@ interface FoldedLineProps {
 }
 
 /** A line of a long claim, out of the way until it is tapped. */
-export const FoldedLine = memo(function LineAtRest({
-  line,
-  index,
-  currency,
-  categories,
-  onOpen,
-}: FoldedLineProps) {
-  const number = index + 1;
-  const [problem] = Object.values(
-    checkLine(line, number, currency, categories),
-  );
-  return (
-    <Touchable
-      testID="folded-line"
-      aria-expanded={false}
-      onPress={() => onOpen(line.id)}
-      style={styles.line}>
-      <Column grow>
-        <Panel>
-          <Text variant="label" tone="primary">
-            {t('unfold', {number})}
-          </Text>
-          <LineSummary
-            line={{
-              ...line,
-              date: readDate(line.date).date ?? '',
-              amount: amountOf(line, currency) ?? '',
-            }}
-            number={number}
-            currency={currency}
-            hasReceipt={line.receipt !== undefined}
-          />
-          {problem && (
-            <IconLine
-              icon="alert"
-              tone="danger"
-              text={formText('form.firstProblem', problem)}
+export const FoldedLine = memo(
+  ({line, index, currency, categories, onOpen}: FoldedLineProps) => {
+    const number = index + 1;
+    const [problem] = Object.values(
+      checkLine(line, number, currency, categories),
+    );
+    return (
+      <Touchable
+        testID="folded-line"
+        aria-expanded={false}
+        onPress={() => onOpen(line.id)}
+        style={styles.line}>
+        <Column grow>
+          <Panel>
+            <Text variant="label" tone="primary">
+              {t('unfold', {number})}
+            </Text>
+            <LineSummary
+              line={{
+                ...line,
+                date: readDate(line.date).date ?? '',
+                amount: amountOf(line, currency) ?? '',
+              }}
+              number={number}
+              currency={currency}
+              hasReceipt={line.receipt !== undefined}
             />
-          )}
-        </Panel>
-      </Column>
-    </Touchable>
-  );
-});
+            {problem && (
+              <IconLine
+                icon="alert"
+                tone="danger"
+                text={formText('form.firstProblem', problem)}
+              />
+            )}
+          </Panel>
+        </Column>
+      </Touchable>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   // Unstretched, or Chromium lays it out again for each keystroke in another line.

@@ -31,92 +31,106 @@ interface FieldProps<Value> {
 const inLine = (label: string, index: number) =>
   t('inLine', {label, number: index + 1});
 
-const TypedField = memo(function Typed({
-  name,
-  index,
-  edit,
-  touch,
-  ...shown
-}: FieldProps<string> &
-  Pick<Form, 'touch'> & {name: 'date' | 'amount' | 'description'}) {
-  const input = {
-    ...shown,
-    'aria-label': inLine(t(name), index),
-    label: t(name === 'description' ? 'description.optional' : name),
-    onChangeText: (text: string) => edit({[name]: text}),
-    onBlur: () => touch(`lines[${index}].${name}`),
-  };
-  return name === 'date' ? (
-    <DateField {...input} />
-  ) : (
-    <TextField {...input} inputMode={name === 'amount' ? 'decimal' : 'text'} />
-  );
-});
+const TypedField = memo(
+  ({
+    name,
+    index,
+    edit,
+    touch,
+    ...shown
+  }: FieldProps<string> &
+    Pick<Form, 'touch'> & {name: 'date' | 'amount' | 'description'}) => {
+    const input = {
+      ...shown,
+      'aria-label': inLine(t(name), index),
+      label: t(name === 'description' ? 'description.optional' : name),
+      onChangeText: (text: string) => edit({[name]: text}),
+      onBlur: () => touch(`lines[${index}].${name}`),
+    };
+    return name === 'date' ? (
+      <DateField {...input} />
+    ) : (
+      <TextField
+        {...input}
+        inputMode={name === 'amount' ? 'decimal' : 'text'}
+      />
+    );
+  },
+);
 
-const CategoryField = memo(function Category({
-  index,
-  edit,
-  categories,
-  ...shown
-}: FieldProps<string> & {categories: string[]}) {
-  return (
-    <Select
-      {...shown}
-      label={t('category')}
-      fullLabel={inLine(t('category'), index)}
-      options={categories.map(value => ({value, label: value}))}
-      onChange={category => edit({category})}
-    />
-  );
-});
+const CategoryField = memo(
+  ({
+    index,
+    edit,
+    categories,
+    ...shown
+  }: FieldProps<string> & {categories: string[]}) => {
+    return (
+      <Select
+        {...shown}
+        label={t('category')}
+        fullLabel={inLine(t('category'), index)}
+        options={categories.map(value => ({value, label: value}))}
+        onChange={category => edit({category})}
+      />
+    );
+  },
+);
 
-const ReceiptField = memo(function Receipt({
-  index,
-  value,
-  edit,
-  keep,
-}: FieldProps<Line['receipt']> & Pick<Form, 'keep'>) {
-  return (
-    <FileField
-      label={t('receipt.optional')}
-      file={value}
-      maxBytes={MAX_RECEIPT_BYTES}
-      sources={(['camera', 'library'] as const).map(source => ({
-        icon: source === 'camera' ? 'camera' : 'image',
-        label: t(`receipt.${source}`),
-        fullLabel: inLine(t(`receipt.${source}`), index),
-        pick: () => pickers.photo(source, MAX_RECEIPT_BYTES),
-      }))}
-      keep={keep}
-      onChange={receipt => edit({receipt})}
-    />
-  );
-});
+const ReceiptField = memo(
+  ({
+    index,
+    value,
+    edit,
+    attachFile,
+  }: FieldProps<Line['receipt']> & Pick<Form, 'attachFile'>) => {
+    return (
+      <FileField
+        label={t('receipt.optional')}
+        file={value}
+        maxBytes={MAX_RECEIPT_BYTES}
+        sources={(['camera', 'library'] as const).map(source => ({
+          icon: source === 'camera' ? 'camera' : 'image',
+          label: t(`receipt.${source}`),
+          fullLabel: inLine(t(`receipt.${source}`), index),
+          pick: () => pickers.photo(source, MAX_RECEIPT_BYTES),
+        }))}
+        attachFile={attachFile}
+        onChange={receipt => edit({receipt})}
+      />
+    );
+  },
+);
 
-const LineHeading = memo(function NumberAndRemove({
-  index,
-  isBlank,
-  onRemove,
-}: Pick<LineFieldsProps, 'index' | 'onRemove'> & {isBlank: boolean}) {
-  const number = index + 1;
-  return (
-    <Row spread style={styles.heading}>
-      <Text role="heading" variant="title">
-        {t('line', {number})}
-      </Text>
-      {onRemove && (
-        <IconButton
-          icon="close"
-          tone="neutral"
-          label={t('remove', {number})}
-          onPress={() => onRemove(index, isBlank)}
-        />
-      )}
-    </Row>
-  );
-});
+const LineHeading = memo(
+  ({
+    index,
+    isBlank,
+    onRemove,
+  }: Pick<LineFieldsProps, 'index' | 'onRemove'> & {isBlank: boolean}) => {
+    const number = index + 1;
+    return (
+      <Row spread style={styles.heading}>
+        <Text role="heading" variant="title">
+          {t('line', {number})}
+        </Text>
+        {onRemove && (
+          <IconButton
+            icon="close"
+            tone="neutral"
+            label={t('remove', {number})}
+            onPress={() => onRemove(index, isBlank)}
+          />
+        )}
+      </Row>
+    );
+  },
+);
 
-interface LineFieldsProps extends Pick<Form, 'change' | 'touch' | 'keep'> {
+interface LineFieldsProps extends Pick<
+  Form,
+  'change' | 'touch' | 'attachFile'
+> {
   line: Line;
   index: number;
   currency: string;
@@ -126,52 +140,58 @@ interface LineFieldsProps extends Pick<Form, 'change' | 'touch' | 'keep'> {
   onRemove?(index: number, isBlank: boolean): void;
 }
 
-export const LineFields = memo(function ClaimLine({
-  line,
-  index,
-  currency,
-  categories,
-  touched,
-  onRemove,
-  change,
-  touch,
-  keep,
-}: LineFieldsProps) {
-  const problems = checkLine(line, index + 1, currency, categories);
-  const edit = useCallback(
-    (update: Partial<Line>) =>
-      change(claim => ({
-        ...claim,
-        lines: claim.lines.map(other =>
-          other.id === line.id ? {...other, ...update} : other,
-        ),
-      })),
-    [change, line.id],
-  );
-  const field = <Name extends keyof Line>(name: Name) => ({
+export const LineFields = memo(
+  ({
+    line,
     index,
-    edit,
-    value: line[name],
-    error: touched?.[name] ? problems[name]?.message : undefined,
-  });
+    currency,
+    categories,
+    touched,
+    onRemove,
+    change,
+    touch,
+    attachFile,
+  }: LineFieldsProps) => {
+    const problems = checkLine(line, index + 1, currency, categories);
+    const edit = useCallback(
+      (update: Partial<Line>) =>
+        change(claim => ({
+          ...claim,
+          lines: claim.lines.map(other =>
+            other.id === line.id ? {...other, ...update} : other,
+          ),
+        })),
+      [change, line.id],
+    );
+    const field = <Name extends keyof Line>(name: Name) => ({
+      index,
+      edit,
+      value: line[name],
+      error: touched?.[name] ? problems[name]?.message : undefined,
+    });
 
-  return (
-    <Panel>
-      <LineHeading
-        index={index}
-        isBlank={
-          !(line.category || line.amount || line.description || line.receipt)
-        }
-        onRemove={onRemove}
-      />
-      <TypedField name="date" touch={touch} {...field('date')} />
-      <CategoryField categories={categories} {...field('category')} />
-      <TypedField name="amount" touch={touch} {...field('amount')} />
-      <TypedField name="description" touch={touch} {...field('description')} />
-      <ReceiptField keep={keep} {...field('receipt')} />
-    </Panel>
-  );
-});
+    return (
+      <Panel>
+        <LineHeading
+          index={index}
+          isBlank={
+            !(line.category || line.amount || line.description || line.receipt)
+          }
+          onRemove={onRemove}
+        />
+        <TypedField name="date" touch={touch} {...field('date')} />
+        <CategoryField categories={categories} {...field('category')} />
+        <TypedField name="amount" touch={touch} {...field('amount')} />
+        <TypedField
+          name="description"
+          touch={touch}
+          {...field('description')}
+        />
+        <ReceiptField attachFile={attachFile} {...field('receipt')} />
+      </Panel>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   heading: {minHeight: TOUCH_TARGET, marginVertical: -10, marginEnd: -12},

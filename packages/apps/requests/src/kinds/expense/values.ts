@@ -13,7 +13,7 @@ import * as z from 'zod';
 import {
   choiceRule,
   dateRule,
-  numberSentence,
+  numberMessage,
   problemsIn,
   rule,
   textRule,
@@ -63,12 +63,12 @@ export const amountOf = weakMapMemoize(
 export const totalOf = ({lines, currency}: ClaimValues) =>
   sumAmounts(lines.flatMap(line => amountOf(line, currency) ?? []));
 
-function amountSentence(text: string, currency: string) {
+function amountMessage(text: string, currency: string) {
   const {problem} = readAmount(text, currency);
   return problem === 'notANumber' ||
     problem === 'badGrouping' ||
     problem === 'tooManyDigits'
-    ? numberSentence(problem)
+    ? numberMessage(problem)
     : problem && t(`problem.${problem}`, {currency});
 }
 
@@ -79,7 +79,7 @@ const lineRules = weakMapMemoize(
     return {
       date: dateRule(label('date')),
       category: choiceRule(label('category'), categories),
-      amount: rule(label('amount'), text => amountSentence(text, currency)),
+      amount: rule(label('amount'), text => amountMessage(text, currency)),
       description: textRule(label('description'), MAX_TITLE_LENGTH),
     };
   },

@@ -2,12 +2,12 @@ import {formatDateRange} from '@companion/core';
 import {Column, FOOTER_TEXT_SCALE, Text, useAnnouncement} from '@companion/ui';
 import {StyleSheet} from 'react-native';
 import {FooterNote} from '../../forms/FooterNote';
-import type {Cautions} from './cautions';
+import type {LeaveValidation} from './leaveValidation';
 import {formatDays} from './formatDays';
 import {t} from './i18n';
-import type {Reckoning} from './reckoning';
+import type {LeaveCalculation} from './leaveCalculation';
 
-function durationOf({count, calendar}: Reckoning) {
+function durationOf({count, calendar}: LeaveCalculation) {
   if (count.total === 0) {
     return t('duration.none');
   }
@@ -17,7 +17,10 @@ function durationOf({count, calendar}: Reckoning) {
   return calendar.isEstimate ? t('duration.estimate', {duration}) : duration;
 }
 
-function outlookOf({count, range}: Reckoning, {charge}: Cautions) {
+function subtitleOf(
+  {count, range}: LeaveCalculation,
+  {charge}: LeaveValidation,
+) {
   if (count.problem) {
     return t('duration.chooseHint');
   }
@@ -31,15 +34,15 @@ function outlookOf({count, range}: Reckoning, {charge}: Cautions) {
 
 /** The live count, and under it the one thing that matters most. */
 export function DurationLine({
-  reckoning,
-  cautions,
+  leaveCalculation,
+  validation,
 }: {
-  reckoning: Reckoning;
-  cautions: Cautions;
+  leaveCalculation: LeaveCalculation;
+  validation: LeaveValidation;
 }) {
-  const {problem, total} = reckoning.count;
-  const {blocker, warnings} = cautions;
-  const duration = problem ? undefined : durationOf(reckoning);
+  const {problem, total} = leaveCalculation.count;
+  const {blocker, warnings} = validation;
+  const duration = problem ? undefined : durationOf(leaveCalculation);
   const note = blocker ?? warnings[0];
   useAnnouncement(duration);
   return (
@@ -63,7 +66,7 @@ export function DurationLine({
           variant="small"
           tone="muted"
           maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
-          {outlookOf(reckoning, cautions)}
+          {subtitleOf(leaveCalculation, validation)}
         </Text>
       )}
     </Column>

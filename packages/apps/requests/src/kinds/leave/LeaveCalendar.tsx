@@ -13,7 +13,7 @@ import {DayMark} from '../../components/calendar/DayMark';
 import {MonthCalendar} from '../../components/calendar/MonthCalendar';
 import {monthOf} from '../../components/calendar/months';
 import {t} from './i18n';
-import {joinCalendars, type Dates} from './reckoning';
+import {joinCalendars, type Dates} from './leaveCalculation';
 import {yearCalendar, yearOf} from './resources';
 
 const MARKS = ['holiday', 'pending', 'approved'] as const;
@@ -50,7 +50,7 @@ function notesOf(
   };
 }
 
-const Legend = memo(function MarkLegend() {
+const Legend = memo(() => {
   const styles = useStyles();
   return (
     <Row aria-hidden wrap gap="m" style={styles.legend}>
@@ -77,48 +77,44 @@ interface LeaveCalendarProps extends Dates {
 }
 
 /** A month with its rest days, its holidays and the employee's own leave. */
-export const LeaveCalendar = memo(function MarkedMonth({
-  startDate,
-  endDate,
-  type,
-  booked,
-  onPick,
-}: LeaveCalendarProps) {
-  const [month, setMonth] = useState(() => monthOf(startDate || today()));
-  // It turns to a date that is typed. One that is tapped is in view already.
-  const [seen, setSeen] = useState({startDate, endDate});
-  if (seen.startDate !== startDate || seen.endDate !== endDate) {
-    setSeen({startDate, endDate});
-    const changed = seen.startDate === startDate ? endDate : startDate;
-    if (changed) {
-      setMonth(monthOf(changed));
+export const LeaveCalendar = memo(
+  ({startDate, endDate, type, booked, onPick}: LeaveCalendarProps) => {
+    const [month, setMonth] = useState(() => monthOf(startDate || today()));
+    // It turns to a date that is typed. One that is tapped is in view already.
+    const [seen, setSeen] = useState({startDate, endDate});
+    if (seen.startDate !== startDate || seen.endDate !== endDate) {
+      setSeen({startDate, endDate});
+      const changed = seen.startDate === startDate ? endDate : startDate;
+      if (changed) {
+        setMonth(monthOf(changed));
+      }
     }
-  }
 
-  const thisYear = useResource(yearCalendar, yearOf(today())).value;
-  const shownYear = useResource(yearCalendar, yearOf(month)).value;
-  const calendar = useMemo(
-    () => joinCalendars([shownYear], thisYear, type),
-    [shownYear, thisYear, type],
-  );
-  const notesOn = useCallback(
-    (date: string) => notesOf(date, calendar, booked),
-    [calendar, booked],
-  );
-  return (
-    <View>
-      <MonthCalendar
-        month={month}
-        onMonthChange={setMonth}
-        first={startDate}
-        last={endDate < startDate ? undefined : endDate}
-        notesOn={notesOn}
-        onPick={onPick}
-      />
-      <Legend />
-    </View>
-  );
-});
+    const thisYear = useResource(yearCalendar, yearOf(today())).value;
+    const shownYear = useResource(yearCalendar, yearOf(month)).value;
+    const calendar = useMemo(
+      () => joinCalendars([shownYear], thisYear, type),
+      [shownYear, thisYear, type],
+    );
+    const notesOn = useCallback(
+      (date: string) => notesOf(date, calendar, booked),
+      [calendar, booked],
+    );
+    return (
+      <View>
+        <MonthCalendar
+          month={month}
+          onMonthChange={setMonth}
+          first={startDate}
+          last={endDate < startDate ? undefined : endDate}
+          notesOn={notesOn}
+          onPick={onPick}
+        />
+        <Legend />
+      </View>
+    );
+  },
+);
 
 const useStyles = themedStyles(({neutral}) => ({
   legend: {justifyContent: 'center', marginTop: 4},

@@ -1,6 +1,6 @@
 import {startsAtNoon} from '@companion/contract';
 import {formatDate} from '@companion/core';
-import {Facts} from '../../components/Facts';
+import {DetailList} from '../../components/DetailList';
 import type {PayloadOf} from '../Kind';
 import {formatDays} from './formatDays';
 import {t} from './i18n';
@@ -14,7 +14,7 @@ export function LeaveDetails({payload}: {payload: PayloadOf<'leave'>}) {
     return date && isHalf[end] ? t(`${end}.halfDay`, {date}) : date;
   };
   return (
-    <Facts
+    <DetailList
       of={[
         [t('type'), payload.leaveTypeName],
         [t('start'), dayOf('start')],

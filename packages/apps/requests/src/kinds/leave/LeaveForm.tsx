@@ -6,15 +6,15 @@ import {StyleSheet} from 'react-native';
 import {bookedLeave} from '../../api/bookedLeave';
 import {FormFrame} from '../../forms/FormFrame';
 import type {FormProps} from '../Kind';
-import {cautionsOf} from './cautions';
-import {CountExplained} from './CountExplained';
+import {validateLeave} from './leaveValidation';
+import {DurationBreakdown} from './DurationBreakdown';
 import {DurationLine} from './DurationLine';
-import {Grounds} from './Grounds';
+import {ReasonAndAttachmentFields} from './ReasonAndAttachmentFields';
 import {LeaveCalendar} from './LeaveCalendar';
 import {LeaveTypeSelect} from './LeaveTypeSelect';
 import {RangeEnd} from './RangeEnd';
-import {readDates} from './reckoning';
-import {useReckoning} from './useReckoning';
+import {readDates} from './leaveCalculation';
+import {useLeaveCalculation} from './useLeaveCalculation';
 import type {LeaveValues} from './values';
 
 const NO_LEAVE: BookedLeave[] = [];
@@ -34,7 +34,7 @@ export function LeaveForm({
   form,
   setup: {items: types},
 }: FormProps<LeaveValues, {items: LeaveType[]}>) {
-  const {values, problems, change, touch, keep} = form;
+  const {values, problems, change, touch, attachFile} = form;
   const type = types.find(({id}) => id === values.leaveTypeId);
   const {value: {items: booked = NO_LEAVE} = {}, refresh} = useResource(
     bookedLeave,
@@ -44,9 +44,9 @@ export function LeaveForm({
     void refresh();
   }, [refresh]);
 
-  const reckoning = useReckoning(values, type);
-  const cautions = cautionsOf(reckoning, values, problems, booked);
-  const {startDate, endDate, startHalf, endHalf} = reckoning.range;
+  const leaveCalculation = useLeaveCalculation(values, type);
+  const validation = validateLeave(leaveCalculation, values, problems, booked);
+  const {startDate, endDate, startHalf, endHalf} = leaveCalculation.range;
   // A date that is half typed has not yet lost its half day.
   const hasStrayHalf =
     startDate !== '' &&
@@ -65,8 +65,13 @@ export function LeaveForm({
   return (
     <FormFrame
       form={form}
-      isBlocked={cautions.isBlocked}
-      tally={<DurationLine reckoning={reckoning} cautions={cautions} />}>
+      isBlocked={validation.isBlocked}
+      footerSummary={
+        <DurationLine
+          leaveCalculation={leaveCalculation}
+          validation={validation}
+        />
+      }>
       <Panel>
         <LeaveTypeSelect
           types={types}
@@ -89,26 +94,28 @@ export function LeaveForm({
               text={values[end]}
               error={form.errorOf(end)}
               isHalf={
-                type?.allowsHalfDay ? reckoning.range[`${end}Half`] : undefined
+                type?.allowsHalfDay
+                  ? leaveCalculation.range[`${end}Half`]
+                  : undefined
               }
-              canHalve={reckoning.canHalve[end]}
+              canHalve={leaveCalculation.canHalve[end]}
               change={change}
               touch={touch}
             />
           ))}
         </Row>
       </Panel>
-      {cautions.warnings.slice(cautions.blocker ? 0 : 1).map(warning => (
+      {validation.warnings.slice(validation.blocker ? 0 : 1).map(warning => (
         <Notice key={warning} announced tone="waiting" message={warning} />
       ))}
-      <CountExplained reckoning={reckoning} />
-      <Grounds
+      <DurationBreakdown leaveCalculation={leaveCalculation} />
+      <ReasonAndAttachmentFields
         reason={values.reason}
         reasonError={problems.reason?.message}
         attachment={values.attachment}
         needsAttachment={type?.requiresAttachment}
         change={change}
-        keep={keep}
+        attachFile={attachFile}
       />
     </FormFrame>
   );

@@ -20,24 +20,21 @@ function labelOf(type: LeaveType, date: string) {
     : t('type.unlimited', {name});
 }
 
-const TypeSelect = memo(function BalancesOn({
-  types,
-  value,
-  date,
-  change,
-}: LeaveTypeSelectProps) {
-  return (
-    <Select
-      label={t('type')}
-      options={types.map(type => ({
-        value: type.id,
-        label: labelOf(type, date),
-      }))}
-      value={value}
-      onChange={leaveTypeId => change({leaveTypeId})}
-    />
-  );
-});
+const TypeSelect = memo(
+  ({types, value, date, change}: LeaveTypeSelectProps) => {
+    return (
+      <Select
+        label={t('type')}
+        options={types.map(type => ({
+          value: type.id,
+          label: labelOf(type, date),
+        }))}
+        value={value}
+        onChange={leaveTypeId => change({leaveTypeId})}
+      />
+    );
+  },
+);
 
 export function LeaveTypeSelect(props: LeaveTypeSelectProps) {
   return <TypeSelect {...props} date={useAfterPaint(props.date)} />;

@@ -19,38 +19,32 @@ interface RangeEndProps extends Pick<
 }
 
 /** The start or the end of a leave: its date, and whether it is half a day. */
-export const RangeEnd = memo(function EndOfRange({
-  end,
-  text,
-  error,
-  isHalf,
-  canHalve,
-  change,
-  touch,
-}: RangeEndProps) {
-  const halve = useCallback(
-    (next: boolean) => change({[`${end}Half`]: next}),
-    [change, end],
-  );
-  return (
-    <Column gap="s" style={useLargeText() ? styles.stacked : styles.beside}>
-      <TypedDateField
-        label={t(end)}
-        value={text}
-        error={error}
-        onChangeText={typed => change({[end]: typed})}
-        onBlur={() => touch(end)}
-      />
-      {isHalf !== undefined && (
-        <Toggle
-          label={t(`${end}.half`)}
-          value={isHalf}
-          disabled={!canHalve}
-          onChange={halve}
+export const RangeEnd = memo(
+  ({end, text, error, isHalf, canHalve, change, touch}: RangeEndProps) => {
+    const halve = useCallback(
+      (next: boolean) => change({[`${end}Half`]: next}),
+      [change, end],
+    );
+    return (
+      <Column gap="s" style={useLargeText() ? styles.stacked : styles.beside}>
+        <TypedDateField
+          label={t(end)}
+          value={text}
+          error={error}
+          onChangeText={typed => change({[end]: typed})}
+          onBlur={() => touch(end)}
         />
-      )}
-    </Column>
-  );
-});
+        {isHalf !== undefined && (
+          <Toggle
+            label={t(`${end}.half`)}
+            value={isHalf}
+            disabled={!canHalve}
+            onChange={halve}
+          />
+        )}
+      </Column>
+    );
+  },
+);
 
 const styles = StyleSheet.create({beside: {flex: 1}, stacked: {width: '100%'}});

@@ -6,7 +6,12 @@ import {formatDays} from './formatDays';
 import {t} from './i18n';
 import {LeaveDetails} from './LeaveDetails';
 import {LeaveForm} from './LeaveForm';
-import {joinCalendars, readDates, reckon, yearsOf} from './reckoning';
+import {
+  joinCalendars,
+  readDates,
+  calculateLeave,
+  yearsOf,
+} from './leaveCalculation';
 import {fetchCalendars, leaveTypes, yearCalendar, yearOf} from './resources';
 import {leaveValuesSchema, type LeaveValues} from './values';
 
@@ -22,7 +27,7 @@ export const leave = defineKind({
   label: t('label'),
   hint: t('hint'),
   setup: leaveTypes,
-  fetchAhead: fetchCalendars,
+  prefetch: fetchCalendars,
 
   valuesSchema: leaveValuesSchema,
   blank: ({items}): LeaveValues => ({
@@ -58,7 +63,7 @@ export const leave = defineKind({
       calendarOf(yearOf(today())),
       type,
     );
-    const {range, count} = reckon(dates, values, type, calendar);
+    const {range, count} = calculateLeave(dates, values, type, calendar);
     return {
       ...range,
       leaveTypeId: values.leaveTypeId,
@@ -87,7 +92,7 @@ export const leave = defineKind({
         : undefined,
   }),
   Details: LeaveDetails,
-  remarkOn: (sent, filed) =>
+  describeAdjustment: (sent, filed) =>
     sent.durationDays === filed.durationDays
       ? undefined
       : t('recounted', {

@@ -28,8 +28,8 @@ export const yearCalendar = defineResource({
 export const fetchCalendars = (): AppThunk<Promise<unknown>> => dispatch => {
   const year = yearOf(today());
   return Promise.all([
-    dispatch(yearCalendar.freshen(year)),
-    dispatch(yearCalendar.freshen(year + 1)),
-    dispatch(bookedLeave.freshen()),
+    dispatch(yearCalendar.refetchIfStale(year)),
+    dispatch(yearCalendar.refetchIfStale(year + 1)),
+    dispatch(bookedLeave.refetchIfStale()),
   ]);
 };

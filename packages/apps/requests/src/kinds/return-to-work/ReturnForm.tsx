@@ -21,7 +21,7 @@ export function ReturnForm({
     <FormFrame
       form={form}
       isBlocked={hasNone}
-      tally={hasNone && <FooterNote tone="waiting" text={t('none')} />}>
+      footerSummary={hasNone && <FooterNote tone="waiting" text={t('none')} />}>
       <Panel>
         <Select
           label={t('leave')}

@@ -1,7 +1,7 @@
 import {canReturnFrom, readDate} from '@companion/contract';
 import {formatDate, today} from '@companion/core';
 import {bookedLeave} from '../../api/bookedLeave';
-import {Facts} from '../../components/Facts';
+import {DetailList} from '../../components/DetailList';
 import {defineKind} from '../Kind';
 import {t} from './i18n';
 import {ReturnForm} from './ReturnForm';
@@ -51,7 +51,7 @@ export const returnToWork = defineKind({
   Details: ({
     payload: {leaveTypeName, leaveStartDate, leaveEndDate, returnDate, notes},
   }) => (
-    <Facts
+    <DetailList
       of={[
         [
           t('leave'),

@@ -1,0 +1,99 @@
+import {chargeLeave, firstDayBack} from '@companion/contract';
+import {formatDate} from '@companion/core';
+import {
+  Button,
+  Divider,
+  IconLine,
+  Panel,
+  Row,
+  Text,
+  useAfterPaint,
+} from '@companion/ui';
+import {memo, useState} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {BalanceFigures} from './BalanceFigures';
+import {formatDays} from './formatDays';
+import {lineOfRun, runsOf, totalsOf, type CountLine} from './countLines';
+import {t} from './i18n';
+import type {LeaveCalculation} from './leaveCalculation';
+
+const MOST_LINES = 7;
+
+function Line({what, when, cost}: CountLine) {
+  return (
+    <Row accessible wrap spread>
+      <View style={styles.words}>
+        <Text>{what}</Text>
+        {when ? (
+          <Text variant="small" tone="muted">
+            {when}
+          </Text>
+        ) : null}
+      </View>
+      <Text
+        variant={cost > 0 ? 'strong' : 'small'}
+        tone={cost > 0 ? undefined : 'muted'}>
+        {cost > 0 ? formatDays(cost) : t('count.free')}
+      </Text>
+    </Row>
+  );
+}
+
+const Breakdown = memo(
+  ({leaveCalculation}: {leaveCalculation: LeaveCalculation}) => {
+    const {type, count, range, calendar} = leaveCalculation;
+    // It closes by itself when the dates change, so that a tap never has to draw a year of lines.
+    const [openFor, setOpenFor] = useState<LeaveCalculation>();
+    if (count.problem) {
+      return null;
+    }
+    const runs = runsOf(count.days);
+    const isLong = runs.length > MOST_LINES;
+    const isOpen = openFor === leaveCalculation;
+    const lines =
+      isLong && !isOpen ? totalsOf(count.days) : runs.map(lineOfRun);
+    const back = count.total > 0 && firstDayBack({...range, ...calendar});
+    return (
+      <Panel title={t('count.title')}>
+        {lines.map((line, index) => (
+          <Line key={index} {...line} />
+        ))}
+        {isLong && (
+          <Button
+            look="plain"
+            icon={isOpen ? 'up' : 'down'}
+            label={t(isOpen ? 'count.totals' : 'count.days')}
+            onPress={() => setOpenFor(isOpen ? undefined : leaveCalculation)}
+          />
+        )}
+        <Divider />
+        {type &&
+          chargeLeave(type, count.days).periods.map(period => (
+            <BalanceFigures key={period.from ?? ''} {...period} />
+          ))}
+        {back && (
+          <IconLine
+            icon="returnToWork"
+            text={t(`back.${back.part}`, {
+              date: formatDate(back.date, 'ddd D MMM YYYY'),
+            })}
+          />
+        )}
+      </Panel>
+    );
+  },
+);
+
+/** Which days are counted and why, what that does to the balance, and when work starts again. */
+export function DurationBreakdown({
+  leaveCalculation,
+}: {
+  leaveCalculation: LeaveCalculation;
+}) {
+  // The duration line and the calendar answer a tap. This can follow.
+  return <Breakdown leaveCalculation={useAfterPaint(leaveCalculation)} />;
+}
+
+const styles = StyleSheet.create({
+  words: {flexGrow: 1, flexShrink: 1, flexBasis: 170},
+});

@@ -1,2 +1,0 @@
-// Android and browsers keep the focused field in sight themselves.
-export {ScrollView as FieldScroller} from 'react-native';

@@ -1,2 +1,0 @@
-// Opacity alone would leave it within reach of the Tab key.
-export const concealed = {contentVisibility: 'hidden', zIndex: -1};
