@@ -82,6 +82,17 @@ function androidProblems(read, libraries) {
     'The redirect scheme must match authorize.ts': gradle.includes(
       `["appAuthRedirectScheme"] = "${app.redirectScheme}"`,
     ),
+    // AppAuth's own filter names the scheme alone. One of ours would narrow it or compete with it.
+    'Every address in the scheme must reach sign-in':
+      elements(manifest, 'data').every(
+        data =>
+          ![app.redirectScheme, '${appAuthRedirectScheme}'].includes(
+            data['android:scheme'],
+          ),
+      ) && !manifest.includes('RedirectUriReceiverActivity'),
+    'The layout must not be mirrored':
+      application['android:supportsRtl'] === 'false' &&
+      application['tools:replace']?.includes('android:supportsRtl'),
     'A release must be signed from outside the repository':
       !/signingConfigs\.debug|(storePassword|keyPassword|storeFile file\()\s*['"]/.test(
         gradle,

@@ -1,9 +1,9 @@
 const plist = require('plist');
 const pbxproj = require('xcode/lib/parser/pbxproj');
+const {iosLibraryRules} = require('./iosLibraries');
 const {appFacts, broken, withoutComments} = require('./project');
 
 const APP = 'ios/Companion';
-const RESIZER = 'node_modules/@bam.tech/react-native-image-resizer';
 const USAGE_STRINGS = [
   'NSCameraUsageDescription',
   'NSPhotoLibraryUsageDescription',
@@ -31,12 +31,44 @@ function parseProject(text) {
   };
 }
 
+/** An app built with Xcode 27 crashes at launch without the scene life cycle. */
+function sceneRules(info, appDelegate, sceneDelegate) {
+  const manifest = info.UIApplicationSceneManifest;
+  const [configuration] =
+    manifest?.UISceneConfigurations?.UIWindowSceneSessionRoleApplication ?? [];
+  const [, className] =
+    sceneDelegate.match(/class (\w+):.*\bUIWindowSceneDelegate\b/) ?? [];
+
+  return {
+    'The scene manifest must name the scene delegate, for one scene':
+      configuration?.UISceneDelegateClassName ===
+        `$(PRODUCT_MODULE_NAME).${className}` &&
+      manifest.UIApplicationSupportsMultipleScenes === false,
+    'React Native must start without a scene, for a background launch':
+      /didFinishLaunchingWithOptions.*startReactNative/s.test(appDelegate) &&
+      !sceneDelegate.includes('startReactNative'),
+    "The scene must show AppDelegate's window":
+      /willConnectTo.*= appDelegate\?\.window.*\.windowScene = .*makeKeyAndVisible/s.test(
+        sceneDelegate,
+      ),
+    'AppDelegate must present the login page':
+      /class AppDelegate:.*RNAppAuthAuthorizationFlowManager\b/.test(
+        appDelegate,
+      ) && /var window\b/.test(appDelegate),
+    'The scene must hand every address to sign-in':
+      /openURLContexts.*\s+for context in URLContexts \{\s+_ = \S+\.resumeExternalUserAgentFlow\(with: context\.url\)/.test(
+        sceneDelegate,
+      ),
+  };
+}
+
 /** `libraries` are the folders of the linked libraries, relative to the project. */
 function iosProblems(read, libraries) {
   const app = appFacts(read);
   const info = plist.parse(read(`${APP}/Info.plist`));
   const privacy = read(`${APP}/PrivacyInfo.xcprivacy`);
   const delegate = withoutComments(read(`${APP}/AppDelegate.swift`));
+  const scene = withoutComments(read(`${APP}/SceneDelegate.swift`));
   const project = parseProject(read(`${APP}.xcodeproj/project.pbxproj`));
   const unquoted = (value = '') => value.replace(/^"|"$/g, '');
   const targets = project
@@ -70,11 +102,11 @@ function iosProblems(read, libraries) {
     'The redirect scheme must match authorize.ts': info.CFBundleURLTypes?.some(
       type => type.CFBundleURLSchemes.includes(app.redirectScheme),
     ),
-    'AppDelegate must take the sign-in redirect': [
-      /class AppDelegate:.*RNAppAuthAuthorizationFlowManager\b/,
-      /var window\b/,
-      /resumeExternalUserAgentFlow\(with: url\)/,
-    ].every(part => part.test(delegate)),
+    'Both delegates must be compiled': ['App', 'Scene'].every(name =>
+      project
+        .all('PBXSourcesBuildPhase')[0]
+        .files.some(({comment}) => comment.startsWith(`${name}Delegate.swift`)),
+    ),
     'Each configuration needs the sign-in bridging header': targets.every(
       settings =>
         read(
@@ -119,11 +151,8 @@ function iosProblems(read, libraries) {
     'The signing team must come from outside the repository': targets.every(
       settings => !settings.DEVELOPMENT_TEAM,
     ),
-    'The image resizer must be patched: run npx patch-package':
-      !/RCT-Folly|AssetsLibrary/.test(
-        read(`${RESIZER}/react-native-image-resizer.podspec`) +
-          read(`${RESIZER}/ios/ImageResizer.mm`),
-      ),
+    ...sceneRules(info, delegate, scene),
+    ...iosLibraryRules(read),
   });
 }
 

@@ -24,6 +24,7 @@
     <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
     <!-- Predictive back is off so that Back reaches the navigator and sheets. -->
+    <!-- The app has no right-to-left language, so it is not mirrored, whatever a library asks. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -34,7 +35,8 @@
       android:enableOnBackInvokedCallback="false"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="false"
-      android:supportsRtl="true">
+      android:supportsRtl="false"
+      tools:replace="android:supportsRtl">
       <activity
         android:name=".MainActivity"
         android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
