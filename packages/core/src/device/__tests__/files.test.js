@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import {phone} from '../../../../../test/native/phone';
-import {onDisk, places, uriOf} from '../disk';
+import {onDisk, directories, uriOf} from '../disk';
 import {bytesOf, startApp} from './startApp';
 
-const uriAt = path => uriOf(onDisk(places.files, path));
+const uriAt = path => uriOf(onDisk(directories.files, path));
 
 beforeEach(phone.reset);
 
