@@ -1,0 +1,23 @@
+import {buffer} from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import type {Attachment} from './documents';
+
+/** A till receipt as a small PDF. */
+export async function drawReceipt(
+  shop: string,
+  amount: number,
+): Promise<Attachment> {
+  const page = new PDFDocument({size: [220, 260], margin: 24});
+  page
+    .font('Courier-Bold')
+    .fontSize(13)
+    .text(shop, {align: 'center'})
+    .moveDown(2);
+  page
+    .font('Courier')
+    .fontSize(11)
+    .text(`TOTAL  USD ${amount.toFixed(2)}`)
+    .text('Paid by card');
+  page.end();
+  return {name: 'receipt.pdf', content: await buffer(page)};
+}

@@ -1,0 +1,53 @@
+import getPort from 'get-port';
+import {DATABASE, OdooClient} from './client';
+import {startOdooServer} from './odooServer';
+import {createScratchCopy, LOOPBACK, startCluster} from './postgres';
+import {prepareTemplate, signInAsAdmin} from './template';
+
+interface Options {
+  /** A free one by default. */
+  port?: number;
+  /** Whether Odoo believes forwarded addresses. */
+  proxyMode?: boolean;
+}
+
+/** Starts a seeded Odoo on loopback, with a PostgreSQL of its own. `stop` deletes both. */
+export async function startOdoo({port, proxyMode}: Options = {}) {
+  const {folder, remove} = await createScratchCopy(await prepareTemplate());
+  const postgres = await startCluster(folder);
+  const settings = {
+    folder,
+    connection: postgres.connection,
+    port: port || (await getPort({host: LOOPBACK})),
+    proxyMode,
+  };
+  const discard = () => postgres.stop().then(remove);
+  let server = await startOdooServer(settings).catch(async error => {
+    await discard();
+    throw error;
+  });
+  const {url, logFile} = server;
+  const clients = new Map<string, Promise<OdooClient>>();
+  return {
+    url,
+    database: DATABASE,
+    /** Odoo's log, which has a line for each HTTP request. */
+    logFile,
+    admin: await signInAsAdmin(url),
+    /** A client signed in as a user who has the demo's password. */
+    as(login: string) {
+      const client = clients.get(login) ?? OdooClient.signIn(url, login);
+      clients.set(login, client);
+      return client;
+    },
+    /** Creates an empty database beside Odoo's, for a gateway, and gives its URL. */
+    createDatabase: postgres.createDatabase,
+    /** Kills Odoo in the middle of whatever it is doing. Its data and sessions are kept. */
+    kill: () => server.stop(),
+    async restart() {
+      await server.stop();
+      server = await startOdooServer(settings);
+    },
+    stop: () => server.stop().then(discard),
+  };
+}
