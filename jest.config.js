@@ -18,6 +18,7 @@ const shared = {
 };
 
 module.exports = {
+  globalSetup: '<rootDir>/test/globalSetup.js',
   testTimeout: 90_000,
   // The tests spend much of their time waiting for the demo ERP, so no core is held back.
   maxWorkers: Math.min(availableParallelism(), 4),

@@ -1,6 +1,6 @@
 // Runs the whole app on its phone files, against the demo ERP.
 import {PAGE_SIZE} from '@companion/contract';
-import {createApp} from '@companion/core';
+import {createApp, pause} from '@companion/core';
 import {
   act,
   configure,
@@ -13,8 +13,12 @@ import {FlatList} from 'react-native';
 import {modules as appModules} from '../src/App';
 import {startDemoErp} from './demoErp';
 import {phone} from './native/phone';
+import {storeSession} from './storeSession';
 
 configure({asyncUtilTimeout: 20_000});
+
+// As long as a sign-in waits for its first lists.
+const FIRST_SYNC_WAIT_MS = 2000;
 
 export const press = async (name, role = 'button') =>
   fireEvent.press(await screen.findByRole(role, {name}));
@@ -44,12 +48,16 @@ export async function scrollThrough(pages) {
 /** Call it at the top of a test file. Each test gets a new phone and a freshly seeded ERP. */
 export function setUpApp(modules = appModules) {
   let running;
+  function create(resolver = {url: `${app.erp.origin}/resolver`, pins: []}) {
+    running = createApp(resolver, modules);
+    app.session = running.session;
+    running.listenInBackground();
+  }
+  const onHome = () => screen.findByRole('tab', {name: /^Profile/});
   const app = {
     /** Starts the app from what the phone has stored. */
-    async launch(resolver = {url: `${app.erp.origin}/resolver`, pins: []}) {
-      running = createApp(resolver, modules);
-      app.session = running.session;
-      running.listenInBackground();
+    async launch(resolver) {
+      create(resolver);
       render(<running.App />);
       await act(running.session.start);
     },
@@ -79,12 +87,26 @@ export function setUpApp(modules = appModules) {
     /** What the ERP has been asked on one route, oldest first. */
     callsTo: async route =>
       (await app.office.log()).filter(call => call.route === route),
-    /** From a fresh install to Home. */
+    /** Starts on Home, signed in and with the first lists fetched. */
     async open(account = 'Approver') {
+      await storeSession(app.erp, account);
+      create();
+      await app.session.start();
+      const waited = new AbortController();
+      await Promise.race([
+        app.session.sync(),
+        pause(FIRST_SYNC_WAIT_MS, waited.signal),
+      ]);
+      waited.abort();
+      render(<running.App />);
+      await onHome();
+    },
+    /** From a fresh install to Home, through Company Connect and Sign In. */
+    async openBySigningIn(account = 'Approver') {
       await app.launch();
       await app.connect();
       await app.signIn(account);
-      await screen.findByRole('tab', {name: /^Requests/});
+      await onHome();
     },
   };
 

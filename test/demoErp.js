@@ -95,7 +95,8 @@ function bundleDemoErp() {
  * An account is "Approver", "Employee" or "Inactive account".
  */
 async function startDemoErp({preview = '', ...options} = {}) {
-  const bundle = bundleDemoErp();
+  const sharedBundle = process.env.DEMO_ERP_BUNDLE;
+  const bundle = sharedBundle ?? bundleDemoErp();
   const flags = Object.entries({port: 0, ...options}).map(
     ([name, value]) => `--${name}=${value}`,
   );
@@ -106,7 +107,9 @@ async function startDemoErp({preview = '', ...options} = {}) {
   });
   const exited = once(child, 'exit');
   const [origin] = await Promise.race([once(child, 'message'), exited]);
-  rmSync(bundle);
+  if (!sharedBundle) {
+    rmSync(bundle);
+  }
   if (typeof origin !== 'string') {
     throw new Error('The demo ERP did not start.');
   }

@@ -71,7 +71,7 @@ test.each([
 );
 
 test('the session outlives a restart, with no connection too', async () => {
-  await app.open('Employee');
+  await app.openBySigningIn('Employee');
   phone.setConnection({online: false});
   await app.restart();
   await openTab('Profile');
@@ -79,7 +79,7 @@ test('the session outlives a restart, with no connection too', async () => {
 });
 
 test('a keychain that cannot be read yet costs nothing', async () => {
-  await app.open('Employee');
+  await app.openBySigningIn('Employee');
   phone.lockKeychain();
   await app.restart();
   await screen.findByText('The app could not open its storage');
