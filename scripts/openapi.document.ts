@@ -13,14 +13,14 @@ function namedSchemas() {
   const name = (id: string, schema: z.ZodType) => names.add(schema, {id});
 
   for (const [exported, value] of Object.entries(contract)) {
-    if (value instanceof z.ZodType) {
+    if (value instanceof z.ZodType && exported !== 'openStatus') {
       name(capitalised(exported.replace(/Schema$/, '')), value);
     }
   }
   name('SignInSettings', contract.companySchema.shape.signIn);
   name('Holiday', contract.workCalendarSchema.shape.holidays.element);
   name('RequestPage', routes.listRequests.reply);
-  name('LeaveTypeList', routes.listLeaveTypes.reply);
+  name('AbsenceList', routes.listAbsences.reply);
   name('BookedLeaveList', routes.listBookedLeave.reply);
   name('EformTemplateList', routes.listEFormTemplates.reply);
   for (const option of contract.submissionSchema.options) {
@@ -124,6 +124,21 @@ const REFUSALS: Partial<Record<contract.RouteName, object>> = {
     409: answer('Conflict'),
     422: answer('Refused'),
   },
+  askQuestion: {
+    404: answer('NotFound'),
+    409: answer('Conflict'),
+    422: answer('Refused'),
+  },
+  listApprovalChanges: {
+    410: problem(
+      'The reason is `cursorExpired`. The app fetches Pending afresh.',
+    ),
+  },
+  postRequestMessage: {
+    404: answer('NotFound'),
+    409: answer('Conflict'),
+    422: answer('Refused'),
+  },
   getRequest: {404: answer('NotFound')},
   submitRequest: {422: answer('Refused')},
   withdrawRequest: {404: answer('NotFound'), 409: answer('Conflict')},
@@ -155,6 +170,8 @@ const operation = (
 ) => ({
   operationId,
   summary: route.summary,
+  description:
+    route.feature && `Called only if the profile offers \`${route.feature}\`.`,
   tags: ['ERP'],
   parameters: [
     ...parameters('path', route.params),

@@ -34,12 +34,34 @@ describe('search', () => {
     expect(searchFor(query)({...item, requesterName})).toBe(true);
   });
 
-  test.each(['%%', 'P_', '.*', 'PO-2027 14', '14 Zoë'])(
-    '%j does not',
-    query => {
-      expect(searchFor(query)(item)).toBe(false);
-    },
-  );
+  test.each(['%%', 'P_', '.*', '14 Zoltan'])('%j does not', query => {
+    expect(searchFor(query)(item)).toBe(false);
+  });
+
+  const order = {
+    docType: 'Purchase order',
+    docNumber: 'PO-10482',
+    requesterName: 'Sam O’Connor',
+    subject: 'Laptops',
+    supplierName: 'Van der Meulen',
+  };
+  test.each([
+    "O'Connor",
+    'oconnor',
+    'O´Connor',
+    'po10482',
+    'PO 10482',
+    'PO–10482',
+    'po-١٠٤٨٢',
+    'connor sam',
+    'laptops sam',
+    'vandermeulen',
+  ])('%j finds it however it is spaced, ordered or punctuated', query => {
+    expect(searchFor(query)(order)).toBe(true);
+  });
+  test.each(['--', "''", 'amo', 'sam smith'])('%j finds nothing', query => {
+    expect(searchFor(query)(order)).toBe(false);
+  });
 });
 
 test('an id stays one segment of a path', () => {

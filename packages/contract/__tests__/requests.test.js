@@ -1,7 +1,7 @@
 import {
   answerProblem,
   canReturnFrom,
-  canWithdraw,
+  requestAllows,
   currentStep,
   eformProblems,
   expenseProblems,
@@ -139,14 +139,14 @@ describe('status', () => {
   test('a pending request is at its first waiting step, and can be withdrawn', () => {
     expect(currentStep(steps, 'pending')).toBe(steps[2]);
     expect(steps.map(({order}) => order)).toEqual([3, 1, 2]);
-    expect(canWithdraw('pending')).toBe(true);
+    expect(requestAllows({status: 'pending'}, 'withdraw')).toBe(true);
   });
 
   test.each(['draft', 'approved', 'rejected', 'withdrawn'])(
     'one that is %s has no current step, and cannot',
     status => {
       expect(currentStep(steps, status)).toBeUndefined();
-      expect(canWithdraw(status)).toBe(false);
+      expect(requestAllows({status}, 'withdraw')).toBe(false);
     },
   );
 });

@@ -1,9 +1,12 @@
 export * from './limits';
 export * from './routes';
+export * from './rules/actions';
 export * from './rules/decision';
 export * from './rules/eform';
 export * from './rules/expense';
+export * from './rules/features';
 export * from './rules/leaveBalance';
+export * from './rules/leaveCancellation';
 export * from './rules/leaveCount';
 export {
   leaveRangeProblem,
@@ -12,6 +15,7 @@ export {
 } from './rules/leaveRange';
 export type {LeaveRange, LeaveRangeProblem} from './rules/leaveRange';
 export * from './rules/leaveRequest';
+export * from './rules/messages';
 export * from './rules/money';
 export * from './rules/returnToWork';
 export * from './rules/search';
@@ -22,8 +26,12 @@ export {readNumber, writeNumber} from './rules/typedNumber';
 export type {NumberProblem, NumberReading} from './rules/typedNumber';
 export * from './wire/alerts';
 export * from './wire/approvals';
+export * from './wire/attachments';
 export * from './wire/company';
+export * from './wire/features';
 export * from './wire/forms';
 export * from './wire/leave';
+export * from './wire/lenient';
+export * from './wire/messages';
 export * from './wire/problem';
 export * from './wire/requests';

@@ -12,4 +12,5 @@ export const MAX_EXPENSE_LINES = 50;
 export const MAX_PDF_BYTES = 25 * MEGABYTE;
 export const MAX_ATTACHMENT_BYTES = 10 * MEGABYTE;
 export const MAX_RECEIPT_BYTES = 2 * MEGABYTE;
+export const REMINDER_INTERVAL_HOURS = 24;
 export const ALERT_WAIT_SECONDS = 25;

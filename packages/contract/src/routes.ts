@@ -2,6 +2,7 @@ import * as z from 'zod';
 import {ALERT_WAIT_SECONDS} from './limits';
 import {alertFeedSchema, deviceSchema} from './wire/alerts';
 import {
+  approvalChangesSchema,
   approvalItemSchema,
   approvalPageSchema,
   approvalTabSchema,
@@ -9,12 +10,15 @@ import {
   statusSchema,
 } from './wire/approvals';
 import {companySchema, employeeSchema} from './wire/company';
+import type {Feature} from './wire/features';
 import {eformTemplateSchema, expenseOptionsSchema} from './wire/forms';
 import {
+  absenceSchema,
   bookedLeaveSchema,
-  leaveTypeSchema,
+  leaveTypeListSchema,
   workCalendarSchema,
 } from './wire/leave';
+import {questionSchema, requesterMessageSchema} from './wire/messages';
 import {
   filedRequestSchema,
   requestKindSchema,
@@ -28,6 +32,8 @@ export interface Route {
   /** Under the base URL, with `:name` for each of `params`. */
   path: string;
   summary: string;
+  /** The app calls it only if the server offers this. */
+  feature?: Feature;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
@@ -47,6 +53,7 @@ export type RouteReply<R> = R extends {reply: z.ZodType}
   : void;
 
 const byId = z.object({id});
+const betweenDates = z.object({from: calendarDate, to: calendarDate});
 
 /** The one call to the resolver. It carries no token. */
 export const companyRoute = {
@@ -70,7 +77,8 @@ export const routes = {
     method: 'GET',
     path: '/approvals',
     summary:
-      'One tab, or with `q` a search of every item by number, requester or type. History is newest decision first.',
+      'One tab, or with `q` a search of every item by number, requester or type. With `wideSearch`, also by subject and supplier, and `status` narrows it. History is newest decision first.',
+    feature: 'approvals',
     query: z.object({
       status: approvalTabSchema.optional(),
       q: z.string().optional(),
@@ -78,10 +86,20 @@ export const routes = {
     }),
     reply: approvalPageSchema,
   },
+  listApprovalChanges: {
+    method: 'GET',
+    path: '/approval-changes',
+    summary:
+      'Up to 25 items, in any status, that were routed or changed in any way since a cursor. 410 `cursorExpired` if that is no longer known.',
+    feature: 'approvalChanges',
+    query: z.object({since: cursor}),
+    reply: approvalChangesSchema,
+  },
   getApproval: {
     method: 'GET',
     path: '/approvals/:id',
     summary: 'One item, in any status.',
+    feature: 'approvals',
     params: byId,
     reply: approvalItemSchema,
   },
@@ -90,8 +108,19 @@ export const routes = {
     path: '/approvals/:id/decision',
     summary:
       'Approve or reject. 409 if it is already decided, changed or withdrawn.',
+    feature: 'approvals',
     params: byId,
     body: decisionSchema,
+    reply: approvalItemSchema,
+  },
+  askQuestion: {
+    method: 'POST',
+    path: '/approvals/:id/questions',
+    summary:
+      'Ask the requester a question. The item stays pending; 409 if it no longer is.',
+    feature: 'messages',
+    params: byId,
+    body: questionSchema,
     reply: approvalItemSchema,
   },
   listRequests: {
@@ -101,6 +130,7 @@ export const routes = {
     query: z.object({
       status: statusSchema.optional(),
       kind: requestKindSchema.optional(),
+      q: z.string().optional().describe('With `requestSearch` only.'),
       cursor: cursor.optional(),
     }),
     reply: pageOf(filedRequestSchema),
@@ -127,11 +157,21 @@ export const routes = {
     params: byId,
     reply: filedRequestSchema,
   },
+  postRequestMessage: {
+    method: 'POST',
+    path: '/requests/:id/messages',
+    summary:
+      'Answer a question, or remind whoever holds the request. 409 if it is no longer pending; 422 for a second reminder within a day.',
+    feature: 'messages',
+    params: byId,
+    body: requesterMessageSchema,
+    reply: filedRequestSchema,
+  },
   uploadFile: {
     method: 'PUT',
     path: '/files/:id',
     summary:
-      'Store an attachment or receipt under a UUID that the app chose. Repeating it returns the same `uri`.',
+      'Store an attachment or receipt under a UUID that the app chose. Repeating it returns the same `uri`. The file name arrives percent-encoded.',
     params: byId,
     filePart: 'file',
     reply: uploadedFileSchema,
@@ -140,14 +180,16 @@ export const routes = {
     method: 'GET',
     path: '/leave-types',
     summary: 'The employee’s leave types, with balances.',
-    reply: listOf(leaveTypeSchema),
+    feature: 'leave',
+    reply: leaveTypeListSchema,
   },
   getCalendar: {
     method: 'GET',
     path: '/calendar',
     summary:
       'The employee’s working week, and holidays between two dates, both included.',
-    query: z.object({from: calendarDate, to: calendarDate}),
+    feature: 'leave',
+    query: betweenDates,
     reply: workCalendarSchema,
   },
   listBookedLeave: {
@@ -157,16 +199,27 @@ export const routes = {
       'The employee’s pending and approved leave, from the start of last year on.',
     reply: listOf(bookedLeaveSchema),
   },
+  listAbsences: {
+    method: 'GET',
+    path: '/absences',
+    summary:
+      'The approved leave of the employee’s team that touches two dates or any between them.',
+    feature: 'absences',
+    query: betweenDates,
+    reply: listOf(absenceSchema),
+  },
   listEFormTemplates: {
     method: 'GET',
     path: '/eform-templates',
     summary: 'The forms that the employee may file.',
+    feature: 'eform',
     reply: listOf(eformTemplateSchema),
   },
   getExpenseOptions: {
     method: 'GET',
     path: '/expense-options',
     summary: 'Expense categories and currencies.',
+    feature: 'expense',
     reply: expenseOptionsSchema,
   },
   pollAlerts: {
@@ -174,6 +227,7 @@ export const routes = {
     path: '/alerts',
     summary:
       'Alerts after a cursor, oldest first, waiting up to `wait` seconds for one. Without a cursor, the latest page at once.',
+    feature: 'alerts',
     query: z.object({
       after: cursor.optional(),
       wait: z.coerce.number().int().min(0).max(ALERT_WAIT_SECONDS).optional(),
@@ -184,12 +238,14 @@ export const routes = {
     method: 'POST',
     path: '/devices',
     summary: 'Register a device for alerts, replacing any with the same token.',
+    feature: 'alerts',
     body: deviceSchema,
   },
   removeDevice: {
     method: 'DELETE',
     path: '/devices/:token',
     summary: 'Forget a device.',
+    feature: 'alerts',
     params: z.object({token: deviceSchema.shape.token}),
   },
 } satisfies Record<string, Route>;

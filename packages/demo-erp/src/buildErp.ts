@@ -1,11 +1,9 @@
 import {randomUUID} from 'node:crypto';
-import Fastify from 'fastify';
-import {serializerCompiler, validatorCompiler} from 'fastify-type-provider-zod';
+import {createServer} from '@companion/server';
 import {api} from './api/api';
 import {type Defaults, type Erp, originOf, type Tokens} from './api/erp';
 import {applyFaults} from './api/faults';
 import {Network} from './api/network';
-import {answerErrorsAsProblems} from './api/problems';
 import {addResolver} from './api/resolver';
 import {wakeAlertListeners} from './erp/alerts';
 import {type CommandName, commands} from './office/commands';
@@ -14,7 +12,6 @@ import {runCommand} from './office/runCommand';
 import {seedWorld} from './seed/seedWorld';
 
 const MAX_COMMAND_BYTES = 100_000_000;
-const MAX_DEVICE_TOKEN_LENGTH = 4096;
 
 const BLANK_PDF = `%PDF-1.4
 1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
@@ -24,10 +21,14 @@ trailer <</Root 1 0 R>>
 %%EOF
 `;
 
+const BLANK_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mP8/5+hHgAHggJ/PchI7wAAAABJRU5ErkJggg==';
+
 interface ErpOptions extends Defaults {
   tokens: Tokens;
-  /** Without a printer, which Jest cannot load, every generated PDF is a blank page. */
+  /** Without these, which Jest cannot load, every generated file is blank. */
   print?: Erp['print'];
+  drawReceipt?: Erp['drawReceipt'];
 }
 
 type DirectOffice = {
@@ -41,6 +42,7 @@ type DirectOffice = {
 export function buildErp({
   tokens,
   print = async () => Buffer.from(BLANK_PDF),
+  drawReceipt = async () => Buffer.from(BLANK_PNG, 'base64'),
   ...defaults
 }: ErpOptions) {
   const erp: Erp = {
@@ -50,16 +52,13 @@ export function buildErp({
     tokens,
     defaults,
     print,
+    drawReceipt,
   };
-  const app = Fastify({
+  const app = createServer({
     forceCloseConnections: true,
     // Fake timers would fire it while plugins are still loading.
     pluginTimeout: 0,
-    routerOptions: {maxParamLength: MAX_DEVICE_TOKEN_LENGTH},
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
-  answerErrorsAsProblems(app);
   applyFaults(app, erp);
   addResolver(app, erp);
   app.register(api, {prefix: '/api', erp});

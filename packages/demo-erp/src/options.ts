@@ -1,6 +1,7 @@
 import {readdirSync, readFileSync, statSync} from 'node:fs';
 import {basename, extname, join, resolve} from 'node:path';
 import {Command, InvalidArgumentError} from 'commander';
+import {type Feature, FEATURES} from '@companion/contract';
 import type {Defaults} from './api/erp';
 import {MAX_HISTORY, MAX_LATENCY} from './office/commands';
 
@@ -33,9 +34,20 @@ function documentsIn(given: string): Defaults['documents'] {
   }));
 }
 
+function featuresIn(text: string) {
+  const names = text.split(',').map(name => name.trim().toLowerCase());
+  const features = FEATURES.filter(name => names.includes(name.toLowerCase()));
+  if (text !== 'default' && features.length < new Set(names).size) {
+    throw new InvalidArgumentError(
+      `Give "default", or some of ${FEATURES.join(', ')}.`,
+    );
+  }
+  return features;
+}
+
 /** Reads the command line, or ends the process with one line on what is wrong. */
 export function readOptions() {
-  const {pdfs, ...options} = new Command('companion-demo')
+  const {pdfs, features, ...options} = new Command('companion-demo')
     .description('Start the demo ERP and the browser preview of the app.')
     .option(
       '--port <number>',
@@ -60,13 +72,23 @@ export function readOptions() {
       'route each PDF in it to the Approver',
       documentsIn,
     )
+    .option(
+      '--features <names>',
+      'offer only these, or "default" for what an ERP that names none offers',
+      featuresIn,
+    )
     .showSuggestionAfterError(false)
     .parse()
     .opts<{
       port: number;
       latency: number;
       history: number;
+      features?: Feature[];
       pdfs?: Defaults['documents'];
     }>();
-  return {...options, documents: pdfs};
+  return {
+    ...options,
+    documents: pdfs,
+    features: features?.length === 0 ? null : features,
+  };
 }

@@ -5,7 +5,7 @@ import fastifyStatic from '@fastify/static';
 import type {FastifyInstance} from 'fastify';
 import type {Defaults} from './api/erp';
 import {buildErp} from './buildErp';
-import {Refusal} from './erp/refusal';
+import {Refusal} from '@companion/server';
 import {createSignInService} from './signIn/signInService';
 
 const LOOPBACK_NAMES = ['127.0.0.1', 'localhost'];
@@ -39,6 +39,8 @@ export async function startServer({port, preview, ...defaults}: ServerOptions) {
     tokens: signIn.tokens,
     // Loaded at the first PDF, so that the demo starts quickly.
     print: async document => (await import('./pdf/print')).print(document),
+    drawReceipt: async receipt =>
+      (await import('./pdf/receipt')).drawReceipt(receipt),
   });
   // A web page elsewhere could otherwise reach the controls by pointing its own name here.
   app.addHook('onRequest', async request => {

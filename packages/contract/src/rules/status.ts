@@ -1,7 +1,5 @@
 import type {ApprovalStep, Status} from '../wire/approvals';
 
-export const canWithdraw = (status: Status) => status === 'pending';
-
 /** Whose turn it is. Once a document has ended, its waiting steps were never reached. */
 export function currentStep<
   Step extends Pick<ApprovalStep, 'order' | 'status'>,

@@ -17,22 +17,21 @@ function asciiDigit(digit: string) {
   return String((point - zero) % 10);
 }
 
-/**
- * Typed text with ASCII digits and punctuation, or undefined if it is too long.
- * NFKC would do some of this, but it also turns "10²" into "102".
- */
+/** With ASCII digits and punctuation, and single spaces. NFKC would do some of this, but it also turns "10²" into "102". */
+export const toAsciiDigitsAndMarks = (text: string) =>
+  text
+    .replace(INVISIBLE, '')
+    .replace(FULL_WIDTH, wide =>
+      String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET),
+    )
+    .replace(EVERY_DIGIT, asciiDigit)
+    .replace(/[\u2010-\u2014\u2212]/g, '-')
+    .replace(/[\u2018\u2019\u02bc]/g, "'")
+    .replace(/\u060c/g, ',')
+    .replace(/\u3002/g, '.')
+    .replace(/\s+/g, ' ')
+    .trim();
+
+/** Undefined if it is too long to be a number or a date. */
 export const plainTyping = (text: string) =>
-  text.length > MAX_TYPED_LENGTH
-    ? undefined
-    : text
-        .replace(INVISIBLE, '')
-        .replace(FULL_WIDTH, wide =>
-          String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET),
-        )
-        .replace(EVERY_DIGIT, asciiDigit)
-        .replace(/[\u2010-\u2013\u2212]/g, '-')
-        .replace(/[\u2018\u2019\u02bc]/g, "'")
-        .replace(/\u060c/g, ',')
-        .replace(/\u3002/g, '.')
-        .replace(/\s+/g, ' ')
-        .trim();
+  text.length > MAX_TYPED_LENGTH ? undefined : toAsciiDigitsAndMarks(text);

@@ -1,13 +1,21 @@
 import * as z from 'zod';
-import {cursor, id, instant, listOf} from './values';
+import {cursor, id, instant, listOf, openEnum} from './values';
 
-export const alertKindSchema = z.enum(['approvalRouted', 'requestDecided']);
+export const alertKindSchema = z.enum([
+  'approvalRouted',
+  'requestDecided',
+  'questionAsked',
+  'questionAnswered',
+  'reminder',
+]);
 export type AlertKind = z.infer<typeof alertKindSchema>;
 
 export const alertSchema = z.object({
   id,
-  kind: alertKindSchema,
-  refId: id.describe('The approval item or the request.'),
+  kind: openEnum(alertKindSchema),
+  refId: id.describe(
+    'The request, for `requestDecided` and `questionAsked`; otherwise the approval item.',
+  ),
   title: z.string(),
   body: z.string(),
   createdAt: instant,
@@ -21,6 +29,10 @@ export const alertFeedSchema = listOf(alertSchema).extend({
 export const deviceSchema = z.object({
   token: z.string().min(1).max(4096),
   platform: z.enum(['android', 'ios', 'web']),
-  kinds: z.array(alertKindSchema).describe('The alerts that the user wants.'),
+  kinds: z
+    .array(alertKindSchema)
+    .describe(
+      'The alerts that the user wants. Those about messages are named only to a server that offers `messages`.',
+    ),
 });
 export type DeviceRegistration = z.infer<typeof deviceSchema>;

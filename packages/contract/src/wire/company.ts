@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import {FEATURES, namesOf} from './features';
 import {id, webUrl} from './values';
 
 export const keyPin = z
@@ -17,6 +18,32 @@ const signInSchema = z.object({
   tokenEndpoint: webUrl,
   revocationEndpoint: webUrl.nullish(),
   clientId: z.string().min(1),
+  clientIds: z
+    .object({
+      android: z.string().min(1).nullish(),
+      ios: z.string().min(1).nullish(),
+    })
+    .nullish()
+    .describe('Used instead of `clientId` on that platform.'),
+  redirectUri: z
+    .string()
+    .regex(/^com\.companion\.approvals:\S+$/)
+    .nullish()
+    .describe(
+      'In the app’s scheme. `com.companion.approvals:/oauth` if absent.',
+    ),
+  sharedBrowserSession: z
+    .boolean()
+    .nullish()
+    .describe(
+      'Sign in with the system browser’s cookies, not in a private session.',
+    ),
+  accessDeniedMeans: z
+    .enum(['accountInactive', 'cancelled'])
+    .nullish()
+    .describe(
+      'How to read a plain `access_denied`; `accountInactive` if absent.',
+    ),
   scopes: z.array(z.string()).min(1),
   parameters: z
     .record(z.string(), z.string())
@@ -31,6 +58,10 @@ export const companySchema = z.object({
   apiBaseUrl: webUrl,
   mobileEnabled: z.boolean(),
   signIn: signInSchema,
+  helpContact: z
+    .string()
+    .nullish()
+    .describe('Who to ask for help, shown in Profile as it is written.'),
   origins: z
     .array(trustedOriginSchema)
     .min(1)
@@ -38,10 +69,29 @@ export const companySchema = z.object({
 });
 export type Company = z.infer<typeof companySchema>;
 
+const tag = z.string().nullish();
+
+const changeTagsSchema = z.object({
+  approvals: tag.describe('Every item and tab.'),
+  requests: tag.describe('Every request.'),
+  leave: tag.describe('Leave types, booked leave, the calendar and absences.'),
+  setup: tag.describe('eForm templates and expense options.'),
+});
+export type ChangeTags = z.infer<typeof changeTagsSchema>;
+
 export const employeeSchema = z.object({
   id,
   number: z.string(),
   displayName: z.string(),
   isApprover: z.boolean(),
+  features: namesOf(
+    FEATURES,
+    'All that the server offers this employee; the first six if absent.',
+  ),
+  changeTags: changeTagsSchema
+    .nullish()
+    .describe(
+      'Each changes whenever what it covers does. While one stays the same, the app need not fetch that again.',
+    ),
 });
 export type Employee = z.infer<typeof employeeSchema>;

@@ -9,6 +9,7 @@ export const REASONS = {
   alreadyDecided: 'alreadyDecided',
   changed: 'changed',
   withdrawn: 'withdrawn',
+  cursorExpired: 'cursorExpired',
 } as const;
 
 /** RFC 9457 problem details. */
@@ -19,9 +20,9 @@ export const problemSchema = z.object({
   detail: z.string().nullish().describe('Shown to the user as it is.'),
   item: approvalItemSchema
     .nullish()
-    .describe('The current item, with a 409 on a decision.'),
+    .describe('The current item, with a 409 on a decision or a question.'),
   request: filedRequestSchema
     .nullish()
-    .describe('The current request, with a 409 on a withdrawal.'),
+    .describe('The current request, with a 409 on a withdrawal or a message.'),
 });
 export type Problem = z.infer<typeof problemSchema>;

@@ -28,3 +28,17 @@ export const pageOf = <Row extends z.ZodType>(row: Row) =>
     nextCursor: cursor.nullish().describe('Absent or null on the last page.'),
     total: z.int().nonnegative().describe('Matching rows on all pages.'),
   });
+
+/** What the app reads in place of an enum value that is newer than it is. */
+export const UNKNOWN = 'unknown';
+
+const openEnums = new WeakSet<object>();
+
+/** An enum that may gain values. Servers are held to it, and `lenient` reads any other as `UNKNOWN`. */
+export function openEnum<Values extends z.ZodEnum>(schema: Values) {
+  openEnums.add(schema.def);
+  type Value = z.output<Values> | typeof UNKNOWN;
+  return schema as z.ZodType<Value, Value>;
+}
+
+export const isOpenEnum = (schema: z.ZodType) => openEnums.has(schema.def);

@@ -1,5 +1,6 @@
 import type {FastifyRequest} from 'fastify';
 import type {AccountName} from '../erp/accounts';
+import type {Receipt} from '../erp/files';
 import type {RoutedDocument, World} from '../erp/world';
 import type {Given} from '../office/commands';
 import type {Network} from './network';
@@ -25,6 +26,7 @@ export interface Erp {
   tokens: Tokens;
   defaults: Defaults;
   print(document: RoutedDocument): Promise<Buffer>;
+  drawReceipt(receipt: Receipt): Promise<Buffer>;
 }
 
 /** Addresses follow the host that the caller used, which `adb reverse` relies on. */

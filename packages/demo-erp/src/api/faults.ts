@@ -1,17 +1,16 @@
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {REASONS} from '@companion/contract';
-import {asItem} from '../erp/documents';
-import {Refusal} from '../erp/refusal';
+import {Refusal, sendProblem} from '@companion/server';
+import {asItem} from '../erp/presentation';
 import {clockOf} from '../erp/world';
 import type {CallName, Fault} from '../office/commands';
 import type {LoggedCall} from '../office/results';
 import {type Erp, originOf} from './erp';
 import {drop} from './network';
-import {sendProblem} from './problems';
 
 declare module 'fastify' {
   interface FastifyContextConfig {
-    /** Marks a call from the app: it is logged, and can be delayed, dropped or spoilt. */
+    /** Marks a call from the app that is not one of the contract's routes. Both are logged, and can be delayed, dropped or spoilt. */
     call?: CallName;
   }
 }
@@ -44,7 +43,7 @@ function refuse(
       status,
       reason ?? (status === 409 ? REASONS.alreadyDecided : 'fault'),
       detail ?? 'The ERP could not do that.',
-      {item: document && asItem(document, originOf(request))},
+      {item: document && asItem({world, origin: originOf(request)}, document)},
     ),
   );
 }
@@ -57,6 +56,20 @@ function withMalformedRow(body: Buffer) {
   return JSON.stringify(items ? {...page, items} : {});
 }
 
+function rewritten(
+  body: Buffer,
+  {fields, rowFields}: Extract<Fault, {kind: 'rewrite'}>,
+) {
+  const json = JSON.parse(body.toString()) as {items?: object[]};
+  const items = json.items?.map(row => ({...row, ...rowFields}));
+  return JSON.stringify({...json, items, ...fields});
+}
+
+const replaceHead = (
+  reply: FastifyReply,
+  {status, type}: Extract<Fault, {kind: 'replace'}>,
+) => reply.code(status).type(type);
+
 export function applyFaults(app: FastifyInstance, erp: Erp) {
   const {network} = erp;
   const calls = new WeakMap<
@@ -65,7 +78,8 @@ export function applyFaults(app: FastifyInstance, erp: Erp) {
   >();
 
   app.addHook('onRequest', async (request, reply) => {
-    const route = request.routeOptions.config.call;
+    const {call, routeName} = request.routeOptions.config;
+    const route = call ?? routeName;
     if (!route) {
       return;
     }
@@ -91,6 +105,10 @@ export function applyFaults(app: FastifyInstance, erp: Erp) {
         return reply.type('text/html').send(PORTAL_PAGE);
       case 'status':
         return refuse(erp, reply, fault);
+      case 'replace':
+        return fault.afterCommit
+          ? undefined
+          : replaceHead(reply, fault).send(fault.body);
     }
   });
 
@@ -109,6 +127,9 @@ export function applyFaults(app: FastifyInstance, erp: Erp) {
     if (fault?.kind === 'loseReply') {
       return drop(reply);
     }
+    if (fault?.kind === 'replace') {
+      replaceHead(reply, fault);
+    }
     call.logged.status = reply.statusCode;
     reply.header('Date', clockOf(erp.world).toUTCString());
     reply.header('Cache-Control', 'no-store');
@@ -120,6 +141,11 @@ export function applyFaults(app: FastifyInstance, erp: Erp) {
         return {body: firstHalf()};
       case 'malformedRow':
         return {body: withMalformedRow(bytes())};
+      case 'replace':
+        return {body: fault.body};
+      case 'rewrite':
+        reply.headers(fault.headers ?? {});
+        return {body: rewritten(bytes(), fault)};
       case 'cutOff':
         reply.hijack();
         reply.raw.writeHead(reply.statusCode, {

@@ -1,41 +1,34 @@
-import type {FastifyRequest} from 'fastify';
-import type {
-  RouteInput,
-  RouteName,
-  RouteReply,
-  routes,
-} from '@companion/contract';
+import {type Handlers, readUpload} from '@companion/server';
 import {type AccountName, EMPLOYEES} from '../erp/accounts';
-import {alertsAfter, nextAlert} from '../erp/alerts';
+import {alertsAfter, nextAlert, wakeAlertListeners} from '../erp/alerts';
+import {changeTagsOf} from '../erp/changes';
 import {
-  asItem,
+  askQuestion,
   decideDocument,
   documentFor,
+  listDocumentChanges,
   listDocuments,
 } from '../erp/documents';
-import {bookedLeaveOf, holidaysBetween, leaveTypesOf} from '../erp/leave';
-import {Refusal} from '../erp/refusal';
+import {
+  absencesBetween,
+  bookedLeaveOf,
+  holidaysBetween,
+  leaveTypesOf,
+} from '../erp/leave';
+import {asItem, asRequest, type Viewer} from '../erp/presentation';
 import {
   listRequests,
+  postRequestMessage,
   requestOf,
   submitRequest,
   withdrawRequest,
 } from '../erp/requests';
 import type {World} from '../erp/world';
+import type {Network} from './network';
 
-export interface Caller {
-  world: World;
-  account: AccountName;
-  origin: string;
-  request: FastifyRequest;
-  /** False once nobody waits for the reply. */
-  isOpen(): boolean;
+export interface Caller extends Viewer {
+  network: Network;
 }
-
-type Handler<Route> = (
-  caller: Caller,
-  input: RouteInput<Route>,
-) => RouteReply<Route> | Promise<RouteReply<Route>>;
 
 function forgetDevice({ledger}: World, token: string, account?: AccountName) {
   ledger.devices = ledger.devices.filter(
@@ -43,63 +36,68 @@ function forgetDevice({ledger}: World, token: string, account?: AccountName) {
   );
 }
 
-export const handlers: {[Name in RouteName]: Handler<(typeof routes)[Name]>} = {
-  getProfile: ({account}) => EMPLOYEES[account],
+export const handlers: Required<Handlers<Caller>> = {
+  getProfile: ({world, account}) => ({
+    ...EMPLOYEES[account],
+    ...(world.features && {
+      features: [...world.features],
+      changeTags: changeTagsOf(world, account),
+    }),
+  }),
 
-  listApprovals({world, account, origin}, {query}) {
-    const page = listDocuments(world, account, query);
-    return {...page, items: page.items.map(row => asItem(row, origin))};
-  },
-  getApproval: ({world, account, origin}, {params}) =>
-    asItem(documentFor(world, account, params.id), origin),
-  decide: (caller, {params, body}) =>
-    decideDocument(caller.world, caller, params.id, body),
+  listApprovals: (call, {query}) => listDocuments(call, query),
+  listApprovalChanges: (call, {query}) =>
+    listDocumentChanges(call, query.since),
+  getApproval: (call, {params}) =>
+    asItem(call, documentFor(call.world, call.account, params.id)),
+  decide: (call, {params, body}) => decideDocument(call, params.id, body),
+  askQuestion: (call, {params, body}) => askQuestion(call, params.id, body),
 
-  listRequests: ({world, account}, {query}) =>
-    listRequests(world, account, query),
-  getRequest: ({world, account}, {params}) =>
-    requestOf(world, account, params.id),
-  submitRequest: ({world, account}, {body}) =>
-    submitRequest(world, account, body),
-  withdrawRequest: ({world, account}, {params}) =>
-    withdrawRequest(world, account, params.id),
+  listRequests: (call, {query}) => listRequests(call, query),
+  getRequest: (call, {params}) =>
+    asRequest(call, requestOf(call.world, call.account, params.id)),
+  submitRequest: (call, {body}) => asRequest(call, submitRequest(call, body)),
+  withdrawRequest: (call, {params}) =>
+    asRequest(call, withdrawRequest(call, params.id)),
+  postRequestMessage: (call, {params, body}) =>
+    asRequest(call, postRequestMessage(call, params.id, body)),
 
   async uploadFile({world, account, origin, request}, {params: {id}}) {
-    const part = await request.file();
-    if (part?.fieldname !== 'file') {
-      throw new Refusal(400, 'noFile', 'There is no part named "file".');
-    }
-    const {length: size} = await part.toBuffer();
+    const {name, type, bytes} = await readUpload(request);
     const {files} = world.desks[account];
-    const file = files.get(id) ?? {
-      uri: `${origin}/api/files/${encodeURIComponent(id)}`,
-      size,
-    };
+    const uri =
+      files.get(id)?.uri ?? `${origin}/api/files/${encodeURIComponent(id)}`;
     if (!files.has(id)) {
-      files.set(id, file);
-      const {filename: name, mimetype: type} = part;
-      world.ledger.uploads.push({account, id, name, type, size});
+      files.set(id, {id, name, type, uri, content: bytes});
+      world.ledger.uploads.push({account, id, name, type, size: bytes.length});
     }
-    return file;
+    return {uri};
   },
 
   listLeaveTypes: ({world, account}) => ({items: leaveTypesOf(world, account)}),
   getCalendar: ({world}, {query}) => ({
     workingWeekdays: world.workingWeekdays,
+    schedules: world.schedules,
     holidays: holidaysBetween(world, query.from, query.to),
   }),
   listBookedLeave: ({world, account}) => ({
     items: bookedLeaveOf(world, account),
   }),
+  listAbsences: ({world}, {query}) => ({
+    items: absencesBetween(world, query.from, query.to),
+  }),
   listEFormTemplates: ({world}) => ({items: world.templates}),
   getExpenseOptions: ({world}) => world.expenseOptions,
 
-  async pollAlerts({world, account, isOpen}, {query: {after, wait = 0}}) {
+  async pollAlerts(call, {query: {after, wait = 0}}) {
+    const {world, account, network, reply, hiddenKinds} = call;
+    const isOpen = () => network.openCalls.has(reply);
+    reply.raw.once('close', () => wakeAlertListeners(world));
     const deadline = Date.now() + wait * 1000;
-    let feed = alertsAfter(world, account, after);
+    let feed = alertsAfter(world, account, hiddenKinds, after);
     while (after && !feed.items.length && Date.now() < deadline && isOpen()) {
       await nextAlert(world, deadline - Date.now());
-      feed = alertsAfter(world, account, after);
+      feed = alertsAfter(world, account, hiddenKinds, after);
     }
     return feed;
   },

@@ -25,6 +25,7 @@ export class Network {
   log: LoggedCall[] = [];
   held: (() => void)[] = [];
   readonly openCalls = new Set<FastifyReply>();
+  private readonly callsMet = new WeakMap<Fault, number>();
 
   record(call: LoggedCall) {
     this.log.push(call);
@@ -38,6 +39,13 @@ export class Network {
     const fault = this.faults.find(
       ({route}) => route === name || (route === 'any' && name !== 'pollAlerts'),
     );
+    const met = fault ? (this.callsMet.get(fault) ?? 0) + 1 : 0;
+    if (fault?.every) {
+      this.callsMet.set(fault, met);
+      if (met % fault.every !== 0) {
+        return undefined;
+      }
+    }
     if (fault && fault.count !== 'always' && --fault.count === 0) {
       this.faults = this.faults.filter(other => other !== fault);
     }

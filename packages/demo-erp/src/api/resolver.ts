@@ -1,7 +1,7 @@
 import type {FastifyInstance} from 'fastify';
 import {type Company, companyRoute} from '@companion/contract';
 import {COMPANY_NAME} from '../erp/accounts';
-import {found} from '../erp/refusal';
+import {found} from '@companion/server';
 import {type Erp, originOf} from './erp';
 
 export const CLIENT_ID = 'companion';

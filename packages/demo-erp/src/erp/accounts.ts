@@ -28,6 +28,10 @@ export const EMPLOYEES: Record<AccountName, Employee> = {
 
 export const APPROVER_NAME = EMPLOYEES.approver.displayName;
 
+export const employeeIdOf = (name: string) =>
+  Object.values(EMPLOYEES).find(({displayName}) => displayName === name)?.id ??
+  `emp-${name}`;
+
 /** Approvers who have no account in the demo. The back office acts for them. */
 export const COLLEAGUES = {
   deputy: 'Henrik Larsen',

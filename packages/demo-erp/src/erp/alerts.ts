@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {type Alert, PAGE_SIZE} from '@companion/contract';
+import {readCursor, writeCursor} from '@companion/server';
 import type {AccountName} from './accounts';
-import {readCursor, writeCursor} from './paging';
 import {nowIn, type World} from './world';
 
 export function wakeAlertListeners(world: World) {
@@ -24,9 +24,12 @@ export function raiseAlert(
 export function alertsAfter(
   world: World,
   account: AccountName,
+  hiddenKinds: string[],
   after?: string,
 ) {
-  const {alerts} = world.desks[account];
+  const alerts = world.desks[account].alerts.filter(
+    ({kind}) => !hiddenKinds.includes(kind),
+  );
   let start = Math.max(0, alerts.length - PAGE_SIZE);
   if (after) {
     const [epoch, seen] = readCursor(after, /^(\S+) (\d+)$/);

@@ -1,46 +1,31 @@
 import {
-  type ApprovalItem,
   type ApprovalTab,
-  commentProblem,
+  basicSearchTexts,
   type DecisionAction,
   type DecisionBody,
   formatAmount,
-  MAX_COMMENT_LENGTH,
-  MAX_SEARCH_LENGTH,
-  MIN_SEARCH_LENGTH,
-  REASONS,
-  searchFor,
-  textLength,
+  itemSearchTexts,
+  matchesSearch,
+  type QuestionBody,
 } from '@companion/contract';
+import {
+  checkDecision,
+  checkQuestion,
+  checkSearch,
+  found,
+  Refusal,
+} from '@companion/server';
 import {type AccountName, EMPLOYEES} from './accounts';
 import {raiseAlert} from './alerts';
+import {changesCursorOf, changesSince, markChanged} from './changes';
+import {postMessage} from './messages';
 import {pageOf} from './paging';
-import {found, Refusal} from './refusal';
+import {asItem, type Viewer} from './presentation';
 import {decideStep, workflowOfDocument} from './workflow';
-import type {RoutedDocument, World} from './world';
-
-export const versionOf = (document: RoutedDocument) => `v${document.revision}`;
+import {offers, type RoutedDocument, type World} from './world';
 
 export const statusAfter = (action: DecisionAction) =>
   action === 'approve' ? 'approved' : 'rejected';
-
-export function asItem(document: RoutedDocument, origin: string): ApprovalItem {
-  const {id, pdf, docType, docNumber, subject, requesterName} = document;
-  const {amount, currency, routedAt, dueAt, status, decidedAt} = document;
-  const version = versionOf(document);
-  return {
-    ...{id, version, docType, docNumber, subject, requesterName},
-    ...{amount, currency, routedAt, dueAt, status, decidedAt},
-    documentStatus: document.documentStatus,
-    pdfUrl:
-      document.pdfUrl ??
-      (pdf && `${origin}/api/approvals/${id}/pdf/${version}`),
-    pdfBytes: Buffer.isBuffer(pdf) ? pdf.length : null,
-    fields: document.fields,
-    lines: document.lines,
-    steps: document.steps.map(step => ({...step})),
-  };
-}
 
 export const documentFor = (world: World, account: AccountName, id: string) =>
   found(
@@ -51,6 +36,7 @@ export const documentFor = (world: World, account: AccountName, id: string) =>
 export function routeDocument(world: World, document: RoutedDocument) {
   const {id, docType, docNumber, requesterName, amount, currency} = document;
   world.documents.set(id, document);
+  markChanged(world, id);
   raiseAlert(world, 'approver', {
     kind: 'approvalRouted',
     refId: id,
@@ -61,61 +47,74 @@ export function routeDocument(world: World, document: RoutedDocument) {
   });
 }
 
-function checkedSearch(q: string) {
-  const length = textLength(q);
-  if (length < MIN_SEARCH_LENGTH || length > MAX_SEARCH_LENGTH) {
-    throw new Refusal(
-      400,
-      'badSearch',
-      `A search has ${MIN_SEARCH_LENGTH} to ${MAX_SEARCH_LENGTH} characters.`,
-    );
-  }
-  return searchFor(q);
+function searchIn(world: World, q: string) {
+  checkSearch(q);
+  const matches = matchesSearch(q);
+  const textsOf = offers(world, 'wideSearch')
+    ? itemSearchTexts
+    : basicSearchTexts;
+  return (document: RoutedDocument) => matches(textsOf(document));
 }
 
+const documentsOf = (world: World, account: AccountName) =>
+  EMPLOYEES[account].isApprover ? [...world.documents.values()] : [];
+
+function countsOf(documents: RoutedDocument[]) {
+  const count = (tab: ApprovalTab) =>
+    documents.filter(({status}) => status === tab).length;
+  return {
+    pending: count('pending'),
+    approved: count('approved'),
+    rejected: count('rejected'),
+  };
+}
+
+const replicaOf = (world: World) => ({...world, ...world.replica});
+
 export function listDocuments(
-  world: World,
-  account: AccountName,
+  viewer: Viewer,
   {status, q, cursor}: {status?: ApprovalTab; q?: string; cursor?: string},
 ) {
-  const all = EMPLOYEES[account].isApprover ? world.documents.values() : [];
   const tab = status ?? (q === undefined ? 'pending' : undefined);
-  const matches = q === undefined ? () => true : checkedSearch(q);
-  const counts = {pending: 0, approved: 0, rejected: 0};
-  const rows = [];
-  for (const document of all) {
-    if (document.status !== 'withdrawn') {
-      counts[document.status]++;
-    }
-    if ((!tab || document.status === tab) && matches(document)) {
-      rows.push(document);
-    }
-  }
+  const world = tab === 'pending' ? replicaOf(viewer.world) : viewer.world;
+  const matches = q === undefined ? () => true : searchIn(world, q);
+  const all = documentsOf(world, viewer.account);
+  const rows = all.filter(row => (!tab || row.status === tab) && matches(row));
   // A search spans the tabs, so it is ordered by a time that deciding does not move.
   const timeOf = (row: RoutedDocument) =>
     (tab && row.decidedAt) || row.routedAt;
-  return {...pageOf(rows, timeOf, cursor), counts};
+  const page = pageOf(rows, timeOf, cursor);
+  return {
+    ...page,
+    items: page.items.map(row => asItem(viewer, row)),
+    counts: countsOf(all),
+    ...(offers(world, 'approvalChanges') && {
+      changesCursor: changesCursorOf(world),
+    }),
+  };
 }
 
-function conflictOver(document: RoutedDocument, version: string) {
-  if (document.status === 'withdrawn') {
-    return [REASONS.withdrawn, 'The requester withdrew it.'] as const;
-  }
-  if (document.status !== 'pending') {
-    return [REASONS.alreadyDecided, 'It is already decided.'] as const;
-  }
-  return version === versionOf(document)
-    ? undefined
-    : ([REASONS.changed, 'It changed after it was reviewed.'] as const);
+export function listDocumentChanges(viewer: Viewer, since: string) {
+  const world = replicaOf(viewer.world);
+  const {ids, ...place} = changesSince(world, since);
+  const visible = EMPLOYEES[viewer.account].isApprover ? ids : [];
+  return {
+    ...place,
+    items: visible
+      .flatMap(id => world.documents.get(id) ?? [])
+      .map(row => asItem(viewer, row)),
+    removedIds: visible.filter(id => !world.documents.has(id)),
+    counts: countsOf(documentsOf(world, viewer.account)),
+  };
 }
 
 export function decideDocument(
-  world: World,
-  {account, origin}: {account: AccountName; origin: string},
+  viewer: Viewer,
   id: string,
   decision: DecisionBody,
 ) {
-  const {clientId, action, comment, version} = decision;
+  const {world, account} = viewer;
+  const {clientId, action, comment} = decision;
   const {decisionResults} = world.desks[account];
   const document = documentFor(world, account, id);
   const first = decisionResults.get(clientId);
@@ -123,33 +122,35 @@ export function decideDocument(
     throw new Refusal(422, 'clientIdReused', 'That id decided another item.');
   }
   if (first) {
-    return asItem(first, origin);
+    return asItem(viewer, first);
   }
 
-  const conflict = conflictOver(document, version);
-  if (conflict) {
-    const [reason, detail] = conflict;
-    throw new Refusal(409, reason, detail, {item: asItem(document, origin)});
-  }
-  const problem = commentProblem(action, comment);
-  if (problem) {
-    throw new Refusal(
-      422,
-      problem,
-      problem === 'required'
-        ? 'A rejection needs a comment.'
-        : `A comment has at most ${MAX_COMMENT_LENGTH} characters.`,
-    );
-  }
-
+  checkDecision(asItem(viewer, document), decision);
   decideStep(world, workflowOfDocument(world, document), {
     status: statusAfter(action),
     comment,
   });
   world.ledger.decisions.push({account, itemId: id, ...decision});
-  decisionResults.set(clientId, {
-    ...document,
-    steps: document.steps.map(step => ({...step})),
-  });
-  return asItem(document, origin);
+  decisionResults.set(clientId, snapshotOf(document));
+  return asItem(viewer, document);
+}
+
+export const snapshotOf = (document: RoutedDocument) => ({
+  ...document,
+  steps: document.steps.map(step => ({...step})),
+});
+
+export function askQuestion(viewer: Viewer, id: string, body: QuestionBody) {
+  const {world, account} = viewer;
+  const document = documentFor(world, account, id);
+  if (!document.messages?.some(({clientId}) => clientId === body.clientId)) {
+    checkQuestion(asItem(viewer, document), body.text);
+    const message = {...body, kind: 'question'} as const;
+    postMessage(world, workflowOfDocument(world, document), {
+      ...message,
+      authorName: EMPLOYEES[account].displayName,
+    });
+    world.ledger.messages.push({...message, account, refId: id});
+  }
+  return asItem(viewer, document);
 }

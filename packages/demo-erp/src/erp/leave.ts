@@ -3,6 +3,7 @@ import {
   chargeLeave,
   countLeave,
   type Holiday,
+  isCancelled,
   type LeavePayload,
   type LeaveRange,
   type LeaveType,
@@ -27,6 +28,11 @@ export function holidaysBetween(world: World, from: string, to: string) {
     .sort((one, other) => one.date.localeCompare(other.date));
 }
 
+export const absencesBetween = (world: World, from: string, to: string) =>
+  world.absences.filter(
+    ({startDate, endDate}) => startDate <= to && from <= endDate,
+  );
+
 export const countFor = (world: World, type: LeaveType, range: LeaveRange) =>
   countLeave({
     ...range,
@@ -45,16 +51,44 @@ function chargesTo(world: World, type: LeaveType, range: LeaveRange) {
   }));
 }
 
+function chargesFor(world: World, account: AccountName, leave: LeavePayload) {
+  const {leaveTypes} = world.desks[account];
+  const type = leaveTypes.find(({id}) => id === leave.leaveTypeId);
+  return type ? chargesTo(world, type, leave) : [];
+}
+
 export function debitLeave(
   world: World,
   account: AccountName,
   leave: LeavePayload,
 ) {
-  const {leaveTypes} = world.desks[account];
-  const type = leaveTypes.find(({id}) => id === leave.leaveTypeId);
-  for (const {period, after} of type ? chargesTo(world, type, leave) : []) {
+  for (const {period, after} of chargesFor(world, account, leave)) {
     period.balanceDays = after;
   }
+}
+
+export function creditLeave(
+  world: World,
+  account: AccountName,
+  leave: LeavePayload,
+) {
+  for (const {period, before, charged} of chargesFor(world, account, leave)) {
+    period.balanceDays = before === null ? null : before + charged;
+  }
+}
+
+/** The balances that a leave draws on, added up, without it and with it. */
+export function balanceAround(
+  world: World,
+  account: AccountName,
+  leave: LeavePayload,
+) {
+  const charges = chargesFor(world, account, leave);
+  const sum = (side: 'before' | 'after') =>
+    charges.some(charge => charge[side] === null)
+      ? null
+      : charges.reduce((total, charge) => total + (charge[side] ?? 0), 0);
+  return {balanceBefore: sum('before'), balanceAfter: sum('after')};
 }
 
 export function leaveTypesOf(world: World, account: AccountName) {
@@ -88,7 +122,11 @@ export function bookedLeaveOf(world: World, account: AccountName) {
     }
     if (kind === 'returnToWork') {
       returnedFrom.add(payload.leaveRequestId);
-    } else if (kind === 'leave' && payload.endDate >= since) {
+    } else if (
+      kind === 'leave' &&
+      payload.endDate >= since &&
+      !isCancelled(request)
+    ) {
       const {leaveTypeName, startDate, startHalf, endDate, endHalf} = payload;
       const range = {startDate, startHalf, endDate, endHalf};
       booked.push({requestId: id, leaveTypeName, status, ...range});

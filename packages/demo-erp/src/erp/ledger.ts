@@ -1,6 +1,7 @@
 import type {
   DecisionAction,
   DeviceRegistration,
+  Message,
   RequestKind,
 } from '@companion/contract';
 import type {AccountName} from './accounts';
@@ -20,6 +21,13 @@ export interface Ledger {
     id: string;
     localId: string;
     kind: RequestKind;
+  }[];
+  messages: {
+    account: AccountName;
+    refId: string;
+    clientId: string;
+    kind: Message['kind'];
+    text: string;
   }[];
   uploads: {
     account: AccountName;

@@ -1,19 +1,8 @@
 import {PAGE_SIZE} from '@companion/contract';
-import {Refusal} from './refusal';
+import {readCursor, writeCursor} from '@companion/server';
 
 const compare = (one: string, other: string) =>
   Number(one > other) - Number(one < other);
-
-export const writeCursor = (...parts: (string | number)[]) =>
-  Buffer.from(parts.join(' ')).toString('base64url');
-
-export function readCursor(cursor: string, shape: RegExp) {
-  const parts = shape.exec(Buffer.from(cursor, 'base64url').toString());
-  if (!parts) {
-    throw new Refusal(400, 'badCursor', 'The cursor is not one of ours.');
-  }
-  return parts.slice(1);
-}
 
 /** Newest first, ties broken by id. A cursor names a place, so rows may come and go. */
 export function pageOf<Row extends {id: string}>(

@@ -1,7 +1,13 @@
+import Big from 'big.js';
 import moment from 'moment';
-import {currentStep, type FiledRequest} from '@companion/contract';
+import {
+  currentStep,
+  type FiledRequest,
+  type RequestKind,
+} from '@companion/contract';
 import {EMPLOYEES} from './accounts';
-import type {RoutedDocument} from './world';
+import {fileAt, filesOfRequest} from './files';
+import type {Desk, RoutedDocument} from './world';
 
 export const dayInWords = (date: string) =>
   moment.utc(date).format('ddd D MMM YYYY');
@@ -12,6 +18,8 @@ export function titleOf({kind, payload}: FiledRequest) {
       return payload.leaveTypeName;
     case 'returnToWork':
       return 'Return to work';
+    case 'leaveCancellation':
+      return `Cancellation of ${payload.leaveTypeName}`;
     case 'eform':
       return payload.templateTitle;
     case 'expense':
@@ -25,14 +33,54 @@ export const fieldsOf = (values: Record<string, string | null | undefined>) =>
     value ? [{label, value}] : [],
   );
 
-function contentOf({kind, payload}: FiledRequest) {
+const PREFIXES: Record<RequestKind, string> = {
+  leave: 'LV',
+  leaveCancellation: 'LC',
+  returnToWork: 'RW',
+  eform: 'EF',
+  expense: 'EXP',
+};
+const DAYS_TO_ANSWER = 7;
+
+export const referenceOf = (kind: RequestKind, number: number) =>
+  `${PREFIXES[kind]}-${number}`;
+
+const reachedAtOf = ({steps, status, submittedAt}: FiledRequest) =>
+  currentStep(steps, status)?.reachedAt ?? submittedAt;
+
+export const dueAtOf = (request: FiledRequest) =>
+  request.status === 'pending'
+    ? moment(reachedAtOf(request)).add(DAYS_TO_ANSWER, 'days').toISOString()
+    : null;
+
+function answerInWords(type: string, answer?: string | number | boolean) {
+  if (type === 'checkbox') {
+    return answer ? 'Yes' : 'No';
+  }
+  if (typeof answer === 'number') {
+    return Big(answer).toFixed();
+  }
+  return type === 'date' && answer
+    ? dayInWords(String(answer))
+    : String(answer ?? '');
+}
+
+function contentOf(desk: Desk, {kind, payload}: FiledRequest) {
   const text = {lines: [], pdf: null};
   switch (kind) {
     case 'leave':
       return {
         ...text,
         docType: 'Leave request',
-        prefix: 'LV',
+        category: 'leave',
+        leave: {
+          leaveTypeName: payload.leaveTypeName,
+          durationDays: payload.durationDays,
+          startDate: payload.startDate,
+          startHalf: payload.startHalf,
+          endDate: payload.endDate,
+          endHalf: payload.endHalf,
+        },
         fields: fieldsOf({
           'Leave type': payload.leaveTypeName,
           From: `${dayInWords(payload.startDate)}${payload.startHalf ? ', half day' : ''}`,
@@ -42,11 +90,24 @@ function contentOf({kind, payload}: FiledRequest) {
           Attachment: payload.attachmentName,
         }),
       };
+    case 'leaveCancellation':
+      return {
+        ...text,
+        docType: 'Leave cancellation',
+        category: 'leave',
+        fields: fieldsOf({
+          'Leave type': payload.leaveTypeName,
+          From: dayInWords(payload.leaveStartDate),
+          To: dayInWords(payload.leaveEndDate),
+          'Days given back': String(payload.durationDays),
+          Reason: payload.reason,
+        }),
+      };
     case 'returnToWork':
       return {
         ...text,
         docType: 'Return to work',
-        prefix: 'RW',
+        category: 'leave',
         fields: fieldsOf({
           'Leave type': payload.leaveTypeName,
           'Away from': dayInWords(payload.leaveStartDate),
@@ -59,11 +120,9 @@ function contentOf({kind, payload}: FiledRequest) {
       return {
         ...text,
         docType: 'eForm',
-        prefix: 'EF',
+        category: 'form',
         fields: payload.fields.flatMap(({key, label, type}) => {
-          const answer = answers.get(key);
-          const ticked = answer ? 'Yes' : 'No';
-          const value = type === 'checkbox' ? ticked : String(answer ?? '');
+          const value = answerInWords(type, answers.get(key));
           return value ? [{label, value}] : [];
         }),
       };
@@ -71,7 +130,7 @@ function contentOf({kind, payload}: FiledRequest) {
     case 'expense':
       return {
         docType: 'Expense claim',
-        prefix: 'EXP',
+        category: 'expense',
         amount: payload.total,
         currency: payload.currency,
         pdf: 'generated' as const,
@@ -83,6 +142,8 @@ function contentOf({kind, payload}: FiledRequest) {
           description: line.description || line.category,
           detail: `${line.category} · ${dayInWords(line.date)}`,
           amount: line.amount,
+          attachmentId: fileAt(desk, line.receiptUri)?.id,
+          receiptMissing: !line.receiptUri,
         })),
       };
   }
@@ -90,21 +151,27 @@ function contentOf({kind, payload}: FiledRequest) {
 
 /** The Employee's request as the Approver, whose turn it is, gets to see it. */
 export function documentOfRequest(
+  desk: Desk,
   request: FiledRequest,
-  number: number,
 ): RoutedDocument {
-  const {prefix, ...content} = contentOf(request);
   const step = currentStep(request.steps, request.status);
-  const routedAt = step?.reachedAt ?? request.submittedAt;
+  const previous = desk.requests.get(request.previousRequestId ?? '');
   return {
-    ...content,
+    ...contentOf(desk, request),
     id: `for-${request.id}`,
     revision: 1,
-    docNumber: `${prefix}-${number}`,
+    docNumber: request.reference ?? request.id,
+    files: filesOfRequest(desk, request),
+    previousAttempt: previous && {
+      docNumber: previous.reference,
+      rejectedBy: previous.decidedBy,
+      rejectedAt: previous.decidedAt,
+      comment: previous.decisionComment,
+    },
     subject: titleOf(request),
     requesterName: EMPLOYEES.employee.displayName,
-    routedAt,
-    dueAt: moment(routedAt).add(7, 'days').toISOString(),
+    routedAt: reachedAtOf(request),
+    dueAt: dueAtOf(request),
     status: 'pending',
     documentStatus: 'pending',
     steps: request.steps,

@@ -1,82 +1,158 @@
-import type {
-  FiledRequest,
-  RequestKind,
-  Status,
-  Submission,
+import {
+  type FiledRequest,
+  matchesSearch,
+  type RequesterMessageBody,
+  type RequestKind,
+  requestSearchTexts,
+  type Status,
+  type Submission,
 } from '@companion/contract';
-import {type AccountName, APPROVER_NAME, COLLEAGUES} from './accounts';
+import {
+  checkRequesterMessage,
+  checkSearch,
+  found,
+  refusalOf,
+} from '@companion/server';
+import {
+  type AccountName,
+  APPROVER_NAME,
+  COLLEAGUES,
+  EMPLOYEES,
+} from './accounts';
 import {routeDocument} from './documents';
+import {postMessage} from './messages';
 import {pageOf} from './paging';
-import {found} from './refusal';
-import {documentOfRequest} from './requestDocument';
+import {asRequest, cancelsAtOnce, type Viewer} from './presentation';
+import {documentOfRequest, referenceOf} from './requestDocument';
 import {accept} from './submissions';
 import {openTrail} from './trail';
-import {withdraw, workflowOfRequest} from './workflow';
-import {nowIn, type World} from './world';
+import {applyRequest, withdraw, workflowOfRequest} from './workflow';
+import {clockOf, nowIn, offers, type World} from './world';
 
 export const requestOf = (world: World, account: AccountName, id: string) =>
   found(world.desks[account].requests.get(id), 'request');
 
+function searchIn(q: string) {
+  checkSearch(q);
+  const matches = matchesSearch(q);
+  return (request: FiledRequest) => matches(requestSearchTexts(request));
+}
+
 export function listRequests(
-  world: World,
-  account: AccountName,
+  viewer: Viewer & {hiddenKinds: string[]},
   {
     status,
     kind,
+    q,
     cursor,
-  }: {status?: Status; kind?: RequestKind; cursor?: string},
+  }: {status?: Status; kind?: RequestKind; q?: string; cursor?: string},
 ) {
+  const {world, account, hiddenKinds} = viewer;
+  const matches =
+    q !== undefined && offers(world, 'requestSearch')
+      ? searchIn(q)
+      : () => true;
   const rows = Array.from(world.desks[account].requests.values()).filter(
-    row => (!status || row.status === status) && (!kind || row.kind === kind),
+    row =>
+      (!status || row.status === status) &&
+      (!kind || row.kind === kind) &&
+      offers(world, row.kind) &&
+      !hiddenKinds.includes(row.kind) &&
+      matches(row),
   );
-  return pageOf(rows, row => row.submittedAt, cursor);
+  const page = pageOf(rows, row => row.submittedAt, cursor);
+  return {...page, items: page.items.map(row => asRequest(viewer, row))};
 }
 
-export function submitRequest(
-  world: World,
-  account: AccountName,
-  submission: Submission,
-) {
+function approversOf({world, account}: Viewer, {kind, payload}: Submission) {
+  const leave =
+    kind === 'leaveCancellation'
+      ? requestOf(world, account, payload.leaveRequestId)
+      : undefined;
+  if (leave?.kind === 'leave' && cancelsAtOnce(leave.payload.leaveTypeId)) {
+    return [];
+  }
+  return account === 'employee'
+    ? [APPROVER_NAME]
+    : [COLLEAGUES.director, COLLEAGUES.people];
+}
+
+function replacedBy({world, account}: Viewer, {previousRequestId}: Submission) {
+  if (!previousRequestId || !offers(world, 'resubmission')) {
+    return undefined;
+  }
+  const previous = world.desks[account].requests.get(previousRequestId);
+  if (previous?.status !== 'rejected') {
+    throw refusalOf('notRejected');
+  }
+  return previous;
+}
+
+export function submitRequest(viewer: Viewer, submission: Submission) {
+  const {world, account} = viewer;
   const {localId, kind} = submission;
-  const {requests, submissions} = world.desks[account];
-  const first = submissions.get(localId);
+  const desk = world.desks[account];
+  const first = desk.submissions.get(localId);
   if (first) {
     return first;
   }
-  const accepted = accept({world, account}, submission);
+  const accepted = accept(viewer, submission);
+  const previous = replacedBy(viewer, submission);
+  const approvers = approversOf(viewer, submission);
   const number = ++world.lastNumber;
   const submittedAt = nowIn(world);
-  const goesToApprover = account === 'employee';
   const request: FiledRequest = {
     ...accepted,
     id: `req-${number}`,
+    reference: referenceOf(kind, number),
     localId,
-    status: 'pending',
+    previousRequestId: previous?.id,
     submittedAt,
-    steps: openTrail(
-      goesToApprover
-        ? [APPROVER_NAME]
-        : [COLLEAGUES.director, COLLEAGUES.people],
-      submittedAt,
-    ),
+    steps: openTrail(approvers, submittedAt),
+    ...(approvers.length > 0
+      ? {status: 'pending'}
+      : {status: 'approved', decidedAt: submittedAt}),
   };
-  requests.set(request.id, request);
-  submissions.set(localId, request);
+  if (previous) {
+    previous.nextRequestId = request.id;
+  }
+  desk.requests.set(request.id, request);
+  desk.submissions.set(localId, request);
+  desk.requestChanges++;
   world.ledger.requests.push({account, id: request.id, localId, kind});
-  if (goesToApprover) {
-    routeDocument(world, documentOfRequest(request, number));
+  applyRequest(world, account, request);
+  if (approvers.includes(APPROVER_NAME)) {
+    routeDocument(world, documentOfRequest(desk, request));
   }
   return request;
 }
 
-export function withdrawRequest(
-  world: World,
-  account: AccountName,
-  id: string,
-) {
+export function withdrawRequest({world, account}: Viewer, id: string) {
   const request = requestOf(world, account, id);
   if (request.status !== 'withdrawn') {
     withdraw(world, workflowOfRequest(world, account, request));
+  }
+  return request;
+}
+
+export function postRequestMessage(
+  viewer: Viewer,
+  id: string,
+  body: RequesterMessageBody,
+) {
+  const {world, account} = viewer;
+  const request = requestOf(world, account, id);
+  if (!request.messages?.some(({clientId}) => clientId === body.clientId)) {
+    checkRequesterMessage(
+      asRequest(viewer, request),
+      body,
+      clockOf(world).getTime(),
+    );
+    postMessage(world, workflowOfRequest(world, account, request), {
+      ...body,
+      authorName: EMPLOYEES[account].displayName,
+    });
+    world.ledger.messages.push({...body, account, refId: id});
   }
   return request;
 }

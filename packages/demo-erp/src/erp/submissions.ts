@@ -4,6 +4,8 @@ import {
   type EFormPayload,
   type ExpensePayload,
   expenseProblems,
+  type LeaveCancellationPayload,
+  leaveCancellationProblem,
   type LeavePayload,
   leaveRequestProblem,
   leavesOverlap,
@@ -14,9 +16,10 @@ import {
   type Submission,
 } from '@companion/contract';
 import type {AccountName} from './accounts';
+import {fileAt} from './files';
 import {bookedLeaveOf, countFor, leaveTypesOf} from './leave';
-import {refusalOf} from './wording';
-import type {World} from './world';
+import {refusalOf} from '@companion/server';
+import {offers, todayIn, type World} from './world';
 
 interface Filing {
   world: World;
@@ -26,15 +29,23 @@ interface Filing {
 function checkFile(
   {world, account}: Filing,
   uri: string | null | undefined,
-  maxBytes: number,
+  isReceipt = false,
 ) {
   if (!uri) {
     return;
   }
-  const files = [...world.desks[account].files.values()];
-  const file = files.find(stored => stored.uri === uri);
-  if (!file || file.size > maxBytes) {
-    throw refusalOf(file ? 'fileTooLarge' : 'fileMissing');
+  const file = fileAt(world.desks[account], uri);
+  if (!file) {
+    throw refusalOf('fileMissing');
+  }
+  const isPdf = file.type === 'application/pdf';
+  if (isReceipt && isPdf && !offers(world, 'pdfReceipts')) {
+    throw refusalOf('fileTypeNotAllowed');
+  }
+  const maxBytes =
+    isReceipt && !isPdf ? MAX_RECEIPT_BYTES : MAX_ATTACHMENT_BYTES;
+  if (Buffer.isBuffer(file.content) && file.content.length > maxBytes) {
+    throw refusalOf('fileTooLarge');
   }
 }
 
@@ -59,7 +70,7 @@ function acceptLeave(filing: Filing, leave: LeavePayload) {
   if (bookedLeaveOf(world, account).some(own => leavesOverlap(own, leave))) {
     throw refusalOf('overlap');
   }
-  checkFile(filing, leave.attachmentUri, MAX_ATTACHMENT_BYTES);
+  checkFile(filing, leave.attachmentUri);
   return {...leave, durationDays: count.total, leaveTypeName: type.name};
 }
 
@@ -76,6 +87,32 @@ function acceptReturn({world, account}: Filing, back: ReturnToWorkPayload) {
     leaveTypeName: leave.leaveTypeName,
     leaveStartDate: leave.startDate,
     leaveEndDate: leave.endDate,
+  };
+}
+
+function acceptCancellation(
+  {world, account}: Filing,
+  cancellation: LeaveCancellationPayload,
+) {
+  const request = world.desks[account].requests.get(
+    cancellation.leaveRequestId,
+  );
+  const leave = request?.kind === 'leave' ? request : undefined;
+  const problem = leaveCancellationProblem(
+    leave,
+    todayIn(world),
+    cancellation.reason,
+  );
+  if (problem || !leave) {
+    throw refusalOf(problem ?? 'leaveNotCancellable');
+  }
+  const {leaveTypeName, startDate, endDate, durationDays} = leave.payload;
+  return {
+    ...cancellation,
+    leaveTypeName,
+    leaveStartDate: startDate,
+    leaveEndDate: endDate,
+    durationDays,
   };
 }
 
@@ -99,18 +136,23 @@ function acceptClaim(filing: Filing, claim: ExpensePayload) {
     throw refusalOf(problem, `${place} ${field}`);
   }
   for (const {receiptUri} of claim.lines) {
-    checkFile(filing, receiptUri, MAX_RECEIPT_BYTES);
+    checkFile(filing, receiptUri, true);
   }
   return claim;
 }
 
 /** The submission with the ERP's own labels and figures, or a thrown 422. */
 export function accept(filing: Filing, {kind, payload}: Submission) {
+  if (!offers(filing.world, kind)) {
+    throw refusalOf('kindNotOffered');
+  }
   switch (kind) {
     case 'leave':
       return {kind, payload: acceptLeave(filing, payload)};
     case 'returnToWork':
       return {kind, payload: acceptReturn(filing, payload)};
+    case 'leaveCancellation':
+      return {kind, payload: acceptCancellation(filing, payload)};
     case 'eform':
       return {kind, payload: acceptForm(filing, payload)};
     case 'expense':

@@ -4,6 +4,7 @@ import {
   type FiledRequest,
   type Status,
 } from '@companion/contract';
+import {employeeIdOf} from './accounts';
 import type {RoutedDocument} from './world';
 
 export interface Verdict {
@@ -18,6 +19,7 @@ export const openTrail = (approvers: string[], at: string): ApprovalStep[] =>
   approvers.map((approverName, index) => ({
     order: index + 1,
     approverName,
+    approverId: employeeIdOf(approverName),
     status: 'waiting',
     reachedAt: index === 0 ? at : null,
   }));
@@ -40,12 +42,13 @@ export function advanceTrail(steps: ApprovalStep[], verdict: Verdict) {
   step.decidedAt = verdict.at;
   step.comment = verdict.comment?.trim() || null;
   step.approverName = verdict.by ?? step.approverName;
+  step.approverId = employeeIdOf(step.approverName);
   if (verdict.status === 'rejected') {
     skipWaitingSteps(steps);
   }
   const next = currentStep(steps, 'pending');
   if (next) {
-    next.reachedAt = verdict.at;
+    next.reachedAt ??= verdict.at;
   }
 }
 

@@ -1,8 +1,9 @@
 import {type FiledRequest, REASONS} from '@companion/contract';
 import type {AccountName} from './accounts';
 import {raiseAlert} from './alerts';
-import {debitLeave} from './leave';
-import {Refusal} from './refusal';
+import {markChanged} from './changes';
+import {creditLeave, debitLeave} from './leave';
+import {Refusal} from '@companion/server';
 import {titleOf} from './requestDocument';
 import {
   advanceTrail,
@@ -14,7 +15,7 @@ import {
 import {nowIn, type RoutedDocument, type World} from './world';
 
 /** One trail, as its approver, its requester or both see it. */
-interface Workflow {
+export interface Workflow {
   document?: RoutedDocument;
   request?: FiledRequest;
   requester: AccountName;
@@ -49,8 +50,57 @@ function openSteps({document, request}: Workflow) {
   return request?.steps ?? document?.steps ?? [];
 }
 
+export function markWorkflowChanged(
+  world: World,
+  {document, request, requester}: Workflow,
+) {
+  if (document) {
+    markChanged(world, document.id);
+  }
+  if (request) {
+    world.desks[requester].requestChanges++;
+  }
+}
+
+/** Carries a request's status over to the balance, and to the leave that it cancels. */
+export function applyRequest(
+  world: World,
+  requester: AccountName,
+  request: FiledRequest,
+) {
+  const {id: requestId, kind, payload, status, decidedAt} = request;
+  const leave =
+    kind === 'leaveCancellation'
+      ? world.desks[requester].requests.get(payload.leaveRequestId)
+      : request;
+  if (leave?.kind !== 'leave') {
+    return;
+  }
+  if (leave !== request) {
+    leave.cancellation = {requestId, status, decidedAt};
+  }
+  if (status === 'approved') {
+    (leave === request ? debitLeave : creditLeave)(
+      world,
+      requester,
+      leave.payload,
+    );
+    // Leave that still waits shows the balance.
+    for (const document of world.documents.values()) {
+      if (
+        document.requestId &&
+        document.leave &&
+        document.status === 'pending'
+      ) {
+        markChanged(world, document.id);
+      }
+    }
+  }
+}
+
 function settle(world: World, workflow: Workflow, at: string) {
   const {document, request, requester} = workflow;
+  markWorkflowChanged(world, workflow);
   if (document) {
     settleDocument(document, at);
   }
@@ -58,9 +108,7 @@ function settle(world: World, workflow: Workflow, at: string) {
     return;
   }
   settleRequest(request, at);
-  if (request.status === 'approved' && request.kind === 'leave') {
-    debitLeave(world, requester, request.payload);
-  }
+  applyRequest(world, requester, request);
   if (request.decidedBy) {
     raiseAlert(world, requester, {
       kind: 'requestDecided',

@@ -1,10 +1,13 @@
 import * as z from 'zod';
 import {
+  absenceSchema,
   approvalItemSchema,
   eformTemplateSchema,
+  FEATURES,
   leaveTypeSchema,
   type RouteName,
   routes,
+  workCalendarSchema,
 } from '@companion/contract';
 import {ACCOUNT_NAMES} from '../erp/accounts';
 
@@ -14,7 +17,7 @@ export const MAX_LATENCY = 60_000;
 const ROUTE_NAMES = Object.keys(routes) as RouteName[];
 const callName = z.enum([
   ...ROUTE_NAMES,
-  ...(['pdf', 'resolver', 'token', 'revocation'] as const),
+  ...(['pdf', 'attachment', 'resolver', 'token', 'revocation'] as const),
 ]);
 export type CallName = z.infer<typeof callName>;
 
@@ -25,6 +28,8 @@ const nothing = z.strictObject({});
 const aimed = z.strictObject({
   route: z.union([callName, z.literal('any')]),
   count: z.union([z.int().min(1), z.literal('always')]).default(1),
+  /** Spoils only each such call: the 15th, the 30th and so on. */
+  every: z.int().min(1).optional(),
 });
 const fault = z.discriminatedUnion('kind', [
   aimed.extend({
@@ -33,6 +38,19 @@ const fault = z.discriminatedUnion('kind', [
     reason: z.string().optional(),
     detail: z.string().optional(),
     retryAfter: whole(86_400).optional(),
+  }),
+  aimed.extend({
+    kind: z.literal('replace'),
+    status: z.int().min(200).max(599),
+    type: z.string().default('text/html'),
+    body: z.string().default('<!doctype html><h1>Request blocked</h1>'),
+    afterCommit: z.boolean().optional(),
+  }),
+  aimed.extend({
+    kind: z.literal('rewrite'),
+    headers: z.record(z.string(), z.string()).optional(),
+    fields: z.record(z.string(), z.unknown()).optional(),
+    rowFields: z.record(z.string(), z.unknown()).optional(),
   }),
   aimed.extend({kind: z.literal('delay'), ms: whole(600_000)}),
   aimed.extend({
@@ -62,11 +80,30 @@ const content = z.strictObject({
       fields: true,
       lines: true,
       pdfUrl: true,
+      pdfBytes: true,
+      category: true,
+      supplierName: true,
+      actions: true,
+      leave: true,
+      steps: true,
     })
     .partial().shape,
   /** Base64 bytes, or null for a document without one. */
   pdf: z.string().nullable().optional(),
+  files: z
+    .array(
+      z.object({
+        id: z.string(),
+        name: z.string(),
+        type: z.string(),
+        base64: z.string(),
+      }),
+    )
+    .optional(),
 });
+
+const features = z.array(z.enum(FEATURES)).nullable();
+const message = z.strictObject({id: z.string(), text: z.string()});
 
 const verdict = z.strictObject({
   id: z.string(),
@@ -83,7 +120,9 @@ export const commands = {
     history: whole(MAX_HISTORY).optional(),
     pending: whole(5000).optional(),
     latency: whole(MAX_LATENCY).optional(),
+    features: features.optional(),
   }),
+  setFeatures: z.strictObject({features}),
 
   document: z.strictObject({id: z.string()}),
   routeDocument: content,
@@ -92,9 +131,14 @@ export const commands = {
   decideElsewhere: verdict.extend({by: z.string().optional()}),
   decideLaterStep: verdict,
   withdrawDocument: z.strictObject({id: z.string()}),
+  routeAgain: z.strictObject({id: z.string()}),
+  removeDocument: z.strictObject({id: z.string()}),
+  answerQuestion: message,
+  lagPending: z.strictObject({lagging: z.boolean()}),
 
   request: z.strictObject({id: z.string()}),
   decideRequest: verdict.extend({steps: z.enum(['one', 'all']).default('all')}),
+  askRequester: message,
 
   editLeaveType: z.strictObject({
     ...leaveTypeSchema.partial().shape,
@@ -106,6 +150,8 @@ export const commands = {
   }),
   setCalendar: z.strictObject({
     workingWeekdays: z.array(z.int().min(1).max(7)).optional(),
+    schedules: workCalendarSchema.shape.schedules.unwrap().unwrap().optional(),
+    absences: z.array(absenceSchema).optional(),
     holidays: z
       .array(
         z.object({

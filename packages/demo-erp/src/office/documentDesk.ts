@@ -1,21 +1,25 @@
 import Big from 'big.js';
 import {REASONS} from '@companion/contract';
-import {COLLEAGUES} from '../erp/accounts';
+import {APPROVER_NAME, COLLEAGUES} from '../erp/accounts';
+import {markChanged} from '../erp/changes';
 import {
-  asItem,
   documentFor,
   routeDocument,
+  snapshotOf,
   statusAfter,
 } from '../erp/documents';
-import {Refusal} from '../erp/refusal';
+import {postMessage} from '../erp/messages';
+import {asItem} from '../erp/presentation';
+import {advanceTrail, openTrail} from '../erp/trail';
+import {Refusal} from '@companion/server';
 import {decideStep, withdraw, workflowOfDocument} from '../erp/workflow';
-import {clockOf, type RoutedDocument, type World} from '../erp/world';
+import {clockOf, nowIn, type RoutedDocument, type World} from '../erp/world';
 import {incomingDocument} from '../seed/documents';
 import type {Parsed} from './commands';
 
 type Content = Parsed<'routeDocument'>;
 
-function rewrite(document: RoutedDocument, {pdf, ...content}: Content) {
+function rewrite(document: RoutedDocument, {pdf, files, ...content}: Content) {
   const {amount, lines, subject, docType} = {...document, ...content};
   // A total that is given without lines must still be the sum of them.
   if (content.amount !== undefined && !content.lines) {
@@ -24,6 +28,16 @@ function rewrite(document: RoutedDocument, {pdf, ...content}: Content) {
     document.lines = lines;
   }
   Object.assign(document, content);
+  if (content.steps) {
+    document.ownOrder =
+      content.steps.findIndex(({status}) => status === 'waiting') + 1;
+  }
+  if (files) {
+    document.files = files.map(({base64, ...file}) => ({
+      ...file,
+      content: Buffer.from(base64, 'base64'),
+    }));
+  }
   if (pdf !== undefined) {
     document.pdf = pdf === null ? null : Buffer.from(pdf, 'base64');
   }
@@ -51,14 +65,14 @@ export function documentCommands(world: World, origin: string) {
     ({id, ...input}: Input) => {
       const document = documentFor(world, 'approver', id);
       act(document, input);
-      return asItem(document, origin);
+      return asItem({world, origin}, world.documents.get(id) ?? document);
     };
 
   const routeAt = (time: number, content: Content) => {
     const document = incomingDocument(++world.lastNumber, time);
     rewrite(document, content);
     routeDocument(world, document);
-    return asItem(document, origin);
+    return asItem({world, origin}, document);
   };
 
   return {
@@ -73,6 +87,7 @@ export function documentCommands(world: World, origin: string) {
       const isGiven = Object.keys(content).length > 0;
       rewrite(document, isGiven ? content : amendment(document));
       document.revision++;
+      markChanged(world, document.id);
     }),
     decideElsewhere: acting<Parsed<'decideElsewhere'>>(
       (document, {action, comment, by = COLLEAGUES.deputy}) => {
@@ -96,5 +111,48 @@ export function documentCommands(world: World, origin: string) {
     withdrawDocument: acting(document =>
       withdraw(world, workflowOfDocument(world, document)),
     ),
+    routeAgain: acting(document => {
+      const at = nowIn(world);
+      const {steps} = document;
+      while (steps.some(({status}) => status === 'waiting')) {
+        advanceTrail(steps, {status: 'approved', at});
+      }
+      steps.push(
+        ...openTrail([APPROVER_NAME], at).map(step => ({
+          ...step,
+          order: steps.length + 1,
+        })),
+      );
+      routeDocument(world, {
+        ...document,
+        ownOrder: steps.length,
+        routedAt: at,
+        status: 'pending',
+        documentStatus: 'pending',
+        decidedAt: null,
+      });
+    }),
+    removeDocument: acting(({id}) => {
+      world.documents.delete(id);
+      markChanged(world, id);
+    }),
+    answerQuestion: acting<Parsed<'answerQuestion'>>((document, {text}) =>
+      postMessage(world, workflowOfDocument(world, document), {
+        kind: 'answer',
+        authorName: document.requesterName,
+        text,
+      }),
+    ),
+    lagPending({lagging}: Parsed<'lagPending'>) {
+      world.replica = lagging
+        ? {
+            documents: new Map(
+              Array.from(world.documents, ([id, row]) => [id, snapshotOf(row)]),
+            ),
+            changes: new Map(world.changes),
+            lastChange: world.lastChange,
+          }
+        : undefined;
+    },
   };
 }

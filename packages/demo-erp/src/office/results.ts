@@ -40,6 +40,10 @@ interface Results {
   decideElsewhere: ApprovalItem;
   decideLaterStep: ApprovalItem;
   withdrawDocument: ApprovalItem;
+  routeAgain: ApprovalItem;
+  removeDocument: ApprovalItem;
+  answerQuestion: ApprovalItem;
+  askRequester: FiledRequest;
   request: FiledRequest;
   decideRequest: FiledRequest;
 }

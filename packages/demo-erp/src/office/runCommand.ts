@@ -1,9 +1,12 @@
 import * as z from 'zod';
+import {currentStep} from '@companion/contract';
 import type {Erp} from '../api/erp';
 import {ACCOUNT_NAMES} from '../erp/accounts';
 import {wakeAlertListeners} from '../erp/alerts';
-import {asItem, statusAfter} from '../erp/documents';
-import {found, Refusal} from '../erp/refusal';
+import {statusAfter} from '../erp/documents';
+import {postMessage} from '../erp/messages';
+import {asItem} from '../erp/presentation';
+import {found, Refusal} from '@companion/server';
 import {titleOf} from '../erp/requestDocument';
 import {requestOf} from '../erp/requests';
 import {decideStep, workflowOfRequest} from '../erp/workflow';
@@ -27,7 +30,7 @@ function stateOf({world, network, run}: Erp, origin: string): OfficeState {
     listening: world.alertListeners.size,
     pending: Array.from(world.documents.values())
       .filter(({status}) => status === 'pending')
-      .map(document => asItem(document, origin)),
+      .map(document => asItem({world, origin}, document)),
     pendingRequests: ACCOUNT_NAMES.flatMap(account =>
       Array.from(world.desks[account].requests.values())
         .filter(({status}) => status === 'pending')
@@ -72,7 +75,23 @@ function handlersFor(erp: Erp, origin: string): Handlers {
       } while (steps === 'all' && request.status === 'pending');
       return request;
     },
+    askRequester({id, text}) {
+      const {account, request} = findRequest(world, id);
+      const holder = found(
+        currentStep(request.steps, request.status),
+        'approver',
+      );
+      postMessage(world, workflowOfRequest(world, account, request), {
+        kind: 'question',
+        authorName: holder.approverName,
+        text,
+      });
+      return request;
+    },
 
+    setFeatures({features}) {
+      world.features = features;
+    },
     editLeaveType(changes) {
       for (const {leaveTypes} of Object.values(world.desks)) {
         const type = leaveTypes.find(({id}) => id === changes.id);

@@ -10,6 +10,12 @@ const PREFIXES = {
   'Expense claim': 'EXP',
 };
 
+const CATEGORIES = {
+  'Purchase order': 'purchase',
+  'Supplier invoice': 'invoice',
+  'Expense claim': 'expense',
+};
+
 function priced(
   docType: keyof typeof PREFIXES,
   subject: string,
@@ -28,6 +34,8 @@ function priced(
     prefix: PREFIXES[docType],
     content: {
       docType,
+      category: CATEGORIES[docType],
+      supplierName: fields.Supplier,
       subject,
       currency,
       amount: sumAmounts(lines.map(({amount}) => amount)),

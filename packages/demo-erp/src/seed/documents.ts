@@ -1,4 +1,5 @@
 import {APPROVER_NAME, COLLEAGUES} from '../erp/accounts';
+import {seededReceipt} from '../erp/files';
 import {dayInWords, fieldsOf} from '../erp/requestDocument';
 import {
   advanceTrail,
@@ -26,6 +27,44 @@ interface Routing {
 type Content = Pick<RoutedDocument, 'docType' | 'fields' | 'lines'> &
   Partial<RoutedDocument>;
 
+/** An order has its supplier's quotation, and a claim a receipt for each line but the last. */
+function withFiles(
+  id: string,
+  {category, lines, currency}: Content,
+): Pick<RoutedDocument, 'lines' | 'files'> {
+  if (category === 'purchase') {
+    return {
+      lines,
+      files: [
+        {
+          id: `${id}-quotation`,
+          name: 'Quotation.pdf',
+          type: 'application/pdf',
+          content: 'quotation',
+        },
+      ],
+    };
+  }
+  if (category !== 'expense' || !currency) {
+    return {lines};
+  }
+  const files = lines.slice(0, -1).map(({description, amount}, index) =>
+    seededReceipt(`${id}-receipt-${index}`, {
+      description,
+      amount: amount ?? '0',
+      currency,
+    }),
+  );
+  return {
+    files,
+    lines: lines.map((line, index) => ({
+      ...line,
+      attachmentId: files[index]?.id,
+      receiptMissing: !files[index],
+    })),
+  };
+}
+
 function pendingDocument(
   {prefix, content}: {prefix: string; content: Content},
   {number, requesterName, routed, dueInDays, before = [], after = []}: Routing,
@@ -43,17 +82,14 @@ function pendingDocument(
       comment: index === 0 ? 'Checked against the budget.' : null,
     }),
   );
+  const id = `${prefix.toLowerCase()}-${number}`;
   return {
-    id: `${prefix.toLowerCase()}-${number}`,
+    ...content,
+    ...withFiles(id, content),
+    id,
     revision: 1,
-    docType: content.docType,
     docNumber: `${prefix}-${number}`,
-    subject: content.subject,
     requesterName,
-    amount: content.amount,
-    currency: content.currency,
-    fields: content.fields,
-    lines: content.lines,
     pdf: content.amount ? 'generated' : null,
     routedAt: reached(0),
     dueAt: dueInDays ? instantAt(routed + dueInDays * DAY) : null,
@@ -80,7 +116,18 @@ const colleaguesLeave = () => ({
   prefix: 'LV',
   content: {
     docType: 'Leave request',
+    category: 'leave',
     subject: 'Parental leave',
+    leave: {
+      leaveTypeName: 'Parental leave',
+      startDate: dateIn(5, 1),
+      startHalf: false,
+      endDate: dateIn(6, 5),
+      endHalf: false,
+      durationDays: 10,
+      balanceBefore: 30,
+      balanceAfter: 20,
+    },
     lines: [],
     fields: fieldsOf({
       'Leave type': 'Parental leave',

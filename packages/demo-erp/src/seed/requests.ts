@@ -5,15 +5,17 @@ import {
   sumAmounts,
 } from '@companion/contract';
 import {type AccountName, APPROVER_NAME, COLLEAGUES} from '../erp/accounts';
+import {seededReceipt} from '../erp/files';
 import {countFor} from '../erp/leave';
-import {found} from '../erp/refusal';
+import {found} from '@companion/server';
+import {referenceOf} from '../erp/requestDocument';
 import {
   advanceTrail,
   openTrail,
   settleRequest,
   skipWaitingSteps,
 } from '../erp/trail';
-import type {World} from '../erp/world';
+import type {Desk, World} from '../erp/world';
 import {nth} from './catalogue';
 import {EQUIPMENT_FORM} from './settings';
 import {dateIn, DAY, daysAgo, HOUR, instantAt, spread} from './time';
@@ -27,6 +29,7 @@ type Content = {
 
 const COMMENTS = {
   leave: ['Enjoy the break.', 'Too many of the team are away that week.'],
+  leaveCancellation: ['Noted.', 'Your cover is already booked.'],
   returnToWork: ['Welcome back.', 'The date does not match your timesheet.'],
   eform: ['Ordered today.', 'Please use the spare one from the stores.'],
   expense: ['Paid with your next salary.', 'The receipts are missing.'],
@@ -81,6 +84,19 @@ function claim(index: number, submitted: number): Content {
   return {kind: 'expense', payload: {title, currency: 'EUR', lines, total}};
 }
 
+/** Gives each line but the last a receipt. */
+function withReceipts(desk: Desk, name: string, content: Content): Content {
+  if (content.kind === 'expense') {
+    const {lines, currency} = content.payload;
+    lines.slice(0, -1).forEach((line, index) => {
+      const file = seededReceipt(`${name}-${index}`, {...line, currency});
+      line.receiptUri = file.uri = `seeded:${file.id}`;
+      desk.files.set(file.id, file);
+    });
+  }
+  return content;
+}
+
 const equipment = (index: number, submitted: number): Content => ({
   kind: 'eform',
   payload: {
@@ -115,9 +131,13 @@ export function seededRequests(
       ? [manager, account === 'approver' ? deputy : director, office]
       : [manager, office];
   };
+  let number = account === 'approver' ? 400_000 : 3330;
   const file = (name: string, status: Status, at: number, content: Content) => {
     const id = `${account}-${name}`;
-    return filed(id, content, status, at, approversFor(id, content));
+    return {
+      ...filed(id, content, status, at, approversFor(id, content)),
+      reference: referenceOf(content.kind, number++),
+    };
   };
 
   const leavePayload = (
@@ -169,7 +189,7 @@ export function seededRequests(
   // prettier-ignore
   const plan: [string, Status, number, (at: number) => Content][] = [
     ['leave-pending', 'pending', 1, () => leave('annual', 8, 5, 'Family visit')],
-    ['expense-pending', 'pending', 2, at => claim(0, at)],
+    ['expense-pending', 'pending', 2, at => withReceipts(world.desks[account], `${account}-claim`, claim(0, at))],
     ['eform-pending', 'pending', 3, at => equipment(0, at)],
     ['return-pending', 'pending', 4, () => back('leave-course', course, -1)],
     ['expense-approved', 'approved', 8, at => claim(1, at)],
@@ -185,6 +205,7 @@ export function seededRequests(
     ['return-approved', 'approved', 49, () => back('leave-move', move, -8)],
     ['return-rejected', 'rejected', 52, () => back('leave-move', move, -8)],
     ['return-withdrawn', 'withdrawn', 54, () => back('leave-move', move, -8)],
+    ['leave-upcoming', 'approved', 60, () => leave('annual', 14, 3, 'Spring break')],
     ['leave-move', 'approved', 80, () => ({kind: 'leave', payload: move})],
   ];
   const recent = plan.slice(0, count).map(([name, status, age, content]) => {

@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {type Feature, FEATURES} from '@companion/contract';
 import {documentOfRequest} from '../erp/requestDocument';
 import type {Desk, World} from '../erp/world';
 import {
@@ -8,7 +9,13 @@ import {
   withdrawnDocument,
 } from './documents';
 import {seededRequests} from './requests';
-import {EXPENSE_OPTIONS, holidays, leaveTypes, TEMPLATES} from './settings';
+import {
+  absences,
+  EXPENSE_OPTIONS,
+  holidays,
+  leaveTypes,
+  TEMPLATES,
+} from './settings';
 import {daysAgo} from './time';
 
 export interface Seed {
@@ -16,6 +23,7 @@ export interface Seed {
   history?: number;
   /** Documents that wait for the Approver. */
   pending?: number;
+  features?: readonly Feature[] | null;
 }
 
 /** The Employee's requests that are waiting for the Approver. */
@@ -24,6 +32,7 @@ const ROUTED_REQUESTS = ['employee-leave-pending', 'employee-expense-pending'];
 const emptyDesk = (active: boolean): Desk => ({
   active,
   requests: new Map(),
+  requestChanges: 0,
   leaveTypes: leaveTypes(),
   alerts: [],
   decisionResults: new Map(),
@@ -31,11 +40,18 @@ const emptyDesk = (active: boolean): Desk => ({
   files: new Map(),
 });
 
-export function seedWorld({history = 40, pending = 12}: Seed): World {
+export function seedWorld({
+  history = 40,
+  pending = 12,
+  features = FEATURES,
+}: Seed): World {
   const world: World = {
     epoch: randomUUID(),
     clockShift: 0,
     mobileEnabled: true,
+    features,
+    lastChange: 0,
+    changes: new Map(),
     // Seeded numbers stay clear of those that are handed out from here.
     lastNumber: 200_000,
     documents: new Map(),
@@ -46,11 +62,13 @@ export function seedWorld({history = 40, pending = 12}: Seed): World {
     },
     workingWeekdays: [1, 2, 3, 4, 5],
     holidays: holidays(),
+    absences: absences(),
     templates: TEMPLATES,
     expenseOptions: EXPENSE_OPTIONS,
     ledger: {
       decisions: [],
       requests: [],
+      messages: [],
       uploads: [],
       devices: [],
       revokedTokens: [],
@@ -64,7 +82,7 @@ export function seedWorld({history = 40, pending = 12}: Seed): World {
     for (const request of seededRequests(world, account, history, routedIds)) {
       world.desks[account].requests.set(request.id, request);
       if (routedIds.includes(request.id)) {
-        waiting.push(documentOfRequest(request, 3320 + waiting.length));
+        waiting.push(documentOfRequest(world.desks[account], request));
       }
     }
   }

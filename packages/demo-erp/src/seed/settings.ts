@@ -1,4 +1,5 @@
 import type {
+  Absence,
   EFormTemplate,
   ExpenseOptions,
   Holiday,
@@ -40,6 +41,23 @@ export function holidays(): Holiday[] {
     {date: holidayWeek.wednesday, name: 'Founders’ Day'},
     {date: afternoonHoliday, name: 'Harbour Festival', afternoonOnly: true},
   ];
+}
+
+export function absences(): Absence[] {
+  const rows = [
+    ['Priya Raman', 1, 4, 1, 5],
+    ['Kwame Boateng', 3, 1, 3, 2],
+    ['Ingrid Sørensen', 5, 3, 6, 2],
+    ['Zoë Müller', 8, 1, 8, 3],
+    ['José Álvarez', 8, 3, 9, 2],
+  ] as const;
+  return rows.map(([name, firstWeek, firstDay, lastWeek, lastDay]) => ({
+    name,
+    startDate: dateIn(firstWeek, firstDay),
+    startHalf: false,
+    endDate: dateIn(lastWeek, lastDay),
+    endHalf: false,
+  }));
 }
 
 export function leaveTypes(): LeaveType[] {

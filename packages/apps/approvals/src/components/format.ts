@@ -41,7 +41,11 @@ export function outcomeOf(item: ApprovalItem, userName: string, now: number) {
 
 /** What became of a document after the user approved it, unless it simply ended approved. */
 export function finalOutcomeOf({status, documentStatus, steps}: ApprovalItem) {
-  if (status !== 'approved' || documentStatus === 'approved') {
+  if (
+    status !== 'approved' ||
+    documentStatus === 'approved' ||
+    documentStatus === 'unknown'
+  ) {
     return undefined;
   }
   const step =

@@ -2,12 +2,12 @@ import {
   routes,
   type FiledRequest,
   type RequestKind,
-  type Status,
+  type KnownStatus,
 } from '@companion/contract';
 import {defineResource, type AppThunk} from '@companion/core';
 
 export interface RequestFilter {
-  status?: Status;
+  status?: KnownStatus;
   kind?: RequestKind;
 }
 

@@ -1,4 +1,4 @@
-import type {FiledRequest, RequestKind, Status} from '@companion/contract';
+import type {FiledRequest, RequestKind, KnownStatus} from '@companion/contract';
 import {
   ResourceList,
   rowsOf,
@@ -16,7 +16,7 @@ import {t} from '../i18n';
 import type {Draft} from '../state/draftsSlice';
 import {keyOfRow, renderRow, type ListRow} from './MyRequestCard';
 
-export type Chip = 'all' | 'draft' | Status;
+export type Chip = 'all' | 'draft' | KnownStatus;
 
 interface PaneProps {
   kind?: RequestKind;
@@ -70,7 +70,7 @@ export const DraftPane = memo(({kind, drafts}: PaneProps) => {
 });
 
 interface FilterProps extends PaneProps {
-  status?: Status;
+  status?: KnownStatus;
 }
 
 const RequestList = memo(

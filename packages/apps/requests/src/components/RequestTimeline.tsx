@@ -9,7 +9,7 @@ import {t} from '../i18n';
 
 function outcomeOf(request: FiledRequest): TimelineEvent | undefined {
   const {status, steps, decidedBy: name, decisionComment} = request;
-  if (status === 'pending') {
+  if (status === 'pending' || status === 'unknown') {
     return undefined;
   }
   const time = status === 'withdrawn' ? request.withdrawnAt : request.decidedAt;

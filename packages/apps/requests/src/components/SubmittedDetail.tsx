@@ -1,4 +1,4 @@
-import {canWithdraw} from '@companion/contract';
+import {requestAllows} from '@companion/contract';
 import {
   describeFailure,
   StaleDataNotice,
@@ -85,7 +85,7 @@ export function SubmittedDetail({
     });
   }
 
-  const footer = canWithdraw(status) ? (
+  const footer = requestAllows(request, 'withdraw') ? (
     <>
       {!isOnline && <FooterNote tone="neutral" text={t('withdraw.offline')} />}
       {isOnline && failure && (
@@ -137,7 +137,7 @@ export function SubmittedDetail({
           </Panel>
         </AfterPaint>
       </Page>
-      {withdrawal === 'asking' && canWithdraw(status) && (
+      {withdrawal === 'asking' && requestAllows(request, 'withdraw') && (
         <ConfirmSheet
           title={t('withdraw.title')}
           message={t('withdraw.message')}

@@ -2,6 +2,9 @@ import type {Problem} from '@companion/contract';
 
 /** Thrown by any rule; the API answers it as problem details. */
 export class Refusal extends Error {
+  /** In seconds. */
+  retryAfter?: number;
+
   constructor(
     readonly status: number,
     readonly reason: string,

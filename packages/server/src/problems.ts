@@ -1,7 +1,7 @@
 import {STATUS_CODES} from 'node:http';
 import type {FastifyError, FastifyInstance, FastifyReply} from 'fastify';
 import type {Problem} from '@companion/contract';
-import {Refusal} from '../erp/refusal';
+import {Refusal} from './refusal';
 
 export function sendProblem(reply: FastifyReply, refusal: Refusal) {
   const {status, reason, message, current} = refusal;
@@ -12,6 +12,9 @@ export function sendProblem(reply: FastifyReply, refusal: Refusal) {
     detail: message,
     ...current,
   };
+  if (refusal.retryAfter !== undefined) {
+    reply.header('Retry-After', refusal.retryAfter);
+  }
   if (status === 401) {
     reply.header('WWW-Authenticate', 'Bearer error="invalid_token"');
   }
@@ -19,13 +22,22 @@ export function sendProblem(reply: FastifyReply, refusal: Refusal) {
 }
 
 export function answerErrorsAsProblems(app: FastifyInstance) {
-  app.setErrorHandler((error: FastifyError, _, reply) => {
+  app.setErrorHandler((error: FastifyError, request, reply) => {
     if (error instanceof Refusal) {
       return sendProblem(reply, error);
     }
     const status = error.statusCode ?? 500;
-    const reason = status < 500 ? 'badRequest' : 'serverError';
-    return sendProblem(reply, new Refusal(status, reason, error.message));
+    if (status < 500) {
+      return sendProblem(
+        reply,
+        new Refusal(status, 'badRequest', error.message),
+      );
+    }
+    request.log.error(error);
+    return sendProblem(
+      reply,
+      new Refusal(status, 'serverError', 'The server failed.'),
+    );
   });
   app.setNotFoundHandler((_, reply) =>
     sendProblem(reply, new Refusal(404, 'notFound', 'There is no such path.')),

@@ -1,0 +1,13 @@
+import type {ApprovalItem, ItemAction} from '../wire/approvals';
+import type {FiledRequest, RequestAction} from '../wire/requests';
+
+export const itemAllows = (
+  {status, actions}: Pick<ApprovalItem, 'status' | 'actions'>,
+  action: ItemAction,
+) =>
+  status === 'pending' && (actions ?? ['approve', 'reject']).includes(action);
+
+export const requestAllows = (
+  {status, actions}: Pick<FiledRequest, 'status' | 'actions'>,
+  action: RequestAction,
+) => (actions ?? (status === 'pending' ? ['withdraw'] : [])).includes(action);
