@@ -12,7 +12,7 @@ export function NewRequestButton() {
       <Fab label={t('new')} onPress={() => setChoosing(true)} />
       {isChoosing && (
         <Sheet title={t('new')} onClose={() => setChoosing(false)}>
-          {KIND_NAMES.map(kind => (
+          {KIND_NAMES.filter(kind => KINDS[kind].blank).map(kind => (
             <MenuRow
               key={kind}
               icon={KINDS[kind].icon}

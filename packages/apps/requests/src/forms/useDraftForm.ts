@@ -33,7 +33,7 @@ export function useDraftForm({
   const dispatch = useAppDispatch();
   const {blank, check, label} = KINDS[kind];
   const stored = useAppSelector(state => selectDraft(state, localId)?.values);
-  const [initialValues] = useState(() => stored ?? blank(setup));
+  const [initialValues] = useState(() => stored ?? blank?.(setup) ?? {});
   // Two changes can come before one render, and a file can arrive after its form has closed.
   const latest = useCallback(
     () =>

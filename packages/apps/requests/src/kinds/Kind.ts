@@ -41,7 +41,7 @@ export interface Kind<
   name: Name;
   icon: IconName;
   label: string;
-  hint: string;
+  hint?: string;
 
   /** What the form cannot be drawn without. It is fetched ahead, and again when the form opens. */
   setup: Resource<Setup, void>;
@@ -50,7 +50,8 @@ export interface Kind<
 
   /** What a draft stores. A change to it is a change to the stored format. */
   valuesSchema: z.ZodType<Values>;
-  blank(setup: Setup): Values;
+  /** Without it, the kind starts from another request and is not under "+". */
+  blank?(setup: Setup): Values;
   check(values: Values, setup: Setup): Problems;
   filesOf?(values: Values): (DraftFile | undefined)[];
   Form(props: FormProps<Values, Setup>): ReactNode;

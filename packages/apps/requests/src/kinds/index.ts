@@ -3,6 +3,7 @@ import {eform} from './eform';
 import {expense} from './expense';
 import type {Kind} from './Kind';
 import {leave} from './leave';
+import {leaveCancellation} from './leave-cancellation';
 import {returnToWork} from './return-to-work';
 
 /** In the order in which they are offered. */
@@ -11,6 +12,7 @@ export const KINDS: Record<RequestKind, Kind> = {
   returnToWork,
   eform,
   expense,
+  leaveCancellation,
 };
 
 export const KIND_NAMES = Object.values(KINDS).map(({name}) => name);
