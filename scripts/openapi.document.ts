@@ -163,6 +163,18 @@ function requestBody({body, filePart}: contract.Route) {
   return body && {required: true, content: content(body)};
 }
 
+const LISTS_OF_KINDS: contract.Route[] = [
+  routes.listRequests,
+  routes.pollAlerts,
+];
+const ACCEPT_KINDS = {
+  name: contract.ACCEPT_KINDS_HEADER,
+  in: 'header',
+  required: false,
+  description: `Comma-separated. Send these kinds only if they are listed here: ${contract.OPT_IN_KINDS.join(', ')}.`,
+  schema: {type: 'string'},
+};
+
 const operation = (
   operationId: string,
   route: contract.Route,
@@ -170,12 +182,14 @@ const operation = (
 ) => ({
   operationId,
   summary: route.summary,
+  'x-feature': route.feature,
   description:
     route.feature && `Called only if the profile offers \`${route.feature}\`.`,
   tags: ['ERP'],
   parameters: [
     ...parameters('path', route.params),
     ...parameters('query', route.query),
+    ...(LISTS_OF_KINDS.includes(route) ? [ACCEPT_KINDS] : []),
   ],
   requestBody: requestBody(route),
   responses: {

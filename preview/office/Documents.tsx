@@ -1,4 +1,8 @@
-import {type ApprovalItem, formatAmount} from '@companion/contract';
+import {
+  type ApprovalItem,
+  formatAmount,
+  openQuestion,
+} from '@companion/contract';
 import {office, type PanelProps} from './useOffice';
 
 const ACTIONS = [
@@ -6,6 +10,16 @@ const ACTIONS = [
   ['Decide elsewhere', office.decideElsewhere, 'was approved by a deputy'],
   ['Withdraw', office.withdrawDocument, 'was withdrawn'],
 ] as const;
+
+const ANSWER = [
+  'Answer',
+  ({id}: {id: string}) =>
+    office.answerQuestion({id, text: 'Yes, that is what we agreed.'}),
+  'has an answer',
+] as const;
+
+const actionsOn = ({messages}: ApprovalItem) =>
+  openQuestion(messages) ? [ANSWER, ...ACTIONS] : ACTIONS;
 
 const amountOf = ({amount, currency, subject}: ApprovalItem) =>
   amount ? formatAmount(amount, currency) : subject;
@@ -37,7 +51,7 @@ export function Documents({state, act}: PanelProps) {
                 {item.docType} · <bdi>{item.requesterName}</bdi>
               </p>
             </div>
-            {ACTIONS.map(([label, command, outcome]) => (
+            {actionsOn(item).map(([label, command, outcome]) => (
               <button
                 key={label}
                 aria-label={`${label}: ${item.docNumber}`}

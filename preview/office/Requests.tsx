@@ -36,6 +36,19 @@ export function Requests({state, act}: PanelProps) {
                 {currentStep(steps, status)?.approverName}
               </p>
             </div>
+            <button
+              aria-label={`Ask: ${title}, from the ${account}`}
+              onClick={() =>
+                act(async () => {
+                  await office.askRequester({
+                    id,
+                    text: comment.trim() || 'Could you say a little more?',
+                  });
+                  return `The ${account} was asked about ${title}.`;
+                })
+              }>
+              Ask
+            </button>
             {ACTIONS.map(([label, action]) => (
               <button
                 key={action}

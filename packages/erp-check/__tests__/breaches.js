@@ -112,6 +112,57 @@ export const BREACHES = {
     misses: searchText(q => (q === q.toLowerCase() ? 'no such name' : q)),
     '"%%" finds': searchText(q => q.replace('%%', 'er')),
   },
+  'wide-search': {
+    'does not match': query(SEARCH, given => given.delete('status')),
+    misses: searchText(q => (q.includes(' ') ? 'no such words' : q)),
+  },
+  'request-search': {
+    'does not match': query(REQUESTS, given => given.delete('q')),
+    misses: bodyHas(/requests\?q=/, {items: [], total: 0}),
+  },
+  'approval-changes': {
+    'no changesCursor': bodyHas(APPROVALS, {changesCursor: null}),
+    'given as changed': bodyHas(/approval-changes/, {removedIds: ['po-1']}),
+    'the changes count': body(
+      /approval-changes/,
+      ({counts}) => counts.pending++,
+    ),
+  },
+  attachments: {
+    'answered 404': replyHas(/attachments/, {status: 404}),
+    'its entry says 1': body(REQUESTS, ({items}) =>
+      items.forEach(({attachments}) =>
+        attachments.forEach(file => (file.bytes = 1)),
+      ),
+    ),
+    'without a token': signsIn(/attachments/),
+  },
+  'opt-in-kinds': {
+    'has the kind reminder': rowsHave(/alerts/, {kind: 'reminder'}),
+  },
+  absences: {
+    'is not in': bodyHas(/absences/, {
+      items: [
+        {
+          name: 'Ada',
+          startDate: '1999-01-04',
+          startHalf: false,
+          endDate: '1999-01-04',
+          endHalf: false,
+        },
+      ],
+    }),
+  },
+  'question-repeat': {
+    'posted 0 questions': newKey(/questions/, 'clientId'),
+    'changed the version': bodyHas(/questions/, {version: 'other'}),
+  },
+  'upload-name': {
+    'is listed as': body(
+      SUBMISSION,
+      ({attachments: [file]}) => (file.name = encodeURIComponent(file.name)),
+    ),
+  },
   pdf: {
     'is not a PDF': replyHas(PDF, {bytes: '<html>Sign in</html>'}),
     'is cut short': reply(PDF, all => (all.bytes = all.bytes.subarray(0, 99))),

@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import {createServer} from 'node:http';
 import {URL} from 'node:url';
+import {FEATURES} from '@companion/contract';
 import {RULE_NAMES} from '../src/checkErp';
 import {isSafeAddress} from '../src/send';
 import {BREACHES} from './breaches';
@@ -31,6 +32,40 @@ test('without test records it only reads', async () => {
   expect(thatAre('fail', verdicts)).toEqual([]);
   expect(verdicts['decision-repeat']).toMatch(/^skip: .*--test-approval/);
   expect(erp.calls.filter(({line}) => !line.startsWith('GET '))).toEqual([]);
+});
+
+describe('what a server does not offer is skipped, and never called', () => {
+  afterEach(() => erp.office.setFeatures({features: FEATURES}));
+
+  test('one that names no features', async () => {
+    erp.office.setFeatures({features: null});
+    const verdicts = await erp.check();
+
+    expect(thatAre('fail', verdicts)).toEqual([]);
+    expect(thatAre('skip', verdicts).sort()).toEqual([
+      'absences',
+      'approval-changes',
+      'attachments',
+      'question-repeat',
+      'request-search',
+      'upload-name',
+      'wide-search',
+    ]);
+  });
+
+  test('one that offers only leave', async () => {
+    erp.office.setFeatures({features: ['leave']});
+    const verdicts = await erp.check();
+
+    expect(thatAre('fail', verdicts)).toEqual([]);
+    expect(verdicts.calendar).toMatch(/^pass/);
+    expect(verdicts.search).toBe('skip: the server does not offer approvals');
+    expect(
+      erp.calls.filter(({line}) =>
+        /\/(approval|alerts|devices|eform|expense)/.test(line),
+      ),
+    ).toEqual([]);
+  });
 });
 
 describe('a server that breaks a rule', () => {

@@ -6,14 +6,18 @@ import {approvalRules} from './rules/approvals';
 import {basicRules} from './rules/basics';
 import {companyRules} from './rules/company';
 import {decisionRules} from './rules/decisions';
+import {fileRules} from './rules/files';
 import {formRules} from './rules/forms';
 import {requestRules} from './rules/requests';
+import {searchRules} from './rules/search';
 import {submissionRules} from './rules/submissions';
 import {demand, reasonOf, skip, Skipped, type Verdict} from './verdict';
 
 const signedInRules: Rules = {
   ...basicRules,
   ...approvalRules,
+  ...searchRules,
+  ...fileRules,
   ...requestRules,
   ...formRules,
   ...alertRules,
@@ -67,9 +71,10 @@ export async function checkErp(
     await judge('profile', async () => {
       const erp = found ?? skip('it needs the company record');
       demand(target.token, 'set ERP_TOKEN to an employee’s access token');
-      const {displayName} = await erp.ask(routes.getProfile);
+      const profile = await erp.ask(routes.getProfile);
+      erp.profile = profile;
       signedIn = erp;
-      return `the token belongs to ${displayName}`;
+      return `the token belongs to ${profile.displayName}`;
     }),
   );
   await run(signedInRules, signedIn, 'the profile');

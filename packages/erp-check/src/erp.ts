@@ -1,14 +1,17 @@
 import {
   type Company,
   companyRoute,
+  type Employee,
+  type Feature,
   fillPath,
+  hasFeature,
   type Route,
   type RouteReply,
 } from '@companion/contract';
 import type * as z from 'zod';
 import {bodyOf} from './replies';
 import {type Call, send} from './send';
-import {demand} from './verdict';
+import {demand, skip} from './verdict';
 
 /** The records that the check may change. Without any, it sends nothing but GET. */
 interface TestRecords {
@@ -56,10 +59,22 @@ export const listing = (company: Company, url: URL) =>
 
 /** A company's servers. Nothing is sent to an origin that its record does not list. */
 export class Erp {
+  profile: Pick<Employee, 'features'> = {};
+
   constructor(
     readonly target: Target,
     readonly company: Company,
   ) {}
+
+  offers(feature: Feature | undefined) {
+    return !feature || hasFeature(this.profile, feature);
+  }
+
+  skipUnlessOffered(feature: Feature | undefined) {
+    if (!this.offers(feature)) {
+      skip(`the server does not offer ${feature}`);
+    }
+  }
 
   async fetch(url: URL, call: Call = {}) {
     const listed = listing(this.company, url);
@@ -69,6 +84,7 @@ export class Erp {
   }
 
   call(route: Route, input: Input = {}) {
+    this.skipUnlessOffered(route.feature);
     return this.fetch(addressOf(this.company.apiBaseUrl, route, input), {
       ...input,
       method: route.method,

@@ -1,64 +1,24 @@
-import {
-  type ApprovalItem,
-  approvalTabSchema,
-  MAX_SEARCH_LENGTH,
-  MIN_SEARCH_LENGTH,
-  routes,
-  searchFor,
-} from '@companion/contract';
+import {approvalTabSchema, routes} from '@companion/contract';
 import type {Erp, Input, Rules} from '../erp';
 import {demandInOrder, readPages} from '../paging';
 import {demand, skip} from '../verdict';
 
 const TABS = approvalTabSchema.options;
 const NO_ITEMS = 'this employee has no approval items';
-const MOST_PDFS = 5;
 
-const readList = (erp: Erp, name: string, query: Input['query']) =>
+export const readApprovals = (erp: Erp, name: string, query: Input['query']) =>
   readPages(name, cursor =>
     erp.ask(routes.listApprovals, {query: {...query, cursor}}),
   );
 
 /** The first page of each tab that has rows. */
-async function firstPages(erp: Erp) {
+export async function firstPages(erp: Erp) {
   const pages = await Promise.all(
     TABS.map(status => erp.ask(routes.listApprovals, {query: {status}})),
   );
   const filled = pages.map(({items}) => items).filter(items => items.length);
   return filled.length > 0 ? filled : skip(NO_ITEMS);
 }
-
-async function demandSearch(erp: Erp, q: string, known: ApprovalItem[]) {
-  const name = `the search for "${q}"`;
-  const matches = searchFor(q);
-  const {rows, isWhole} = await readList(erp, name, {q});
-  const stray = rows.find(row => !matches(row));
-  demand(!stray, `${name} finds ${stray?.docNumber}, which does not match`);
-  const missed = known.find(
-    item => matches(item) && !rows.some(({id}) => id === item.id),
-  );
-  demand(
-    !missed || !isWhole,
-    `${name} misses ${missed?.docNumber} (${missed?.status})`,
-  );
-}
-
-const isSearchable = (q: string) =>
-  q.trim().length >= MIN_SEARCH_LENGTH && q.length <= MAX_SEARCH_LENGTH;
-const withoutAccents = (text: string) =>
-  text.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-
-async function itemsWithPdf(erp: Erp) {
-  const items = (await firstPages(erp))
-    .flat()
-    .flatMap(item =>
-      item.pdfUrl ? [{...item, url: new URL(item.pdfUrl)}] : [],
-    )
-    .slice(0, MOST_PDFS);
-  return items.length > 0 ? items : skip('no item has a PDF');
-}
-
-const isPdf = (bytes: Buffer) => bytes.subarray(0, 1024).includes('%PDF-');
 
 export const approvalRules: Rules = {
   async 'approval-tabs'(erp) {
@@ -67,7 +27,7 @@ export const approvalRules: Rules = {
     });
     for (const status of TABS) {
       const name = `the ${status} tab`;
-      const {rows, total} = await readList(erp, name, {status});
+      const {rows, total} = await readApprovals(erp, name, {status});
       const stray = rows.find(row => row.status !== status);
       demand(!stray, `${name} has ${stray?.id}, which is ${stray?.status}`);
       demand(
@@ -102,58 +62,24 @@ export const approvalRules: Rules = {
     return 'an item has the same version and status alone as in its list';
   },
 
-  async search(erp) {
-    const pages = await firstPages(erp);
-    const known = pages.flat();
-    const queries = pages
-      .flatMap(page => page.slice(0, 1))
-      .flatMap(item => [item.docNumber, item.requesterName, item.docType]);
-    for (const q of new Set(queries.filter(isSearchable))) {
-      await demandSearch(erp, q, known);
-    }
-    return 'number, requester and type find matching rows of every tab';
-  },
-
-  async 'search-text'(erp) {
-    const known = (await firstPages(erp)).flat();
-    const names = known.map(item => item.requesterName).filter(isSearchable);
-    const accented = names.find(name => withoutAccents(name) !== name);
-    const typed = [accented ?? names[0] ?? ''].flatMap(name => [
-      name.toLowerCase(),
-      ` ${name} `,
-      withoutAccents(name),
-    ]);
-    const symbols = ['%%', '__', '.*', `&+'"`];
-    for (const q of new Set([...typed.filter(isSearchable), ...symbols])) {
-      await demandSearch(erp, q, known);
-    }
-    return `case${accented ? ', accents' : ''} and outer spaces are ignored, and symbols are text`;
-  },
-
-  async pdf(erp) {
-    const items = await itemsWithPdf(erp);
-    for (const {docNumber, url, pdfBytes} of items) {
-      const {status, type, bytes} = await erp.fetch(url);
-      const name = `the PDF of ${docNumber}`;
-      demand(status === 200, `${name} answered ${status}, not 200`);
-      demand(isPdf(bytes), `${name} is not a PDF (${type})`);
-      demand(bytes.subarray(-1024).includes('%%EOF'), `${name} is cut short`);
-      demand(
-        bytes.length === (pdfBytes ?? bytes.length),
-        `${name} has ${bytes.length} bytes, but pdfBytes says ${pdfBytes}`,
-      );
-    }
-    return `${items.length} downloaded whole from listed origins`;
-  },
-
-  async 'pdf-token-required'(erp) {
-    for (const {docNumber, url} of await itemsWithPdf(erp)) {
-      const {status} = await erp.fetch(url, {token: undefined});
-      demand(
-        status === 401,
-        `without a token the PDF of ${docNumber} answered ${status}, not 401`,
-      );
-    }
-    return 'a PDF answers 401 without a token';
+  async 'approval-changes'(erp) {
+    erp.skipUnlessOffered('approvalChanges');
+    const page = await erp.ask(routes.listApprovals, {
+      query: {status: 'pending'},
+    });
+    demand(page.changesCursor, 'the pending tab has no changesCursor');
+    const {items, removedIds, counts} = await erp.ask(
+      routes.listApprovalChanges,
+      {query: {since: page.changesCursor}},
+    );
+    demand(
+      items.length + removedIds.length === 0,
+      `${items[0]?.id ?? removedIds[0]} is given as changed, though the list was only just read`,
+    );
+    demand(
+      counts.pending === page.total,
+      `the changes count ${counts.pending} pending, and the tab ${page.total}`,
+    );
+    return 'nothing has changed since the pending tab was read';
   },
 };

@@ -9,10 +9,13 @@ const CLOCK_TOLERANCE_SECONDS = 300;
 export const basicRules: Rules = {
   async 'token-required'(erp) {
     const lists = Object.values<Route>(routes).filter(
-      ({method, params}) => method === 'GET' && !params,
+      ({method, params, feature}) =>
+        method === 'GET' && !params && erp.offers(feature),
     );
     const queries = new Map<Route, Record<string, string>>([
       [routes.listApprovals, {status: 'pending'}],
+      [routes.listApprovalChanges, {since: 'any'}],
+      [routes.listAbsences, {from: '2030-01-01', to: '2030-01-01'}],
       [routes.getCalendar, {from: '2030-01-01', to: '2030-01-01'}],
     ]);
     for (const route of lists) {
@@ -25,7 +28,8 @@ export const basicRules: Rules = {
   },
 
   async 'not-found'(erp) {
-    for (const route of [routes.getApproval, routes.getRequest]) {
+    const details: Route[] = [routes.getApproval, routes.getRequest];
+    for (const route of details.filter(({feature}) => erp.offers(feature))) {
       problemOf(await erp.call(route, {params: {id: randomUUID()}}), 404);
     }
     return 'an unknown id answers 404 with problem details';

@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {
   type ApprovalItem,
   type DecisionBody,
+  itemAllows,
   REASONS,
   routes,
 } from '@companion/contract';
@@ -51,8 +52,28 @@ async function demandConflict(
   await demandUnchanged(erp, item);
 }
 
-// In this order, one pending item serves all four.
+// In this order, one pending item serves them all.
 export const decisionRules: Rules = {
+  async 'question-repeat'(erp) {
+    erp.skipUnlessOffered('messages');
+    const item = await pendingTestItem(erp);
+    if (!itemAllows(item, 'ask')) {
+      skip(`${item.id} takes no question`);
+    }
+    const body = {clientId: randomUUID(), text: 'Contract check'};
+    await erp.ask(routes.askQuestion, {params: {id: item.id}, body});
+    const {messages, version} = await erp.ask(routes.askQuestion, {
+      params: {id: item.id},
+      body,
+    });
+    const posted =
+      messages?.filter(({clientId}) => clientId === body.clientId).length ?? 0;
+    demand(posted === 1, `one clientId posted ${posted} questions`);
+    demand(version === item.version, 'a question changed the version');
+    await demandUnchanged(erp, item);
+    return 'repeating a clientId posts one question, and the item stays pending';
+  },
+
   async 'reject-needs-comment'(erp) {
     const item = await pendingTestItem(erp);
     const blank = decision(item, {action: 'reject', comment: '  '});

@@ -33,7 +33,21 @@ export const formRules: Rules = {
     return `a working week, and holidays this year and next (${holidays.length})`;
   },
 
+  async absences(erp) {
+    const year = new Date().getFullYear();
+    const query = {from: `${year}-01-01`, to: `${year}-12-31`};
+    const {items} = await erp.ask(routes.listAbsences, {query});
+    const stray = items.find(
+      ({startDate, endDate}) => endDate < query.from || startDate > query.to,
+    );
+    demand(!stray, `the absence from ${stray?.startDate} is not in ${year}`);
+    return `shapes hold (absences: ${items.length})`;
+  },
+
   async 'booked-leave'(erp) {
+    if (!erp.offers('returnToWork')) {
+      erp.skipUnlessOffered('leave');
+    }
     const {items} = await erp.ask(routes.listBookedLeave);
     const backwards = items.find(
       leave => leaveRangeProblem(leave) === 'endBeforeStart',

@@ -1,18 +1,25 @@
-import {requestKindSchema, routes, statusSchema} from '@companion/contract';
+import {
+  OPT_IN_KINDS,
+  requestKindSchema,
+  routes,
+  statusSchema,
+} from '@companion/contract';
 import type {Erp, Input, Rules} from '../erp';
 import {demandInOrder, readPages} from '../paging';
 import {demand, skip} from '../verdict';
 
-const NO_REQUESTS = 'this employee has no requests';
+export const NO_REQUESTS = 'this employee has no requests';
 
-const readList = (erp: Erp, name: string, query?: Input['query']) =>
+export const readRequests = (erp: Erp, name: string, query?: Input['query']) =>
   readPages(name, cursor =>
     erp.ask(routes.listRequests, {query: {...query, cursor}}),
   );
 
+const isOptIn = (kind: string) => OPT_IN_KINDS.some(optIn => optIn === kind);
+
 export const requestRules: Rules = {
   async 'request-list'(erp) {
-    const {rows, total} = await readList(erp, 'the list of requests');
+    const {rows, total} = await readRequests(erp, 'the list of requests');
     demandInOrder(
       rows,
       row => -Date.parse(row.submittedAt),
@@ -28,13 +35,18 @@ export const requestRules: Rules = {
     }
     const filters = [
       ['status', statusSchema.options],
-      ['kind', requestKindSchema.options],
+      [
+        'kind',
+        requestKindSchema.options.filter(
+          kind => erp.offers(kind) && !isOptIn(kind),
+        ),
+      ],
     ] as const;
     for (const [field, values] of filters) {
       let found = 0;
       for (const value of values) {
         const name = `the filter ${field}=${value}`;
-        const list = await readList(erp, name, {[field]: value});
+        const list = await readRequests(erp, name, {[field]: value});
         const stray = list.rows.find(row => row[field] !== value);
         demand(!stray, `${name} has ${stray?.id}, which is ${stray?.[field]}`);
         found += list.total;
@@ -45,6 +57,19 @@ export const requestRules: Rules = {
       );
     }
     return 'status and kind each divide the whole history';
+  },
+
+  async 'opt-in-kinds'(erp) {
+    const {rows} = await readRequests(erp, 'the list of requests');
+    const alerts = erp.offers('alerts')
+      ? (await erp.ask(routes.pollAlerts)).items
+      : [];
+    const stray = [...rows, ...alerts].find(({kind}) => isOptIn(kind));
+    demand(
+      !stray,
+      `${stray?.id} has the kind ${stray?.kind}, which was not asked for`,
+    );
+    return 'no request or alert has a kind that an app must ask for';
   },
 
   async 'request-timeline'(erp) {

@@ -15,7 +15,7 @@ function skipUnlessMayCreate({target}: Erp) {
   }
 }
 
-async function testClaim(erp: Erp, total = '1') {
+async function testClaim(erp: Erp, total = '1', receiptUri?: string) {
   skipUnlessMayCreate(erp);
   const {categories, currencies} = await erp.ask(routes.getExpenseOptions);
   const title = 'Contract check';
@@ -24,9 +24,18 @@ async function testClaim(erp: Erp, total = '1') {
     category: categories[0],
     amount: '1',
     description: title,
+    receiptUri,
   };
   const payload = {title, currency: currencies[0], lines: [line], total};
   return {body: {localId: randomUUID(), kind: 'expense', payload}};
+}
+
+function pictureUpload(name: string) {
+  const body = new FormData();
+  const picture = new Blob([ONE_PIXEL_PNG], {type: 'image/png'});
+  // As React Native sends it.
+  body.set(routes.uploadFile.filePart, picture, encodeURIComponent(name));
+  return {params: {id: randomUUID()}, body};
 }
 
 /** Whatever a rule finds, it leaves no claim waiting for a real approver. */
@@ -94,17 +103,31 @@ export const submissionRules: Rules = {
 
   async 'upload-repeat'(erp) {
     skipUnlessMayCreate(erp);
-    const body = new FormData();
-    const picture = new Blob([ONE_PIXEL_PNG], {type: 'image/png'});
-    body.set(routes.uploadFile.filePart, picture, 'contract-check.png');
-    const upload = {params: {id: randomUUID()}, body};
+    const upload = pictureUpload('contract-check.png');
     const first = await erp.ask(routes.uploadFile, upload);
     const again = await erp.ask(routes.uploadFile, upload);
     demand(again.uri === first.uri, 'one file id gave two different uris');
     return 'repeating an upload returns the same uri';
   },
 
+  async 'upload-name'(erp) {
+    erp.skipUnlessOffered('decodedFileNames');
+    skipUnlessMayCreate(erp);
+    const name = 'Reçu 100%.png';
+    const {uri} = await erp.ask(routes.uploadFile, pictureUpload(name));
+    const claim = await erp.ask(
+      routes.submitRequest,
+      await testClaim(erp, '1', uri),
+    );
+    await tidyAway(erp, claim);
+    const [file = skip('a request lists no attachments')] =
+      claim.attachments ?? [];
+    demand(file.name === name, `"${name}" is listed as "${file.name}"`);
+    return 'a percent-encoded file name is decoded';
+  },
+
   async devices(erp) {
+    erp.skipUnlessOffered('alerts');
     skipUnlessMayCreate(erp);
     const token = `contract-check-${randomUUID()}`;
     const body = {token, platform: 'android', kinds: []};
