@@ -100,10 +100,10 @@ export function breakingChanges(
         ),
     );
     const children: Record<string, Schema> = {
-        ...properties,
-        ...(items && {items}),
-        ...Object.fromEntries(variants.entries()),
-      };
+      ...properties,
+      ...(items && {items}),
+      ...Object.fromEntries(variants.entries()),
+    };
     return {
       children,
       constraints: {

@@ -29,7 +29,9 @@ export async function startTamperingErp() {
     const request = {
       url: new URL(incoming.url.replace(/%3A\d+$/, `:${innerPort}`), inner),
       authorization,
-      json: isJson(type) ? JSON.parse(String(sent).replaceAll(origin, inner)) : undefined,
+      json: isJson(type)
+        ? JSON.parse(String(sent).replaceAll(origin, inner))
+        : undefined,
     };
     tamper.request?.(request, demo);
     const response = await fetch(request.url.href, {
