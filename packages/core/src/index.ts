@@ -29,7 +29,12 @@ export {appNavigation, type ScreenProps} from './navigation/routes';
 export {retryDelay, remainingRetryAfter} from './network/backoff';
 export {describeFailure} from './network/describeFailure';
 export type {ErpClient} from './network/ErpClient';
-export {ErpError, failureOf, type Failure} from './network/failure';
+export {
+  certainlyNotApplied,
+  ErpError,
+  failureOf,
+  type Failure,
+} from './network/failure';
 export {useAsyncAction} from './network/useAsyncAction';
 export {useIsConnected} from './network/useIsConnected';
 export type {Resolver} from './session/CompanyConnection';
@@ -44,7 +49,12 @@ export {perSession} from './session/perSession';
 export type {AppThunk, RootState, Services} from './session/workspace';
 export {keysUnder, readStored, tryToStore} from './storage/json';
 export {safeName} from './storage/ownerStorage';
-export {defineUnsentRecords, retryIfDiskFull} from './storage/unsentRecords';
+export {
+  defineUnsentRecords,
+  retryIfDiskFull,
+  type Migration,
+  type UnsentWork,
+} from './storage/unsentRecords';
 export {erpClock} from './time/erpClock';
 export {
   formatDate,

@@ -3,7 +3,8 @@ import type {Slice} from '@reduxjs/toolkit';
 import type {ComponentType} from 'react';
 import type {Routes, ScreenProps, TabRoutes} from '../navigation/routes';
 import type {ErpClient} from '../network/ErpClient';
-import type {AppThunk, RootState} from '../session/workspace';
+import type {AppThunk, RootState, Services} from '../session/workspace';
+import type {UnsentWork} from '../storage/unsentRecords';
 
 export interface ModuleTab {
   name: keyof TabRoutes;
@@ -28,6 +29,8 @@ export interface AppModule {
   ProfileSection?: ComponentType;
   /** Names what a sign-out would lose, such as "2 drafts". */
   selectUnsent?(state: RootState): string | undefined;
+  /** What removing an employee's data would lose. Read from storage, since they may be signed out. */
+  listUnsent?(source: Pick<Services, 'stores'>): UnsentWork[];
 
   /** Loads what is stored and begins any ongoing work. It runs in the background task too. */
   start?(): AppThunk;

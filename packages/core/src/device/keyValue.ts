@@ -27,14 +27,18 @@ const encryptionKey = memoizeAsync(async () => {
   return key;
 });
 
-export const openKeyValueStore: OpenKeyValueStore = async name => {
+export const openKeyValueStore: OpenKeyValueStore = async (
+  name,
+  ifDamaged = 'recover',
+) => {
   const store = createMMKV({
     id: name,
     path: directories.stores,
     encryptionKey: await encryptionKey(),
     encryptionType: 'AES-256',
-    // The default discards the whole file when its checksum is wrong.
-    recoveryStrategy: 'recover-on-error',
+    // The file is a log of changes. Recovering reads what it can of it, unchecked, so values
+    // may come back garbled, or after they were removed.
+    recoveryStrategy: `${ifDamaged}-on-error`,
   });
   return {
     get: key => store.getString(key),

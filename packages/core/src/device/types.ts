@@ -26,7 +26,10 @@ export interface KeyValueStore {
 }
 
 /** Each name is a file of its own, so damage to one leaves the others whole. */
-export type OpenKeyValueStore = (name: string) => Promise<KeyValueStore>;
+export type OpenKeyValueStore = (
+  name: string,
+  ifDamaged?: 'recover' | 'discard',
+) => Promise<KeyValueStore>;
 
 export type Authorization =
   | {

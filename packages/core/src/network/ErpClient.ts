@@ -1,11 +1,14 @@
 import {
+  ACCEPT_KINDS_HEADER,
+  OPT_IN_KINDS,
   routes,
+  type Feature,
   type Route,
   type RouteInput,
   type RouteReply,
 } from '@companion/contract';
 import {files} from '../device/files';
-import {failureOf, type Block} from './failure';
+import {ErpError, failureOf, type Block} from './failure';
 import {
   expectSuccess,
   readNoReply,
@@ -16,6 +19,7 @@ import {routeUrl, type RouteParts} from './routeUrl';
 import type {HttpResponse, HttpRequest, Transfer, Transport} from './Transport';
 
 export interface SessionOptions extends Pick<HttpRequest, 'lifetime'> {
+  offers?(feature: Feature): boolean;
   onErpTime?(time: number): void;
   onBlocked?(block: Block): void;
 }
@@ -29,21 +33,25 @@ interface Connection extends SessionOptions, Pick<HttpRequest, 'accessToken'> {
 export class ErpClient {
   constructor(private readonly connection: Connection) {}
 
-  call<R extends Route>(
+  async call<R extends Route>(
     route: R,
     input: RouteInput<R>,
     {signal}: Transfer = {},
   ) {
+    if (route.feature && this.connection.offers?.(route.feature) === false) {
+      throw new ErpError({kind: 'notOffered'});
+    }
     const parts = input as RouteParts;
     return this.exchange(
       {
         url: routeUrl(this.connection.baseUrl(), route, parts),
         method: route.method,
+        headers: {
+          [ACCEPT_KINDS_HEADER]: OPT_IN_KINDS.join(', '),
+          ...(parts.body !== undefined && {'Content-Type': 'application/json'}),
+        },
         // Handed an object, axios would drop an eForm's answer whose key is "constructor".
-        ...(parts.body !== undefined && {
-          data: JSON.stringify(parts.body),
-          headers: {'Content-Type': 'application/json'},
-        }),
+        data: JSON.stringify(parts.body),
         signal,
       },
       reply => this.read(route, reply),
@@ -94,7 +102,8 @@ export class ErpClient {
     }
     const value = readReply(reply, route.reply);
     // Only now is it certain that the ERP answered, and not a portal with a clock of its own.
-    this.connection.onErpTime?.(Date.parse(reply.header('date') ?? ''));
+    const ageMs = (Number(reply.header('age')) || 0) * 1000;
+    this.connection.onErpTime?.(Date.parse(reply.header('date') ?? '') + ageMs);
     return value;
   }
 

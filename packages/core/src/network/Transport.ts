@@ -155,12 +155,20 @@ export class Transport {
         watch.stop(failureOf(error));
       }
     };
+    let isWaitingForToken = false;
     try {
       const exchange = http.request<ArrayBuffer | string>({
         method,
         data,
         headers,
-        accessToken,
+        accessToken:
+          accessToken &&
+          (async rejected => {
+            isWaitingForToken = true;
+            const token = await accessToken(rejected);
+            isWaitingForToken = false;
+            return token;
+          }),
         ensurePinned: () =>
           this.pinnedOrigins.ensurePinned(
             url,
@@ -179,6 +187,10 @@ export class Transport {
       // Axios heeds no signal while an interceptor waits, as it does for a refresh.
       return toHttpResponse(await Promise.race([watch.stopped, exchange]));
     } catch (error) {
+      // Unlike a call that was cut off on its way, this one is known not to have been accepted.
+      if (isWaitingForToken && lifetime?.aborted) {
+        throw new ErpError({kind: 'signedOut'});
+      }
       throw isAxiosError(error)
         ? new ErpError({
             kind: (await key.wasWrong()) ? 'pinMismatch' : 'offline',

@@ -7,10 +7,14 @@ export function describeFailure(failure: Failure) {
   switch (failure.kind) {
     case 'refused':
       return (
-        failure.problem?.detail ||
-        failure.problem?.title ||
+        failure.problem.detail ||
+        failure.problem.title ||
         t('failure.refused', {status: failure.status})
       );
+    case 'httpError':
+      return t('failure.httpError', {status: failure.status});
+    case 'replyTooLarge':
+      return t('failure.replyTooLarge', {limit: formatBytes(failure.limit)});
     case 'tooLarge':
       return t('failure.tooLarge', {
         size: formatBytes(failure.bytes),

@@ -1,4 +1,4 @@
-import {problemSchema, REASONS} from '@companion/contract';
+import {lenient, problemSchema, REASONS} from '@companion/contract';
 import type * as z from 'zod';
 import {parseJson} from '../storage/json';
 import {erpClock} from '../time/erpClock';
@@ -10,8 +10,9 @@ const NETWORK_LOGIN_REQUIRED = 511;
 
 // A problem's `item` or `request` is a bonus. A broken one must not hide the reason.
 const lenientProblem = problemSchema.extend({
-  item: problemSchema.shape.item.catch(undefined),
-  request: problemSchema.shape.request.catch(undefined),
+  status: lenient(problemSchema.shape.status),
+  item: lenient(problemSchema.shape.item).catch(undefined),
+  request: lenient(problemSchema.shape.request).catch(undefined),
 });
 
 function retryAt(header = '') {
@@ -23,18 +24,23 @@ function retryAt(header = '') {
     : undefined;
 }
 
+/** The one place that decides whether a reply is the ERP's own answer: a 4xx with a problem body. */
 function failureIn({status, header, text}: HttpResponse): Failure {
   if (status < 400 || status === NETWORK_LOGIN_REQUIRED) {
     return {kind: 'offline'};
   }
+  const problem =
+    status < 500 ? lenientProblem.safeParse(parseJson(text())).data : undefined;
   if (status >= 500 || status === 429 || status === 408) {
-    return {kind: 'busy', retryAt: retryAt(header('retry-after'))};
+    return {kind: 'busy', retryAt: retryAt(header('retry-after')), problem};
   }
   if (status === 401) {
-    return {kind: 'unauthorized'};
+    return {kind: 'unauthorized', problem};
   }
-  const problem = lenientProblem.safeParse(parseJson(text())).data;
-  const reason = problem?.reason;
+  if (!problem) {
+    return {kind: 'httpError', status};
+  }
+  const {reason} = problem;
   return status === 403 &&
     (reason === REASONS.mobileDisabled || reason === REASONS.accountInactive)
     ? {kind: reason}
@@ -60,14 +66,16 @@ export type WithUnreadable<Value> = Value & {unreadable?: number};
 
 export function readReply<Value>(
   reply: HttpResponse,
-  schema: z.ZodType<Value>,
+  strictSchema: z.ZodType<Value>,
 ): Value {
   expectSuccess(reply);
-  const json = parseJson(reply.text());
+  const text = reply.text();
+  const json = parseJson(text);
   if (json === undefined) {
-    // A captive portal's page, or half a reply.
-    throw new ErpError({kind: 'offline'});
+    // Text that is not JSON is a captive portal's page, or half a reply.
+    throw new ErpError({kind: text.trim() ? 'offline' : 'malformed'});
   }
+  const schema = lenient(strictSchema);
   const whole = schema.safeParse(json);
   if (whole.success) {
     return whole.data;

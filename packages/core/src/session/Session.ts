@@ -1,4 +1,9 @@
-import {routes, type Company, type Employee} from '@companion/contract';
+import {
+  hasFeature,
+  routes,
+  type Company,
+  type Employee,
+} from '@companion/contract';
 import type {AppModule} from '../app/AppModule';
 import {authorize} from '../device/authorize';
 import {notifier} from '../device/notifier';
@@ -207,6 +212,8 @@ export class Session {
     };
     const client = tokenManager.client({
       lifetime: lifetime.signal,
+      offers: feature =>
+        hasFeature(this.saved.get('employee') ?? employee, feature),
       onBlocked: reason => this.setBlock(active, reason),
       onErpTime: time =>
         erpClock.learn(time, offset => this.saved.set('clockOffset', offset)),

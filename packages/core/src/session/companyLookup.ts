@@ -35,7 +35,7 @@ export async function fetchCompany(
     );
   } catch (error) {
     const failure = failureOf(error);
-    if (failure.kind === 'refused' && failure.status === 404) {
+    if ('status' in failure && failure.status === 404) {
       return undefined;
     }
     throw error;

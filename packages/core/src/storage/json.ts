@@ -12,13 +12,13 @@ export function parseJson(text: string | undefined): unknown {
 
 /** Undefined if it is missing or damaged. */
 export const readStored = <Value>(
-  store: KeyValueStore,
+  store: Pick<KeyValueStore, 'get'>,
   key: string,
   schema: z.ZodType<Value>,
 ) => schema.safeParse(parseJson(store.get(key))).data;
 
 /** What follows the prefix in each key that has it. */
-export const keysUnder = (store: KeyValueStore, prefix: string) =>
+export const keysUnder = (store: Pick<KeyValueStore, 'keys'>, prefix: string) =>
   store
     .keys()
     .filter(key => key.startsWith(prefix))

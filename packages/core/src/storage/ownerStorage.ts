@@ -2,6 +2,7 @@ import {v5 as nameBasedUuid} from 'uuid';
 import {files} from '../device/files';
 import {openKeyValueStore} from '../device/keyValue';
 import type {KeyValueStore} from '../device/types';
+import {MirroredStore} from './MirroredStore';
 
 const OWNERS = '5b0f3f0e-7c1d-4d57-9a53-0d6c2f6b8e11';
 
@@ -13,30 +14,42 @@ export interface Stores {
   /** The ERP's data. It can always be fetched again. */
   copies: KeyValueStore;
   /** Queued decisions and drafts. */
-  unsent: KeyValueStore;
+  unsent: MirroredStore;
   /** Settings and other small things to remember. */
   notes: KeyValueStore;
+}
+
+async function openFiles(owner: string) {
+  const [copies, unsent, backup, notes] = await Promise.all([
+    openKeyValueStore(`${owner}-copies`),
+    openKeyValueStore(`${owner}-unsent`, 'discard'),
+    openKeyValueStore(`${owner}-unsent-backup`, 'discard'),
+    openKeyValueStore(`${owner}-notes`),
+  ]);
+  return {copies, unsent, backup, notes};
 }
 
 /** One employee's stores at one company, with a way to stop late replies from writing to them. */
 export async function openOwnerStorage(owner: string) {
   let isSealed = false;
-  const open = async (name: keyof Stores): Promise<KeyValueStore> => {
-    const store = await openKeyValueStore(`${owner}-${name}`);
-    return {
-      ...store,
-      set: (key, value) => (isSealed ? undefined : store.set(key, value)),
-      remove: key => (isSealed ? undefined : store.remove(key)),
-      clear: () => (isSealed ? undefined : store.clear()),
-    };
+  const sealable = (store: KeyValueStore): KeyValueStore => ({
+    ...store,
+    set: (key, value) => (isSealed ? undefined : store.set(key, value)),
+    remove: key => (isSealed ? undefined : store.remove(key)),
+    clear: () => (isSealed ? undefined : store.clear()),
+  });
+  const opened = await openFiles(owner);
+  const notes = sealable(opened.notes);
+  const stores: Stores = {
+    copies: sealable(opened.copies),
+    unsent: new MirroredStore(
+      [sealable(opened.unsent), sealable(opened.backup)],
+      notes,
+    ),
+    notes,
   };
-  const [copies, unsent, notes] = await Promise.all([
-    open('copies'),
-    open('unsent'),
-    open('notes'),
-  ]);
   return {
-    stores: {copies, unsent, notes},
+    stores,
     seal() {
       isSealed = true;
     },
@@ -44,7 +57,6 @@ export async function openOwnerStorage(owner: string) {
 }
 
 export async function eraseOwnerStorage(owner: string) {
-  const {stores} = await openOwnerStorage(owner);
-  Object.values(stores).forEach(store => store.clear());
+  Object.values(await openFiles(owner)).forEach(store => store.clear());
   await files.remove(owner);
 }

@@ -2,9 +2,25 @@ import * as z from 'zod';
 import {ErpError} from '../network/failure';
 import type {Services} from '../session/workspace';
 import {keysUnder, readStored} from './json';
+import type {Stores} from './ownerStorage';
 
-/** Raise it with any change to a record's shape, and migrate the older ones in `load`. */
-const FORMAT = 1;
+/** Turns a record of one format into the next. It may throw if the record is not what it expects. */
+export type Migration = (record: unknown) => unknown;
+
+/** Some of what removing an employee's data would lose. */
+export interface UnsentWork {
+  /** `unconfirmed` may have reached the ERP. `refused` did, and was not applied. */
+  status: 'notSent' | 'unconfirmed' | 'refused';
+  count: number;
+  /** Such as "2 decisions". */
+  label(count: number): string;
+  /** Whether it is sent without being asked, once its owner is signed in. */
+  isQueued?: boolean;
+}
+
+type HasStores = {stores: Pick<Stores, 'unsent'>};
+
+const envelopeSchema = z.object({format: z.int().min(1), record: z.unknown()});
 
 /** Runs a write. If the disk is full, gives up what can be fetched again and tries once more. */
 export async function retryIfDiskFull(
@@ -23,34 +39,60 @@ export async function retryIfDiskFull(
   }
 }
 
-/** One kind of the user's unsent work: stored a record at a time, versioned, and never evicted. */
+/**
+ * One kind of the user's unsent work: stored a record at a time, versioned, and never evicted.
+ * Any change to a record's shape adds a migration. The first one reads format 1.
+ */
 export function defineUnsentRecords<Value>(
   kind: string,
   schema: z.ZodType<Value>,
+  migrations: Migration[] = [],
 ) {
   const prefix = `${kind}/`;
-  const envelope = z.object({format: z.literal(FORMAT), record: schema});
-  const ids = ({stores}: Services) => keysUnder(stores.unsent, prefix);
+  const format = migrations.length + 1;
+  const ids = ({stores}: HasStores) => keysUnder(stores.unsent, prefix);
+
+  function read({stores}: HasStores, id: string): Value[] {
+    const stored = readStored(stores.unsent, prefix + id, envelopeSchema);
+    if (!stored || stored.format > format) {
+      return [];
+    }
+    try {
+      const steps = migrations.slice(stored.format - 1);
+      return [
+        schema.parse(steps.reduce((old, step) => step(old), stored.record)),
+      ];
+    } catch {
+      return [];
+    }
+  }
+
+  /** All or nothing, even across a kill. An undefined record is removed. */
+  const saveAll = (
+    {stores}: HasStores,
+    records: [id: string, record: Value | undefined][],
+  ) =>
+    stores.unsent.write(
+      records.map(([id, record]) => [
+        prefix + id,
+        record === undefined ? undefined : JSON.stringify({format, record}),
+      ]),
+    );
+
   return {
     /** Of every stored record, readable or not. */
     ids,
     /** A record that cannot be read is counted, and left where it is. */
-    load(services: Services) {
-      const all = ids(services);
-      const records = all.flatMap(id => {
-        const stored = readStored(
-          services.stores.unsent,
-          prefix + id,
-          envelope,
-        ) as {record: Value} | undefined;
-        return stored ? [stored.record] : [];
-      });
+    load(source: HasStores) {
+      const all = ids(source);
+      const records = all.flatMap(id => read(source, id));
       return {records, unreadable: all.length - records.length};
     },
     /** Synchronous, and throws if the disk is full: see `retryIfDiskFull`. */
-    save: ({stores}: Services, id: string, record: Value) =>
-      stores.unsent.set(prefix + id, JSON.stringify({format: FORMAT, record})),
-    remove: ({stores}: Services, id: string) =>
+    save: (source: HasStores, id: string, record: Value) =>
+      saveAll(source, [[id, record]]),
+    saveAll,
+    remove: ({stores}: HasStores, id: string) =>
       stores.unsent.remove(prefix + id),
   };
 }

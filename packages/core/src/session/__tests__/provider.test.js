@@ -142,7 +142,7 @@ test('a refresh that lands after sign-out is not stored', async () => {
   const failure = failureOf(acme.getProfile());
   const reply = await refreshing;
   await acme.session.signOut();
-  expect(await failure).toEqual({kind: 'cancelled'});
+  expect(await failure).toEqual({kind: 'signedOut'});
 
   json({access_token: 'late-access', refresh_token: 'late-refresh'})(reply);
   expect(await revoked).toMatchObject({token: 'late-refresh'});
