@@ -115,6 +115,62 @@ test('only a day that counts in full can be halved', () => {
   expect(canTakeHalf(SAT, {...calendar, countsRestDays: true})).toBe(true);
 });
 
+describe('schedules', () => {
+  const WEEK = [1, 2, 3, 4, 5];
+  const from = '2027-01-01';
+  const shortFriday = [{from, mornings: WEEK, afternoons: [1, 2, 3, 4]}];
+  const afternoons = [{from, mornings: [], afternoons: WEEK}];
+  const midweek = [
+    {from: WED, mornings: [4], afternoons: [4]},
+    {from, mornings: WEEK, afternoons: []},
+  ];
+
+  test.each([
+    ['a free Friday afternoon', {schedules: shortFriday}, 4.5],
+    ['its end half', {schedules: shortFriday, endHalf: true}, 4.5],
+    ['afternoons only', {schedules: afternoons}, 2.5],
+    ['those, with holidays', {schedules: afternoons, holidays}, 1.5],
+    ['a change on Wednesday', {schedules: midweek}, 2],
+    ['one that starts later', {schedules: [midweek[0]]}, 3],
+    ['rest days counted', {schedules: afternoons, countsRestDays: true}, 5],
+    ['halves in full', {schedules: shortFriday, countsHalfDaysInFull: true}, 5],
+    ['an afternoon holiday in full', {holidays, countsHalfDaysInFull: true}, 4],
+    [
+      'a half that is asked for',
+      {endHalf: true, countsHalfDaysInFull: true},
+      4.5,
+    ],
+  ])('a week with %s', (_, more, total) => {
+    expect(countLeave(leave(MON, FRI, more)).total).toBe(total);
+  });
+
+  test('a day that is half worked cannot be halved, whatever it costs', () => {
+    const calendar = leave(MON, FRI, {
+      schedules: shortFriday,
+      countsHalfDaysInFull: true,
+    });
+    expect([THU, FRI].map(day => canTakeHalf(day, calendar))).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  test('work starts again with the next half that is worked', () => {
+    const back = (end, more) => firstDayBack(leave(MON, end, more));
+    expect(back(TUE, {schedules: afternoons, holidays})).toEqual({
+      date: FRI,
+      part: 'afternoon',
+    });
+    expect(back(FRI, {schedules: shortFriday, endHalf: true}).date).toBe(
+      NEXT_MON,
+    );
+    const later = [{...shortFriday[0], from: '2027-09-01'}];
+    expect(back(FRI, {workingWeekdays: [], schedules: later}).date).toBe(
+      '2027-09-01',
+    );
+  });
+});
+
 describe('the first day back', () => {
   test.each([
     ['the next day', MON, {}, TUE, 'morning'],
@@ -172,13 +228,22 @@ describe('any leave', () => {
   const at = offset => new Date(Date.UTC(2027, 11, 1 + offset));
   const dateAt = offset => at(offset).toISOString().slice(0, 10);
   const offset = fc.nat(120);
+  const weekdays = fc.subarray([1, 2, 3, 4, 5, 6, 7]);
   const leaves = fc
     .record({
       from: offset,
       more: fc.oneof(fc.nat(2), fc.nat(90)),
       startHalf: fc.boolean(),
       endHalf: fc.boolean(),
-      workingWeekdays: fc.subarray([1, 2, 3, 4, 5, 6, 7]),
+      workingWeekdays: weekdays,
+      schedules: fc.array(
+        fc.record({
+          from: offset.map(dateAt),
+          mornings: weekdays,
+          afternoons: weekdays,
+        }),
+      ),
+      countsHalfDaysInFull: fc.boolean(),
       holidays: fc.array(
         fc.record({
           date: offset.map(dateAt),

@@ -1,5 +1,5 @@
-import type {Holiday} from '../wire/leave';
-import {datesBetween, dayAfter, weekdayOf} from './calendarDays';
+import type {Holiday, Schedule} from '../wire/leave';
+import {datesBetween, dayAfter, daysFrom, weekdayOf} from './calendarDays';
 import {
   type LeaveRange,
   type LeaveRangeProblem,
@@ -10,19 +10,24 @@ import {
 /** The employee's calendar, and what the leave type charges beyond working days. */
 export interface LeaveCalendar {
   workingWeekdays: readonly number[];
+  /** A day follows the last one that starts on or before it, or else `workingWeekdays`. */
+  schedules?: readonly Schedule[] | null;
   holidays: readonly Holiday[];
   countsHolidays?: boolean | null;
   countsRestDays?: boolean | null;
+  countsHalfDaysInFull?: boolean | null;
 }
 
 export interface LeaveDay {
   date: string;
   cost: 0 | 0.5 | 1;
-  /** `calendarDay` is a rest day or holiday that this leave type counts. */
+  /** `calendarDay` is a rest day or holiday that this leave type counts. `morningOnly` and `afternoonOnly` are the half that the schedule works. */
   reason:
     | 'working'
     | 'calendarDay'
     | 'half'
+    | 'morningOnly'
+    | 'afternoonOnly'
     | 'afternoonHoliday'
     | 'holiday'
     | 'restDay';
@@ -47,6 +52,66 @@ function holidaysByDate(holidays: readonly Holiday[]) {
   return byDate;
 }
 
+interface Halves {
+  morning: boolean;
+  afternoon: boolean;
+}
+
+/** Which halves of a date the schedule works, holidays aside. */
+export function scheduledHalves(
+  date: string,
+  {
+    workingWeekdays,
+    schedules,
+  }: Pick<LeaveCalendar, 'workingWeekdays' | 'schedules'>,
+  weekday = weekdayOf(date),
+): Halves {
+  let week = {from: '', mornings: workingWeekdays, afternoons: workingWeekdays};
+  for (const schedule of schedules ?? []) {
+    if (week.from <= schedule.from && schedule.from <= date) {
+      week = schedule;
+    }
+  }
+  return {
+    morning: week.mornings.includes(weekday),
+    afternoon: week.afternoons.includes(weekday),
+  };
+}
+
+function countDay(
+  scheduled: Halves,
+  taken: Halves,
+  holiday: Holiday | undefined,
+  {countsHolidays, countsRestDays, countsHalfDaysInFull}: LeaveCalendar,
+): Omit<LeaveDay, 'date'> {
+  const freeHoliday = countsHolidays ? undefined : holiday;
+  const holidayName = freeHoliday?.name;
+  const morning = scheduled.morning || countsRestDays;
+  const afternoon = scheduled.afternoon || countsRestDays;
+  const costOfOnly = (half: keyof Halves) =>
+    !taken[half] ? 0 : countsHalfDaysInFull ? 1 : 0.5;
+
+  if (freeHoliday && (!freeHoliday.afternoonOnly || (afternoon && !morning))) {
+    return {cost: 0, reason: 'holiday', holidayName};
+  }
+  if (!morning && !afternoon) {
+    return {cost: 0, reason: 'restDay'};
+  }
+  if (!morning || !afternoon) {
+    const half = morning ? 'morning' : 'afternoon';
+    return {cost: costOfOnly(half), reason: `${half}Only`};
+  }
+  if (freeHoliday) {
+    const cost = costOfOnly('morning');
+    return {cost, reason: 'afternoonHoliday', holidayName};
+  }
+  if (!taken.morning || !taken.afternoon) {
+    return {cost: 0.5, reason: 'half'};
+  }
+  const isWorked = scheduled.morning && scheduled.afternoon && !holiday;
+  return {cost: 1, reason: isWorked ? 'working' : 'calendarDay'};
+}
+
 export function countLeave(leave: LeaveRange & LeaveCalendar): LeaveCount {
   const problem = leaveRangeProblem(leave);
   if (problem) {
@@ -58,31 +123,12 @@ export function countLeave(leave: LeaveRange & LeaveCalendar): LeaveCount {
 
   const days = dates.map((date, index): LeaveDay => {
     const weekday = ((firstWeekday - 1 + index) % 7) + 1;
-    const isRestDay = !leave.workingWeekdays.includes(weekday);
-    const holiday = holidays.get(date);
-    const freeHoliday = leave.countsHolidays ? undefined : holiday;
-    const worksMorning = index === 0 && startsAtNoon(leave);
-    const worksAfternoon = index === dates.length - 1 && leave.endHalf;
-
-    if (freeHoliday && !freeHoliday.afternoonOnly) {
-      return {date, cost: 0, reason: 'holiday', holidayName: freeHoliday.name};
-    }
-    if (isRestDay && !leave.countsRestDays) {
-      return {date, cost: 0, reason: 'restDay'};
-    }
-    if (freeHoliday) {
-      return {
-        date,
-        cost: worksMorning ? 0 : 0.5,
-        reason: 'afternoonHoliday',
-        holidayName: freeHoliday.name,
-      };
-    }
-    if (worksMorning || worksAfternoon) {
-      return {date, cost: 0.5, reason: 'half'};
-    }
-    const reason = isRestDay || holiday ? 'calendarDay' : 'working';
-    return {date, cost: 1, reason};
+    const taken = {
+      morning: index > 0 || !startsAtNoon(leave),
+      afternoon: index < dates.length - 1 || !leave.endHalf,
+    };
+    const scheduled = scheduledHalves(date, leave, weekday);
+    return {date, ...countDay(scheduled, taken, holidays.get(date), leave)};
   });
   return {total: days.reduce((sum, day) => sum + day.cost, 0), days};
 }
@@ -97,9 +143,9 @@ export const wholeDayCost = (date: string, calendar: LeaveCalendar) =>
     endHalf: false,
   }).total;
 
-/** Only a day that is counted in full can be halved. */
+/** Only a day whose morning and afternoon both count can be halved. */
 export const canTakeHalf = (date: string, calendar: LeaveCalendar) =>
-  wholeDayCost(date, calendar) === 1;
+  wholeDayCost(date, {...calendar, countsHalfDaysInFull: false}) === 1;
 
 export interface DayBack {
   date: string;
@@ -113,22 +159,25 @@ export function firstDayBack(
   if (leaveRangeProblem(leave)) {
     return undefined;
   }
-  // What a leave type charges for has no bearing on when the office is open.
-  const {workingWeekdays, holidays} = leave;
-  const worked = (date: string) =>
-    wholeDayCost(date, {workingWeekdays, holidays});
-
-  if (leave.endHalf && worked(leave.endDate) === 1) {
-    return {date: leave.endDate, part: 'afternoon'};
-  }
-  // Each holiday can put the return off by a week at most.
-  const furthest = workingWeekdays.length ? 7 * (holidays.length + 1) : 0;
+  const holidays = holidaysByDate(leave.holidays);
+  // Once the last schedule has begun, each holiday can put the return off by a week at most.
+  const furthest =
+    7 * (holidays.size + 1) +
+    Math.max(
+      0,
+      ...(leave.schedules ?? []).map(({from}) => daysFrom(leave.endDate, from)),
+    );
   let date = leave.endDate;
-  for (let ahead = 0; ahead < furthest; ahead++) {
-    date = dayAfter(date);
-    if (worked(date) > 0) {
+  for (let ahead = 0; ahead <= furthest; ahead++) {
+    const {morning, afternoon} = scheduledHalves(date, leave);
+    const holiday = holidays.get(date);
+    if (morning && ahead > 0 && (!holiday || holiday.afternoonOnly)) {
       return {date, part: 'morning'};
     }
+    if (afternoon && (ahead > 0 || leave.endHalf) && !holiday) {
+      return {date, part: 'afternoon'};
+    }
+    date = dayAfter(date);
   }
   return undefined;
 }

@@ -12,7 +12,7 @@ import {
 import {
   absencesBetween,
   bookedLeaveOf,
-  holidaysBetween,
+  calendarBetween,
   leaveTypesOf,
 } from '../erp/leave';
 import {asItem, asRequest, type Viewer} from '../erp/presentation';
@@ -75,11 +75,8 @@ export const handlers: Required<Handlers<Caller>> = {
   },
 
   listLeaveTypes: ({world, account}) => ({items: leaveTypesOf(world, account)}),
-  getCalendar: ({world}, {query}) => ({
-    workingWeekdays: world.workingWeekdays,
-    schedules: world.schedules,
-    holidays: holidaysBetween(world, query.from, query.to),
-  }),
+  getCalendar: ({world}, {query}) =>
+    calendarBetween(world, query.from, query.to),
   listBookedLeave: ({world, account}) => ({
     items: bookedLeaveOf(world, account),
   }),

@@ -1,4 +1,5 @@
 import {
+  type Balance,
   type BookedLeave,
   chargeLeave,
   countLeave,
@@ -7,13 +8,15 @@ import {
   type LeavePayload,
   type LeaveRange,
   type LeaveType,
+  type PeriodCharge,
+  roundDays,
 } from '@companion/contract';
 import type {AccountName} from './accounts';
 import {clockOf, type World} from './world';
 
 const yearOf = (date: string) => Number(date.slice(0, 4));
 
-export function holidaysBetween(world: World, from: string, to: string) {
+function holidaysBetween(world: World, from: string, to: string) {
   const holidays: Holiday[] = world.holidays.filter(
     ({date}) => date.length > 'MM-DD'.length,
   );
@@ -33,37 +36,76 @@ export const absencesBetween = (world: World, from: string, to: string) =>
     ({startDate, endDate}) => startDate <= to && from <= endDate,
   );
 
+export const calendarBetween = (world: World, from: string, to: string) => ({
+  workingWeekdays: world.workingWeekdays,
+  schedules: world.features ? world.schedules : undefined,
+  holidays: holidaysBetween(world, from, to),
+});
+
 export const countFor = (world: World, type: LeaveType, range: LeaveRange) =>
   countLeave({
     ...range,
-    workingWeekdays: world.workingWeekdays,
-    holidays: holidaysBetween(world, range.startDate, range.endDate),
+    ...calendarBetween(world, range.startDate, range.endDate),
     countsHolidays: type.countsHolidays,
     countsRestDays: type.countsRestDays,
+    countsHalfDaysInFull: type.countsHalfDaysInFull,
   });
 
-/** Each balance that a leave draws on, with the charge to it. */
-function chargesTo(world: World, type: LeaveType, range: LeaveRange) {
-  const {periods} = chargeLeave(type, countFor(world, type, range).days);
-  return periods.map(charge => ({
-    ...charge,
-    period: type.laterBalances?.find(({from}) => from === charge.from) ?? type,
-  }));
+/** A copy of a type, with only the rules that this ERP has. */
+function asOffered({features}: World, type: LeaveType): LeaveType {
+  const copy = <Period extends Balance>(period: Period) => ({
+    ...period,
+    lapsing: features ? period.lapsing?.map(part => ({...part})) : undefined,
+  });
+  return {
+    ...copy(type),
+    countsHalfDaysInFull: features ? type.countsHalfDaysInFull : undefined,
+    laterBalances: type.laterBalances?.map(copy),
+  };
 }
 
-function chargesFor(world: World, account: AccountName, leave: LeavePayload) {
-  const {leaveTypes} = world.desks[account];
-  const type = leaveTypes.find(({id}) => id === leave.leaveTypeId);
-  return type ? chargesTo(world, type, leave) : [];
+const periodOf = (type: LeaveType, charge: PeriodCharge): Balance =>
+  type.laterBalances?.find(({from}) => from === charge.from) ?? type;
+
+const usedOf = ({lapsing}: Pick<PeriodCharge, 'lapsing'>, lastDay: string) =>
+  lapsing.find(part => part.lastDay === lastDay)?.used ?? 0;
+
+function chargesTo(world: World, type: LeaveType, range: LeaveRange) {
+  const offered = asOffered(world, type);
+  return chargeLeave(offered, countFor(world, offered, range).days).periods;
 }
+
+const typeOf = (world: World, account: AccountName, leave: LeavePayload) =>
+  world.desks[account].leaveTypes.find(({id}) => id === leave.leaveTypeId);
+
+function moveBalance(type: LeaveType, charges: PeriodCharge[], sign: 1 | -1) {
+  for (const charge of charges) {
+    const period = periodOf(type, charge);
+    if (period.balanceDays !== null) {
+      period.balanceDays = roundDays(
+        period.balanceDays + sign * charge.charged,
+      );
+    }
+    period.lapsing = period.lapsing?.map(part => ({
+      ...part,
+      days: roundDays(part.days + sign * usedOf(charge, part.lastDay)),
+    }));
+  }
+}
+
+/** What each approved leave took, so that cancelling it gives the same days back. */
+const debits = new WeakMap<LeavePayload, PeriodCharge[]>();
 
 export function debitLeave(
   world: World,
   account: AccountName,
   leave: LeavePayload,
 ) {
-  for (const {period, after} of chargesFor(world, account, leave)) {
-    period.balanceDays = after;
+  const type = typeOf(world, account, leave);
+  if (type) {
+    const charges = chargesTo(world, type, leave);
+    debits.set(leave, charges);
+    moveBalance(type, charges, -1);
   }
 }
 
@@ -72,8 +114,13 @@ export function creditLeave(
   account: AccountName,
   leave: LeavePayload,
 ) {
-  for (const {period, before, charged} of chargesFor(world, account, leave)) {
-    period.balanceDays = before === null ? null : before + charged;
+  const type = typeOf(world, account, leave);
+  if (type) {
+    // Seeded leave took no days that lapse.
+    const charges =
+      debits.get(leave) ??
+      chargesTo(world, type, leave).map(charge => ({...charge, lapsing: []}));
+    moveBalance(type, charges, 1);
   }
 }
 
@@ -83,7 +130,8 @@ export function balanceAround(
   account: AccountName,
   leave: LeavePayload,
 ) {
-  const charges = chargesFor(world, account, leave);
+  const type = typeOf(world, account, leave);
+  const charges = type ? chargesTo(world, type, leave) : [];
   const sum = (side: 'before' | 'after') =>
     charges.some(charge => charge[side] === null)
       ? null
@@ -93,18 +141,21 @@ export function balanceAround(
 
 export function leaveTypesOf(world: World, account: AccountName) {
   const {leaveTypes, requests} = world.desks[account];
-  const types = leaveTypes.map(type => ({
-    ...type,
-    laterBalances: type.laterBalances?.map(period => ({...period})),
-  }));
+  const types = leaveTypes.map(type => asOffered(world, type));
   for (const {kind, status, payload} of requests.values()) {
     const type =
       kind === 'leave' &&
       status === 'pending' &&
       types.find(({id}) => id === payload.leaveTypeId);
     if (type) {
-      for (const {period, charged} of chargesTo(world, type, payload)) {
-        period.pendingDays += charged;
+      for (const charge of chargesTo(world, type, payload)) {
+        const period = periodOf(type, charge);
+        period.pendingDays += charge.charged;
+        for (const part of period.lapsing ?? []) {
+          part.pendingDays = roundDays(
+            (part.pendingDays ?? 0) + usedOf(charge.lessPending, part.lastDay),
+          );
+        }
       }
     }
   }

@@ -71,6 +71,7 @@ export function leaveTypes(): LeaveType[] {
   // prettier-ignore
   return [
     {...usual, id: 'annual', name: 'Annual leave', balanceDays: 18.5,
+      lapsing: [{days: 7, lastDay: dateIn(11, 5)}],
       laterBalances: [{from: nextYear, balanceDays: 25, pendingDays: 0}]},
     {...usual, id: 'personal', name: 'Personal days', balanceDays: 2},
     {...usual, id: 'study', name: 'Study leave', balanceDays: 5, allowsHalfDay: false},

@@ -80,6 +80,9 @@ export function totalsOf(days: LeaveDay[]): CountLine[] {
     ...line(['working'], count => t('count.working', {count})),
     ...line(['calendarDay'], () => t('count.calendarDay')),
     ...line(['half', 'afternoonHoliday'], () => t('count.halves')),
+    ...line(['morningOnly', 'afternoonOnly'], count =>
+      t('count.partDays', {count}),
+    ),
     ...line(['holiday'], count => t('count.holidays', {count})),
     ...line(['restDay'], count => t('count.restDays', {count})),
   ];
