@@ -5,22 +5,32 @@ import {useState} from 'react';
 import {MonthCalendar} from '../components/calendar/MonthCalendar';
 import {monthOf} from '../components/calendar/months';
 import {t} from '../i18n';
+import {useTypedText, type TypedProps} from './useTypedText';
 
-interface DateFieldProps extends TextFieldProps {
-  value: string;
-  onChangeText(text: string): void;
+type DateFieldProps = TextFieldProps & TypedProps;
+
+function writeDate(value: string) {
+  const {date} = readDate(value);
+  return date && formatDate(date);
 }
 
-/** A date as it is typed, in any usual notation. */
-export const TypedDateField = (props: DateFieldProps) => (
-  <TextField
-    autoCorrect={false}
-    autoCapitalize="none"
-    enterKeyHint="done"
-    placeholder={t('date.example', {date: formatDate(today())})}
-    {...props}
-  />
-);
+/** A date that is typed in any usual notation. Its value is `YYYY-MM-DD` once it can be read. */
+export function TypedDateField(props: DateFieldProps) {
+  const typed = useTypedText(props, {
+    read: text => readDate(text).date,
+    write: writeDate,
+  });
+  return (
+    <TextField
+      autoCorrect={false}
+      autoCapitalize="none"
+      enterKeyHint="done"
+      placeholder={t('date.example', {date: formatDate(today())})}
+      {...props}
+      {...typed}
+    />
+  );
+}
 
 function DaySheet({
   title,
@@ -69,7 +79,7 @@ export function DateField(props: DateFieldProps) {
           date={readDate(props.value).date}
           onClose={() => setPicking(false)}
           onPick={date => {
-            props.onChangeText(formatDate(date));
+            props.onChangeText(date);
             setPicking(false);
           }}
         />

@@ -1,4 +1,4 @@
-// The rules themselves are the contract's. This gives them to yup, and words what they find.
+// The rules themselves are the contract's. This words what they find.
 import {
   readDate,
   textLength,
@@ -6,7 +6,6 @@ import {
   type DateProblem,
   type NumberProblem,
 } from '@companion/contract';
-import * as yup from 'yup';
 import {t} from '../i18n';
 
 /** By field, in the order of the form. */
@@ -25,19 +24,16 @@ export const textMessage = (text: string, max: number) =>
     ? t('problem.tooLong', {max, length: textLength(text)})
     : t('problem.required');
 
+interface Rule<Value> {
+  label: string;
+  problemOf(value: Value): string | undefined | false;
+}
+
 /** A field, with a function that says what is wrong with its value. */
-export const rule = <Value extends string | boolean = string>(
+export const rule = <Value = string>(
   label: string,
-  problemOf: (value: Value) => string | undefined | false,
-) =>
-  yup
-    .mixed<Value>()
-    .label(label)
-    .test((value, {createError}) => {
-      const message = problemOf(value as Value);
-      // As a function, or yup would take a sentence that quotes the user for a template.
-      return !message || createError({message: () => message});
-    });
+  problemOf: Rule<Value>['problemOf'],
+): Rule<Value> => ({label, problemOf});
 
 export const dateRule = (
   label: string,
@@ -58,30 +54,14 @@ export const choiceRule = (label: string, offered: string[]) =>
   rule(label, choice => !offered.includes(choice) && choiceMessage(choice));
 
 /** Synchronous, so that a problem shows in the same frame as its cause. */
-export function problemsIn(fields: yup.ObjectShape, values: object): Problems {
-  try {
-    yup.object(fields).validateSync(values, {
-      abortEarly: false,
-      strict: true,
-      disableStackTrace: true,
-    });
-    return {};
-  } catch (error) {
-    if (!yup.ValidationError.isError(error)) {
-      throw error;
-    }
-    return Object.fromEntries(
-      Object.keys(fields).flatMap(field => {
-        const found = error.inner.find(({path}) => path === field);
-        return found
-          ? [
-              [
-                field,
-                {label: String(found.params?.label), message: found.message},
-              ],
-            ]
-          : [];
-      }),
-    );
-  }
-}
+export const problemsIn = <Values>(
+  rules: {[Field in keyof Values]?: Rule<NoInfer<Values[Field]>>},
+  values: Values,
+): Problems =>
+  Object.fromEntries(
+    (Object.keys(rules) as (keyof Values)[]).flatMap(field => {
+      const found = rules[field];
+      const message = found?.problemOf(values[field]);
+      return found && message ? [[field, {label: found.label, message}]] : [];
+    }),
+  );

@@ -17,6 +17,8 @@ export interface Summary {
   title: string;
   figure?: string;
   line?: string;
+  /** Something to know about the figure. */
+  warning?: string;
 }
 
 export interface FormProps<Values, Setup> {
@@ -60,6 +62,11 @@ export interface Kind<
   toPayload(values: Values, sources: PayloadSources): PayloadOf<Name>;
   fromPayload(payload: PayloadOf<Name>): Values;
   summarise(payload: PayloadOf<Name>): Summary;
+  /** What a draft's row says differently, such as a figure that is not final. */
+  summariseDraft?(
+    values: Values,
+    sources: Pick<PayloadSources, 'peek'>,
+  ): Partial<Summary>;
   Details(props: {payload: PayloadOf<Name>}): ReactNode;
   /** Says so if the ERP filed something other than what was sent. */
   describeAdjustment?(

@@ -5,7 +5,7 @@ import {FormFrame} from '../../forms/FormFrame';
 import type {FormProps} from '../Kind';
 import {t} from './i18n';
 import {Question} from './Question';
-import {fieldNameAt, typedFor, type EFormValues} from './values';
+import {fieldNameAt, typedFor, withTemplate, type EFormValues} from './values';
 
 export function EFormForm({
   form,
@@ -32,7 +32,7 @@ export function EFormForm({
           error={errorOf('templateId')}
           onChange={templateId => {
             form.resetTouched(() => ({}));
-            change({templateId});
+            change(current => withTemplate(current, templateId));
           }}
         />
       </Panel>

@@ -1,16 +1,13 @@
 import type {FieldDef} from '@companion/contract';
 import {Notice, Select, TextField, Toggle} from '@companion/ui';
 import {memo} from 'react';
-import {Platform} from 'react-native';
 import {DateField} from '../../forms/DateField';
 import type {DraftForm} from '../../forms/DraftForm';
+import {NumberField} from '../../forms/NumberField';
 import {t} from './i18n';
 import {withAnswer, type EFormValues, type Typed} from './values';
 
 const LONGEST_SINGLE_LINE = 100;
-// The numeric pad of iOS has no minus sign.
-const SIGNED_NUMBER_KEYS =
-  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface QuestionProps extends Pick<
   DraftForm<EFormValues>,
@@ -43,15 +40,18 @@ export const Question = memo(
 
     switch (type) {
       case 'text':
-      case 'number':
         return (
           <TextField
             {...input}
-            hint={typeof max === 'number' ? t(`max.${type}`, {max}) : undefined}
-            multiline={
-              type === 'text' && (max ?? Infinity) > LONGEST_SINGLE_LINE
-            }
-            keyboardType={type === 'number' ? SIGNED_NUMBER_KEYS : undefined}
+            hint={typeof max === 'number' ? t('max.text', {max}) : undefined}
+            multiline={(max ?? Infinity) > LONGEST_SINGLE_LINE}
+          />
+        );
+      case 'number':
+        return (
+          <NumberField
+            {...input}
+            hint={typeof max === 'number' ? t('max.number', {max}) : undefined}
           />
         );
       case 'date':

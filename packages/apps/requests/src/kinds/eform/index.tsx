@@ -62,12 +62,7 @@ export const eform = defineKind({
     templateId: payload.templateId,
     answers: answered(payload).map(({field, answer}) => ({
       key: field.key,
-      typed:
-        typeof answer === 'number'
-          ? writeNumber(answer)
-          : typeof answer === 'string'
-            ? formatAnswer(field, answer)
-            : answer,
+      typed: typeof answer === 'number' ? writeNumber(answer) : answer,
     })),
   }),
   summarise(payload) {

@@ -27,17 +27,23 @@ export const templates = defineResource({
   load: client => client.call(routes.listEFormTemplates, {}),
 });
 
-// A list, because formik and yup would read a key such as `a.b` or `x[0]` as a path.
+// A list, because a key can be anything, such as `a.b` or `__proto__`.
+const answersSchema = z.array(
+  z.object({key: z.string(), typed: z.union([z.string(), z.boolean()])}),
+);
+
 export const eformValuesSchema = z.object({
   templateId: z.string(),
-  answers: z.array(
-    z.object({key: z.string(), typed: z.union([z.string(), z.boolean()])}),
-  ),
+  answers: answersSchema,
+  /** What was entered under the templates that were chosen before. */
+  earlier: z
+    .array(z.object({templateId: z.string(), answers: answersSchema}))
+    .optional(),
 });
 export type EFormValues = z.infer<typeof eformValuesSchema>;
 export type Typed = EFormValues['answers'][number]['typed'];
 
-/** What formik and yup know a question by. */
+/** What formik knows a question by. */
 export const fieldNameAt = (index: number) => `question${index}`;
 
 export const typedFor = ({answers}: EFormValues, field: FieldDef): Typed =>
@@ -55,6 +61,19 @@ export const withAnswer = (
     {key, typed},
   ],
 });
+
+/** Answers belong to their template, and come back with it. */
+export function withTemplate(
+  {earlier = [], ...current}: EFormValues,
+  templateId: string,
+): EFormValues {
+  const all = [...earlier, current].filter(({answers}) => answers.length > 0);
+  return {
+    templateId,
+    answers: all.find(one => one.templateId === templateId)?.answers ?? [],
+    earlier: all.filter(one => one.templateId !== templateId),
+  };
+}
 
 function messageFor(field: FieldDef, typed: Answer) {
   const {problem} = readAnswer(field, typed);
@@ -91,7 +110,7 @@ export function checkEForm(
     Object.fromEntries(
       fields.map((field, index) => [fieldNameAt(index), valueOf(field)]),
     );
-  return problemsIn(
+  return problemsIn<Record<string, Typed>>(
     {
       templateId: choiceRule(
         t('template'),

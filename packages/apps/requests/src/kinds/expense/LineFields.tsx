@@ -13,8 +13,10 @@ import type {FormikTouched} from 'formik';
 import {memo, useCallback} from 'react';
 import {StyleSheet} from 'react-native';
 import {DateField} from '../../forms/DateField';
+import {DateWarning} from '../../forms/DateWarning';
 import type {DraftForm} from '../../forms/DraftForm';
 import {FileField} from '../../forms/FileField';
+import {AmountField} from '../../forms/NumberField';
 import {t} from './i18n';
 import {checkLine, type ClaimValues, type Line} from './values';
 
@@ -37,9 +39,13 @@ const TypedField = memo(
     index,
     edit,
     touch,
+    currency = '',
     ...shown
   }: FieldProps<string> &
-    Pick<Form, 'touch'> & {name: 'date' | 'amount' | 'description'}) => {
+    Pick<Form, 'touch'> & {
+      name: 'date' | 'amount' | 'description';
+      currency?: string;
+    }) => {
     const input = {
       ...shown,
       'aria-label': inLine(t(name), index),
@@ -47,14 +53,19 @@ const TypedField = memo(
       onChangeText: (text: string) => edit({[name]: text}),
       onBlur: () => touch(`lines[${index}].${name}`),
     };
-    return name === 'date' ? (
-      <DateField {...input} />
-    ) : (
-      <TextField
-        {...input}
-        inputMode={name === 'amount' ? 'decimal' : 'text'}
-      />
-    );
+    switch (name) {
+      case 'date':
+        return (
+          <>
+            <DateField {...input} />
+            <DateWarning value={shown.value} />
+          </>
+        );
+      case 'amount':
+        return <AmountField {...input} currency={currency} />;
+      default:
+        return <TextField {...input} />;
+    }
   },
 );
 
@@ -181,7 +192,12 @@ export const LineFields = memo(
         />
         <TypedField name="date" touch={touch} {...field('date')} />
         <CategoryField categories={categories} {...field('category')} />
-        <TypedField name="amount" touch={touch} {...field('amount')} />
+        <TypedField
+          name="amount"
+          currency={currency}
+          touch={touch}
+          {...field('amount')}
+        />
         <TypedField
           name="description"
           touch={touch}

@@ -1,5 +1,4 @@
 import {formatAmount, readDate} from '@companion/contract';
-import {formatDate} from '@companion/core';
 import {defineKind} from '../Kind';
 import {ClaimDetails} from './ClaimDetails';
 import {ClaimForm} from './ClaimForm';
@@ -47,7 +46,7 @@ export const expense = defineKind({
     currency,
     lines: lines.map(
       ({date, category, amount, description, receiptUri: uri}) => ({
-        ...newLine(formatDate(date)),
+        ...newLine(date),
         category,
         // An ERP may pad to three decimals, which would read as thousands.
         amount: amount.replace(/(\.\d\d)0+$/, '$1'),

@@ -6,7 +6,7 @@ import {
   sumAmounts,
   type ExpenseOptions,
 } from '@companion/contract';
-import {defineResource, formatDate, today} from '@companion/core';
+import {defineResource, today} from '@companion/core';
 import {lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import {v4 as uuid} from 'uuid';
 import * as z from 'zod';
@@ -47,7 +47,7 @@ export const claimValuesSchema = z.object({
 });
 export type ClaimValues = z.infer<typeof claimValuesSchema>;
 
-export const newLine = (date = formatDate(today())): Line => ({
+export const newLine = (date = today()): Line => ({
   id: uuid(),
   date,
   category: '',

@@ -1,6 +1,7 @@
 import {canReturnFrom, type BookedLeave} from '@companion/contract';
 import {Panel, Select, TextField} from '@companion/ui';
 import {DateField} from '../../forms/DateField';
+import {DateWarning} from '../../forms/DateWarning';
 import {FooterNote} from '../../forms/FooterNote';
 import {FormFrame} from '../../forms/FormFrame';
 import type {FormProps} from '../Kind';
@@ -37,6 +38,7 @@ export function ReturnForm({
           onChangeText={returnDate => change({returnDate})}
           onBlur={() => touch('returnDate')}
         />
+        <DateWarning value={values.returnDate} />
         <TextField
           multiline
           label={t('notes.optional')}

@@ -19,7 +19,7 @@ export const returnToWork = defineKind({
     const [only, another] = items.filter(canReturnFrom);
     return {
       leaveRequestId: only && !another ? only.requestId : '',
-      returnDate: formatDate(today()),
+      returnDate: today(),
       notes: '',
     };
   },
@@ -41,7 +41,7 @@ export const returnToWork = defineKind({
   },
   fromPayload: ({leaveRequestId, returnDate, notes}) => ({
     leaveRequestId,
-    returnDate: formatDate(returnDate),
+    returnDate,
     notes,
   }),
   summarise: ({returnDate}) => ({
