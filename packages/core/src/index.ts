@@ -2,17 +2,22 @@ import './device/polyfills';
 
 export type {AppModule} from './app/AppModule';
 export {createApp} from './app/createApp';
+export {useOfferedModules} from './app/useOfferedModules';
 export type {CachedPage} from './cache/cacheApi';
 export {defineResource, type Resource} from './cache/defineResource';
+export {newer, newest} from './cache/newest';
+export {MAX_PAGES_WITHOUT_NEW_ROWS, pagesWithoutNewRows} from './cache/paging';
 export {rowsOf, uniqueById} from './cache/rowsOf';
 export {shallowEqualResult} from './cache/shallowEqualResult';
-export {markStale, selectStaleSince} from './cache/staleness';
+export {markStale, selectStaleSince, type Topic} from './cache/staleness';
 export {useResource, type ResourceView} from './cache/useResource';
 export {StaleDataNotice} from './components/StaleDataNotice';
 export {LoadingOrError} from './components/LoadingOrError';
 export {ResourceList} from './components/ResourceList';
+export {ResourceNotice, UnreadableNotice} from './components/ResourceNotice';
 export {STATUS_DISPLAY} from './components/statusDisplay';
-export {Timeline, type TimelineEvent} from './components/Timeline';
+export {Timeline} from './components/Timeline';
+export type {TimelineEvent} from './components/timelineEvents';
 
 export {build} from './device/build';
 export {connectivity} from './device/connectivity';
@@ -25,7 +30,11 @@ export {sharePdf} from './device/sharePdf';
 export type {PdfViewHandle, PickedFile} from './device/types';
 export {MAX_ZOOM, MIN_ZOOM, clampZoom} from './device/zoom';
 export {formatBytes} from './i18n/formatBytes';
-export {appNavigation, type ScreenProps} from './navigation/routes';
+export {
+  appNavigation,
+  type DetailRoute,
+  type ScreenProps,
+} from './navigation/routes';
 export {retryDelay, remainingRetryAfter} from './network/backoff';
 export {describeFailure} from './network/describeFailure';
 export type {ErpClient} from './network/ErpClient';
@@ -41,12 +50,14 @@ export type {Resolver} from './session/CompanyConnection';
 export {
   useAppDispatch,
   useAppSelector,
+  useFeature,
   useServices,
   useSession,
   useSessionState,
 } from './session/hooks';
 export {perSession} from './session/perSession';
-export type {AppThunk, RootState, Services} from './session/workspace';
+export {selectEmployee, selectHasFeature} from './session/profileSlice';
+export type {AppThunk, RootState, Services} from './session/store';
 export {keysUnder, readStored, tryToStore} from './storage/json';
 export {safeName} from './storage/ownerStorage';
 export {
@@ -67,3 +78,5 @@ export {
 } from './time/format';
 export {pause} from './time/pause';
 export {useNow} from './time/useNow';
+export {createListeners} from './utils/listeners';
+export {singleFlight} from './utils/singleFlight';

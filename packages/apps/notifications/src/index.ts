@@ -14,6 +14,7 @@ export const notificationsModule = (
   openChannel: OpenPushChannel,
 ): AppModule => ({
   name: 'notifications',
+  features: ['alerts'],
   tab: {
     name: 'Notifications',
     label: t('tab'),

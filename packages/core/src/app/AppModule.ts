@@ -1,9 +1,15 @@
+import type {Feature} from '@companion/contract';
 import type {IconName} from '@companion/ui';
 import type {Slice} from '@reduxjs/toolkit';
 import type {ComponentType} from 'react';
-import type {Routes, ScreenProps, TabRoutes} from '../navigation/routes';
+import type {
+  DetailRoute,
+  Routes,
+  ScreenProps,
+  TabRoutes,
+} from '../navigation/routes';
 import type {ErpClient} from '../network/ErpClient';
-import type {AppThunk, RootState, Services} from '../session/workspace';
+import type {AppThunk, RootState, Services} from '../session/store';
 import type {UnsentWork} from '../storage/unsentRecords';
 
 export interface ModuleTab {
@@ -14,11 +20,15 @@ export interface ModuleTab {
   selectCount?(state: RootState): number;
   /** Home opens on the first tab that says yes. */
   isInitialTab?(): AppThunk<boolean>;
+  /** Resolves once the ERP has answered in this run. If the tab said no, it is then asked again. */
+  firstLoad?(): AppThunk<Promise<unknown>>;
 }
 
 /** All that the app knows of a feature. */
 export interface AppModule {
   name: string;
+  /** Its tab and Profile section show while the server offers one of these, or it holds unsent work. */
+  features?: readonly Feature[];
   tab?: ModuleTab;
   screens?: {[Name in keyof Routes]?: ComponentType<ScreenProps<Name>>};
   /** Shown in place of Home when nobody is signed in, or the ERP blocks the app. */
@@ -36,6 +46,10 @@ export interface AppModule {
   start?(): AppThunk;
   /** One round of catching up: after sign-in, and in the background task. */
   sync?(): AppThunk<Promise<unknown>>;
+  /** Fetches what one of its screens would show, so that an alert about it opens offline. */
+  prefetch?: {
+    [Name in DetailRoute]?: (id: string) => AppThunk<Promise<unknown>>;
+  };
   /** Deletes files that can be fetched again. */
   freeDiskSpace?(): AppThunk<Promise<void>>;
   /** Last calls to the ERP, with a client that outlives the session. Nobody waits for them. */

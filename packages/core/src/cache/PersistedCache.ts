@@ -1,3 +1,4 @@
+import {lenient} from '@companion/contract';
 import type {Middleware} from '@reduxjs/toolkit';
 import * as z from 'zod';
 import type {KeyValueStore} from '../device/types';
@@ -20,7 +21,8 @@ export const storedPagesSchema = <Value>(value: z.ZodType<Value>) =>
   z
     .array(
       z.object({
-        value,
+        // As it was read from the ERP, so that unknown statuses and kinds survive.
+        value: lenient(value),
         askedAt: z.number(),
         fetchedAt: z.number(),
         unreadable: z.int(),
@@ -33,6 +35,7 @@ export const storedPagesSchema = <Value>(value: z.ZodType<Value>) =>
 export class PersistedCache {
   private order?: Set<string>;
   private readonly writtenThisRun = new Set<string>();
+  private readonly outdated = new Set<string>();
 
   constructor(
     private readonly store: KeyValueStore,
@@ -50,21 +53,36 @@ export class PersistedCache {
         }));
   }
 
+  /** On a full disk the older entry stays, and is outdated until a write succeeds. */
   write(key: string, pages: CachedPage<unknown>[]) {
     const order = this.keys();
-    order.delete(key);
-    if (tryToStore(this.store, key, pages.slice(0, MAX_PAGES))) {
-      order.add(key);
-      this.writtenThisRun.add(key);
-    } else if (!tryToStore(this.store, key, undefined)) {
-      // The older entry must go, or it could bring back a row that has since been decided.
-      this.store.clear();
+    if (!tryToStore(this.store, key, pages.slice(0, MAX_PAGES))) {
+      if (order.has(key)) {
+        this.outdated.add(key);
+      }
+      return;
     }
+    order.delete(key);
+    order.add(key);
+    this.writtenThisRun.add(key);
+    this.outdated.delete(key);
     for (const oldest of [...order].slice(0, -MAX_ENTRIES)) {
       order.delete(oldest);
       tryToStore(this.store, oldest, undefined);
     }
     tryToStore(this.store, INDEX, [...order]);
+  }
+
+  /** Whether a restart would bring back an older entry than the one in memory. */
+  isOutdated(key: string) {
+    return this.outdated.has(key);
+  }
+
+  /** Makes room for unsent work. What is in memory stays on show. */
+  clear() {
+    this.store.clear();
+    this.order = new Set();
+    this.outdated.clear();
   }
 
   keys() {

@@ -1,7 +1,7 @@
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query';
 import type {ErpClient} from '../network/ErpClient';
 import {failureOf, type Failure} from '../network/failure';
-import type {Services} from '../session/workspace';
+import type {Sequence} from '../session/Sequence';
 import {erpClock} from '../time/erpClock';
 
 const KEEP_UNUSED_SECONDS = 300;
@@ -46,7 +46,10 @@ export const cacheApi = createApi({
         getNextPageParam: last => last.nextCursor,
       },
       async queryFn({queryArg: {name, arg}, pageParam}, {extra}) {
-        const {client, sequence} = extra as Services;
+        const {client, sequence} = extra as {
+          client: ErpClient;
+          sequence: Sequence;
+        };
         const askedAt = sequence.next();
         try {
           const value = await loaders.get(name)?.(
@@ -83,7 +86,10 @@ export interface CacheEntry<Value> {
   error?: Failure;
 }
 
-export const selectCacheEntry = <Value>(
-  state: {cache: ReturnType<typeof cacheApi.reducer>},
-  cacheKey: string,
-) => state.cache.queries[cacheKey] as CacheEntry<Value> | undefined;
+type CacheState = {cache: ReturnType<typeof cacheApi.reducer>};
+
+export const selectHasFailures = ({cache}: CacheState) =>
+  Object.values(cache.queries).some(entry => entry?.error);
+
+export const selectCacheEntry = <Value>(state: CacheState, cacheKey: string) =>
+  state.cache.queries[cacheKey] as CacheEntry<Value> | undefined;

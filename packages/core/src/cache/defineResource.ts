@@ -1,10 +1,10 @@
+import type {Feature} from '@companion/contract';
 import {createSelector} from '@reduxjs/toolkit';
 import type * as z from 'zod';
-import {remainingRetryAfter} from '../network/backoff';
 import type {ErpClient} from '../network/ErpClient';
 import type {Failure} from '../network/failure';
-import {perSession} from '../session/perSession';
-import type {AppThunk, RootState} from '../session/workspace';
+import {selectIsOffered} from '../session/profileSlice';
+import type {AppThunk, RootState} from '../session/store';
 import {erpClock} from '../time/erpClock';
 import {
   cacheKeyOf,
@@ -14,19 +14,26 @@ import {
   type CacheEntry,
   type CachedPage,
 } from './cacheApi';
+import {
+  askedAtOf,
+  changeCheck,
+  isExpired,
+  isRefreshPutOff,
+  scrolledFarKeys,
+} from './freshness';
 import {memoryOnlyResources, storedPagesSchema} from './PersistedCache';
 import {shallowEqualResult} from './shallowEqualResult';
-import {selectStaleSince, type Topic} from './staleness';
+import {selectConfirmedAt, selectStaleSince, type Topic} from './staleness';
 
 const DEFAULT_MAX_AGE_MS = 60_000;
 // A fetch can join one that was asked for too early, or be overtaken by a patch.
 const MAX_FETCHES = 3;
-// Pages are fetched one after another, so a longer list waits until its reader is back near the top.
-const MAX_PAGES_REFETCHED = 3;
 
 interface Definition<Arg, Value> {
   name: string;
   topic: Topic;
+  /** It is fetched only while the server offers one of these. */
+  features?: readonly Feature[];
   /** Checks what comes back from storage. */
   schema: z.ZodType<Value>;
   /** A reply with a `nextCursor` is one page of a list. */
@@ -46,12 +53,11 @@ interface RefetchOptions {
 
 const {page: endpoint} = cacheApi.endpoints;
 
-const scrolledFar = perSession(() => new Set<string>());
-
 /** Something that the ERP has and the phone caches. `Arg` must be plain JSON. */
 export function defineResource<Value extends object, Arg = void>({
   name,
   topic,
+  features,
   schema,
   load,
   maxAgeMs = DEFAULT_MAX_AGE_MS,
@@ -65,6 +71,8 @@ export function defineResource<Value extends object, Arg = void>({
   const keyOf = (arg: Arg) => cacheKeyOf({name, arg});
   const selectPages = (state: RootState, arg: Arg) =>
     selectCacheEntry<Value>(state, keyOf(arg))?.data?.pages;
+
+  const selectOffered = (state: RootState) => selectIsOffered(state, features);
 
   // A reply that is still on its way is dropped, so it cannot undo this.
   const upsert =
@@ -124,17 +132,69 @@ export function defineResource<Value extends object, Arg = void>({
   /** Keeps it in memory until the returned function is called. */
   const subscribe =
     (arg: Arg, peeked?: CachedPage<Value>[]): AppThunk<() => void> =>
-    dispatch => {
+    (dispatch, getState) => {
       dispatch(restore(arg, peeked));
-      return dispatch(endpoint.initiate({name, arg})).unsubscribe;
+      // Subscribing to an entry with no data would fetch it.
+      return selectOffered(getState()) || selectPages(getState(), arg)
+        ? dispatch(endpoint.initiate({name, arg})).unsubscribe
+        : () => {};
     };
 
   /** A refresh shrinks a list to its first page, but not until the returned function is called. */
   const keepPages =
     (arg: Arg): AppThunk<() => void> =>
     dispatch => {
-      const keys = dispatch(scrolledFar).add(keyOf(arg));
+      const keys = dispatch(scrolledFarKeys).add(keyOf(arg));
       return () => keys.delete(keyOf(arg));
+    };
+
+  /** The earliest `askedAt` that a copy may have and still be fresh. */
+  const freshFrom =
+    (arg: Arg, canExpire: boolean): AppThunk<number> =>
+    (_, getState, {sequence}) => {
+      const pages = selectPages(getState(), arg);
+      const hasExpired =
+        canExpire &&
+        isExpired(pages?.[0], {
+          now: erpClock.now(),
+          confirmedAt: selectConfirmedAt(getState(), topic),
+          maxAgeMs,
+        });
+      return Math.max(
+        sequence.start,
+        selectStaleSince(getState(), topic),
+        hasExpired ? askedAtOf(pages) + 1 : 0,
+      );
+    };
+
+  /** Fetches until the copy is one that was asked for at the stamp or after it. */
+  const fetchFrom =
+    (
+      arg: Arg,
+      stamp: number,
+      refetchCachedPages: boolean,
+    ): AppThunk<Promise<Failure | undefined>> =>
+    async (dispatch, getState, {lifetime}) => {
+      const isDue = () =>
+        selectOffered(getState()) &&
+        askedAtOf(selectPages(getState(), arg)) < stamp;
+      for (let fetches = 0; fetches < MAX_FETCHES && isDue(); fetches++) {
+        const hasFailed =
+          lifetime.aborted ||
+          (
+            await dispatch(
+              endpoint.initiate(
+                {name, arg},
+                {subscribe: false, forceRefetch: true, refetchCachedPages},
+              ),
+            )
+          ).isError;
+        if (hasFailed) {
+          const {error} = selectCacheEntry(getState(), keyOf(arg)) ?? {};
+          return error ?? {kind: 'cancelled'};
+        }
+      }
+      return undefined;
     };
 
   /** Fetches it if it is missing, stale or old. Resolves to the failure, if there is one. */
@@ -143,54 +203,23 @@ export function defineResource<Value extends object, Arg = void>({
       arg: Arg,
       {byUser, force = byUser}: RefetchOptions = {},
     ): AppThunk<Promise<Failure | undefined>> =>
-    async (dispatch, getState, {sequence, lifetime}) => {
-      if (lifetime.aborted) {
-        return {kind: 'cancelled'};
-      }
+    async (dispatch, getState, {sequence}) => {
       dispatch(restore(arg));
-      const {data, error} = selectCacheEntry(getState(), keyOf(arg)) ?? {};
-      const allPages = dispatch(scrolledFar).has(keyOf(arg));
-      const isTooLong =
-        allPages && (data?.pages.length ?? 0) > MAX_PAGES_REFETCHED;
-      // A failure is on show, so its retries go ahead.
-      if (!byUser && (error ? remainingRetryAfter(error) : isTooLong)) {
-        return error;
+      const isStale =
+        askedAtOf(selectPages(getState(), arg)) <
+        dispatch(freshFrom(arg, false));
+      if (!force && !isStale) {
+        await dispatch(changeCheck).latest;
       }
-      const first = () => selectPages(getState(), arg)?.[0];
-      const {askedAt = 0, fetchedAt = Infinity} = first() ?? {};
-      const isOld = !allPages && erpClock.now() - fetchedAt >= maxAgeMs;
-      const wanted = force
+      const entry = selectCacheEntry(getState(), keyOf(arg));
+      const isScrolledFar = dispatch(scrolledFarKeys).has(keyOf(arg));
+      if (!byUser && entry && isRefreshPutOff(entry, isScrolledFar)) {
+        return entry.error;
+      }
+      const stamp = force
         ? sequence.next()
-        : Math.max(
-            sequence.start,
-            selectStaleSince(getState(), topic),
-            isOld ? askedAt + 1 : 0,
-          );
-
-      for (
-        let fetches = 0;
-        fetches < MAX_FETCHES && (first()?.askedAt ?? 0) < wanted;
-        fetches++
-      ) {
-        const {isError} = await dispatch(
-          endpoint.initiate(
-            {name, arg},
-            {
-              subscribe: false,
-              forceRefetch: true,
-              refetchCachedPages: allPages,
-            },
-          ),
-        );
-        if (isError) {
-          return (
-            selectCacheEntry(getState(), keyOf(arg))?.error ?? {
-              kind: 'cancelled',
-            }
-          );
-        }
-      }
-      return undefined;
+        : dispatch(freshFrom(arg, !isScrolledFar));
+      return dispatch(fetchFrom(arg, stamp, isScrolledFar));
     };
 
   const loadMore =
@@ -200,7 +229,10 @@ export function defineResource<Value extends object, Arg = void>({
       if (entry?.status === 'pending' && !entry.direction) {
         await dispatch(cacheApi.util.getRunningQueryThunk('page', {name, arg}));
       }
-      if (selectPages(getState(), arg)?.at(-1)?.nextCursor) {
+      if (
+        selectOffered(getState()) &&
+        selectPages(getState(), arg)?.at(-1)?.nextCursor
+      ) {
         await dispatch(
           endpoint.initiate(
             {name, arg},
@@ -243,6 +275,12 @@ export function defineResource<Value extends object, Arg = void>({
       }
     };
 
+  /** Whether a full disk has left an older copy in storage, which a restart would bring back. */
+  const isStoredCopyOutdated =
+    (arg: Arg): AppThunk<boolean> =>
+    (_, __, {persistedCache}) =>
+      persistedCache.isOutdated(keyOf(arg));
+
   /** Every argument that has a cache entry. */
   const cachedArgs =
     (): AppThunk<Arg[]> =>
@@ -274,6 +312,8 @@ export function defineResource<Value extends object, Arg = void>({
     topic,
     keyOf,
     selectPages,
+    selectOffered,
+    isStoredCopyOutdated,
     peek,
     peekValue,
     subscribe,

@@ -4,14 +4,20 @@ import type {Failure} from '../network/failure';
 import {useAppDispatch, useAppSelector} from '../session/hooks';
 import {selectCacheEntry, type CachedPage} from './cacheApi';
 import type {Resource} from './defineResource';
+import {MAX_PAGES_WITHOUT_NEW_ROWS, pagesWithoutNewRows} from './paging';
 import {selectStaleSince} from './staleness';
 
 const RETRY_EVERY_MS = 15_000;
+const ENDLESS_LIST: Failure = {kind: 'malformed'};
 
 export interface ResourceView<Value> {
   /** The cached value, or a list's first page. Undefined until the phone has one. */
   value: Value | undefined;
   pages: CachedPage<Value>[] | undefined;
+  /** False while the server does not offer it. Nothing is fetched then. */
+  isOffered: boolean;
+  /** Rows that were left out because they broke their schema. */
+  unreadable: number;
   /** Why the last refresh failed. Cached data stays on show. */
   failure: Failure | undefined;
   /** Why the next page failed to load. */
@@ -48,6 +54,7 @@ export function useResource<Value extends object, Arg>(
   const failedOnMore = useAppSelector(state =>
     Boolean(error && selectCacheEntry(state, key)?.direction),
   );
+  const isOffered = useAppSelector(resource.selectOffered);
   const staleSince = useAppSelector(state =>
     active ? selectStaleSince(state, resource.topic) : 0,
   );
@@ -67,7 +74,7 @@ export function useResource<Value extends object, Arg>(
       clearTimeout(timer);
       release?.();
     };
-  }, [dispatch, resource, arg, peeked]);
+  }, [dispatch, resource, arg, peeked, isOffered]);
 
   // Listening for focus, rather than rendering on it, keeps a return to a list from redrawing it.
   useEffect(() => {
@@ -99,8 +106,23 @@ export function useResource<Value extends object, Arg>(
     [dispatch, resource, arg],
   );
 
+  const hasMore = Boolean(pages?.at(-1)?.nextCursor);
+  const idlePages = useMemo(
+    () => (pages && hasMore ? pagesWithoutNewRows(pages) : 0),
+    [pages, hasMore],
+  );
+  const isEndless = idlePages >= MAX_PAGES_WITHOUT_NEW_ROWS;
+  // A page that adds no row does not move the end of the list, so no scroll would ask for the next.
+  useEffect(() => {
+    const timer =
+      active && idlePages > 0 && !isEndless ? setTimeout(loadMore) : undefined;
+    return () => clearTimeout(timer);
+  }, [active, pages, idlePages, isEndless, loadMore]);
+  const endlessFailure = isEndless ? ENDLESS_LIST : undefined;
+  const moreFailure = failedOnMore ? error : endlessFailure;
+
   // Nothing tells the app when a captive portal lets it through, or a server recovers.
-  const failure = failedOnMore ? undefined : error;
+  const failure = failedOnMore || !isOffered ? undefined : error;
   const shouldRetry =
     active && failure !== undefined && failure.kind !== 'refused';
   useEffect(() => {
@@ -119,12 +141,14 @@ export function useResource<Value extends object, Arg>(
     () => ({
       value: pages?.[0]?.value,
       pages,
+      isOffered,
+      unreadable: pages?.reduce((sum, page) => sum + page.unreadable, 0) ?? 0,
       failure,
-      moreFailure: failedOnMore ? error : undefined,
+      moreFailure,
       refresh,
       loadMore,
       setScrolledFar,
     }),
-    [pages, failure, failedOnMore, error, refresh, loadMore],
+    [pages, isOffered, failure, moreFailure, refresh, loadMore],
   );
 }

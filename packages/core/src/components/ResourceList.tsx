@@ -13,6 +13,7 @@ import type {ResourceView} from '../cache/useResource';
 import {t} from '../i18n';
 import {describeFailure} from '../network/describeFailure';
 import {useIsConnected} from '../network/useIsConnected';
+import {UnreadableNotice} from './ResourceNotice';
 import {StaleDataNotice} from './StaleDataNotice';
 import {LoadingOrError} from './LoadingOrError';
 
@@ -46,10 +47,11 @@ export function ResourceList<Row>({
   const isOnline = useIsConnected();
   const isShort = useShortWindow();
   const first = pages?.[0];
-  const unreadable =
-    pages?.reduce((sum, page) => sum + page.unreadable, 0) ?? 0;
-  const hasMore = Boolean(pages?.at(-1)?.nextCursor);
-  const loading = !first && !rowsAreComplete && <LoadingOrError {...view} />;
+  const {isOffered, unreadable} = view;
+  const hasMore = isOffered && Boolean(pages?.at(-1)?.nextCursor);
+  const loading = !first && isOffered && !rowsAreComplete && (
+    <LoadingOrError {...view} />
+  );
   const staleNotice = first && (failure || !isOnline) && (
     <StaleDataNotice
       fetchedAt={first.fetchedAt}
@@ -78,12 +80,7 @@ export function ResourceList<Row>({
             <View style={styles.inset}>
               {scrollsAway}
               {notices}
-              {unreadable > 0 && (
-                <Notice
-                  tone="waiting"
-                  message={t('unreadable', {count: unreadable})}
-                />
-              )}
+              <UnreadableNotice count={unreadable} />
             </View>
           ) : undefined
         }

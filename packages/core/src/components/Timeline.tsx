@@ -1,98 +1,39 @@
-import {currentStep, type ApprovalStep, type Status} from '@companion/contract';
-import {
-  IconCircle,
-  radius,
-  space,
-  Text,
-  themedStyles,
-  type IconName,
-  type Tone,
-} from '@companion/ui';
+import type {ApprovalStep, Message, Status} from '@companion/contract';
+import {IconCircle, radius, space, Text, themedStyles} from '@companion/ui';
 import {View} from 'react-native';
-import {t} from '../i18n';
-import {formatTime, formatTimeSince, formatTimestamp} from '../time/format';
 import {useNow} from '../time/useNow';
-import {STATUS_DISPLAY} from './statusDisplay';
-
-export interface TimelineEvent {
-  icon: IconName;
-  tone: Tone;
-  title: string;
-  detail?: string;
-  comment?: string | null;
-}
+import {timelineEvents, type TimelineEvent} from './timelineEvents';
 
 interface TimelineProps {
   steps: ApprovalStep[];
   /** Where the whole document stands. */
   status: Status;
+  messages?: readonly Message[] | null;
+  /** A message that is still on the phone. It follows all that has happened. */
+  queued?: TimelineEvent;
   opening?: TimelineEvent;
   closing?: TimelineEvent;
 }
 
-function eventsOf(steps: ApprovalStep[], status: Status, now: number) {
-  const ordered = [...steps].sort((one, other) => one.order - other.order);
-  const current = currentStep(ordered, status);
-  const next =
-    current &&
-    ordered.find(step => step !== current && step.status === 'waiting');
-
-  return ordered.map((step): TimelineEvent => {
-    const {approverName: name, reachedAt, decidedAt, comment} = step;
-    if (step.status === 'approved' || step.status === 'rejected') {
-      return {
-        ...STATUS_DISPLAY[step.status],
-        title: t(`timeline.${step.status}`, {name}),
-        detail: decidedAt ? formatTimestamp(decidedAt) : undefined,
-        comment,
-      };
-    }
-    if (step === current) {
-      const detail = reachedAt
-        ? t('timeline.waited', {
-            time: formatTime(reachedAt, now),
-            duration: formatTimeSince(reachedAt, now),
-          })
-        : undefined;
-      return {
-        ...STATUS_DISPLAY.pending,
-        title: t('timeline.current', {name}),
-        detail,
-      };
-    }
-    const idle = {
-      icon: 'person',
-      tone: 'neutral',
-      title: name,
-      comment,
-    } as const;
-    if (step.status === 'waiting' && current) {
-      return {
-        ...idle,
-        detail: t(step === next ? 'timeline.next' : 'timeline.later'),
-      };
-    }
-    const endedEarlier =
-      status === 'withdrawn' ||
-      ordered.some(
-        other => other.order < step.order && other.status === 'rejected',
-      );
-    if (step.status === 'skipped' && !endedEarlier) {
-      return {...idle, detail: t('timeline.skipped')};
-    }
-    return {
-      ...idle,
-      detail: t(reachedAt ? 'timeline.undecided' : 'timeline.notReached'),
-    };
-  });
-}
-
-/** Who decided what and when, whose turn it is, and who comes after. */
-export function Timeline({steps, status, opening, closing}: TimelineProps) {
+/** Who decided or said what and when, whose turn it is, and who comes after. */
+export function Timeline({
+  steps,
+  status,
+  messages,
+  queued,
+  opening,
+  closing,
+}: TimelineProps) {
   const styles = useStyles();
+  const trail = {
+    steps,
+    status,
+    messages: messages ?? [],
+    queued: queued ? [queued] : [],
+  };
   const events = [
     opening ?? [],
-    eventsOf(steps, status, useNow()),
+    timelineEvents(trail, useNow()),
     closing ?? [],
   ].flat();
   return (

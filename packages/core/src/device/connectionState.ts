@@ -1,21 +1,17 @@
+import {createListeners} from '../utils/listeners';
 import type {Connection, Connectivity} from './types';
 
 export function createConnectionState(initial: Connection) {
   let current = initial;
-  const listeners = new Set<() => void>();
+  const listeners = createListeners();
   const connectivity: Connectivity = {
     current: () => current,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribe: listeners.subscribe,
   };
   const update = (next: Connection) => {
     if (next.online !== current.online || next.metered !== current.metered) {
       current = next;
-      [...listeners].forEach(listener => listener());
+      listeners.emit();
     }
   };
   return {connectivity, update};

@@ -3,18 +3,21 @@ import {
   createBottomTabNavigator,
   type BottomTabBarProps,
 } from '@react-navigation/bottom-tabs';
-import {memo, useState, type ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
 import type {ModuleTab} from '../app/AppModule';
+import {useOfferedModules} from '../app/useOfferedModules';
 import {t} from '../i18n';
-import {useAppDispatch, useAppSelector, useSession} from '../session/hooks';
+import {useAppSelector} from '../session/hooks';
 import {appNavigation, type TabRoutes} from './routes';
 import {ScreenFrame} from './ScreenFrame';
+import {useInitialTab} from './useInitialTab';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 const SCREEN_OPTIONS = {headerShown: false};
 
-const useTabs = () => useSession().modules.flatMap(({tab}) => tab ?? []);
+const useTabs = () => useOfferedModules().flatMap(({tab}) => tab ?? []);
 
 const HomeTab = memo(
   ({
@@ -38,39 +41,42 @@ const HomeTab = memo(
   },
 );
 
-function HomeTabBar({index}: {index: number}) {
+function HomeTabBar({selected}: {selected?: string}) {
   return (
     <TabBar>
-      {useTabs().map((tab, position) => (
-        <HomeTab key={tab.name} tab={tab} selected={position === index} />
+      {useTabs().map(tab => (
+        <HomeTab key={tab.name} tab={tab} selected={tab.name === selected} />
       ))}
     </TabBar>
   );
 }
 
 const tabBar = ({state}: BottomTabBarProps) => (
-  <HomeTabBar index={state.index} />
+  <HomeTabBar selected={state.routes[state.index]?.name} />
 );
 const screenLayout = ({children}: {children: ReactElement}) => (
   <ScreenFrame>{children}</ScreenFrame>
 );
 
 export function HomeTabs() {
-  const dispatch = useAppDispatch();
   const tabs = useTabs();
-  const [first] = useState(() =>
-    tabs.find(({isInitialTab}) => isInitialTab && dispatch(isInitialTab())),
-  );
+  const initial = useInitialTab(tabs);
   return (
-    <Tabs.Navigator
-      initialRouteName={first?.name}
-      backBehavior="initialRoute"
-      screenOptions={SCREEN_OPTIONS}
-      tabBar={tabBar}
-      screenLayout={screenLayout}>
-      {tabs.map(({name, component}) => (
-        <Tabs.Screen key={name} name={name} component={component} />
-      ))}
-    </Tabs.Navigator>
+    <View
+      style={styles.fill}
+      onStartShouldSetResponderCapture={initial.onTouch}>
+      <Tabs.Navigator
+        initialRouteName={initial.name}
+        backBehavior="initialRoute"
+        screenOptions={SCREEN_OPTIONS}
+        tabBar={tabBar}
+        screenLayout={screenLayout}>
+        {tabs.map(({name, component}) => (
+          <Tabs.Screen key={name} name={name} component={component} />
+        ))}
+      </Tabs.Navigator>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({fill: {flex: 1}});

@@ -19,6 +19,9 @@ export type Routes = {
   RequestForm: {kind: RequestKind; localId: string};
 };
 
+/** The screens that an alert can open. */
+export type DetailRoute = 'ApprovalDetail' | 'RequestDetail';
+
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<
   Routes,
   Name

@@ -1,7 +1,9 @@
+import type {Feature} from '@companion/contract';
 import {createContext, useContext, useSyncExternalStore} from 'react';
 import {useDispatch, useSelector} from 'react-redux';
+import {selectHasFeature} from './profileSlice';
 import type {Session} from './Session';
-import type {AppDispatch, RootState, Services} from './workspace';
+import type {AppDispatch, RootState, Services} from './store';
 
 export const SessionContext = createContext<Session | undefined>(undefined);
 
@@ -20,6 +22,10 @@ export function useSessionState() {
 
 export const useAppDispatch = useDispatch.withTypes<AppDispatch>();
 export const useAppSelector = useSelector.withTypes<RootState>();
+
+/** Whether the server offers any one of these now. */
+export const useFeature = (...features: Feature[]) =>
+  useAppSelector(state => selectHasFeature(state, ...features));
 
 export const useServices = (): Services =>
   useAppDispatch()((_dispatch, _getState, services) => services);

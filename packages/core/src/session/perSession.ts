@@ -1,4 +1,4 @@
-import type {AppDispatch, AppThunk, RootState, Services} from './workspace';
+import type {AppDispatch, AppThunk, RootState, Services} from './store';
 
 /** A thunk that returns one object for each sign-in, for timers and transfers that cannot sit in the store. */
 export function perSession<Value>(

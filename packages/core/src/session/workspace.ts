@@ -1,74 +1,56 @@
-import type {Employee} from '@companion/contract';
-import {
-  combineSlices,
-  configureStore,
-  type ThunkAction,
-  type ThunkDispatch,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import {routes, type Employee} from '@companion/contract';
+import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {AppState} from 'react-native';
+import {shallowEqual} from 'react-redux';
 import type {AppModule} from '../app/AppModule';
-import {cacheApi} from '../cache/cacheApi';
+import {cacheApi, selectHasFailures} from '../cache/cacheApi';
+import {changeCheck} from '../cache/freshness';
 import {PersistedCache, persistCacheMiddleware} from '../cache/PersistedCache';
-import {markStale, stalenessSlice} from '../cache/staleness';
+import {
+  applyChangeTags,
+  markStale,
+  seedChangeTags,
+  stalenessSlice,
+  untaggedTopics,
+} from '../cache/staleness';
 import {connectivity} from '../device/connectivity';
-import type {ErpClient} from '../network/ErpClient';
-import type {Stores} from '../storage/ownerStorage';
+import {erpClock} from '../time/erpClock';
+import {createListeners} from '../utils/listeners';
+import {createProfileSlice, selectEmployee} from './profileSlice';
 import {Sequence} from './Sequence';
+import type {AppDispatch, RootState, Services} from './store';
 
-/** Each module adds its own slices to this, by declaration merging. */
-export interface RootState {
-  cache: ReturnType<typeof cacheApi.reducer>;
-  staleness: ReturnType<typeof stalenessSlice.reducer>;
-}
+export type {AppDispatch, AppThunk, RootState, Services} from './store';
 
-/** What a thunk can reach. All of it belongs to one employee at one company. */
-export interface Services {
-  /** Names this employee at this company, and is the folder of their files. */
-  owner: string;
-  companyName: string;
-  employee: Employee;
-  client: ErpClient;
-  stores: Stores;
-  persistedCache: PersistedCache;
-  sequence: Sequence;
-  /** Aborts when the session ends. */
-  lifetime: AbortSignal;
-  /** True while the ERP refuses this account, or all mobile access. */
-  isBlocked(): boolean;
-  /** Calls the listener on foreground, on reconnect, and when a block lifts. */
-  onWake(listener: () => void): void;
-  /** Calls the listener whenever the selected value changes, until the session ends. */
-  watch<Value>(
-    select: (state: RootState) => Value,
-    listener: (value: Value, before: Value) => void,
-  ): void;
-  /** Deletes what can be fetched again. */
-  freeDiskSpace(): Promise<void>;
-}
-
-export type AppThunk<Result = void> = ThunkAction<
-  Result,
-  RootState,
+type WorkspaceInputs = Omit<
   Services,
-  UnknownAction
->;
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-
-type ServiceInputs = Omit<
-  Services,
-  'persistedCache' | 'sequence' | 'onWake' | 'watch' | 'freeDiskSpace'
->;
+  | 'persistedCache'
+  | 'sequence'
+  | 'onWake'
+  | 'watch'
+  | 'prefetch'
+  | 'freeDiskSpace'
+> & {
+  /** Called with each profile that the ERP sends. */
+  onProfile?(employee: Employee): void;
+};
 
 /** A store of its own for each sign-in, so that nothing late can reach the next person's. */
-export function createWorkspace(given: ServiceInputs, modules: AppModule[]) {
-  const wakeListeners: (() => void)[] = [];
+export function createWorkspace(
+  {onProfile, ...given}: WorkspaceInputs,
+  modules: AppModule[],
+) {
+  const wakeListeners = createListeners();
   const sequence = new Sequence();
+  const profileSlice = createProfileSlice(given.employee);
   const services: Services = {
     ...given,
+    get employee() {
+      return selectEmployee(getState());
+    },
     sequence,
     persistedCache: new PersistedCache(given.stores.copies, sequence),
-    onWake: listener => wakeListeners.push(listener),
+    onWake: wakeListeners.subscribe,
     watch(select, listener) {
       let value = select(getState());
       store.subscribe(() => {
@@ -79,6 +61,13 @@ export function createWorkspace(given: ServiceInputs, modules: AppModule[]) {
         }
       });
     },
+    prefetch: (screen, id) =>
+      Promise.allSettled(
+        modules.map(({prefetch}) => {
+          const fetchDetail = prefetch?.[screen];
+          return fetchDetail && dispatch(fetchDetail(id));
+        }),
+      ),
     async freeDiskSpace() {
       await Promise.all(
         modules.map(
@@ -92,6 +81,7 @@ export function createWorkspace(given: ServiceInputs, modules: AppModule[]) {
     reducer: combineSlices(
       cacheApi,
       stalenessSlice,
+      profileSlice,
       ...modules.flatMap(({slices = []}) => slices),
     ),
     // The development checks walk every cached row on every action.
@@ -109,14 +99,52 @@ export function createWorkspace(given: ServiceInputs, modules: AppModule[]) {
   });
   const dispatch = store.dispatch as unknown as AppDispatch;
   const getState = store.getState as unknown as () => RootState;
+  dispatch(seedChangeTags(given.employee.changeTags));
 
+  let profileAskedAt = 0;
+
+  /** Learns what the server offers now, and what has changed. */
+  async function refreshProfile() {
+    const askedAt = sequence.next();
+    const time = erpClock.now();
+    const employee = await given.client.call(routes.getProfile, {});
+    if (askedAt < profileAskedAt || given.lifetime.aborted) {
+      return;
+    }
+    profileAskedAt = askedAt;
+    const {features} = services.employee;
+    dispatch(profileSlice.actions.received(employee));
+    dispatch(applyChangeTags(employee.changeTags, time));
+    if (!shallowEqual(features ?? null, employee.features ?? null)) {
+      dispatch(markStale('all'));
+    }
+    onProfile?.(employee);
+  }
+
+  /** For when anything may have been missed: after a reconnect, or a block. */
   function wake() {
     dispatch(markStale('all'));
-    wakeListeners.forEach(listener => listener());
+    refreshProfile().catch(() => {});
+    wakeListeners.emit();
   }
+
+  /** One call says which topics changed. A topic with no tag is taken to have. */
+  function onForeground() {
+    const {changeTags} = services.employee;
+    if (!changeTags || selectHasFailures(getState())) {
+      wake();
+      return;
+    }
+    dispatch(markStale(...untaggedTopics(changeTags)));
+    dispatch(changeCheck).latest = refreshProfile().catch(() =>
+      dispatch(markStale('all')),
+    );
+    wakeListeners.emit();
+  }
+
   const foreground = AppState.addEventListener(
     'change',
-    status => status === 'active' && wake(),
+    status => status === 'active' && onForeground(),
   );
   const stopWatchingConnection = connectivity.subscribe(
     () => connectivity.current().online && wake(),
@@ -128,7 +156,7 @@ export function createWorkspace(given: ServiceInputs, modules: AppModule[]) {
     dispatch(cacheApi.util.resetApiState());
   });
 
-  return {services, store, dispatch, getState, wake};
+  return {services, store, dispatch, getState, wake, refreshProfile};
 }
 
 export type Workspace = ReturnType<typeof createWorkspace>;

@@ -1,11 +1,11 @@
-import {alertSchema, type Alert} from '@companion/contract';
+import {alertSchema, lenient, type Alert} from '@companion/contract';
 import {notifier} from '@companion/core';
 import {t} from '../i18n';
 import type {AlertTarget} from './PushChannel';
 
 export const SUMMARY_ID = 'summary';
 
-const targetSchema = alertSchema.pick({kind: true, refId: true});
+const targetSchema = lenient(alertSchema.pick({kind: true, refId: true}));
 
 /** In the app's own words: the ERP's may hold a name or an amount, which iOS would show on the lock screen. */
 export const showAlert = (owner: string, {id, kind, refId}: Alert) =>

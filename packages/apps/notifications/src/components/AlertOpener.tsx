@@ -4,7 +4,7 @@ import {AppState} from 'react-native';
 import {askPermission, delivery} from '../state/delivery';
 import {openAlert} from '../state/openAlert';
 import {markRead} from '../state/records';
-import {visibleTarget} from '../state/targets';
+import {visibleSubject} from '../state/targets';
 
 /** Does what needs a screen: asks for permission, opens tapped alerts, and notices what has been seen. */
 export function AlertOpener() {
@@ -22,9 +22,9 @@ export function AlertOpener() {
 
   useEffect(() => {
     const notice = () => {
-      const target = visibleTarget();
-      if (target) {
-        dispatch(markRead(target));
+      const subject = visibleSubject();
+      if (subject) {
+        dispatch(markRead(subject));
       }
     };
     const stopListening = appNavigation.addListener('state', notice);

@@ -1,13 +1,51 @@
-/** For each kind of alert: the screens of its target, of which it opens the first, what it makes stale, and how it looks. */
-export const KINDS = {
+import type {Alert, Feature} from '@companion/contract';
+import type {DetailRoute, Topic} from '@companion/core';
+import type {IconName} from '@companion/ui';
+
+interface KindTraits {
+  /** What it opens. */
+  screen?: DetailRoute;
+  /** What it makes stale. */
+  topics: Topic[];
+  icon: IconName;
+  /** It can arrive while the server offers one feature from each of these lists. */
+  needs: Feature[][];
+}
+
+const APPROVALS: Feature[] = ['approvals'];
+const REQUESTS: Feature[] = ['leave', 'returnToWork', 'eform', 'expense'];
+const MESSAGES: Feature[] = ['messages'];
+
+export const KINDS: Record<Alert['kind'], KindTraits> = {
   approvalRouted: {
-    screens: ['ApprovalDetail', 'PdfViewer'],
+    screen: 'ApprovalDetail',
     topics: ['pendingApprovals'],
     icon: 'inbox',
+    needs: [APPROVALS],
   },
   requestDecided: {
-    screens: ['RequestDetail'],
+    screen: 'RequestDetail',
     topics: ['requests', 'leave'],
     icon: 'send',
+    needs: [REQUESTS],
   },
-} as const;
+  questionAsked: {
+    screen: 'RequestDetail',
+    topics: ['requests'],
+    icon: 'comment',
+    needs: [MESSAGES, REQUESTS],
+  },
+  questionAnswered: {
+    screen: 'ApprovalDetail',
+    topics: ['pendingApprovals'],
+    icon: 'comment',
+    needs: [MESSAGES, APPROVALS],
+  },
+  reminder: {
+    screen: 'ApprovalDetail',
+    topics: ['pendingApprovals'],
+    icon: 'bell',
+    needs: [MESSAGES, APPROVALS],
+  },
+  unknown: {topics: [], icon: 'info', needs: []},
+};

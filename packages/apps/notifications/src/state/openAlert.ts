@@ -1,25 +1,26 @@
-import {appNavigation, type AppThunk} from '@companion/core';
+import {appNavigation, selectHasFeature, type AppThunk} from '@companion/core';
 import {StackActions} from '@react-navigation/native';
 import type {AlertTarget} from '../api/PushChannel';
-import {KINDS} from './kinds';
 import {markRead} from './records';
-import {isAbout, targetOnScreen} from './targets';
+import {isAbout, subjectOf, subjectOnScreen} from './targets';
 
-/** Opens what an alert is about, or with no target the list of alerts. */
+/** Opens what an alert is about, or else the list of alerts. */
 export const openAlert =
   (target?: AlertTarget): AppThunk =>
-  dispatch => {
-    if (!target) {
+  (dispatch, getState) => {
+    const subject = target && subjectOf(target);
+    if (!subject?.screen) {
+      const hasList = selectHasFeature(getState(), 'alerts');
       appNavigation.dispatch(
-        StackActions.popTo('Home', {screen: 'Notifications'}),
+        StackActions.popTo('Home', hasList ? {screen: 'Notifications'} : {}),
       );
-      return;
-    }
-    if (!isAbout(target, targetOnScreen())) {
+    } else if (target && !isAbout(target, subjectOnScreen())) {
       // `navigate` would swap the document under a detail that is already open.
       appNavigation.dispatch(
-        StackActions.push(KINDS[target.kind].screens[0], {id: target.refId}),
+        StackActions.push(subject.screen, {id: subject.id}),
       );
     }
-    dispatch(markRead(target));
+    if (subject) {
+      dispatch(markRead(subject));
+    }
   };

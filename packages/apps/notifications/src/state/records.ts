@@ -1,4 +1,8 @@
-import {MAX_COMMENT_LENGTH, MAX_TITLE_LENGTH} from '@companion/contract';
+import {
+  lenient,
+  MAX_COMMENT_LENGTH,
+  MAX_TITLE_LENGTH,
+} from '@companion/contract';
 import {
   erpClock,
   markStale,
@@ -11,7 +15,7 @@ import {
 } from '@companion/core';
 import {showToast} from '@companion/ui';
 import * as z from 'zod';
-import type {AlertTarget, PushMessage} from '../api/PushChannel';
+import type {PushMessage} from '../api/PushChannel';
 import {showAlert, showSummary, SUMMARY_ID} from '../api/systemNotifications';
 import {
   changed,
@@ -20,7 +24,7 @@ import {
   type AlertRecord,
 } from './alertsSlice';
 import {KINDS} from './kinds';
-import {isAbout, visibleTarget} from './targets';
+import {isAbout, subjectOf, visibleSubject, type Subject} from './targets';
 
 const RECORDS = 'alerts/records';
 const MAX_RECORDS = 100;
@@ -54,7 +58,11 @@ const newestFirst = (one: AlertRecord, other: AlertRecord) =>
 export const loadRecords =
   (): AppThunk =>
   (dispatch, _, {stores}) => {
-    const records = readStored(stores.notes, RECORDS, z.array(recordSchema));
+    const records = readStored(
+      stores.notes,
+      RECORDS,
+      z.array(lenient(recordSchema)),
+    );
     dispatch(changed({records: records ?? []}));
   };
 
@@ -85,7 +93,7 @@ export const receive =
     if (news.length > 0) {
       dispatch(markStale(...news.flatMap(({kind}) => KINDS[kind].topics)));
     }
-    const seen = visibleTarget();
+    const seen = visibleSubject();
     const inSight = news.filter(alert => isAbout(alert, seen)).at(-1);
     if (inSight) {
       // The screen may fail to refresh, so the alert is read only because this says it.
@@ -94,10 +102,11 @@ export const receive =
         icon: KINDS[inSight.kind].icon,
         message: inSight.title,
       });
-      dispatch(markRead(inSight));
+      dispatch(markRead(subjectOf(inSight)));
     }
     const wanted = news.filter(
-      alert => !muted.includes(alert.kind) && !isAbout(alert, seen),
+      alert =>
+        !muted.some(kind => kind === alert.kind) && !isAbout(alert, seen),
     );
     await Promise.allSettled(
       wanted.length > MAX_NOTIFICATIONS
@@ -108,11 +117,11 @@ export const receive =
 
 /** The alerts about one thing, or all of them. Their notifications go too. */
 export const markRead =
-  (target?: AlertTarget): AppThunk =>
+  (subject?: Subject): AppThunk =>
   (dispatch, getState) => {
     const {records} = getState().alerts;
     const ids = records
-      .filter(record => !record.read && (!target || isAbout(record, target)))
+      .filter(record => !record.read && (!subject || isAbout(record, subject)))
       .map(({id}) => id);
     if (ids.length === 0) {
       return;

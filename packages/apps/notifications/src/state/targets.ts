@@ -1,23 +1,37 @@
-import {alertKindSchema} from '@companion/contract';
-import {appNavigation} from '@companion/core';
+import {appNavigation, type DetailRoute} from '@companion/core';
 import {AppState} from 'react-native';
 import type {AlertTarget} from '../api/PushChannel';
 import {KINDS} from './kinds';
 
-export const isAbout = ({kind, refId}: AlertTarget, target?: AlertTarget) =>
-  kind === target?.kind && refId === target.refId;
+/** An approval or a request. Alerts of several kinds can be about one. */
+export interface Subject {
+  screen?: DetailRoute;
+  id: string;
+}
+
+const DETAIL_OF_SCREEN: Partial<Record<string, DetailRoute>> = {
+  ApprovalDetail: 'ApprovalDetail',
+  PdfViewer: 'ApprovalDetail',
+  RequestDetail: 'RequestDetail',
+};
+
+export const subjectOf = ({kind, refId}: AlertTarget): Subject => ({
+  screen: KINDS[kind].screen,
+  id: refId,
+});
+
+export const isAbout = ({kind, refId}: AlertTarget, subject?: Subject) =>
+  refId === subject?.id && KINDS[kind].screen === subject.screen;
 
 /** The approval or request whose screen is on top. */
-export function targetOnScreen(): AlertTarget | undefined {
+export function subjectOnScreen(): Subject | undefined {
   const route = appNavigation.isReady()
     ? appNavigation.getCurrentRoute()
     : undefined;
-  const kind = alertKindSchema.options.find(each =>
-    KINDS[each].screens.some(screen => screen === route?.name),
-  );
-  return kind && {kind, refId: (route?.params as {id: string}).id};
+  const screen = route && DETAIL_OF_SCREEN[route.name];
+  return screen && {screen, id: (route.params as {id: string}).id};
 }
 
 /** The same, unless nobody can be looking at it. */
-export const visibleTarget = () =>
-  AppState.currentState === 'background' ? undefined : targetOnScreen();
+export const visibleSubject = () =>
+  AppState.currentState === 'background' ? undefined : subjectOnScreen();
