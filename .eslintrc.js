@@ -42,12 +42,28 @@ const fetchers = {
   ...ban(ONE_DOOR, 'react-native', 'react-native-svg', '@reduxjs/toolkit'),
   importNames: ['Networking', 'SvgUri', 'SvgFromUri', 'fetchBaseQuery'],
 };
+const touchables = {
+  ...ban(
+    'Use the kit’s Touchable, which ignores a stray second tap.',
+    'react-native',
+  ),
+  importNames: [
+    'Button',
+    'Pressable',
+    'Switch',
+    'TouchableHighlight',
+    'TouchableNativeFeedback',
+    'TouchableOpacity',
+    'TouchableWithoutFeedback',
+  ],
+};
 const everywhere = [
   reachingIn,
   notForPhones,
   nativeLibraries,
   network,
   fetchers,
+  touchables,
 ];
 
 const layer = (files, patterns) => ({
@@ -125,6 +141,11 @@ module.exports = {
           {
             selector: 'ImportExpression, CallExpression[callee.name="require"]',
             message: 'Use a plain import, which the other rules can check.',
+          },
+          {
+            selector:
+              'JSXOpeningElement[name.name=/Text$|View$|^(Row|Column)$/] > JSXAttribute[name.name=/^on(Press|LongPress|TouchEnd|ResponderRelease)$/]',
+            message: touchables.message,
           },
         ],
         'no-restricted-globals': [

@@ -2,6 +2,7 @@ const {test: base, expect} = require('@playwright/test');
 const {startDemoErp} = require('../../test/demoErp');
 const {watchForProblems} = require('./browser');
 const {PREVIEW_DIR} = require('./preview');
+const {spaceTaps} = require('./taps');
 const {chooseAccount, connect, setOffline, signIn} = require('./steps');
 
 const test = base.extend({
@@ -14,6 +15,10 @@ const test = base.extend({
     },
     {scope: 'worker'},
   ],
+  context: async ({context}, use) => {
+    await spaceTaps(context);
+    await use(context);
+  },
   baseURL: ({erp}, use) => use(erp.origin),
   office: [
     async ({erp}, use) => {

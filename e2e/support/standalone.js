@@ -4,6 +4,7 @@ const {launchOptions, PHONE, watchForProblems} = require('./browser');
 const buildPreview = require('./globalSetup');
 const {PREVIEW_DIR} = require('./preview');
 const steps = require('./steps');
+const {spaceTaps} = require('./taps');
 
 /**
  * The demo and a browser, for scripts that are not tests. Run them with tsx.
@@ -28,6 +29,7 @@ async function launchDemo(options) {
         baseURL: erp.origin,
         ...settings,
       });
+      await spaceTaps(context);
       const problems = watchForProblems(context);
       return {page: await context.newPage(), context, problems};
     },

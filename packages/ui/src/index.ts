@@ -35,6 +35,7 @@ export {Tab, TabBar} from './organisms/TabBar';
 export {hideToast, showToast, Toasts} from './organisms/Toasts';
 export {announce} from './platform/announce';
 
+export {TapScope} from './tapGuard';
 export type {IconName} from './theme/icons';
 export {FOOTER_TEXT_SCALE, radius, space, TOUCH_TARGET} from './theme/metrics';
 export type {Tone} from './theme/palettes';

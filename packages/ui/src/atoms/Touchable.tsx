@@ -1,21 +1,32 @@
 import {
+  // eslint-disable-next-line no-restricted-imports -- the one place that may
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {useTapGuard} from '../tapGuard';
 import {TOUCH_TARGET} from '../theme/metrics';
 
-/** What every control is made of: large enough for a thumb, and dimmed while pressed. */
-export function Touchable({
-  style,
-  ...props
-}: Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>}) {
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress(): void;
+  /** What a press does, where that can change under the finger, as from Edit to Submit. */
+  meaning?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** What every control is made of: large enough for a thumb, dimmed while pressed, and deaf to a stray second tap. */
+export function Touchable({style, meaning, onPress, ...props}: TouchableProps) {
+  const {ref, accepts} = useTapGuard(meaning);
   return (
     <Pressable
+      ref={ref}
       role="button"
       {...props}
+      onPress={event => accepts(event) && onPress()}
+      // Without this, VoiceOver presses by faking a touch.
+      onAccessibilityTap={props.disabled ? undefined : () => onPress()}
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
     />
   );

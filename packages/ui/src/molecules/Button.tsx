@@ -61,7 +61,8 @@ export function Button({
       aria-label={fullLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
+      meaning={fullLabel ?? label}
+      onPress={onPress}
       style={[
         styles.button,
         frame,

@@ -10,7 +10,7 @@ export function Fab({label, onPress}: {label: string; onPress(): void}) {
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[
         useStyles().button,
         toastHeight > 0 && {marginBottom: toastHeight + space.l},

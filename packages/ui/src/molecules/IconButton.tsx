@@ -23,7 +23,8 @@ export function IconButton({
     <Touchable
       aria-label={label}
       disabled={disabled}
-      onPress={() => onPress()}
+      meaning={label}
+      onPress={onPress}
       style={[styles.button, disabled && styles.disabled]}>
       <Icon name={icon} tone={tone} size={20} />
     </Touchable>

@@ -17,7 +17,7 @@ interface MenuRowProps {
 /** A line that leads somewhere. */
 export function MenuRow({icon, label, hint, onPress}: MenuRowProps) {
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={onPress} style={styles.row}>
       <IconCircle icon={icon} />
       <Column grow style={styles.words}>
         <Text variant="strong">{label}</Text>

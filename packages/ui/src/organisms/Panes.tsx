@@ -1,6 +1,7 @@
 import {useState, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {hiddenStyle} from '../platform/hiddenStyle';
+import {TapScope} from '../tapGuard';
 
 const MAX_KEPT = 6;
 
@@ -29,7 +30,7 @@ export function Panes<Name extends string>({
             StyleSheet.absoluteFill,
             name !== current && styles.hiddenStyle,
           ]}>
-          {children(name, name === current)}
+          <TapScope>{children(name, name === current)}</TapScope>
         </View>
       ))}
     </View>

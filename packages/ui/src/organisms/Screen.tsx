@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardAwareScrollView} from '../platform/KeyboardAwareScrollView';
+import {TapScope} from '../tapGuard';
 import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/theme';
 import {useKeyboardHidesFooter} from '../shortWindow';
@@ -24,17 +25,20 @@ export function Screen({
     <KeyboardAvoidingView
       behavior="padding"
       style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
-      {children}
-      {footer ? (
-        <View
-          style={[
-            styles.footer,
-            {paddingBottom: Math.max(bottom, space.m)},
-            keyboardHidesFooter && styles.hidden,
-          ]}>
-          {footer}
-        </View>
-      ) : null}
+      <TapScope>
+        {children}
+        {footer ? (
+          <View
+            testID="footer"
+            style={[
+              styles.footer,
+              {paddingBottom: Math.max(bottom, space.m)},
+              keyboardHidesFooter && styles.hidden,
+            ]}>
+            {footer}
+          </View>
+        ) : null}
+      </TapScope>
     </KeyboardAvoidingView>
   );
 }

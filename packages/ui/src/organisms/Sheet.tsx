@@ -11,16 +11,17 @@ import {
   Animated,
   KeyboardAvoidingView,
   Modal,
-  Pressable,
   StyleSheet,
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Row} from '../atoms/Stack';
 import {Text} from '../atoms/Text';
+import {Touchable} from '../atoms/Touchable';
 import {t} from '../i18n';
 import {IconButton} from '../molecules/IconButton';
 import {KeyboardAwareScrollView} from '../platform/KeyboardAwareScrollView';
+import {TapScope} from '../tapGuard';
 import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/theme';
 import {useKeyboardHidesFooter} from '../shortWindow';
@@ -60,6 +61,8 @@ export function Sheet({
   }, [translateY]);
 
   return (
+    // Keep it transparent and without an `animationType`. On iOS a screen that is popped in the same
+    // commit would otherwise collide with the dismissal. For the same reason, never nest two sheets.
     <Modal
       visible={isInFront}
       transparent
@@ -68,53 +71,56 @@ export function Sheet({
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.scrim, {paddingTop: top + space.s}]}>
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          style={[
-            styles.sheet,
-            {
-              paddingBottom: Math.max(bottom, space.l),
-              transform: [{translateY}],
-            },
-          ]}>
-          <View style={styles.grip} />
-          <Row style={styles.bar}>
-            <Text
-              role="heading"
-              variant="title"
-              maxFontSizeMultiplier={1.4}
-              style={styles.title}>
-              {title}
-            </Text>
-            <IconButton
-              icon="close"
-              tone="neutral"
-              label={t('close')}
-              onPress={onClose}
-            />
-          </Row>
-          <KeyboardAwareScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={styles.body}>
-            {children}
-          </KeyboardAwareScrollView>
-          {footer ? (
-            <View style={[styles.footer, keyboardHidesFooter && styles.hidden]}>
-              {footer}
-            </View>
-          ) : null}
-        </Animated.View>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-      </KeyboardAvoidingView>
+      <TapScope>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[styles.scrim, {paddingTop: top + space.s}]}>
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            style={[
+              styles.sheet,
+              {
+                paddingBottom: Math.max(bottom, space.l),
+                transform: [{translateY}],
+              },
+            ]}>
+            <View style={styles.grip} />
+            <Row style={styles.bar}>
+              <Text
+                role="heading"
+                variant="title"
+                maxFontSizeMultiplier={1.4}
+                style={styles.title}>
+                {title}
+              </Text>
+              <IconButton
+                icon="close"
+                tone="neutral"
+                label={t('close')}
+                onPress={onClose}
+              />
+            </Row>
+            <KeyboardAwareScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}>
+              {children}
+            </KeyboardAwareScrollView>
+            {footer ? (
+              <View
+                style={[styles.footer, keyboardHidesFooter && styles.hidden]}>
+                {footer}
+              </View>
+            ) : null}
+          </Animated.View>
+          <Touchable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={StyleSheet.absoluteFill}
+          />
+        </KeyboardAvoidingView>
+      </TapScope>
     </Modal>
   );
 }
