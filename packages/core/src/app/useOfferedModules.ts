@@ -1,15 +1,17 @@
 import {shallowEqual} from 'react-redux';
-import {useAppSelector, useSession} from '../session/hooks';
+import {useAppSelector, useServices, useSession} from '../session/hooks';
 import {selectIsOffered} from '../session/profileSlice';
 
 /** The modules that the server has a use for, and any that still holds unsent work. */
 export function useOfferedModules() {
   const {modules} = useSession();
+  const services = useServices();
   return useAppSelector(
     state =>
       modules.filter(
-        ({features, selectUnsent}) =>
-          selectIsOffered(state, features) || selectUnsent?.(state),
+        ({features, listUnsent}) =>
+          selectIsOffered(state, features) ||
+          listUnsent?.(services).some(({count}) => count > 0),
       ),
     shallowEqual,
   );

@@ -15,7 +15,7 @@ import type {Notifier} from './types';
 const CHANNEL = 'alerts';
 
 const taps = createTapQueue();
-// A tap that starts the app arrives twice: as an event, and as the initial notification.
+// A tap that starts the app can arrive twice: as an event, and as the initial notification.
 const tapped = new Set<string>();
 
 function reportTap({id = '', data = {}}: Notification = {}) {
@@ -31,14 +31,11 @@ async function handleEvent({type, detail}: Event) {
   }
 }
 
-let listensInForeground = false;
+// With iOS's scene life cycle, the tap that starts the app comes only as an event, soon after this import.
+notifee.onForegroundEvent(handleEvent);
 
 // Only once there is a screen: Android has no initial notification without one.
-async function collectTaps() {
-  if (!listensInForeground) {
-    listensInForeground = true;
-    notifee.onForegroundEvent(handleEvent);
-  }
+async function collectInitialTap() {
   const initial = await notifee.getInitialNotification();
   if (initial) {
     reportTap(initial.notification);
@@ -86,7 +83,7 @@ export const notifier: Notifier = {
   // Android has no such number: its launchers count the notifications.
   setBadge: count => notifee.setBadgeCount(count),
   onTap(listener) {
-    collectTaps().catch(() => {});
+    collectInitialTap().catch(() => {});
     return taps.subscribe(listener);
   },
   listenInBackground: () => notifee.onBackgroundEvent(handleEvent),

@@ -1,3 +1,4 @@
+import {createListeners} from '../utils/listeners';
 import type {Notifier, SystemNotification} from './types';
 
 type TapData = SystemNotification['data'];
@@ -5,19 +6,17 @@ type TapData = SystemNotification['data'];
 /** Holds taps until someone listens. */
 export function createTapQueue() {
   const waiting: TapData[] = [];
-  const listeners = new Set<(data: TapData) => void>();
+  const listeners = createListeners<[TapData]>();
   const report = (data: TapData) => {
-    if (listeners.size === 0) {
+    if (listeners.isEmpty()) {
       waiting.push(data);
     }
-    [...listeners].forEach(listener => listener(data));
+    listeners.emit(data);
   };
   const subscribe: Notifier['onTap'] = listener => {
-    listeners.add(listener);
+    const unsubscribe = listeners.subscribe(listener);
     waiting.splice(0).forEach(report);
-    return () => {
-      listeners.delete(listener);
-    };
+    return unsubscribe;
   };
   return {report, subscribe};
 }

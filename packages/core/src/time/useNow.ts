@@ -1,21 +1,19 @@
 import {useSyncExternalStore} from 'react';
+import {createListeners} from '../utils/listeners';
 import {erpClock} from './erpClock';
 
 const MINUTE = 60_000;
 const CHECK_EVERY_MS = 5000;
 
-const listeners = new Set<() => void>();
+const listeners = createListeners();
 let timer: ReturnType<typeof setInterval> | undefined;
 
 function subscribe(listener: () => void) {
-  listeners.add(listener);
-  timer ??= setInterval(
-    () => listeners.forEach(notify => notify()),
-    CHECK_EVERY_MS,
-  );
+  const unsubscribe = listeners.subscribe(listener);
+  timer ??= setInterval(listeners.emit, CHECK_EVERY_MS);
   return () => {
-    listeners.delete(listener);
-    if (listeners.size === 0) {
+    unsubscribe();
+    if (listeners.isEmpty()) {
       clearInterval(timer);
       timer = undefined;
     }

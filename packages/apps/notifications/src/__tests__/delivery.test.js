@@ -248,14 +248,15 @@ test('the device is registered however many tries it takes, under one token for 
   await app.open();
   await eventually(async () => (await devices()).length, 1);
   const [{token, kinds}] = await devices();
-  expect(kinds).toEqual(['approvalRouted', 'requestDecided']);
+  const aboutMessages = ['questionAsked', 'questionAnswered', 'reminder'];
+  expect(kinds).toEqual(['approvalRouted', 'requestDecided', ...aboutMessages]);
 
   await app.restart();
   await openTab('Profile');
   await press('Documents to approve', 'switch');
   await press('Decisions on my requests', 'switch');
   await eventually(devices, [
-    {account: 'approver', platform: 'ios', token, kinds: []},
+    {account: 'approver', platform: 'ios', token, kinds: aboutMessages},
   ]);
 
   await expireSession();

@@ -36,6 +36,8 @@ function listen(answer, cursor = 'known') {
   run.channel = pollingChannel({
     client: {call},
     stores: {notes},
+    employee: {},
+    watch() {},
     lifetime: lifetime.signal,
     isBlocked: () => run.isBlocked,
     onWake: listener => (run.wake = listener),
@@ -73,12 +75,19 @@ test.each([
   expect(polls.length).toBeLessThan(20);
 });
 
-test('Retry-After is honoured', async () => {
-  const {asked} = listen(() =>
+test('Retry-After is honoured, also on waking and in the background task, but not when the user asks', async () => {
+  const {asked, wake, channel} = listen(() =>
     failing({kind: 'busy', retryAt: Date.now() + 2 * MINUTE})(),
   );
-  await jest.advanceTimersByTimeAsync(3 * MINUTE);
+  await jest.advanceTimersByTimeAsync(MINUTE);
+  wake();
+  await channel.catchUp();
+  await jest.advanceTimersByTimeAsync(MINUTE - 1000);
+  expect(asked).toHaveLength(1);
+  await jest.advanceTimersByTimeAsync(MINUTE);
   expect(asked).toHaveLength(2);
+  await expect(channel.catchUp({byUser: true})).rejects.toThrow('busy');
+  expect(asked).toHaveLength(3);
 });
 
 test('a cursor that the ERP no longer knows is replaced, and what was missed is news', async () => {

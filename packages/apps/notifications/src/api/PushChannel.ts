@@ -1,5 +1,5 @@
 import type {Alert} from '@companion/contract';
-import type {Services} from '@companion/core';
+import type {Failure, Services} from '@companion/core';
 
 type Unsubscribe = () => void;
 
@@ -14,6 +14,13 @@ export interface PushMessage
   isHistory?: boolean;
 }
 
+/** How an attempt to fetch alerts went. */
+export interface FeedStatus {
+  failure?: Failure;
+  /** Alerts that were skipped because they broke their schema. */
+  unreadable?: number;
+}
+
 /** How one employee's alerts reach this phone. */
 export interface PushChannel {
   requestPermission(): Promise<boolean>;
@@ -25,7 +32,9 @@ export interface PushChannel {
   /** Each tap once, including one from before anyone listened. A tap on a summary has no target. */
   onOpen(listener: (target?: AlertTarget) => void): Unsubscribe;
   /** For a channel that has to ask. Called after sign-in, on pull-to-refresh and in the background task. */
-  catchUp?(): Promise<void>;
+  catchUp?(options?: {byUser?: boolean}): Promise<void>;
+  /** For a channel that has to ask. Reports each answer and each failure. */
+  onStatus?(listener: (status: FeedStatus) => void): Unsubscribe;
 }
 
 /** Called each time a session begins. */

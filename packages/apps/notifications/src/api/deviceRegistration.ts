@@ -3,11 +3,13 @@ import {
   build,
   failureOf,
   pause,
+  remainingRetryAfter,
   retryDelay,
+  type Failure,
   type Services,
 } from '@companion/core';
 import type {PushChannel} from './PushChannel';
-import {runInForeground} from './runInForeground';
+import {canReachAlerts, runInForeground} from './runInForeground';
 
 /** Tells the ERP of this device and the alerts it wants, until that lands. Call the result after a change. */
 export function startDeviceRegistration(
@@ -16,14 +18,18 @@ export function startDeviceRegistration(
   wantedKinds: () => AlertKind[],
 ) {
   let registered: string | undefined;
+  let failure: Failure | undefined;
   // One at a time, so that an earlier choice cannot arrive after a later one.
   let turn = Promise.resolve();
 
   async function register(signal: AbortSignal) {
     const isDue = () =>
       !signal.aborted &&
-      !services.isBlocked() &&
+      canReachAlerts(services) &&
       registered !== wantedKinds().join();
+    if (remainingRetryAfter(failure)) {
+      await pause(remainingRetryAfter(failure), signal);
+    }
     for (let failures = 1; isDue(); failures++) {
       const kinds = wantedKinds();
       // If the reply is lost, the ERP may hold either choice.
@@ -35,7 +41,8 @@ export function startDeviceRegistration(
         });
         registered = kinds.join();
       } catch (error) {
-        await pause(retryDelay(failures, failureOf(error)), signal);
+        failure = failureOf(error);
+        await pause(retryDelay(failures, failure), signal);
       }
     }
   }

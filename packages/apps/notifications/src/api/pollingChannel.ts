@@ -4,6 +4,7 @@ import {
   notifier,
   pause,
   readStored,
+  remainingRetryAfter,
   retryDelay,
   tryToStore,
   type Services,
@@ -11,9 +12,9 @@ import {
 import {v4 as randomUuid} from 'uuid';
 import * as z from 'zod';
 import {AlertFeed} from './AlertFeed';
-import type {OpenPushChannel, PushMessage} from './PushChannel';
+import type {OpenPushChannel} from './PushChannel';
 import {onOwnTap} from './systemNotifications';
-import {runInForeground} from './runInForeground';
+import {canReachAlerts, runInForeground} from './runInForeground';
 
 const TOKEN = 'alerts/token';
 const SHORTEST_GAP_MS = 100;
@@ -22,18 +23,23 @@ const SHORTEST_WAIT_MS = 5000;
 
 async function follow(
   feed: AlertFeed,
-  {isBlocked}: Services,
+  services: Services,
   signal: AbortSignal,
 ) {
   let failures = 0;
-  while (!signal.aborted && !isBlocked()) {
+  if (remainingRetryAfter(feed.failure)) {
+    await pause(remainingRetryAfter(feed.failure), signal);
+  }
+  while (!signal.aborted && canReachAlerts(services)) {
+    // After a failure it asks without waiting, so that the screen soon stops saying so.
+    const wait = feed.failure ? 0 : ALERT_WAIT_SECONDS;
     const askedAt = Date.now();
     let delay = SHORTEST_GAP_MS;
     try {
-      const hasMoved = await feed.follow(ALERT_WAIT_SECONDS, signal);
+      const hasMoved = await feed.follow(wait, signal);
       if (hasMoved || Date.now() - askedAt >= SHORTEST_WAIT_MS) {
         failures = 0;
-      } else {
+      } else if (wait > 0) {
         delay = retryDelay(++failures, {kind: 'busy'});
       }
     } catch (error) {
@@ -55,20 +61,20 @@ function deviceToken({stores: {notes}}: Services) {
 /** Needs no vendor: it long-polls the ERP while the app is in front, and catches up when asked. */
 export const pollingChannel: OpenPushChannel = services => {
   const token = deviceToken(services);
-  const listeners = new Set<(...messages: PushMessage[]) => Promise<void>>();
-  const feed = new AlertFeed(services, messages =>
-    Promise.all([...listeners].map(listener => listener(...messages))),
-  );
+  const feed = new AlertFeed(services);
   runInForeground(services, signal => follow(feed, services, signal));
 
   return {
     requestPermission: notifier.requestPermission,
     getDeviceToken: async () => token,
-    onMessage(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    onMessage: feed.messages.subscribe,
+    onStatus: feed.statuses.subscribe,
     onOpen: listener => onOwnTap(services.owner, listener),
-    catchUp: async () => (services.isBlocked() ? undefined : feed.catchUp()),
+    async catchUp({byUser = false} = {}) {
+      const mayAsk = byUser || !remainingRetryAfter(feed.failure);
+      if (mayAsk && canReachAlerts(services)) {
+        await feed.catchUp();
+      }
+    },
   };
 };

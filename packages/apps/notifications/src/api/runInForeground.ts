@@ -1,20 +1,25 @@
-import type {Services} from '@companion/core';
+import {hasFeature} from '@companion/contract';
+import {selectHasFeature, type Services} from '@companion/core';
 import {AppState} from 'react-native';
 
+export const canReachAlerts = ({employee, isBlocked, lifetime}: Services) =>
+  hasFeature(employee, 'alerts') && !isBlocked() && !lifetime.aborted;
+
 /**
- * Runs ongoing work while the app is in front, unblocked and signed in, and starts it afresh at
+ * Runs ongoing work while the app is in front and alerts can be reached, and starts it afresh at
  * each wake, since a connection that was open before may be dead.
  */
 export function runInForeground(
-  {lifetime, isBlocked, onWake}: Services,
+  services: Services,
   work: (signal: AbortSignal) => Promise<void>,
 ) {
+  const {lifetime, onWake, watch} = services;
   let run: AbortController | undefined;
   const stop = () => run?.abort();
   const restart = () => {
     stop();
     const isInFront = AppState.currentState !== 'background';
-    if (isInFront && !isBlocked() && !lifetime.aborted) {
+    if (isInFront && canReachAlerts(services)) {
       run = new AbortController();
       void work(run.signal);
     }
@@ -28,6 +33,7 @@ export function runInForeground(
     stop();
   });
   onWake(restart);
+  watch(state => selectHasFeature(state, 'alerts'), restart);
   restart();
   return restart;
 }

@@ -1,4 +1,4 @@
-import {appNavigation, useAppDispatch} from '@companion/core';
+import {appNavigation, useAppDispatch, useFeature} from '@companion/core';
 import {useEffect} from 'react';
 import {AppState} from 'react-native';
 import {askPermission, delivery} from '../state/delivery';
@@ -10,10 +10,13 @@ import {visibleSubject} from '../state/targets';
 export function AlertOpener() {
   const dispatch = useAppDispatch();
   const {channel} = dispatch(delivery);
+  const hasAlerts = useFeature('alerts');
 
   useEffect(() => {
-    void dispatch(askPermission());
-  }, [dispatch]);
+    if (hasAlerts) {
+      void dispatch(askPermission());
+    }
+  }, [dispatch, hasAlerts]);
 
   useEffect(
     () => channel?.onOpen(target => dispatch(openAlert(target))),

@@ -1,4 +1,3 @@
-import {alertKindSchema} from '@companion/contract';
 import {
   describeFailure,
   notifier,
@@ -7,11 +6,14 @@ import {
   useAsyncAction,
 } from '@companion/core';
 import {Notice, Panel, Text, Toggle} from '@companion/ui';
+import {shallowEqual} from 'react-redux';
 import {t} from '../i18n';
+import {selectOfferedKinds} from '../state/alertsSlice';
 import {checkPermission, setWanted} from '../state/delivery';
 
 export function AlertSettings() {
   const dispatch = useAppDispatch();
+  const kinds = useAppSelector(selectOfferedKinds, shallowEqual);
   const muted = useAppSelector(({alerts}) => alerts.muted);
   const isPermitted = useAppSelector(({alerts}) => alerts.isPermitted);
   const {failure, run} = useAsyncAction();
@@ -31,7 +33,7 @@ export function AlertSettings() {
           action={{label: t('settings.open'), onPress: openSettings}}
         />
       )}
-      {alertKindSchema.options.map(kind => (
+      {kinds.map(kind => (
         <Toggle
           key={kind}
           role="switch"

@@ -3,9 +3,10 @@ import {
   alertSchema,
   type AlertKind,
 } from '@companion/contract';
-import type {RootState} from '@companion/core';
+import {selectHasFeature, type Failure, type RootState} from '@companion/core';
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import * as z from 'zod';
+import {KINDS} from './kinds';
 
 export const recordSchema = alertSchema.extend({read: z.boolean()});
 export type AlertRecord = z.infer<typeof recordSchema>;
@@ -17,6 +18,12 @@ interface AlertsState {
   muted: AlertKind[];
   /** False once the system is known to refuse notifications. */
   isPermitted: boolean;
+  /** When the ERP last answered, by its clock. */
+  checkedAt?: number;
+  /** Why it has not since. */
+  failure?: Failure;
+  /** Alerts that could not be read, since the user last marked all as read. */
+  unreadable: number;
 }
 
 declare module '@companion/core' {
@@ -25,7 +32,12 @@ declare module '@companion/core' {
   }
 }
 
-const initialState: AlertsState = {records: [], muted: [], isPermitted: true};
+const initialState: AlertsState = {
+  records: [],
+  muted: [],
+  isPermitted: true,
+  unreadable: 0,
+};
 
 export const alertsSlice = createSlice({
   name: 'alerts',
@@ -42,5 +54,11 @@ export const {changed} = alertsSlice.actions;
 export const selectUnreadCount = ({alerts}: RootState) =>
   alerts.records.filter(({read}) => !read).length;
 
-export const selectWantedKinds = ({alerts}: RootState) =>
-  alertKindSchema.options.filter(kind => !alerts.muted.includes(kind));
+/** The kinds that this server can raise. */
+export const selectOfferedKinds = (state: RootState) =>
+  alertKindSchema.options.filter(kind =>
+    KINDS[kind].needs.every(features => selectHasFeature(state, ...features)),
+  );
+
+export const selectWantedKinds = (state: RootState) =>
+  selectOfferedKinds(state).filter(kind => !state.alerts.muted.includes(kind));

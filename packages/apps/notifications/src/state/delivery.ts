@@ -1,4 +1,9 @@
-import {alertKindSchema, routes, type AlertKind} from '@companion/contract';
+import {
+  alertKindSchema,
+  hasFeature,
+  routes,
+  type AlertKind,
+} from '@companion/contract';
 import {
   notifier,
   perSession,
@@ -12,46 +17,53 @@ import * as z from 'zod';
 import {startDeviceRegistration} from '../api/deviceRegistration';
 import type {OpenPushChannel, PushChannel} from '../api/PushChannel';
 import {changed, selectWantedKinds} from './alertsSlice';
-import {loadRecords, receive} from './records';
+import {loadFeedStatus, noteFeedStatus} from './feedStatus';
+import {loadRecords, prefetching, receive} from './records';
 
 const MUTED = 'alerts/muted';
 const HAS_ASKED = 'alerts/asked';
 
 /** Empty until `startDelivery` has run. */
-export const delivery = perSession<{channel?: PushChannel; register?(): void}>(
-  () => ({}),
-);
+export const delivery = perSession<{channel?: PushChannel}>(() => ({}));
 
 export const startDelivery =
   (openChannel: OpenPushChannel): AppThunk =>
   (dispatch, getState, services) => {
-    const {stores, lifetime, onWake} = services;
+    const {stores, lifetime, onWake, watch} = services;
     const muted = readStored(stores.notes, MUTED, z.array(alertKindSchema));
     dispatch(changed({muted: muted ?? []}));
     dispatch(loadRecords());
+    dispatch(loadFeedStatus());
 
     const channel = openChannel(services);
-    const stopListening = channel.onMessage((...messages) =>
-      dispatch(receive(messages)),
+    const subscriptions = [
+      channel.onMessage((...messages) => dispatch(receive(messages))),
+      channel.onStatus?.(status => dispatch(noteFeedStatus(status))),
+    ];
+    lifetime.addEventListener('abort', () =>
+      subscriptions.forEach(unsubscribe => unsubscribe?.()),
     );
-    lifetime.addEventListener('abort', () => stopListening());
-    Object.assign(dispatch(delivery), {
-      channel,
-      register: startDeviceRegistration(services, channel, () =>
-        selectWantedKinds(getState()),
-      ),
-    });
+    dispatch(delivery).channel = channel;
+    const register = startDeviceRegistration(services, channel, () =>
+      selectWantedKinds(getState()),
+    );
+    watch(state => selectWantedKinds(state).join(), register);
     onWake(() => dispatch(checkPermission()));
   };
 
-export const syncAlerts = (): AppThunk<Promise<void>> => async dispatch =>
-  dispatch(delivery).channel?.catchUp?.();
+/** Resolves once what the alerts are about is fetched too, since the background task ends then. */
+export const syncAlerts =
+  (options?: {byUser: boolean}): AppThunk<Promise<void>> =>
+  async dispatch => {
+    await dispatch(delivery).channel?.catchUp?.(options);
+    await dispatch(prefetching).done;
+  };
 
 export const removeDevice =
   (client: ErpClient): AppThunk<Promise<void>> =>
-  async dispatch => {
+  async (dispatch, _, {employee}) => {
     const token = await dispatch(delivery).channel?.getDeviceToken();
-    if (token) {
+    if (token && hasFeature(employee, 'alerts')) {
       await client.call(routes.removeDevice, {params: {token}});
     }
   };
@@ -65,7 +77,6 @@ export const setWanted =
       const muted = isWanted ? others : [...others, kind];
       services.stores.notes.set(MUTED, JSON.stringify(muted));
       dispatch(changed({muted}));
-      dispatch(delivery).register?.();
     });
 
 export const checkPermission = (): AppThunk => dispatch => {

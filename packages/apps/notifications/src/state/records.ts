@@ -7,6 +7,7 @@ import {
   erpClock,
   markStale,
   notifier,
+  perSession,
   readStored,
   safeName,
   tryToStore,
@@ -30,6 +31,9 @@ const RECORDS = 'alerts/records';
 const MAX_RECORDS = 100;
 // More than this at once become one summary.
 const MAX_NOTIFICATIONS = 3;
+
+// Of alerts that come together, the newest few are fetched. Their lists bring the rest.
+const MAX_PREFETCHED = 10;
 
 const clip = (text: string, length: number) =>
   [...text].slice(0, length).join('');
@@ -73,6 +77,21 @@ const save =
     dispatch(changed({records}));
   };
 
+export const prefetching = perSession<{done?: Promise<unknown>}>(() => ({}));
+
+/** Refreshes what alerts are about, whichever screen is in front, so that they open offline. */
+const refreshSubjects =
+  (news: AlertRecord[]): AppThunk =>
+  (dispatch, _, {prefetch}) => {
+    dispatch(markStale(...news.flatMap(({kind}) => KINDS[kind].topics)));
+    const fetches = news
+      .slice(-MAX_PREFETCHED)
+      .map(subjectOf)
+      .map(({screen, id}) => screen && prefetch(screen, id));
+    const running = dispatch(prefetching);
+    running.done = Promise.all([running.done, ...fetches]).then(() => {});
+  };
+
 export const receive =
   (messages: PushMessage[]): AppThunk<Promise<void>> =>
   async (dispatch, getState, {owner, lifetime}) => {
@@ -91,7 +110,7 @@ export const receive =
     // One that fell off the end is an old one, come again.
     const news = fresh.filter(alert => !alert.read && records.includes(alert));
     if (news.length > 0) {
-      dispatch(markStale(...news.flatMap(({kind}) => KINDS[kind].topics)));
+      dispatch(refreshSubjects(news));
     }
     const seen = visibleSubject();
     const inSight = news.filter(alert => isAbout(alert, seen)).at(-1);
