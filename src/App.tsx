@@ -3,6 +3,7 @@ import {accountModule} from '@companion/account';
 import {approvalsModule} from '@companion/approvals';
 import {notificationsModule, pollingChannel} from '@companion/notifications';
 import {requestsModule} from '@companion/requests';
+import {version} from '../package.json';
 import {resolver} from './app.config';
 
 /** In the order of their tabs. */
@@ -10,7 +11,7 @@ export const modules = [
   approvalsModule,
   requestsModule,
   notificationsModule(pollingChannel),
-  accountModule,
+  accountModule(version),
 ];
 
 export const {App, listenInBackground} = createApp(resolver, modules);

@@ -56,6 +56,7 @@ export {
   useSessionState,
 } from './session/hooks';
 export {perSession} from './session/perSession';
+export {unsentWorkIn, type SignedOutData} from './session/signedOutData';
 export {selectEmployee, selectHasFeature} from './session/profileSlice';
 export type {AppThunk, RootState, Services} from './session/store';
 export {keysUnder, readStored, tryToStore} from './storage/json';

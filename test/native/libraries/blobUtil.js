@@ -64,7 +64,11 @@ const fs = {
     if (!isFolder(folder)) {
       throw failure('ENOENT', `No such folder '${folder}'`);
     }
-    return [...state.storage.folders, ...state.storage.files.keys()]
+    return [
+      ...state.storage.folders,
+      ...state.storage.files.keys(),
+      ...state.storage.stores.keys(),
+    ]
       .filter(location => dirname(location) === folder)
       .map(location => basename(location));
   }),

@@ -1,11 +1,13 @@
 import type {AppModule} from '@companion/core';
+import {createElement} from 'react';
+import {LostWorkSheet} from './components/LostWorkSheet';
 import {t} from './i18n';
 import {BlockedScreen} from './screens/BlockedScreen';
 import {CompanyConnectScreen} from './screens/CompanyConnectScreen';
 import {ProfileScreen} from './screens/ProfileScreen';
 import {SignInScreen} from './screens/SignInScreen';
 
-export const accountModule: AppModule = {
+export const accountModule = (version: string): AppModule => ({
   name: 'account',
   authScreens: {
     connect: CompanyConnectScreen,
@@ -16,6 +18,7 @@ export const accountModule: AppModule = {
     name: 'Profile',
     label: t('profile.title'),
     icon: 'person',
-    component: ProfileScreen,
+    component: () => createElement(ProfileScreen, {version}),
   },
-};
+  Listener: LostWorkSheet,
+});

@@ -14,6 +14,8 @@ const CANCELLED = [
 ];
 
 export const authorize: Authorize = async settings => {
+  const redirectUri = settings.redirectUri ?? REDIRECT_URI;
+  const isPrivate = !settings.sharedBrowserSession;
   try {
     const {authorizationCode, codeVerifier} = await openLoginPage({
       // The library's own discovery and code exchange would not be pinned.
@@ -24,10 +26,10 @@ export const authorize: Authorize = async settings => {
       skipCodeExchange: true,
       clientId: settings.clientId,
       scopes: settings.scopes,
-      redirectUrl: REDIRECT_URI,
+      redirectUrl: redirectUri,
       additionalParameters: {prompt: 'login', ...settings.parameters},
-      iosPrefersEphemeralSession: true,
-      androidPrefersEphemeralSession: true,
+      iosPrefersEphemeralSession: isPrivate,
+      androidPrefersEphemeralSession: isPrivate,
     });
     if (!authorizationCode || !codeVerifier) {
       throw new Error('The login page returned no authorization code.');
@@ -36,12 +38,12 @@ export const authorize: Authorize = async settings => {
       outcome: 'granted',
       code: authorizationCode,
       codeVerifier,
-      redirectUri: REDIRECT_URI,
+      redirectUri,
     };
   } catch (error) {
     const {code, message} = error as AppAuthError;
     if (code === 'access_denied') {
-      return {outcome: 'denied'};
+      return {outcome: 'denied', description: message};
     }
     if (CANCELLED.some(pattern => pattern.test(message))) {
       return {outcome: 'cancelled'};

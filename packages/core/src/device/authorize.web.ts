@@ -81,7 +81,10 @@ export const authorize: Authorize = async settings => {
     return {outcome: 'cancelled'};
   }
   if (answer.get('error') === 'access_denied') {
-    return {outcome: 'denied'};
+    return {
+      outcome: 'denied',
+      description: answer.get('error_description') ?? '',
+    };
   }
   const code = answer.get('code');
   if (!code) {

@@ -1,13 +1,19 @@
 import {Buffer} from 'buffer';
 import {createMMKV} from 'react-native-mmkv';
-import {erase, directories} from './disk';
+import {erase, directories, fs} from './disk';
 import {memoizeAsync} from './async';
 import {secrets} from './secrets';
-import type {OpenKeyValueStore} from './types';
+import type {
+  DeleteKeyValueStore,
+  ListKeyValueStores,
+  OpenKeyValueStore,
+} from './types';
 
 // From polyfills.ts.
 declare const crypto: {getRandomValues(bytes: Uint8Array): Uint8Array};
 
+// MMKV keeps a second file beside each store.
+const CHECKSUM_SUFFIX = '.crc';
 const KEY_NAME = 'storage-key';
 // MMKV takes the key as text of at most 32 bytes, which is 24 bytes in base64.
 const KEY_BYTES = 24;
@@ -52,4 +58,16 @@ export const openKeyValueStore: OpenKeyValueStore = async (
     keys: () => store.getAllKeys(),
     clear: () => store.clearAll(),
   };
+};
+
+export const listKeyValueStores: ListKeyValueStores = async () => {
+  const {stores} = directories;
+  const names = (await fs.exists(stores)) ? await fs.ls(stores) : [];
+  return names.filter(name => !name.endsWith(CHECKSUM_SUFFIX));
+};
+
+export const deleteKeyValueStore: DeleteKeyValueStore = async name => {
+  const location = `${directories.stores}/${name}`;
+  await erase(location + CHECKSUM_SUFFIX);
+  await erase(location);
 };

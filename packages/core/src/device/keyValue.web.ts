@@ -1,7 +1,13 @@
-import type {OpenKeyValueStore} from './types';
+import type {
+  DeleteKeyValueStore,
+  ListKeyValueStores,
+  OpenKeyValueStore,
+} from './types';
+
+const ROOT = 'companion-store/';
 
 export const openKeyValueStore: OpenKeyValueStore = async name => {
-  const prefix = `companion-store/${encodeURIComponent(name)}/`;
+  const prefix = `${ROOT}${encodeURIComponent(name)}/`;
   const remove = (key: string) => localStorage.removeItem(prefix + key);
   const keys = () =>
     Object.keys(localStorage)
@@ -15,3 +21,13 @@ export const openKeyValueStore: OpenKeyValueStore = async name => {
     clear: () => keys().forEach(remove),
   };
 };
+
+export const listKeyValueStores: ListKeyValueStores = async () => {
+  const names = Object.keys(localStorage)
+    .filter(key => key.startsWith(ROOT))
+    .map(key => key.slice(ROOT.length, key.indexOf('/', ROOT.length)));
+  return [...new Set(names)].map(decodeURIComponent);
+};
+
+export const deleteKeyValueStore: DeleteKeyValueStore = async name =>
+  (await openKeyValueStore(name)).clear();

@@ -31,6 +31,11 @@ export type OpenKeyValueStore = (
   ifDamaged?: 'recover' | 'discard',
 ) => Promise<KeyValueStore>;
 
+export type ListKeyValueStores = () => Promise<string[]>;
+
+/** Only for a name that is never opened again: the library would go on writing to the deleted file. */
+export type DeleteKeyValueStore = (name: string) => Promise<void>;
+
 export type Authorization =
   | {
       outcome: 'granted';
@@ -39,7 +44,8 @@ export type Authorization =
       redirectUri: string;
     }
   | {outcome: 'cancelled'}
-  | {outcome: 'denied'};
+  // The provider's `access_denied`, with its own words if it gave any.
+  | {outcome: 'denied'; description: string};
 
 /** Opens the company's login page, which always asks for credentials. */
 export type Authorize = (settings: SignInSettings) => Promise<Authorization>;

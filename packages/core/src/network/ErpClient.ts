@@ -8,6 +8,7 @@ import {
   type RouteReply,
 } from '@companion/contract';
 import {files} from '../device/files';
+import type {ClockReading} from '../time/erpClock';
 import {ErpError, failureOf, type Block} from './failure';
 import {
   expectSuccess,
@@ -20,7 +21,7 @@ import type {HttpResponse, HttpRequest, Transfer, Transport} from './Transport';
 
 export interface SessionOptions extends Pick<HttpRequest, 'lifetime'> {
   offers?(feature: Feature): boolean;
-  onErpTime?(time: number): void;
+  onErpTime?(reading: ClockReading): void;
   onBlocked?(block: Block): void;
 }
 
@@ -42,9 +43,10 @@ export class ErpClient {
       throw new ErpError({kind: 'notOffered'});
     }
     const parts = input as RouteParts;
+    const url = routeUrl(this.connection.baseUrl(), route, parts);
     return this.exchange(
       {
-        url: routeUrl(this.connection.baseUrl(), route, parts),
+        url,
         method: route.method,
         headers: {
           [ACCEPT_KINDS_HEADER]: OPT_IN_KINDS.join(', '),
@@ -54,7 +56,7 @@ export class ErpClient {
         data: JSON.stringify(parts.body),
         signal,
       },
-      reply => this.read(route, reply),
+      reply => this.read(route, url, reply),
     ) as Promise<WithUnreadable<RouteReply<R>>>;
   }
 
@@ -96,14 +98,15 @@ export class ErpClient {
     );
   }
 
-  private read(route: Route, reply: HttpResponse) {
+  private read(route: Route, url: string, reply: HttpResponse) {
     if (!route.reply) {
       return readNoReply(reply);
     }
     const value = readReply(reply, route.reply);
     // Only now is it certain that the ERP answered, and not a portal with a clock of its own.
     const ageMs = (Number(reply.header('age')) || 0) * 1000;
-    this.connection.onErpTime?.(Date.parse(reply.header('date') ?? '') + ageMs);
+    const time = Date.parse(reply.header('date') ?? '') + ageMs;
+    this.connection.onErpTime?.({time, url});
     return value;
   }
 

@@ -5,7 +5,7 @@ import axios, {
   type AxiosResponse,
 } from 'axios';
 import {Buffer} from 'buffer';
-import {ErpError, failureOf} from './failure';
+import {ErpError, failureOf, type Failure} from './failure';
 import {parseUrl, type PinnedOrigins} from './PinnedOrigins';
 import {SILENCE_LIMIT_MS, watchRequest} from './watchRequest';
 import {watchPinMismatch} from './watchPinMismatch';
@@ -50,6 +50,13 @@ export interface HttpResponse {
 const BEARER = 'Bearer ';
 // Android stops JavaScript's timers in the background, where one silent call would hold up every later sync.
 const PLATFORM_LIMIT_MS = SILENCE_LIMIT_MS + 5000;
+// The platform's limit counts the whole call, so a file's has to allow for a slow connection.
+const PLATFORM_FILE_LIMIT_MS = 15 * 60_000;
+const MAX_REPLY_BYTES = 20_000_000;
+const REPLY_TOO_LARGE: Failure = {
+  kind: 'replyTooLarge',
+  limit: MAX_REPLY_BYTES,
+};
 
 // XHR would otherwise send cookies, and on Android keep a disk cache that outlives sign-out.
 const http = axios.create({
@@ -90,6 +97,11 @@ http.interceptors.response.use(response => {
       })
     : response;
 });
+
+// For text, Android reports no byte counts, so what has arrived is measured too.
+const isOverLimit = ({loaded, total = 0, event}: AxiosProgressEvent) =>
+  Math.max(loaded, total, event?.target?.responseText?.length ?? 0) >
+  MAX_REPLY_BYTES;
 
 function toHttpResponse({
   status,
@@ -178,8 +190,11 @@ export class Transport {
         url: url.href,
         signal: watch.signal,
         responseType: wantsBytes ? 'arraybuffer' : 'text',
-        // It counts the whole call, so it cannot apply to a file.
-        timeout: onProgress ? 0 : PLATFORM_LIMIT_MS,
+        timeout: onProgress ? PLATFORM_FILE_LIMIT_MS : PLATFORM_LIMIT_MS,
+        ...(!wantsBytes && {
+          onDownloadProgress: event =>
+            isOverLimit(event) && watch.stop(REPLY_TOO_LARGE),
+        }),
         ...(onProgress && {
           [wantsBytes ? 'onDownloadProgress' : 'onUploadProgress']: progress,
         }),

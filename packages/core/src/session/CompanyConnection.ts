@@ -2,8 +2,12 @@ import type {Company} from '@companion/contract';
 import {ErpError} from '../network/failure';
 import {Transport} from '../network/Transport';
 import {isSecureAddress, PinnedOrigins} from '../network/PinnedOrigins';
+import {waitAtMost} from '../time/waitAtMost';
+import {singleFlight} from '../utils/singleFlight';
 import {fetchCompany, lookupKey} from './companyLookup';
 import type {SavedSession} from './savedSession';
+
+const RENEWAL_WAIT_MS = 1500;
 
 export interface Resolver {
   url: string;
@@ -16,7 +20,6 @@ export class CompanyConnection {
   readonly transport: Transport;
   private readonly pinnedOrigins: PinnedOrigins;
   private key?: string;
-  private renewing?: Promise<void>;
 
   constructor(
     private readonly resolver: Resolver,
@@ -57,14 +60,14 @@ export class CompanyConnection {
   }
 
   /** Fetches the record again. If the resolver fails, the one it has stays. */
-  renew = () =>
-    (this.renewing ??= this.fetchAgain()
-      .catch(() => {})
-      .finally(() => {
-        this.renewing = undefined;
-      }));
+  renew = singleFlight(() => this.fetchAgain().catch(() => {}));
 
-  signInSettings() {
+  async signInSettings() {
+    // Endpoints may have changed since the company was chosen. The stored ones will do if the
+    // resolver is slow, but a stored "no" is not given as the answer while it is being checked.
+    await (this.chosen().mobileEnabled
+      ? waitAtMost(RENEWAL_WAIT_MS, this.renew())
+      : this.renew());
     const {mobileEnabled, signIn} = this.chosen();
     if (!mobileEnabled) {
       throw new ErpError({kind: 'mobileDisabled'});

@@ -1,49 +1,44 @@
-import {
-  hasFeature,
-  routes,
-  type Company,
-  type Employee,
-} from '@companion/contract';
+import type {Company, Employee} from '@companion/contract';
 import type {AppModule} from '../app/AppModule';
-import {authorize} from '../device/authorize';
 import {notifier} from '../device/notifier';
-import {ErpError, type Block, type Failure} from '../network/failure';
+import type {Block, Failure} from '../network/failure';
 import {
   eraseOwnerStorage,
   openOwnerStorage,
   safeName,
 } from '../storage/ownerStorage';
-import {erpClock} from '../time/erpClock';
-import {pause} from '../time/pause';
-import {TokenManager} from './TokenManager';
+import {erpClock, type ClockReading} from '../time/erpClock';
+import {waitAtMost} from '../time/waitAtMost';
+import {createListeners} from '../utils/listeners';
+import {ActiveSession} from './ActiveSession';
 import {CompanyConnection, type Resolver} from './CompanyConnection';
+import {logIn} from './logIn';
 import {openSavedSession, type SavedSession} from './savedSession';
-import {redeemCode} from './tokenEndpoint';
-import {createWorkspace, type Workspace} from './workspace';
+import {readSignedOutData} from './signedOutData';
+import {TokenManager} from './TokenManager';
+import type {Workspace} from './workspace';
 
 // Long enough to learn which tab to open on, short enough not to be a wait.
 const FIRST_SYNC_WAIT_MS = 2000;
 
 export type SessionState =
   | {phase: 'starting' | 'broken' | 'connect'}
-  | {phase: 'signIn'; company: Company; endedBy?: Failure}
-  | {phase: 'signedIn'; workspace: Workspace; block?: Block};
+  | {
+      phase: 'signIn';
+      company: Company;
+      endedBy?: Failure;
+      /** Whose data it was, if the last sign-in was to this company and ended with no sign-out. */
+      lastOwner?: string;
+    }
+  | {phase: 'signedIn'; company: Company; workspace: Workspace; block?: Block};
 
 const ownerOf = (company: Company, employee: Employee) =>
   safeName(company.code, employee.id);
 
-interface ActiveSession {
-  workspace: Workspace;
-  tokenManager: TokenManager;
-  block?: Block;
-  end(): void;
-  seal(): void;
-}
-
 /** Who is signed in, and to which company. */
 export class Session {
   private state: SessionState = {phase: 'starting'};
-  private readonly listeners = new Set<() => void>();
+  private readonly listeners = createListeners();
   private starting?: Promise<void>;
   private saved!: SavedSession;
   private companyConnection!: CompanyConnection;
@@ -56,10 +51,7 @@ export class Session {
 
   getState = () => this.state;
 
-  subscribe = (listener: () => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  subscribe = this.listeners.subscribe;
 
   /** Picks up where the last run stopped, without waiting for the network. */
   start = () =>
@@ -81,31 +73,13 @@ export class Session {
   }
 
   async signIn() {
-    // Endpoints may have changed since the company was chosen. If the resolver is down, try the old ones.
-    await this.companyConnection.renew();
-    const settings = this.companyConnection.signInSettings();
-    const authorization = await authorize(settings);
-    if (authorization.outcome === 'cancelled') {
+    const login = await logIn(this.companyConnection, {
+      onErpTime: this.onErpTime,
+    });
+    if (!login) {
       return;
     }
-    if (authorization.outcome === 'denied') {
-      throw new ErpError({kind: 'accountInactive'});
-    }
-    const tokenManager = new TokenManager(
-      this.companyConnection,
-      await redeemCode(
-        this.companyConnection.transport,
-        settings,
-        authorization,
-      ),
-    );
-    const employee = await tokenManager
-      .client()
-      .call(routes.getProfile, {})
-      .catch(error => {
-        void tokenManager.revoke();
-        throw error;
-      });
+    const {employee, tokenManager} = login;
     await this.finishErasing();
     await this.saved.writeTokens(
       ownerOf(tokenManager.company(), employee),
@@ -115,55 +89,46 @@ export class Session {
     this.saved.set('block', undefined);
 
     const active = await this.enter(employee, tokenManager);
-    const waited = new AbortController();
-    await Promise.race([this.sync(), pause(FIRST_SYNC_WAIT_MS, waited.signal)]);
-    waited.abort();
+    await waitAtMost(FIRST_SYNC_WAIT_MS, active.sync());
     this.show(active);
   }
 
   /** Sends what is waiting and fetches what is new, as the background task does. */
   async sync() {
-    const workspace = this.active?.workspace;
-    await Promise.allSettled(
-      this.modules.map(({sync}) => sync && workspace?.dispatch(sync())),
-    );
+    await this.active?.sync();
   }
 
   /** Asks the ERP whether a block has lifted, and throws if it has not. */
   async retryBlocked() {
-    if (this.active) {
-      await this.refreshProfile(this.active);
-    }
+    await this.active?.workspace.refreshProfile();
   }
 
   /** Erases everything here first, so that it works offline, and then tells the server if it can. */
   async signOut() {
     const {active} = this;
-    if (!active) {
-      return;
+    if (active) {
+      active.beginSignOut();
+      await this.erase(active.workspace.services.owner).finally(() =>
+        this.showAuthScreen(),
+      );
     }
-    const {services, dispatch} = active.workspace;
-    const client = active.tokenManager.client();
-    const signOutCalls = this.modules.map(
-      ({beforeSignOut}) => beforeSignOut && dispatch(beforeSignOut(client)),
-    );
-    void Promise.allSettled(signOutCalls).then(() =>
-      active.tokenManager.revoke(),
-    );
+  }
 
-    active.seal();
-    this.saved.set('erasing', services.owner);
-    this.leave();
-    try {
-      await this.erase(services.owner);
-    } finally {
-      this.showAuthScreen();
+  /** What sessions that ended with no sign-out have left on the phone. */
+  readSignedOutData = () =>
+    readSignedOutData(this.modules, this.active?.workspace.services.owner);
+
+  /** Only while nobody is signed in. */
+  async eraseSignedOutData() {
+    for (const {owner} of await this.readSignedOutData()) {
+      await this.erase(owner);
     }
+    this.showAuthScreen();
   }
 
   /** Ends all calls and timers, and changes nothing that is stored. */
   stop() {
-    this.active?.end();
+    this.active?.stop();
     this.active = undefined;
   }
 
@@ -183,96 +148,44 @@ export class Session {
       this.showAuthScreen();
       return;
     }
-    const tokenManager = new TokenManager(this.companyConnection, tokens);
     const active = await this.enter(
       employee,
-      tokenManager,
-      this.saved.get('block'),
+      new TokenManager(this.companyConnection, tokens),
     );
     this.show(active);
-    void this.companyConnection.renew();
-    this.refreshProfile(active).catch(() => {});
+    void this.companyConnection.renew().then(() => this.show(active));
+    active.workspace.refreshProfile().catch(() => {});
   }
 
-  private async enter(
-    employee: Employee,
-    tokenManager: TokenManager,
-    block?: Block,
-  ) {
+  private async enter(employee: Employee, tokenManager: TokenManager) {
     const company = tokenManager.company();
     const owner = ownerOf(company, employee);
-    const {stores, seal} = await openOwnerStorage(owner);
-    const lifetime = new AbortController();
-    const isCurrent = () => !lifetime.signal.aborted;
-
-    tokenManager.persistence = {
-      store: async tokens =>
-        isCurrent() ? this.saved.writeTokens(owner, tokens) : undefined,
-      onRefused: () => isCurrent() && this.expire(),
-    };
-    const client = tokenManager.client({
-      lifetime: lifetime.signal,
-      offers: feature =>
-        hasFeature(this.saved.get('employee') ?? employee, feature),
-      onBlocked: reason => this.setBlock(active, reason),
-      onErpTime: time =>
-        erpClock.learn(time, offset => this.saved.set('clockOffset', offset)),
-    });
-    const workspace: Workspace = createWorkspace(
-      {
-        owner,
-        companyName: company.name,
-        employee,
-        stores,
-        client,
-        lifetime: lifetime.signal,
-        isBlocked: () => active.block !== undefined,
-      },
-      this.modules,
-    );
-    const active: ActiveSession = {
-      workspace,
+    const active: ActiveSession = new ActiveSession({
+      employee,
       tokenManager,
-      block,
-      seal,
-      end: () => lifetime.abort(),
-    };
+      storage: await openOwnerStorage(owner),
+      saved: this.saved,
+      modules: this.modules,
+      onErpTime: this.onErpTime,
+      onBlockChanged: () => this.show(active),
+      onExpired: () => this.expire(),
+    });
+    this.saved.set('lastSignIn', {owner, companyCode: company.code});
     this.stop();
     this.active = active;
-    this.modules.forEach(({start}) => start && workspace.dispatch(start()));
+    active.start();
     return active;
   }
 
-  /** Fetches the profile. An answer also shows that an earlier block has lifted. */
-  private async refreshProfile(active: ActiveSession) {
-    const {workspace, block} = active;
-    const employee = await workspace.services.client.call(
-      routes.getProfile,
-      {},
-    );
-    if (active === this.active) {
-      this.saved.set('employee', employee);
-      if (block) {
-        this.setBlock(active, undefined);
-        workspace.wake();
-      }
-    }
-  }
-
-  /** It is stored, or a restart with no connection would get past it. */
-  private setBlock(active: ActiveSession, block: Block | undefined) {
-    if (active === this.active && block !== active.block) {
-      active.block = block;
-      this.saved.set('block', block);
-      this.show(active);
-    }
-  }
+  private onErpTime = (reading: ClockReading) =>
+    erpClock.learn(reading, offset => this.saved.set('clockOffset', offset));
 
   /** Unless the session ended meanwhile. */
   private show(active: ActiveSession) {
     if (active === this.active) {
       const {workspace, block} = active;
-      this.setState({phase: 'signedIn', workspace, block});
+      const company = active.company();
+      this.setState({phase: 'signedIn', company, workspace, block});
     }
   }
 
@@ -294,25 +207,32 @@ export class Session {
   private async finishErasing() {
     const owner = this.saved.get('erasing');
     if (owner) {
-      this.leave();
       await this.erase(owner);
     }
   }
 
   private async erase(owner: string) {
+    this.saved.set('erasing', owner);
+    this.saved.set('lastSignIn', undefined);
+    this.leave();
     await Promise.all([this.saved.removeTokens(), eraseOwnerStorage(owner)]);
     this.saved.set('erasing', undefined);
   }
 
   private showAuthScreen(endedBy?: Failure) {
     const {company} = this.companyConnection;
+    const last = this.saved.get('lastSignIn');
+    const lastOwner =
+      last?.companyCode === company?.code ? last?.owner : undefined;
     this.setState(
-      company ? {phase: 'signIn', company, endedBy} : {phase: 'connect'},
+      company
+        ? {phase: 'signIn', company, endedBy, lastOwner}
+        : {phase: 'connect'},
     );
   }
 
   private setState(state: SessionState) {
     this.state = state;
-    this.listeners.forEach(listener => listener());
+    this.listeners.emit();
   }
 }

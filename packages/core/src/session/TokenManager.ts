@@ -2,6 +2,7 @@ import type {Company} from '@companion/contract';
 import {ErpClient, type SessionOptions} from '../network/ErpClient';
 import {failureOf} from '../network/failure';
 import type {Transport} from '../network/Transport';
+import {singleFlight} from '../utils/singleFlight';
 import type {CompanyConnection} from './CompanyConnection';
 import {refreshTokens, revokeTokens, type Tokens} from './tokenEndpoint';
 
@@ -11,6 +12,7 @@ export class TokenManager {
   /** Set once it is known whose tokens these are. */
   persistence?: {store(tokens: Tokens): Promise<void>; onRefused(): void};
   private readonly transport: Transport;
+  /** The latest refresh, which may be over. */
   private refreshing?: Promise<void>;
 
   constructor(
@@ -39,15 +41,17 @@ export class TokenManager {
     ).catch(() => {});
   }
 
-  // One refresh at a time: a provider revokes the whole chain if a refresh token is used twice.
+  // A provider revokes the whole chain if a refresh token is used twice.
+  private refreshOnce = singleFlight(() => this.refresh());
+
   private accessToken = async (rejected?: string) => {
     const {accessToken, refreshToken, expiresAt = Infinity} = this.tokens;
     if (accessToken === rejected || (refreshToken && expiresAt <= Date.now())) {
-      this.refreshing ??= this.refresh().finally(() => {
-        this.refreshing = undefined;
-      });
+      this.refreshing = this.refreshOnce();
+      await this.refreshing;
     }
-    await this.refreshing;
+    // A token that is being replaced would only earn a 401.
+    await this.refreshing?.catch(() => {});
     return this.tokens.accessToken;
   };
 

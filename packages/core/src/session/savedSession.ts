@@ -13,6 +13,8 @@ const settingSchemas = {
   lookupKey: z.string(),
   employee: employeeSchema,
   block: z.enum(['mobileDisabled', 'accountInactive']),
+  /** Until that person signs out, or someone else signs in. */
+  lastSignIn: z.object({owner: z.string(), companyCode: z.string()}),
   clockOffset: z.number(),
   /** An owner whose sign-out has begun and not finished. */
   erasing: z.string(),

@@ -1,10 +1,11 @@
 import type {SignInSettings} from '@companion/contract';
 import * as z from 'zod';
+import {build} from '../device/build';
 import type {Authorization} from '../device/types';
 import {ErpError} from '../network/failure';
 import {readReply} from '../network/readReply';
 import {formEncode} from '../network/routeUrl';
-import type {Transport} from '../network/Transport';
+import type {HttpResponse, Transport} from '../network/Transport';
 import {parseJson} from '../storage/json';
 
 export const tokensSchema = z.object({
@@ -20,20 +21,34 @@ const grantSchema = z.object({
   refresh_token: z.string().nullish(),
   expires_in: z.coerce.number().positive().optional().catch(undefined),
 });
-const deadGrantSchema = z.object({error: z.literal('invalid_grant')});
+const deadGrantSchema = z.object({
+  error: z.enum(['invalid_grant', 'invalid_code']),
+});
+
+export const clientIdOf = ({clientId, clientIds}: SignInSettings) =>
+  ({web: undefined, ...clientIds})[build.platform] ?? clientId;
 
 const post = (
   transport: Transport,
   url: string,
-  {clientId}: SignInSettings,
+  settings: SignInSettings,
   fields: Record<string, unknown>,
 ) =>
   transport.send({
     url,
     method: 'POST',
     headers: {'Content-Type': 'application/x-www-form-urlencoded'},
-    data: formEncode({...fields, client_id: clientId}),
+    data: formEncode({...fields, client_id: clientIdOf(settings)}),
   });
+
+/** Providers refuse with a 400 or 401, whose body may be empty, or name the cause. A page is a proxy's. */
+function isRefusal({status, header, text}: HttpResponse) {
+  const isPage = header('content-type')?.includes('html') && text() !== '';
+  return (
+    ((status === 400 || status === 401) && !isPage) ||
+    (status < 500 && deadGrantSchema.safeParse(parseJson(text())).success)
+  );
+}
 
 /** Trades a code or a refresh token for tokens. Only a refusal is `signedOut`. */
 async function requestTokens(
@@ -42,16 +57,10 @@ async function requestTokens(
   grant: Record<string, string>,
 ): Promise<Tokens> {
   const reply = await post(transport, settings.tokenEndpoint, settings, grant);
-  // Providers refuse with a 400 or 401, whose body may be empty, or with another status below 500 and `invalid_grant`.
-  if (
-    reply.status === 400 ||
-    reply.status === 401 ||
-    (reply.status < 500 &&
-      deadGrantSchema.safeParse(parseJson(reply.text())).success)
-  ) {
+  if (isRefusal(reply)) {
     throw new ErpError({kind: 'signedOut'});
   }
-  if (reply.status > 401 && reply.status < 500 && reply.status !== 429) {
+  if (reply.status >= 400 && reply.status < 500 && reply.status !== 429) {
     // Passed on as a refusal, it would fail the decision that was waiting for the token.
     throw new ErpError({kind: 'busy'});
   }

@@ -31,8 +31,8 @@ type WorkspaceInputs = Omit<
   | 'prefetch'
   | 'freeDiskSpace'
 > & {
-  /** Called with each profile that the ERP sends. */
-  onProfile?(employee: Employee): void;
+  /** Called with each profile that the ERP sends, and the `Sequence` stamp of its call. */
+  onProfile(employee: Employee, askedAt: number): void;
 };
 
 /** A store of its own for each sign-in, so that nothing late can reach the next person's. */
@@ -49,7 +49,7 @@ export function createWorkspace(
       return selectEmployee(getState());
     },
     sequence,
-    persistedCache: new PersistedCache(given.stores.copies, sequence),
+    persistedCache: new PersistedCache(given.stores.cache, sequence),
     onWake: wakeListeners.subscribe,
     watch(select, listener) {
       let value = select(getState());
@@ -118,7 +118,7 @@ export function createWorkspace(
     if (!shallowEqual(features ?? null, employee.features ?? null)) {
       dispatch(markStale('all'));
     }
-    onProfile?.(employee);
+    onProfile(employee, askedAt);
   }
 
   /** For when anything may have been missed: after a reconnect, or a block. */

@@ -22,21 +22,31 @@ type HasStores = {stores: Pick<Stores, 'unsent'>};
 
 const envelopeSchema = z.object({format: z.int().min(1), record: z.unknown()});
 
-/** Runs a write. If the disk is full, gives up what can be fetched again and tries once more. */
+/**
+ * Runs a write. If the disk is full, gives up what can be fetched again: files first, then lists.
+ * A write that is itself a copy leaves out `persistedCache`, so that it costs no list.
+ */
 export async function retryIfDiskFull(
-  {freeDiskSpace}: Pick<Services, 'freeDiskSpace'>,
+  services: Pick<Services, 'freeDiskSpace'> &
+    Partial<Pick<Services, 'persistedCache'>>,
   write: () => void | Promise<void>,
 ) {
-  try {
-    await write();
-  } catch {
+  const waysToMakeRoom = [
+    () => services.freeDiskSpace(),
+    async () => services.persistedCache?.clear(),
+  ];
+  for (const makeRoom of [undefined, ...waysToMakeRoom]) {
     try {
-      await freeDiskSpace();
-      await write();
+      // The first try is not put off, so callers know that it is over when this returns.
+      if (makeRoom) {
+        await makeRoom();
+      }
+      return await write();
     } catch {
-      throw new ErpError({kind: 'storageFull'});
+      // On to the next way.
     }
   }
+  throw new ErpError({kind: 'storageFull'});
 }
 
 /**

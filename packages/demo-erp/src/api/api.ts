@@ -15,10 +15,12 @@ async function authenticate(erp: Erp, bearer: string, request: FastifyRequest) {
   if (!account) {
     return undefined;
   }
-  if (!world.mobileEnabled) {
+  // Someone who is blocked can still sign out.
+  const isSigningOut = request.routeOptions.config.routeName === 'removeDevice';
+  if (!isSigningOut && !world.mobileEnabled) {
     throw new Refusal(403, REASONS.mobileDisabled, 'Mobile access is off.');
   }
-  if (!world.desks[account].active) {
+  if (!isSigningOut && !world.desks[account].active) {
     throw new Refusal(403, REASONS.accountInactive, 'The account is inactive.');
   }
   return {world, network, account, origin: originOf(request)};

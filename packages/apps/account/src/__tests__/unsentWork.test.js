@@ -126,11 +126,11 @@ test.each([
 );
 
 test('a damaged cache is fetched again, and the work is untouched', async () => {
-  const copies = `${owner()}-copies`;
+  const cache = `${owner()}-cache`;
   app.kill();
-  Object.keys(phone.stores()[copies]).forEach((key, index) =>
+  Object.keys(phone.stores()[cache]).forEach((key, index) =>
     phone.writeStore(
-      copies,
+      cache,
       key,
       ['{"cut', '[{"value":{}}]', 'null'][index % 3],
     ),

@@ -1,26 +1,35 @@
-import {useAppSelector, useAsyncAction, useSession} from '@companion/core';
+import {
+  unsentWorkIn,
+  useAppSelector,
+  useAsyncAction,
+  useServices,
+  useSession,
+} from '@companion/core';
 import {Button, ConfirmSheet} from '@companion/ui';
 import {useState} from 'react';
 import {t} from '../i18n';
-
-const inWords = (parts: string[]) =>
-  parts.length > 0
-    ? parts.reduce((one, other) => t('signOut.and', {one, other}))
-    : undefined;
+import {describeUnsent} from './describeUnsent';
+import {useSignedOutData} from './useSignedOutData';
 
 function SignOutSheet({onClose}: {onClose(): void}) {
   const session = useSession();
+  const {stores} = useServices();
   const {busy, run} = useAsyncAction();
-  const work = useAppSelector(state =>
-    inWords(
-      session.modules.flatMap(({selectUnsent}) => selectUnsent?.(state) ?? []),
-    ),
+  const hasOthersData = useSignedOutData().length > 0;
+  // Read again as the state changes, since a decision may be sent while the sheet is open.
+  const unsent = useAppSelector(() =>
+    describeUnsent(unsentWorkIn(stores, session.modules)).join('\n\n'),
   );
+  const message = [
+    t('signOut.message'),
+    unsent,
+    hasOthersData && t('signOut.othersStay'),
+  ];
   return (
     <ConfirmSheet
       title={t('signOut.title')}
-      message={work ? t('signOut.unsent', {work}) : t('signOut.message')}
-      confirmLabel={t(work ? 'signOut.confirmLoss' : 'signOut.action')}
+      message={message.filter(Boolean).join('\n\n')}
+      confirmLabel={t(unsent ? 'signOut.confirmLoss' : 'signOut.action')}
       busy={busy}
       onConfirm={() => run(() => session.signOut())}
       onClose={onClose}

@@ -1,4 +1,9 @@
-import {useServices, useSession} from '@companion/core';
+import {
+  selectEmployee,
+  useAppSelector,
+  useOfferedModules,
+  useSessionState,
+} from '@companion/core';
 import {
   IconCircle,
   DetailRow,
@@ -12,9 +17,15 @@ import {
 import {SignOutButton} from '../components/SignOutButton';
 import {t} from '../i18n';
 
-export function ProfileScreen() {
-  const {employee, companyName} = useServices();
-  const {modules} = useSession();
+export function ProfileScreen({version}: {version: string}) {
+  const employee = useAppSelector(selectEmployee);
+  const modules = useOfferedModules();
+  const state = useSessionState();
+  if (state.phase !== 'signedIn') {
+    return null;
+  }
+  const {name: companyName, helpContact} = state.company;
+
   return (
     <Screen>
       <HeaderPanel title={t('profile.title')} />
@@ -31,6 +42,12 @@ export function ProfileScreen() {
           ({name, ProfileSection}) =>
             ProfileSection && <ProfileSection key={name} />,
         )}
+        <Panel>
+          {!!helpContact?.trim() && (
+            <DetailRow label={t('profile.help')} value={helpContact} />
+          )}
+          <DetailRow label={t('profile.version')} value={version} />
+        </Panel>
         <SignOutButton />
       </Page>
     </Screen>

@@ -5,16 +5,25 @@ import {
   useSessionState,
 } from '@companion/core';
 import {Button, Notice, Page, EmptyState, Screen} from '@companion/ui';
+import {nameWork} from '../components/describeUnsent';
+import {RemoveDataButton} from '../components/RemoveDataButton';
+import {useSignedOutData} from '../components/useSignedOutData';
 import {t} from '../i18n';
 
 export function SignInScreen() {
   const session = useSession();
   const state = useSessionState();
   const {busy, failure, run} = useAsyncAction();
+  const signedOutData = useSignedOutData();
   if (state.phase !== 'signIn') {
     return null;
   }
-  const {company, endedBy} = state;
+  const {company, endedBy, lastOwner} = state;
+  const queued = signedOutData
+    .filter(({owner}) => owner === lastOwner)
+    .flatMap(({unsent}) => unsent.filter(({isQueued}) => isQueued));
+  const canSignIn =
+    failure?.kind !== 'accountInactive' && failure?.kind !== 'mobileDisabled';
 
   return (
     <Screen>
@@ -38,6 +47,15 @@ export function SignInScreen() {
         {endedBy && !failure && (
           <Notice announced message={describeFailure(endedBy)} />
         )}
+        {queued.length > 0 && canSignIn && (
+          <Notice
+            tone="waiting"
+            message={t('signIn.queued', {
+              work: nameWork(queued),
+              count: queued.reduce((sum, {count}) => sum + count, 0),
+            })}
+          />
+        )}
         <Button
           look="solid"
           label={t('signIn.action')}
@@ -50,6 +68,12 @@ export function SignInScreen() {
           disabled={busy}
           onPress={() => session.leaveCompany()}
         />
+        {signedOutData.length > 0 && (
+          <RemoveDataButton
+            unsent={signedOutData.flatMap(({unsent}) => unsent)}
+            disabled={busy}
+          />
+        )}
       </Page>
     </Screen>
   );

@@ -44,14 +44,14 @@ test('no call carries cookies or may be cached', () => {
   }
 });
 
-test('the platform limits a call too, for when timers are stopped, but not a file', async () => {
+test('the platform limits a call too, and a file more loosely, for when timers are stopped', async () => {
   acme.answers['/a.pdf'] = reply => reply.end(PDF);
   acme.answers['/api/files/f'] = json({uri: `https://${ERP}/f`});
   await acme.getProfile();
   await download();
   await upload();
   expect(network.attempts.slice(-3).map(({timeout}) => timeout)).toEqual([
-    35_000, 0, 0,
+    35_000, 900_000, 900_000,
   ]);
 });
 
