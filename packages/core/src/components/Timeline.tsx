@@ -12,7 +12,7 @@ interface TimelineProps {
   /** A message that is still on the phone. It follows all that has happened. */
   queued?: TimelineEvent;
   opening?: TimelineEvent;
-  closing?: TimelineEvent;
+  closing?: TimelineEvent | TimelineEvent[];
 }
 
 /** Who decided or said what and when, whose turn it is, and who comes after. */

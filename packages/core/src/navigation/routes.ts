@@ -16,7 +16,7 @@ export type Routes = {
   ApprovalDetail: {id: string};
   PdfViewer: {id: string};
   RequestDetail: {id: string};
-  RequestForm: {kind: RequestKind; localId: string};
+  RequestForm: {kind: RequestKind; localId: string; initialValues?: object};
 };
 
 /** The screens that an alert can open. */
