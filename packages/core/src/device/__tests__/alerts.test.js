@@ -64,6 +64,13 @@ test('the tap that starts the app is reported once', async () => {
   expect(await tapsOn(await startNotifier())).toEqual(['a']);
 });
 
+test('a starting tap that comes only as an event, before any screen, is kept', async () => {
+  await (await startNotifier()).show(alert('a'));
+  const {notifier} = startApp();
+  await phone.tapNotification('a');
+  expect(await tapsOn(notifier)).toEqual(['a']);
+});
+
 test('a tap waits for a listener, and a notification shown again can be tapped again', async () => {
   const notifier = await startNotifier();
   await notifier.show(alert('a'));
