@@ -63,7 +63,7 @@ function start() {
     {
       employee: profile,
       client: {call},
-      stores: {copies: store},
+      stores: {cache: store},
       lifetime: lifetime.signal,
       onProfile() {},
     },
