@@ -20,8 +20,6 @@ import {createProfileSlice, selectEmployee} from './profileSlice';
 import {Sequence} from './Sequence';
 import type {AppDispatch, RootState, Services} from './store';
 
-export type {AppDispatch, AppThunk, RootState, Services} from './store';
-
 type WorkspaceInputs = Omit<
   Services,
   | 'persistedCache'

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import {ErpError} from '../network/failure';
-import type {Services} from '../session/workspace';
+import type {Services} from '../session/store';
 import {keysUnder, readStored} from './json';
 import type {Stores} from './ownerStorage';
 
