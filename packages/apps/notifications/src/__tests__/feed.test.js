@@ -137,3 +137,24 @@ test('a registration that was told to wait is not repeated on foreground', async
   await expectUnread(1);
   expect(await app.callsTo('registerDevice')).toHaveLength(1);
 });
+
+test.each([
+  ['questionAnswered', 'A question has been answered'],
+  ['reminder', 'A reminder about a document to approve'],
+])(
+  '%s keeps the ERP’s words off the lock screen, and opens the approval offline',
+  async (kind, title) => {
+    await spoilPolls({kind: 'rewrite', rowFields: {kind}});
+    await app.open();
+    await openTab('Profile');
+    const {docNumber} = await app.office.routeDocument();
+    await eventually(shown, [title]);
+    expect(JSON.stringify(phone.notifications())).not.toContain(docNumber);
+    await screen.findByRole('tab', {name: 'Approvals, 2'});
+
+    await app.office.setOffline({offline: true});
+    await tap();
+    expect(await screen.findByRole('heading', {name: docNumber})).toBeVisible();
+    await eventually(shown, []);
+  },
+);
