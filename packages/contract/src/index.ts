@@ -1,6 +1,7 @@
 export * from './limits';
 export * from './routes';
 export * from './rules/actions';
+export {datesBetween, weekdayOf} from './rules/calendarDays';
 export * from './rules/decision';
 export * from './rules/eform';
 export * from './rules/expense';
