@@ -9,6 +9,5 @@ export {
   submitExpense,
 } from './seed/documents';
 export {addEmployee, allocateLeave} from './seed/people';
-export {drawReceipt} from './seed/receipt';
 export {startOdoo} from './startOdoo';
 export {prepareTemplate} from './template';

@@ -1,5 +1,4 @@
 import {buffer} from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
 import type {Attachment} from './documents';
 
 /** A till receipt as a small PDF. */
@@ -7,6 +6,8 @@ export async function drawReceipt(
   shop: string,
   amount: number,
 ): Promise<Attachment> {
+  // Loaded here, since a run that finds the seed cached has no use for it.
+  const {default: PDFDocument} = await import('pdfkit');
   const page = new PDFDocument({size: [220, 260], margin: 24});
   page
     .font('Courier-Bold')
