@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {version} from '../../../../../package.json';
 import {openTab, press, setUpApp} from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
 import {onSignIn} from './steps';
@@ -76,6 +77,9 @@ test('the session outlives a restart, with no connection too', async () => {
   await app.restart();
   await openTab('Profile');
   expect(await screen.findByText('E-2317')).toBeVisible();
+  expect(screen.getByText(version)).toBeVisible();
+  const {helpContact} = app.session.getState().company;
+  expect(screen.getByText(helpContact)).toBeVisible();
 });
 
 test('a keychain that cannot be read yet costs nothing', async () => {

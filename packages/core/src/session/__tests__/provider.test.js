@@ -95,6 +95,12 @@ test.each([
   ['a 500 with invalid_grant', json({error: 'invalid_grant'}, 500), 'busy'],
   ['a 429', empty(429), 'busy'],
   ['a firewall’s 403', empty(403), 'busy'],
+  [
+    'a proxy’s 400 page',
+    reply =>
+      reply.writeHead(400, {'Content-Type': 'text/html'}).end('<h1>No</h1>'),
+    'busy',
+  ],
   ['a portal’s page', reply => reply.end('<h1>Wi-Fi</h1>'), 'offline'],
   ['a dropped connection', reply => reply.destroy(), 'offline'],
   ['a reply without a token', json({}), 'malformed'],

@@ -1,0 +1,89 @@
+import {
+  failureOf,
+  json,
+  setUpOtherCompany,
+} from '../../network/__tests__/otherCompany';
+import {phone} from '../../../../../test/native/phone';
+
+const acme = setUpOtherCompany();
+
+async function connect(signIn) {
+  Object.assign(acme.record.signIn, signIn);
+  await acme.launch();
+  await acme.session.connect('acme');
+}
+
+test('the record’s redirect, platform client and shared browser session are used throughout', async () => {
+  const redirectUri = 'com.companion.approvals://oauth/';
+  await connect({
+    redirectUri,
+    clientIds: {ios: 'iphone', android: 'android'},
+    sharedBrowserSession: true,
+  });
+  await acme.session.signIn();
+  acme.expireToken();
+  await acme.getProfile();
+  expect(phone.logins()).toMatchObject([
+    {
+      redirectUrl: redirectUri,
+      clientId: 'iphone',
+      additionalParameters: {prompt: 'login'},
+      iosPrefersEphemeralSession: false,
+      androidPrefersEphemeralSession: false,
+    },
+  ]);
+  expect(
+    acme
+      .callsTo('/token')
+      .map(({body}) => Object.fromEntries(new URLSearchParams(body))),
+  ).toMatchObject([
+    {client_id: 'iphone', redirect_uri: redirectUri},
+    {client_id: 'iphone'},
+  ]);
+});
+
+test.each([
+  ['access_denied', 'access_denied', {}, 'accountInactive'],
+  ['access_denied', 'No', {accessDeniedMeans: 'cancelled'}, undefined],
+  ['access_denied', 'AADSTS65004: consent was not given', {}, undefined],
+  ['consent_required', 'consent_required', {}, 'signedOut'],
+])('%s (%s) with %j is %s', async (code, message, signIn, kind) => {
+  await connect(signIn);
+  phone.onLogin(() =>
+    Promise.reject(Object.assign(new Error(message), {code})),
+  );
+  expect((await failureOf(acme.session.signIn()))?.kind).toBe(kind);
+  expect(acme.session.getState().phase).toBe('signIn');
+});
+
+test('an expired code is not server trouble', async () => {
+  await connect();
+  acme.answers['/token'] = json({error: 'invalid_code'}, 403);
+  expect(await failureOf(acme.session.signIn())).toEqual({kind: 'signedOut'});
+});
+
+test('a resolver that hangs does not hold up the login page', async () => {
+  await connect();
+  const asked = new Promise(
+    resolve => (acme.answers['/companies/ACME'] = resolve),
+  );
+  jest.useFakeTimers({doNotFake: ['nextTick', 'setImmediate']});
+  const signingIn = acme.session.signIn();
+  await asked;
+  jest.advanceTimersByTime(1500);
+  await signingIn;
+  expect(acme.session.getState().phase).toBe('signedIn');
+});
+
+test('a profile that was asked for before a block does not lift it', async () => {
+  await acme.open();
+  const profile = acme.answers['/api/me'];
+  const asked = new Promise(resolve => (acme.answers['/api/me'] = resolve));
+  const early = acme.session.retryBlocked();
+  const reply = await asked;
+  acme.answers['/api/me'] = json({reason: 'mobileDisabled'}, 403);
+  await failureOf(acme.getProfile());
+  profile(reply);
+  await early;
+  expect(acme.session.getState().block).toBe('mobileDisabled');
+});
