@@ -21,6 +21,7 @@ jest.mock('react-native-image-picker', () =>
   require('./libraries/imagePicker'),
 );
 jest.mock('react-native-keychain', () => require('./libraries/keychain'));
+jest.mock('react-native-localize', () => require('./libraries/localize'));
 jest.mock('react-native-mmkv', () => require('./libraries/mmkv'));
 jest.mock('react-native-pdf', () => require('./libraries/pdf'));
 jest.mock('react-native-share', () => require('./libraries/share'));

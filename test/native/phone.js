@@ -62,6 +62,11 @@ const lifecycle = {
     state.appState = appState;
     emit('appState', appState);
   },
+  /** As a visit to Settings: `{language, country, decimalSeparator, groupingSeparator, uses24HourClock}`. */
+  setRegion(change) {
+    state.region = {...state.region, ...change};
+    emit('appState', state.appState);
+  },
   /** Resolves when the app reports the run as finished. */
   runBackgroundTask: ({headless = false, timeout = false} = {}) =>
     new Promise((resolve, reject) => {

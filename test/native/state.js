@@ -20,6 +20,13 @@ const newPhone = () => ({
   keychainLocked: false,
   appState: 'active',
   connection: {online: true, metered: false},
+  region: {
+    language: 'en',
+    country: 'GB',
+    decimalSeparator: '.',
+    groupingSeparator: ',',
+    uses24HourClock: true,
+  },
   login: undefined,
   logins: [],
   nextDocument: undefined,

@@ -1,6 +1,9 @@
 import fc from 'fast-check';
 import {
+  bothReadings,
+  commentProblem,
   formatAmount,
+  formatDecimal,
   readAmount,
   readNumber,
   sumAmounts,
@@ -14,6 +17,8 @@ const each = table =>
       texts.map(text => [text, result]),
     ),
   );
+const POINT = {decimal: '.', grouping: ','};
+const COMMA = {decimal: ',', grouping: '.'};
 const cents = value => (value / 100).toFixed(2);
 
 describe('readAmount', () => {
@@ -83,8 +88,62 @@ describe('readAmount', () => {
     ['1.25', 'KWD', {amount: '1.25'}],
     ['0.255', 'KWD', {problem: 'tooManyDecimals'}],
     ['7', 'ZZZ', {amount: '7.00'}],
+    ['$90.28', 'USD', {amount: '90.28'}],
+    ['US$ 90.28', 'USD', {amount: '90.28'}],
+    ['$.50', 'USD', {amount: '0.50'}],
+    ['90,28 €', 'EUR', {amount: '90.28'}],
+    ['90eur', 'EUR', {amount: '90.00'}],
+    ['EUR 1,234.50', 'EUR', {amount: '1234.50'}],
+    ['kr. 50', 'DKK', {amount: '50.00'}],
+    ['١٢٫٥ د.إ', 'AED', {amount: '12.50'}],
+    ['￥1,500', 'JPY', {amount: '1500'}],
+    ['1,500', 'JPY', {amount: '1500'}],
+    ['1.500', 'JPY', {amount: '1500'}],
+    ['$90.28', 'EUR', {problem: 'otherCurrency', mark: '$'}],
+    ['CA$90', 'USD', {problem: 'otherCurrency', mark: 'CA$'}],
+    ['90 gbp', 'EUR', {problem: 'otherCurrency', mark: 'gbp'}],
+    ['€1,234', 'EUR', {problem: 'ambiguous'}],
+    ['€-5', 'EUR', {problem: 'notPositive'}],
+    ['€5€', 'EUR', {problem: 'notANumber'}],
+    ['12.500', 'KWD', {problem: 'ambiguous'}],
   ])('%s in %s gives %j', (text, currency, reading) => {
     expect(readAmount(text, currency)).toEqual(reading);
+  });
+
+  test.each([
+    ['12.500', 'KWD', POINT, '12.50'],
+    ['12,500', 'KWD', COMMA, '12.50'],
+    ['12.500', 'KWD', COMMA, 'ambiguous'],
+    ['12.505', 'KWD', POINT, 'tooManyDecimals'],
+    ['1,234', 'EUR', POINT, 'ambiguous'],
+    ['1.235', 'EUR', POINT, 'ambiguous'],
+  ])('%s in %s, written with %j, gives %s', (text, currency, marks, result) => {
+    const {amount, problem} = readAmount(text, currency, marks);
+    expect(amount ?? problem).toBe(result);
+  });
+
+  test('reads back what the app prints, in any region', () => {
+    const regions = fc.constantFrom(
+      POINT,
+      COMMA,
+      {decimal: ',', grouping: '\u202f'},
+      {decimal: '.', grouping: '’'},
+    );
+    const currencies = fc.constantFrom('EUR', 'KWD', 'JPY');
+    const sizes = [1e3, 1e6, 1e10].map(max => fc.integer({min: 1, max}));
+    fc.assert(
+      fc.property(
+        fc.oneof(...sizes),
+        currencies,
+        regions,
+        (value, currency, marks) => {
+          const amount = currency === 'JPY' ? String(value) : cents(value);
+          const printed = formatAmount(amount, currency, marks);
+          expect(readAmount(printed, currency, marks)).toEqual({amount});
+        },
+      ),
+      settings,
+    );
   });
 
   test('reads an amount as any locale writes it', () => {
@@ -136,6 +195,17 @@ describe('readNumber', () => {
     expect(readNumber(text)).toEqual(reading);
   });
 
+  test('three decimals are read after the writer’s own decimal mark', () => {
+    expect(readNumber('1.125', POINT)).toEqual({value: 1.125});
+    expect(readNumber('1,125', COMMA)).toEqual({value: 1.125});
+    expect(readNumber('1.125', COMMA)).toEqual({problem: 'ambiguous'});
+    expect(bothReadings('KD ١٢.٥٠٠')).toEqual({
+      whole: '12500',
+      fraction: '12.5',
+    });
+    expect(formatDecimal(1e-7, COMMA)).toBe('0,0000001');
+  });
+
   test('reads back what writeNumber wrote', () => {
     expect(writeNumber(-3.142)).toBe('-3.1420');
     fc.assert(
@@ -182,4 +252,13 @@ test.each([
   ['9007199254740993', null, '9,007,199,254,740,993.00'],
 ])('formatAmount shows %s in %s as %s', (amount, currency, shown) => {
   expect(formatAmount(amount, currency)).toBe(shown);
+});
+
+test.each([
+  ['\u200b', 'required'],
+  [' \u2060\u3164\u00ad\ufe0f\u2800\n', 'required'],
+  ['\u200b.', undefined],
+  ['👍', undefined],
+])('a rejection with the comment %j is %s', (comment, problem) => {
+  expect(commentProblem('reject', comment)).toBe(problem);
 });

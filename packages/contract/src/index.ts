@@ -23,8 +23,20 @@ export * from './rules/search';
 export * from './rules/status';
 export * from './rules/text';
 export * from './rules/typedDate';
-export {readNumber, writeNumber} from './rules/typedNumber';
-export type {NumberProblem, NumberReading} from './rules/typedNumber';
+export {
+  bothReadings,
+  formatDecimal,
+  PLAIN_SEPARATORS,
+  readNumber,
+  writeNumber,
+} from './rules/typedNumber';
+export type {
+  NumberProblem,
+  NumberReading,
+  Separators,
+} from './rules/typedNumber';
+export {unusualDate} from './rules/unusualDate';
+export type {DateTense} from './rules/unusualDate';
 export * from './wire/alerts';
 export * from './wire/approvals';
 export * from './wire/attachments';

@@ -46,6 +46,8 @@ export {
 } from './network/failure';
 export {useAsyncAction} from './network/useAsyncAction';
 export {useIsConnected} from './network/useIsConnected';
+export {formatMoney, formatNumber, formatPlainNumber} from './region/format';
+export {getRegion} from './region/region';
 export type {Resolver} from './session/CompanyConnection';
 export {
   useAppDispatch,

@@ -1,6 +1,13 @@
 import Big from 'big.js';
 import {data as currencies} from 'currency-codes';
-import {type NumberProblem, readDecimal} from './typedNumber';
+import {isMarkOf, splitCurrencyMark} from './currencySigns';
+import {
+  formatDecimal,
+  type NumberProblem,
+  readDecimal,
+  type Separators,
+} from './typedNumber';
+import {plainTyping} from './typedText';
 
 const MAX_CLAIM_DECIMALS = 2;
 const USUAL_DECIMALS = 2;
@@ -36,11 +43,27 @@ export function amountProblem(
 
 export type AmountReading =
   | {amount: string; problem?: undefined}
-  | {amount?: undefined; problem: AmountProblem};
+  | {amount?: undefined; problem: AmountProblem}
+  | {amount?: undefined; problem: 'otherCurrency'; mark: string};
 
-/** A typed expense amount as a decimal string: "12,5" in EUR is "12.50". */
-export function readAmount(text: string, currency: string): AmountReading {
-  const read = readDecimal(text);
+/**
+ * A typed expense amount as a decimal string: "12,5 €" in EUR is "12.50".
+ * The writer's separators settle only "12.500" in a currency that is printed with three decimals.
+ */
+export function readAmount(
+  text: string,
+  currency: string,
+  separators?: Separators,
+): AmountReading {
+  const {mark, figure} = splitCurrencyMark(plainTyping(text) ?? '');
+  if (mark && !isMarkOf(currency, mark)) {
+    return {problem: 'otherCurrency', mark};
+  }
+  const decimals = decimalsOf(currency);
+  const read = readDecimal(mark ? figure : text, {
+    isWhole: decimals === 0,
+    decimal: decimals === 3 ? separators?.decimal : undefined,
+  });
   if (read.problem) {
     return read;
   }
@@ -57,10 +80,11 @@ export const sumAmounts = (amounts: readonly string[]) =>
     .toFixed(Math.max(0, ...amounts.map(decimalsIn)));
 
 /** Such as "EUR 1,234.50". It pads to the currency's decimals and never rounds. */
-export function formatAmount(amount: string, currency?: string | null) {
-  const [whole = '', fraction = ''] = Big(amount).toFixed().split('.');
-  const decimals = fraction.padEnd(decimalsOf(currency), '0');
-  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, ',');
-  const figure = decimals ? `${grouped}.${decimals}` : grouped;
+export function formatAmount(
+  amount: string,
+  currency?: string | null,
+  separators?: Separators,
+) {
+  const figure = formatDecimal(amount, separators, decimalsOf(currency));
   return currency ? `${currency} ${figure}` : figure;
 }

@@ -15,9 +15,24 @@ const LAKHS = /^[1-9]\d?([,\u066c])(\d{2}\1)+\d{3}$/;
 /** A thousand and more in one country, and three decimals in the next. */
 const AMBIGUOUS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
+export interface Separators {
+  decimal: '.' | ',';
+  grouping: string;
+}
+
+/** What servers print with. */
+export const PLAIN_SEPARATORS: Separators = {decimal: '.', grouping: ','};
+
+/** What settles "1,234": that the number must be whole, or the mark that its writer uses for decimals. */
+interface NumberHints {
+  isWhole?: boolean;
+  decimal?: Separators['decimal'];
+}
+
 /** The exact value of a number typed in any script and any usual notation. */
 export function readDecimal(
   text: string,
+  {isWhole, decimal}: NumberHints = {},
 ): {value: Big; problem?: undefined} | {problem: NumberProblem} {
   const plain = plainTyping(text);
   if (plain === undefined) {
@@ -30,14 +45,17 @@ export function readDecimal(
   if (!/\d/.test(body)) {
     return {problem: 'notANumber'};
   }
-  if (AMBIGUOUS.test(body)) {
+  const isAmbiguous = AMBIGUOUS.test(body);
+  if (isAmbiguous && !isWhole && !(decimal && body.includes(decimal))) {
     return {problem: 'ambiguous'};
   }
 
   // The last mark is the decimal one, unless it also appears earlier.
   const [, before = '', mark, after = ''] = LAST_MARK.exec(body) ?? [];
   const [whole, fraction] =
-    mark && !before.includes(mark) ? [before, after] : [body, ''];
+    mark && !before.includes(mark) && !(isAmbiguous && isWhole)
+      ? [before, after]
+      : [body, ''];
   if (/\D/.test(whole) && !THOUSANDS.test(whole) && !LAKHS.test(whole)) {
     return {problem: 'badGrouping'};
   }
@@ -53,9 +71,34 @@ export type NumberReading =
   | {value: number; problem?: undefined}
   | {value?: undefined; problem: NumberProblem};
 
-export function readNumber(text: string): NumberReading {
-  const read = readDecimal(text);
+/** With the writer's separators, "1.125" is read if the point is their decimal mark. */
+export function readNumber(
+  text: string,
+  separators?: Separators,
+): NumberReading {
+  const read = readDecimal(text, {decimal: separators?.decimal});
   return read.problem ? read : {value: read.value.toNumber()};
+}
+
+/** The two values that an `ambiguous` text such as "1,234" could have. */
+export function bothReadings(text: string) {
+  const [digits = '0'] = /-?\d+[.,]\d{3}/.exec(plainTyping(text) ?? '') ?? [];
+  return {
+    whole: digits.replace(/[.,]/, ''),
+    fraction: Big(digits.replace(',', '.')).toFixed(),
+  };
+}
+
+/** Never rounded, and never with an exponent. */
+export function formatDecimal(
+  value: number | string,
+  {decimal, grouping}: Separators = PLAIN_SEPARATORS,
+  leastDecimals = 0,
+) {
+  const [whole = '', fraction = ''] = Big(value).toFixed().split('.');
+  const decimals = fraction.padEnd(leastDecimals, '0');
+  const grouped = whole.replace(/\B(?=(\d{3})+$)/g, grouping);
+  return decimals ? grouped + decimal + decimals : grouped;
 }
 
 /** Text for a number field that `readNumber` reads back: 3.142 becomes "3.1420". */

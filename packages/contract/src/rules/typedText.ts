@@ -29,6 +29,7 @@ export const toAsciiDigitsAndMarks = (text: string) =>
     .replace(/[\u2018\u2019\u02bc]/g, "'")
     .replace(/\u060c/g, ',')
     .replace(/\u3002/g, '.')
+    .replace(/\uffe5/g, '¥')
     .replace(/\s+/g, ' ')
     .trim();
 

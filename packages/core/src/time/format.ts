@@ -1,5 +1,6 @@
 import moment from 'moment';
 import {t} from '../i18n';
+import {getRegion} from '../region/region';
 import {erpClock} from './erpClock';
 
 const CALENDAR_DATE = 'YYYY-MM-DD';
@@ -43,16 +44,19 @@ export function formatDay(instant: string | number, now: number) {
       );
 }
 
+const clockPattern = () =>
+  getRegion().uses24HourClock ? 'HH:mm' : 'h:mm\u00a0A';
+
 /** "today, 14:05", for use inside a sentence. */
 export const formatTime = (instant: string | number, now: number) =>
   t('time.on', {
     day: formatDay(instant, now),
-    time: moment(new Date(instant)).format('HH:mm'),
+    time: moment(new Date(instant)).format(clockPattern()),
   });
 
 /** "6 Jan 2027, 14:05", for the record. */
 export const formatTimestamp = (instant: string) =>
-  moment(new Date(instant)).format('D MMM YYYY, HH:mm');
+  moment(new Date(instant)).format(`D MMM YYYY, ${clockPattern()}`);
 
 export function formatTimeSince(instant: string, now: number) {
   const elapsed = now - Date.parse(instant);
