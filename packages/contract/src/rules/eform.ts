@@ -1,7 +1,7 @@
 import type {FieldDef} from '../wire/forms';
 import type {EFormPayload} from '../wire/requests';
 import {isCalendarDate} from './calendarDays';
-import {textLength} from './text';
+import {isBlank, textLength} from './text';
 import {type DateProblem, readDate} from './typedDate';
 import {type NumberProblem, readNumber} from './typedNumber';
 
@@ -22,8 +22,8 @@ const FIELD_TYPES = ['text', 'number', 'date', 'choice', 'checkbox'];
 export const isKnownField = (field: FieldDef) =>
   FIELD_TYPES.includes(field.type);
 
-const isBlank = (answer: Answer) =>
-  typeof answer === 'string' && answer.trim() === '';
+const isUnanswered = (answer: Answer) =>
+  typeof answer === 'string' && isBlank(answer);
 
 /** Checks an answer as it travels: a number as a number, a date as `YYYY-MM-DD`. */
 export function answerProblem(
@@ -33,7 +33,7 @@ export function answerProblem(
   if (!isKnownField(field)) {
     return field.required ? 'unknownType' : undefined;
   }
-  if (isBlank(answer) || (field.type === 'checkbox' && answer === false)) {
+  if (isUnanswered(answer) || (field.type === 'checkbox' && answer === false)) {
     return field.required ? 'required' : undefined;
   }
   const max = field.max ?? Infinity;
@@ -59,7 +59,7 @@ export interface AnswerReading {
 }
 
 function travellingForm(field: FieldDef, typed: Answer): AnswerReading {
-  if (!isKnownField(field) || isBlank(typed)) {
+  if (!isKnownField(field) || isUnanswered(typed)) {
     return {};
   }
   if (typeof typed !== 'string') {

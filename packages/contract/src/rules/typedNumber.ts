@@ -81,11 +81,11 @@ export function readNumber(
 }
 
 /** The two values that an `ambiguous` text such as "1,234" could have. */
-export function bothReadings(text: string) {
+export function bothReadings(text: string, decimals = 3) {
   const [digits = '0'] = /-?\d+[.,]\d{3}/.exec(plainTyping(text) ?? '') ?? [];
   return {
     whole: digits.replace(/[.,]/, ''),
-    fraction: Big(digits.replace(',', '.')).toFixed(),
+    fraction: Big(digits.replace(',', '.')).round(decimals).toFixed(),
   };
 }
 

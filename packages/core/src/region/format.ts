@@ -10,5 +10,9 @@ export const formatNumber = (value: number | string) =>
   formatDecimal(value, getRegion().separators);
 
 /** A number that was typed, or will be. It could be a year or a postcode, so it is not grouped. */
-export const formatPlainNumber = (value: number | string) =>
-  formatDecimal(value, {...getRegion().separators, grouping: ''});
+export const formatPlainNumber = (value: number | string, leastDecimals = 0) =>
+  formatDecimal(
+    value,
+    {...getRegion().separators, grouping: ''},
+    leastDecimals,
+  );

@@ -1,13 +1,18 @@
-import {readDate} from '@companion/contract';
+import {readDate, type DateTense} from '@companion/contract';
 import {formatDate, today} from '@companion/core';
 import {IconButton, Sheet, TextField, type TextFieldProps} from '@companion/ui';
 import {useState} from 'react';
 import {MonthCalendar} from '../components/calendar/MonthCalendar';
 import {monthOf} from '../components/calendar/months';
 import {t} from '../i18n';
+import {readTypedDate} from './rules';
 import {useTypedText, type TypedProps} from './useTypedText';
 
-type DateFieldProps = TextFieldProps & TypedProps;
+type DateFieldProps = TextFieldProps &
+  TypedProps & {
+    /** Settles a year that is left out. */
+    tense?: DateTense;
+  };
 
 function writeDate(value: string) {
   const {date} = readDate(value);
@@ -15,11 +20,13 @@ function writeDate(value: string) {
 }
 
 /** A date that is typed in any usual notation. Its value is `YYYY-MM-DD` once it can be read. */
-export function TypedDateField(props: DateFieldProps) {
+export function TypedDateField({tense, ...props}: DateFieldProps) {
   const typed = useTypedText(props, {
-    read: text => readDate(text).date,
+    read: text => readTypedDate(text, tense).date,
     write: writeDate,
   });
+  const {date} = readDate(props.value);
+  const isRewritten = date && typed.value !== formatDate(date);
   return (
     <TextField
       autoCorrect={false}
@@ -28,6 +35,11 @@ export function TypedDateField(props: DateFieldProps) {
       placeholder={t('date.example', {date: formatDate(today())})}
       {...props}
       {...typed}
+      hint={
+        isRewritten
+          ? t('date.readAs', {date: formatDate(date, 'ddd D MMM YYYY')})
+          : props.hint
+      }
     />
   );
 }

@@ -1,27 +1,18 @@
-import {readDate} from '@companion/contract';
+import {readDate, unusualDate, type DateTense} from '@companion/contract';
 import {formatDate, today} from '@companion/core';
 import {IconLine, useAnnouncement} from '@companion/ui';
-import moment from 'moment';
 import {t} from '../i18n';
 
-const FAR_OFF_MONTHS = 6;
-
-function warningOf(value: string) {
+/** Names a date so far from today that it is likely a slip. It blocks nothing. */
+export function dateWarning(value: string, tense: DateTense) {
   const {date} = readDate(value);
-  const months = date
-    ? moment.utc(date).diff(moment.utc(today()), 'M', true)
-    : 0;
-  return date && Math.abs(months) > FAR_OFF_MONTHS
-    ? t(months > 0 ? 'date.farAhead' : 'date.longAgo', {
-        date: formatDate(date),
-        months: FAR_OFF_MONTHS,
-      })
-    : undefined;
+  const kind = date && unusualDate(date, today(), tense);
+  return date && kind && t(`date.${kind}`, {date: formatDate(date)});
 }
 
-/** Names a date so far from today that it is likely a slip. It blocks nothing. */
+/** For the date of something that has happened. */
 export function DateWarning({value}: {value: string}) {
-  const warning = warningOf(value);
+  const warning = dateWarning(value, 'past');
   useAnnouncement(warning);
   return warning ? (
     <IconLine icon="alert" tone="waiting" text={warning} />

@@ -1,4 +1,5 @@
 import {readAmount, readNumber, writeNumber} from '@companion/contract';
+import {formatPlainNumber, getRegion} from '@companion/core';
 import {TextField, type TextFieldProps} from '@companion/ui';
 import {Platform} from 'react-native';
 import {useTypedText, type TypedProps} from './useTypedText';
@@ -9,13 +10,17 @@ type NumberFieldProps = TextFieldProps & TypedProps;
 const SIGNED_NUMBER_KEYS =
   Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-function plainNumber(text: string) {
-  const {value} = readNumber(text);
-  return value === undefined ? undefined : writeNumber(value);
-}
-
 export function NumberField(props: NumberFieldProps) {
-  const typed = useTypedText(props, {read: plainNumber, write: plainNumber});
+  const typed = useTypedText(props, {
+    read(text) {
+      const {value} = readNumber(text, getRegion().separators);
+      return value === undefined ? undefined : writeNumber(value);
+    },
+    write(stored) {
+      const {value} = readNumber(stored);
+      return value === undefined ? undefined : formatPlainNumber(value);
+    },
+  });
   return <TextField keyboardType={SIGNED_NUMBER_KEYS} {...props} {...typed} />;
 }
 
@@ -23,7 +28,13 @@ export function AmountField({
   currency,
   ...props
 }: NumberFieldProps & {currency: string}) {
-  const plainAmount = (text: string) => readAmount(text, currency).amount;
-  const typed = useTypedText(props, {read: plainAmount, write: plainAmount});
+  const typed = useTypedText(props, {
+    read: text => readAmount(text, currency, getRegion().separators).amount,
+    write: stored =>
+      readAmount(stored, currency).amount?.replace(
+        '.',
+        getRegion().separators.decimal,
+      ),
+  });
   return <TextField inputMode="decimal" {...props} {...typed} />;
 }

@@ -1,11 +1,14 @@
 // The rules themselves are the contract's. This words what they find.
 import {
+  bothReadings,
+  isBlank,
   readDate,
   textLength,
   textProblem,
-  type DateProblem,
+  type DateTense,
   type NumberProblem,
 } from '@companion/contract';
+import {formatPlainNumber, getRegion, today} from '@companion/core';
 import {t} from '../i18n';
 
 /** By field, in the order of the form. */
@@ -13,16 +16,30 @@ export type Problems = Partial<
   Record<string, {label: string; message: string}>
 >;
 
-export const dateMessage = (problem: DateProblem) =>
-  t(`problem.date.${problem}`);
-export const numberMessage = (problem: NumberProblem) =>
-  t(`problem.number.${problem}`);
+/** Text as this phone's owner would mean it. Only a field reads so, as it is typed. */
+export const readTypedDate = (text: string, tense: DateTense = 'future') =>
+  readDate(text, {order: getRegion().dateOrder, today: today(), tense});
+
+export function dateMessage(text: string) {
+  const {problem} = readDate(text);
+  return problem && t(`problem.date.${readTypedDate(text).problem ?? problem}`);
+}
+
+export function numberMessage(problem: NumberProblem, text: string) {
+  const {whole, fraction} = bothReadings(text);
+  return t(`problem.number.${problem}`, {
+    point: getRegion().separators.decimal,
+    whole,
+    fraction: formatPlainNumber(fraction),
+  });
+}
+
 export const choiceMessage = (choice: string) =>
   t(choice ? 'problem.notAnOption' : 'problem.choose');
 export const textMessage = (text: string, max: number) =>
-  text.trim()
-    ? t('problem.tooLong', {max, length: textLength(text)})
-    : t('problem.required');
+  isBlank(text)
+    ? t('problem.required')
+    : t('problem.tooLong', {max, length: textLength(text)});
 
 interface Rule<Value> {
   label: string;
@@ -40,8 +57,8 @@ export const dateRule = (
   problemOf?: (date: string) => string | undefined | false,
 ) =>
   rule(label, text => {
-    const {date, problem} = readDate(text);
-    return problem ? dateMessage(problem) : problemOf?.(date);
+    const {date} = readDate(text);
+    return date ? problemOf?.(date) : dateMessage(text);
   });
 
 export const textRule = (label: string, max: number, {required = false} = {}) =>

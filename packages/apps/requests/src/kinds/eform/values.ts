@@ -2,7 +2,6 @@ import {
   readAnswer,
   routes,
   type Answer,
-  type DateProblem,
   type EFormTemplate,
   type FieldDef,
   type NumberProblem,
@@ -88,9 +87,9 @@ function messageFor(field: FieldDef, typed: Answer) {
   }
   switch (field.type) {
     case 'number':
-      return numberMessage(problem as NumberProblem);
+      return numberMessage(problem as NumberProblem, String(typed));
     case 'date':
-      return dateMessage(problem as DateProblem);
+      return dateMessage(String(typed));
     case 'choice':
       return choiceMessage(String(typed));
     case 'checkbox':

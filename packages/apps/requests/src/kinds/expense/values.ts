@@ -1,4 +1,5 @@
 import {
+  bothReadings,
   MAX_EXPENSE_LINES,
   MAX_TITLE_LENGTH,
   readAmount,
@@ -6,7 +7,12 @@ import {
   sumAmounts,
   type ExpenseOptions,
 } from '@companion/contract';
-import {defineResource, today} from '@companion/core';
+import {
+  defineResource,
+  formatPlainNumber,
+  getRegion,
+  today,
+} from '@companion/core';
 import {lruMemoize, weakMapMemoize} from '@reduxjs/toolkit';
 import {v4 as uuid} from 'uuid';
 import * as z from 'zod';
@@ -64,12 +70,25 @@ export const totalOf = ({lines, currency}: ClaimValues) =>
   sumAmounts(lines.flatMap(line => amountOf(line, currency) ?? []));
 
 function amountMessage(text: string, currency: string) {
-  const {problem} = readAmount(text, currency);
-  return problem === 'notANumber' ||
-    problem === 'badGrouping' ||
-    problem === 'tooManyDigits'
-    ? numberMessage(problem)
-    : problem && t(`problem.${problem}`, {currency});
+  const reading = readAmount(text, currency);
+  switch (reading.problem) {
+    case undefined:
+      return undefined;
+    case 'notANumber':
+    case 'badGrouping':
+    case 'tooManyDigits':
+      return numberMessage(reading.problem, text);
+    case 'otherCurrency':
+      return t('problem.otherCurrency', {mark: reading.mark, currency});
+  }
+  // The smaller reading is advised with two decimals, which is all that a claim takes.
+  const {whole, fraction} = bothReadings(text, 2);
+  return t(`problem.${reading.problem}`, {
+    currency,
+    whole,
+    fraction: formatPlainNumber(fraction, 2),
+    point: getRegion().separators.decimal,
+  });
 }
 
 const lineRules = weakMapMemoize(
