@@ -1,3 +1,4 @@
+import type {DecisionAction} from '@companion/contract';
 import {
   keysUnder,
   readStored,
@@ -5,25 +6,45 @@ import {
   type AppThunk,
 } from '@companion/core';
 import * as z from 'zod';
+import {selectDecision} from './outboxSlice';
 
 const PREFIX = 'comment/';
 
-/** What was typed in an item's Decision Sheet and not yet confirmed. */
-export const loadComment =
-  (id: string): AppThunk<string> =>
-  (_dispatch, _getState, {stores}) =>
-    readStored(stores.notes, PREFIX + id, z.string()) ?? '';
+const commentsSchema = z.object({
+  approve: z.string().optional(),
+  reject: z.string().optional(),
+});
+// Format 1 was one text for both actions.
+const storedSchema = z.union([commentsSchema, z.string()]);
 
-export const saveComment =
-  (id: string, comment: string): AppThunk =>
-  (_dispatch, _getState, {stores}) => {
-    tryToStore(stores.notes, PREFIX + id, comment || undefined);
+const loadComments =
+  (id: string): AppThunk<z.infer<typeof commentsSchema>> =>
+  (_, getState, {stores}) => {
+    const stored = readStored(stores.notes, PREFIX + id, storedSchema) ?? {};
+    // Without a decision to say whose it is, it must not end up on an approval.
+    return typeof stored === 'string'
+      ? {[selectDecision(getState(), id)?.action ?? 'reject']: stored}
+      : stored;
   };
 
-export const removeCommentsExcept =
-  (ids: string[]): AppThunk =>
+/** What was typed in an item's Decision Sheet for one action, and not yet confirmed. */
+export const loadComment =
+  (id: string, action: DecisionAction): AppThunk<string> =>
+  dispatch =>
+    dispatch(loadComments(id))[action] ?? '';
+
+export const saveComment =
+  (id: string, action: DecisionAction, comment: string): AppThunk =>
   (dispatch, _, {stores}) => {
+    const comments = {...dispatch(loadComments(id)), [action]: comment};
+    const hasText = Object.values(comments).some(Boolean);
+    tryToStore(stores.notes, PREFIX + id, hasText ? comments : undefined);
+  };
+
+export const removeComments =
+  (isUnwanted: (id: string) => boolean): AppThunk =>
+  (_dispatch, _getState, {stores}) => {
     keysUnder(stores.notes, PREFIX)
-      .filter(id => !ids.includes(id))
-      .forEach(id => dispatch(saveComment(id, '')));
+      .filter(isUnwanted)
+      .forEach(id => tryToStore(stores.notes, PREFIX + id, undefined));
   };

@@ -7,12 +7,13 @@ import {
 } from '@companion/core';
 import {approvalDetail, historyList} from '../api/resources';
 import {saveComment} from './comments';
-import type {Decision} from './decision';
-import {storeDecision} from './outbox';
-import {outboxSlice} from './outboxSlice';
+import {STATUS_AFTER, type Decision, type Refusal} from './decision';
+import {selectItem} from './latestItems';
+import {storeDecisions} from './outbox';
+import {outboxSlice, selectDecision, selectUser} from './outboxSlice';
+import {decidingStep, isNewTurn, isStepOf, type Approver} from './turns';
 
 const CONFLICTS = [REASONS.alreadyDecided, REASONS.changed, REASONS.withdrawn];
-const CONFLICT_STATUS = 409;
 
 /** Puts an item at the top of its history tab, so that it is there before that tab is fetched again. */
 const addToHistory =
@@ -32,53 +33,77 @@ const addToHistory =
     }
   };
 
-const recordAnswer =
-  (decision: Decision, item: ApprovalItem | null | undefined): AppThunk =>
-  (dispatch, _, {sequence}) => {
-    const answered = {
+/** The decision is accepted unless there is a refusal. */
+export const recordAnswer =
+  (decision: Decision, given?: ApprovalItem, refusal?: Refusal): AppThunk =>
+  (dispatch, getState, {sequence}) => {
+    const {itemId, clientId, action, comment} = decision;
+    // The user may have given up on it meanwhile.
+    if (selectDecision(getState(), itemId)?.clientId !== clientId) {
+      return;
+    }
+    // A repeated `clientId` gets its first answer, which a later turn has outdated.
+    const latest = selectItem(getState(), itemId) ?? decision.item;
+    const item = isNewTurn(decision.item, latest, selectUser(getState()))
+      ? undefined
+      : given;
+    const answered: Decision = {
       ...decision,
-      answeredAt: sequence.next(),
-      item: item ?? decision.item,
-      itemIsFromAnswer: Boolean(item),
+      syncState: refusal ? 'failed' : 'sent',
+      answer: {at: sequence.next(), item},
+      refusal,
     };
     try {
-      dispatch(storeDecision(answered));
+      dispatch(storeDecisions([answered]));
     } catch {
       // It is still stored as queued, so the next run asks again and gets the same answer.
-      dispatch(outboxSlice.actions.stored(answered));
+      dispatch(outboxSlice.actions.stored([answered]));
     }
     if (item) {
       dispatch(approvalDetail.put(item.id, item));
       dispatch(addToHistory(item));
     }
+    if (refusal) {
+      dispatch(saveComment(itemId, action, comment));
+      dispatch(markStale('pendingApprovals'));
+    }
   };
 
-export const recordAccepted = (decision: Decision, item: ApprovalItem) =>
-  recordAnswer({...decision, syncState: 'sent'}, item);
+export const refusalOf = (
+  failure: Extract<Failure, {kind: 'refused'}>,
+): Refusal => ({
+  cause:
+    CONFLICTS.find(reason => reason === failure.problem.reason) ?? 'refused',
+  detail: describeFailure(failure),
+});
 
-export const recordRefused =
-  (
-    decision: Decision,
-    failure: Extract<Failure, {kind: 'refused'}>,
-  ): AppThunk =>
-  dispatch => {
-    const {status, problem} = failure;
-    const unexplained =
-      status === CONFLICT_STATUS && !problem
-        ? REASONS.alreadyDecided
-        : 'refused';
-    const cause =
-      CONFLICTS.find(reason => reason === problem?.reason) ?? unexplained;
-    dispatch(saveComment(decision.itemId, decision.comment));
+/** Whether an item that is no longer pending ended by this decision, as far as its routing tells. */
+export function showsDecision(
+  item: ApprovalItem,
+  {action}: Decision,
+  user: Approver,
+) {
+  const step = decidingStep(item, user);
+  return (
+    item.status === STATUS_AFTER[action] && (!step || isStepOf(user, step))
+  );
+}
+
+/** Settles a decision that got no clear answer, from how its item ended. Returns false if it has not ended. */
+export const recordFromItem =
+  (decision: Decision, item: ApprovalItem): AppThunk<boolean> =>
+  (dispatch, getState) => {
+    if (item.status === 'pending' || item.status === 'unknown') {
+      return false;
+    }
+    const user = selectUser(getState());
+    const shownComment = decidingStep(item, user)?.comment?.trim();
+    const isApplied =
+      showsDecision(item, decision, user) &&
+      (!shownComment || shownComment === decision.comment);
+    const cause = item.status === 'withdrawn' ? 'withdrawn' : 'alreadyDecided';
     dispatch(
-      recordAnswer(
-        {
-          ...decision,
-          syncState: 'failed',
-          refusal: {cause, detail: describeFailure(failure)},
-        },
-        problem?.item,
-      ),
+      recordAnswer(decision, item, isApplied ? undefined : {cause, detail: ''}),
     );
-    dispatch(markStale('pendingApprovals'));
+    return true;
   };

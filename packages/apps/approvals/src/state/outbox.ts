@@ -1,6 +1,12 @@
 import type {ApprovalItem, DecisionAction} from '@companion/contract';
-import {erpClock, retryIfDiskFull, type AppThunk} from '@companion/core';
+import {
+  erpClock,
+  retryIfDiskFull,
+  type AppThunk,
+  type RootState,
+} from '@companion/core';
 import {v4 as randomUuid} from 'uuid';
+import {isWhole} from '../pending/pendingList';
 import {saveComment} from './comments';
 import {
   isQueued,
@@ -8,106 +14,159 @@ import {
   storedDecisions,
   type Decision,
 } from './decision';
-import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
-import {selectCanDecide, selectPendingPage} from './selectors';
+import {acceptVersion} from './openedVersions';
+import {
+  outboxSlice,
+  selectDecision,
+  selectDecisions,
+  selectUser,
+} from './outboxSlice';
+import {isAwaiting, selectProgress} from './progress';
+import {selectCanDecide} from './selectors';
+import {isNewTurn} from './turns';
 
 const {loaded, stored, removed, unreadableDiscarded} = outboxSlice.actions;
 
 export const loadOutbox = (): AppThunk => (dispatch, _, services) => {
   const {records, unreadable} = storedDecisions.load(services);
-  const {sequence} = services;
+  const {sequence, employee} = services;
   // A sent decision is only still here because no stored Pending list knows of it.
-  const restamp = ({syncState, answeredAt}: Decision) =>
-    answeredAt &&
-    (syncState === 'sent' ? sequence.start : sequence.restore(answeredAt));
+  const restamp = ({syncState, answer}: Decision) =>
+    answer && {
+      ...answer,
+      at:
+        syncState === 'sent' && answer.item?.status !== 'pending'
+          ? sequence.start
+          : sequence.restore(answer.at),
+    };
   dispatch(
     loaded({
+      user: {id: employee.id, displayName: employee.displayName},
       decisions: records.map(decision => ({
         ...decision,
-        answeredAt: restamp(decision),
+        answer: restamp(decision),
       })),
       unreadable,
     }),
   );
 };
 
-/** Storage first: the screen never shows what a kill would lose. Throws if the disk is full. */
-export const storeDecision =
-  (decision: Decision): AppThunk =>
+/** Storage first: the screen never shows what a kill would lose. All or none; throws if the disk is full. */
+export const storeDecisions =
+  (decisions: Decision[]): AppThunk =>
   (dispatch, _, services) => {
-    storedDecisions.save(services, decision.itemId, decision);
-    dispatch(stored(decision));
+    storedDecisions.saveAll(
+      services,
+      decisions.map(decision => [decision.itemId, decision]),
+    );
+    dispatch(stored(decisions));
   };
 
-const removeDecision =
-  (id: string): AppThunk =>
+const removeDecisions =
+  (ids: string[]): AppThunk =>
   (dispatch, _, services) => {
-    storedDecisions.remove(services, id);
-    dispatch(removed(id));
+    if (ids.length > 0) {
+      storedDecisions.saveAll(
+        services,
+        ids.map(id => [id, undefined]),
+      );
+      dispatch(removed(ids));
+    }
   };
 
-/** Queues a decision on the version that was reviewed. Does nothing if the item is no longer open. */
+/** Queues a decision on each version that was reviewed, all or none. Items that are no longer open are left out. */
 export const decide =
   (
-    item: ApprovalItem,
+    items: ApprovalItem[],
     action: DecisionAction,
     comment: string,
     /** Called in the same step as the write, so that the screen changes in one frame. */
-    onStored: () => void,
+    onStored: (decisions: Decision[]) => void,
   ): AppThunk<Promise<void>> =>
   (dispatch, getState, services) =>
     // The check and the write are one step, so two taps cannot both pass.
     retryIfDiskFull(services, () => {
-      if (selectCanDecide(getState(), item)) {
-        dispatch(
-          storeDecision({
-            itemId: item.id,
-            clientId: randomUuid(),
-            action,
-            comment: comment.trim(),
-            version: item.version,
-            queuedAt: new Date(erpClock.now()).toISOString(),
-            order:
-              Math.max(
-                0,
-                ...selectDecisions(getState()).map(({order}) => order),
-              ) + 1,
-            syncState: 'queued',
-            attempted: false,
-            item,
-          }),
-        );
-        dispatch(saveComment(item.id, ''));
-        onStored();
+      const open = items.filter(item =>
+        selectCanDecide(getState(), item, action),
+      );
+      const last = Math.max(
+        0,
+        ...selectDecisions(getState()).map(({order}) => order),
+      );
+      const decisions = open.map((item, index): Decision => ({
+        itemId: item.id,
+        clientId: randomUuid(),
+        action,
+        comment: comment.trim(),
+        version: item.version,
+        queuedAt: new Date(erpClock.now()).toISOString(),
+        order: last + index + 1,
+        syncState: 'queued',
+        attempted: false,
+        item,
+      }));
+      if (decisions.length > 0) {
+        dispatch(storeDecisions(decisions));
+        for (const item of open) {
+          dispatch(saveComment(item.id, action, ''));
+          dispatch(acceptVersion(item));
+        }
+        onStored(decisions);
       }
     });
 
-/** Takes back a decision that has never left the phone. Its comment returns to the sheet. */
-export const cancelDecision =
-  (id: string): AppThunk<Promise<void>> =>
+/** Its comment returns to the sheet. */
+const takeBack =
+  (
+    id: string,
+    isAllowed: (decision: Decision, state: RootState) => boolean,
+  ): AppThunk<Promise<void>> =>
   (dispatch, getState, services) =>
     retryIfDiskFull(services, () => {
       const decision = selectDecision(getState(), id);
-      if (decision && isQueued(decision) && !decision.attempted) {
-        dispatch(removeDecision(id));
-        dispatch(saveComment(id, decision.comment));
+      if (decision && isAllowed(decision, getState())) {
+        dispatch(removeDecisions([id]));
+        dispatch(saveComment(id, decision.action, decision.comment));
       }
     });
 
-/** Forgets answered decisions once a Pending list that was asked for after the answer has landed. */
+/** Takes back a decision that has never left the phone. */
+export const cancelDecision = (id: string) =>
+  takeBack(id, decision => isQueued(decision) && !decision.attempted);
+
+export const selectCanGiveUp = (state: RootState, decision: Decision) =>
+  isAwaiting(selectProgress(state, decision.itemId)) &&
+  state.outbox.stuck.includes(decision.clientId);
+
+/** Stops sending a decision that never gets a clear answer. The ERP may have it. */
+export const giveUpDecision = (id: string) =>
+  takeBack(id, (decision, state) => selectCanGiveUp(state, decision));
+
+/** Whether the stored Pending list has caught up with the answer, so that nothing is lost by forgetting it. */
+function selectIsSettled(state: RootState, decision: Decision) {
+  const {list, storedAt = 0} = state.pending;
+  const {itemId, item, answer, syncState} = decision;
+  if (!answer || answer.at >= storedAt || isShownAsFailed(decision)) {
+    return false;
+  }
+  const row = list?.rows.get(itemId);
+  return (
+    syncState === 'failed' ||
+    (row ? isNewTurn(item, row.item, selectUser(state)) : isWhole(list))
+  );
+}
+
 export const removeSettledDecisions =
   (): AppThunk<Promise<void>> => (dispatch, getState, services) =>
-    retryIfDiskFull(services, () => {
-      const askedAt = selectPendingPage(getState())?.askedAt ?? 0;
-      for (const decision of selectDecisions(getState())) {
-        if (
-          !isShownAsFailed(decision) &&
-          (decision.answeredAt ?? Infinity) < askedAt
-        ) {
-          dispatch(removeDecision(decision.itemId));
-        }
-      }
-    });
+    retryIfDiskFull(services, () =>
+      dispatch(
+        removeDecisions(
+          selectDecisions(getState())
+            .filter(decision => selectIsSettled(getState(), decision))
+            .map(({itemId}) => itemId),
+        ),
+      ),
+    );
 
 export const dismissFailure =
   (id: string): AppThunk<Promise<void>> =>
@@ -115,7 +174,7 @@ export const dismissFailure =
     await retryIfDiskFull(services, () => {
       const decision = selectDecision(getState(), id);
       if (decision && isShownAsFailed(decision)) {
-        dispatch(storeDecision({...decision, dismissed: true}));
+        dispatch(storeDecisions([{...decision, dismissed: true}]));
       }
     });
     await dispatch(removeSettledDecisions());

@@ -1,16 +1,26 @@
 import type {Failure, RootState} from '@companion/core';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  lruMemoize,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type {Decision} from './decision';
+import type {Approver} from './turns';
 
 interface Outbox {
+  /** Whose decisions they are. */
+  user: Approver;
   /** At most one for each item. */
   decisions: Decision[];
   /** The item whose decision is on its way. */
   sending?: string;
   /** Why the queue is waiting. */
   sendError?: Failure;
-  /** What the ERP answered in the sender's last run through the queue. */
-  lastAnswered?: Decision[];
+  /** The `clientId`s that have been tried so often that the user may give up. */
+  stuck: string[];
+  /** What the ERP has answered, and the user has not been told of. */
+  unreported: Decision[];
   /** Stored decisions that could not be read. */
   unreadable: number;
 }
@@ -21,23 +31,30 @@ declare module '@companion/core' {
   }
 }
 
-const initialState: Outbox = {decisions: [], unreadable: 0};
+const initialState: Outbox = {
+  user: {id: '', displayName: ''},
+  decisions: [],
+  stuck: [],
+  unreported: [],
+  unreadable: 0,
+};
 
-const without = (decisions: Decision[], id: string) =>
-  decisions.filter(({itemId}) => itemId !== id);
+const without = (decisions: Decision[], ids: string[]) =>
+  decisions.filter(({itemId}) => !ids.includes(itemId));
 
 export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    loaded: (_, {payload}: PayloadAction<Outbox>) => payload,
-    stored(outbox, {payload}: PayloadAction<Decision>) {
-      outbox.decisions = [
-        ...without(outbox.decisions, payload.itemId),
-        payload,
-      ];
+    loaded: (outbox, {payload}: PayloadAction<Partial<Outbox>>) => ({
+      ...outbox,
+      ...payload,
+    }),
+    stored(outbox, {payload}: PayloadAction<Decision[]>) {
+      const ids = payload.map(({itemId}) => itemId);
+      outbox.decisions = [...without(outbox.decisions, ids), ...payload];
     },
-    removed(outbox, {payload}: PayloadAction<string>) {
+    removed(outbox, {payload}: PayloadAction<string[]>) {
       outbox.decisions = without(outbox.decisions, payload);
     },
     sendingBegan(outbox, {payload}: PayloadAction<string>) {
@@ -47,16 +64,30 @@ export const outboxSlice = createSlice({
       outbox.sending = undefined;
       outbox.sendError = payload;
     },
-    runEnded(outbox, {payload}: PayloadAction<Decision[]>) {
-      outbox.lastAnswered = payload;
+    gotStuck(outbox, {payload}: PayloadAction<string>) {
+      outbox.stuck = [...new Set([...outbox.stuck, payload])];
     },
     unreadableDiscarded(outbox) {
       outbox.unreadable = 0;
     },
+    runEnded(outbox, {payload}: PayloadAction<Decision[]>) {
+      outbox.unreported = [...outbox.unreported, ...payload];
+    },
+    reported(outbox) {
+      outbox.unreported = [];
+    },
   },
 });
 
+export const selectUser = (state: RootState) => state.outbox.user;
+
 export const selectDecisions = (state: RootState) => state.outbox.decisions;
 
+const selectDecisionsById = createSelector(
+  [selectDecisions],
+  decisions => new Map(decisions.map(decision => [decision.itemId, decision])),
+  {memoize: lruMemoize},
+);
+
 export const selectDecision = (state: RootState, id: string) =>
-  selectDecisions(state).find(({itemId}) => itemId === id);
+  selectDecisionsById(state).get(id);

@@ -1,156 +1,184 @@
-import type {ApprovalItem} from '@companion/contract';
+import {
+  itemAllows,
+  type ApprovalItem,
+  type DecisionAction,
+} from '@companion/contract';
 import {shallowEqualResult, type RootState} from '@companion/core';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
+import {isListed, isWhole} from '../pending/pendingList';
+import {selectPendingList} from '../pending/pendingSlice';
 import {
-  approvalDetail,
-  historyList,
-  pendingList,
-  searchResults,
-} from '../api/resources';
-import {isQueued, isShownAsFailed} from './decision';
-import {selectDecision, selectDecisions} from './outboxSlice';
+  newerOf,
+  selectHasLeftPending,
+  selectItem,
+  selectSeenElsewhere,
+} from './latestItems';
+import {selectDecision} from './outboxSlice';
+import {
+  isAwaiting,
+  isRefused,
+  selectProgress,
+  selectProgressById,
+} from './progress';
 
-interface LatestItem {
-  item: ApprovalItem;
-  /** It reflects all that happened before this `Sequence` stamp. */
-  at: number;
-  fetchedAt?: number;
+// Each selector here keeps its result until something in it changes, so that
+// opening an item or loading history does not go through the Pending rows.
+
+const selectRows = (state: RootState) => selectPendingList(state)?.rows;
+
+export const selectIsPendingWhole = (state: RootState) =>
+  isWhole(selectPendingList(state));
+
+export function selectCanDecide(
+  state: RootState,
+  reviewed: ApprovalItem,
+  action: DecisionAction,
+) {
+  const latest = selectItem(state, reviewed.id) ?? reviewed;
+  return (
+    itemAllows(latest, action) &&
+    latest.version === reviewed.version &&
+    !selectHasLeftPending(state, reviewed) &&
+    !isAwaiting(selectProgress(state, reviewed.id))
+  );
 }
 
-export const selectPendingPage = (state: RootState) =>
-  pendingList.selectPages(state)?.[0];
-
-/** The latest state of each item, from any list, detail or answer. So a late reply cannot undo a newer one. */
-export const selectLatestItems = createSelector(
-  [
-    pendingList.selectAllPages,
-    historyList.selectAllPages,
-    searchResults.selectAllPages,
-    approvalDetail.selectAllPages,
-    selectDecisions,
-  ],
-  (pending, history, searches, details, decisions) => {
-    const newest = new Map<string, LatestItem>();
-    const see = (item: ApprovalItem, at: number, fetchedAt?: number) => {
-      if (at >= (newest.get(item.id)?.at ?? 0)) {
-        newest.set(item.id, {item, at, fetchedAt});
-      }
-    };
-    decisions.forEach(({item, answeredAt = 0, itemIsFromAnswer}) =>
-      see(item, itemIsFromAnswer ? answeredAt : 0),
-    );
-    [...pending, ...history, ...searches].forEach(
-      ({value, askedAt, fetchedAt}) =>
-        value.items.forEach(item => see(item, askedAt, fetchedAt)),
-    );
-    details.forEach(({value, askedAt, fetchedAt}) =>
-      see(value, askedAt, fetchedAt),
-    );
-    return newest;
-  },
-  {memoize: lruMemoize},
+/** The items that a newer reply gives another status, version or due time than their rows. */
+const selectOutdatingItems = createSelector(
+  [selectRows, selectSeenElsewhere],
+  (rows, elsewhere) =>
+    [...elsewhere].flatMap(([id, seen]) => {
+      const row = rows?.get(id);
+      return row &&
+        newerOf(row, seen) === seen &&
+        (['status', 'version', 'dueAt'] as const).some(
+          field => row.item[field] !== seen.item[field],
+        )
+        ? [seen.item]
+        : [];
+    }),
+  shallowEqualResult,
 );
 
-export const selectItem = (state: RootState, id: string) =>
-  selectLatestItems(state).get(id)?.item;
-
-/** Last seen as pending, but missing from a whole Pending list that was asked for since. */
-export function selectHasLeftPending(
-  state: RootState,
-  shown: ApprovalItem,
-  shownAt = 0,
-) {
-  // There is none if its row was all that the phone had of it.
-  const {item = shown, at = 0} = selectLatestItems(state).get(shown.id) ?? {};
-  const pendingPage = selectPendingPage(state);
-  return (
-    item.status === 'pending' &&
-    pendingPage?.unreadable === 0 &&
-    Math.max(at, shownAt) < pendingPage.askedAt
-  );
-}
-
-export function selectCanDecide(state: RootState, reviewed: ApprovalItem) {
-  const {status, version} = selectItem(state, reviewed.id) ?? reviewed;
-  return (
-    status === 'pending' &&
-    version === reviewed.version &&
-    !selectHasLeftPending(state, reviewed) &&
-    !isQueued(selectDecision(state, reviewed.id))
-  );
-}
-
-const selectStillPending = createSelector(
-  [selectPendingPage, selectLatestItems],
-  (pendingPage, latestItems) =>
-    (pendingPage?.value.items ?? [])
-      .map(row => latestItems.get(row.id)?.item ?? row)
-      .filter(({status}) => status === 'pending'),
+/** Every item that is listed as pending, in the ERP's order. */
+export const selectPendingItems = createSelector(
+  [selectRows, selectOutdatingItems],
+  (rows, outdating) => {
+    const newer = new Map(outdating.map(item => [item.id, item]));
+    return Array.from(
+      rows?.values() ?? [],
+      ({item}) => newer.get(item.id) ?? item,
+    ).filter(isListed);
+  },
   shallowEqualResult,
 );
 
 export const isOverdue = ({status, dueAt}: ApprovalItem, now: number) =>
   status === 'pending' && Boolean(dueAt) && Date.parse(dueAt ?? '') < now;
 
+const selectByDueTime = createSelector(
+  [selectPendingItems],
+  items =>
+    items
+      .filter(({status, dueAt}) => status === 'pending' && dueAt)
+      .map(item => ({item, due: Date.parse(item.dueAt ?? '')}))
+      .sort((one, other) => one.due - other.due),
+  {memoize: lruMemoize},
+);
+
+const selectOverdue = createSelector(
+  [selectByDueTime, (_: RootState, now: number) => now],
+  (byDueTime, now) => {
+    const end = byDueTime.findIndex(({due}) => due >= now);
+    return byDueTime.slice(0, end < 0 ? undefined : end).map(({item}) => item);
+  },
+  shallowEqualResult,
+);
+
+const selectItemsWhose = (isWanted: typeof isAwaiting) =>
+  createSelector(
+    [(state: RootState) => state],
+    state =>
+      Object.entries(selectProgressById(state)).flatMap(
+        ([id, progress]) =>
+          (isWanted(progress) && selectDecision(state, id)?.item) || [],
+      ),
+    {...shallowEqualResult, argsMemoize: lruMemoize},
+  );
+const selectRefusedItems = selectItemsWhose(isRefused);
+const selectAwaitingItems = selectItemsWhose(isAwaiting);
+
 /** Failures first, then overdue items from the longest overdue, then the ERP's order. */
 export const selectPendingRows = createSelector(
-  [
-    selectStillPending,
-    selectDecisions,
-    selectLatestItems,
-    (_: RootState, now: number) => now,
+  [selectRefusedItems, selectOverdue, selectPendingItems, selectAwaitingItems],
+  // A decision stays in sight even when its item has left the ERP's list.
+  (refused, overdue, pending, awaiting) => [
+    ...new Map(
+      [...refused, ...overdue, ...pending, ...awaiting].map(item => [
+        item.id,
+        item,
+      ]),
+    ).values(),
   ],
-  (pending, decisions, latestItems, now) => {
-    const latest = (item: ApprovalItem) =>
-      latestItems.get(item.id)?.item ?? item;
-    const failed = decisions
-      .filter(isShownAsFailed)
-      .map(({item}) => latest(item));
-    const overdue = pending
-      .filter(item => isOverdue(item, now))
-      .sort(
-        (one, other) =>
-          Date.parse(one.dueAt ?? '') - Date.parse(other.dueAt ?? ''),
-      );
-    // A queued decision stays in sight even when its item has left the ERP's list.
-    const queued = decisions.filter(isQueued).map(({item}) => latest(item));
-    return [...new Set([...failed, ...overdue, ...pending, ...queued])];
-  },
   shallowEqualResult,
 );
 
 /** The items that wait for the user, and not for the network. */
 export const selectOpenIds = createSelector(
-  [selectStillPending, selectDecisions],
-  (pending, decisions) => {
-    const queued = new Set(
-      decisions.filter(isQueued).map(({itemId}) => itemId),
-    );
-    return new Set(pending.map(({id}) => id).filter(id => !queued.has(id)));
+  [selectPendingItems, selectAwaitingItems],
+  (pending, awaiting) => {
+    const ids = new Set(pending.map(({id}) => id));
+    awaiting.forEach(({id}) => ids.delete(id));
+    return ids;
   },
   {memoize: lruMemoize},
 );
 
-export const selectOpenCount = (state: RootState) => selectOpenIds(state).size;
+/** The open items: overdue first, then those due soonest, then the ERP's order. */
+export const selectMostUrgent = createSelector(
+  [selectByDueTime, selectPendingItems, selectOpenIds],
+  (byDueTime, pending, open) =>
+    [...new Set([...byDueTime.map(({item}) => item), ...pending])].filter(
+      ({id}) => open.has(id),
+    ),
+  {memoize: lruMemoize},
+);
 
-export const selectQueuedCount = (state: RootState) =>
-  selectDecisions(state).filter(isQueued).length;
-
-/** The ERP's totals, plus what has been decided since it gave them. */
+/** The ERP's totals, corrected by what has been decided since it gave them. */
 export const selectTabCounts = createSelector(
-  [selectPendingPage, selectLatestItems, selectOpenCount],
-  (pendingPage, latestItems, pending) => {
-    if (!pendingPage) {
+  [
+    selectPendingList,
+    selectOutdatingItems,
+    selectSeenElsewhere,
+    selectAwaitingItems,
+    selectOpenIds,
+  ],
+  (list, outdating, elsewhere, awaiting, open) => {
+    if (!list) {
       return undefined;
     }
-    const counts = {...pendingPage.value.counts, pending};
-    for (const {id} of pendingPage.value.items) {
-      const status = latestItems.get(id)?.item.status;
+    const {isLoaded, countedAt, missing} = list;
+    // Part way through, a row may be an old one that the counts already leave out.
+    const closed = outdating.filter(
+      item =>
+        !isListed(item) &&
+        (isLoaded || (elsewhere.get(item.id)?.askedAt ?? 0) > countedAt),
+    );
+    const counts = {...list.counts};
+    for (const {status} of closed) {
       if (status === 'approved' || status === 'rejected') {
         counts[status]++;
       }
     }
+    const notOpen = new Set([...closed, ...awaiting].map(({id}) => id));
+    counts.pending = isLoaded
+      ? open.size + missing
+      : Math.max(0, counts.pending - notOpen.size);
     return counts;
   },
   shallowEqualResult,
 );
+
+/** Those that are not loaded yet, or could not be read, count too. */
+export const selectOpenCount = (state: RootState) =>
+  selectTabCounts(state)?.pending ?? 0;

@@ -1,4 +1,3 @@
-import {routes} from '@companion/contract';
 import {
   connectivity,
   failureOf,
@@ -9,24 +8,37 @@ import {
   retryIfDiskFull,
   type Failure,
 } from '@companion/core';
-import {recordAccepted, recordRefused} from './decisionResults';
 import {isQueued, type Decision} from './decision';
-import {storeDecision} from './outbox';
+import {storeDecisions} from './outbox';
 import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
+import {selectCountOf, selectProgress} from './progress';
+import {sendDecision} from './sendDecision';
 
-const {sendingBegan, sendingEnded, runEnded} = outboxSlice.actions;
+const {sendingBegan, sendingEnded, gotStuck, runEnded} = outboxSlice.actions;
 
-/** The only way that a decision reaches the ERP: one at a time, with the same `clientId` until it is answered. */
+const TRIES_BEFORE_STUCK = 3;
+
+/** The only way that a decision reaches the ERP: one at a time, with the same `clientId` until it is confirmed or refused. */
 export const sender = perSession((dispatch, getState, services) => {
-  const {client, lifetime, isBlocked} = services;
+  const {lifetime, isBlocked} = services;
   // One that the ERP keeps choking on goes behind the others, so that it cannot hold them up.
   const failureCounts = new Map<string, number>();
   const failureCountOf = ({clientId}: Decision) =>
     failureCounts.get(clientId) ?? 0;
+  // The unconfirmed decisions that have had their turn since the last pause.
+  const checked = new Set<string>();
+  let checkRounds = 0;
+  let checkTimer: ReturnType<typeof setTimeout> | undefined;
   let failuresInARow = 0;
   let backoff:
     {timer: ReturnType<typeof setTimeout>; failure: Failure} | undefined;
   let draining: Promise<void> | undefined;
+
+  const isUnconfirmed = ({itemId}: Decision) =>
+    selectProgress(getState(), itemId) === 'unconfirmed';
+  const isDue = (decision: Decision) =>
+    isQueued(decision) ||
+    (isUnconfirmed(decision) && !checked.has(decision.clientId));
 
   function nextToSend() {
     const canSend =
@@ -34,7 +46,7 @@ export const sender = perSession((dispatch, getState, services) => {
       !lifetime.aborted &&
       !isBlocked() &&
       connectivity.current().online;
-    const queue = canSend ? selectDecisions(getState()).filter(isQueued) : [];
+    const queue = canSend ? selectDecisions(getState()).filter(isDue) : [];
     return queue.sort(
       (one, other) =>
         failureCountOf(one) - failureCountOf(other) || one.order - other.order,
@@ -49,7 +61,7 @@ export const sender = perSession((dispatch, getState, services) => {
       if (decision?.clientId === clientId) {
         const attempted = {...decision, attempted: true};
         if (!decision.attempted) {
-          dispatch(storeDecision(attempted));
+          dispatch(storeDecisions([attempted]));
         }
         dispatch(sendingBegan(itemId));
         claimed = attempted;
@@ -59,39 +71,53 @@ export const sender = perSession((dispatch, getState, services) => {
   }
 
   /** Resolves to the failure if the decision has to be tried again. */
-  async function send(queued: Decision) {
+  async function send(due: Decision) {
     try {
-      const decision = await claim(queued);
-      if (decision) {
-        const {itemId: id, clientId, action, comment, version} = decision;
-        const item = await client.call(routes.decide, {
-          params: {id},
-          body: {clientId, action, comment, version},
-        });
-        dispatch(recordAccepted(decision, item));
-      }
+      const decision = await claim(due);
+      return decision && (await dispatch(sendDecision(decision, due.attempted)));
     } catch (error) {
-      const failure = failureOf(error);
-      if (failure.kind !== 'refused') {
-        return failure;
-      }
-      dispatch(recordRefused({...queued, attempted: true}, failure));
+      return failureOf(error);
     }
-    return undefined;
+  }
+
+  function countFailure(decision: Decision, canGiveUp: boolean) {
+    const count = failureCountOf(decision) + 1;
+    failureCounts.set(decision.clientId, count);
+    if (canGiveUp && Math.max(count, failuresInARow) >= TRIES_BEFORE_STUCK) {
+      dispatch(gotStuck(decision.clientId));
+    }
   }
 
   function startBackoff(decision: Decision, failure: Failure) {
+    failuresInARow++;
     if (failure.kind !== 'offline') {
-      failureCounts.set(decision.clientId, failureCountOf(decision) + 1);
+      countFailure(decision, failure.kind === 'httpError');
     }
     const resume = () => {
       backoff = undefined;
       void flush();
     };
     backoff = {
-      timer: setTimeout(resume, retryDelay(++failuresInARow, failure)),
+      timer: setTimeout(resume, retryDelay(failuresInARow, failure)),
       failure,
     };
+  }
+
+  function scheduleCheck() {
+    if (selectCountOf(getState(), 'unconfirmed') === 0) {
+      checkRounds = 0;
+      checked.clear();
+    } else if (!checkTimer && checked.size > 0 && !lifetime.aborted) {
+      const checkAgain = () => {
+        checkTimer = undefined;
+        checked.clear();
+        void flush();
+      };
+      checkTimer = setTimeout(
+        checkAgain,
+        retryDelay(++checkRounds, {kind: 'timeout'}),
+      );
+    }
   }
 
   async function drain() {
@@ -99,16 +125,24 @@ export const sender = perSession((dispatch, getState, services) => {
     for (let decision = nextToSend(); decision; decision = nextToSend()) {
       const failure = await send(decision);
       const after = selectDecision(getState(), decision.itemId);
-      if (after?.clientId === decision.clientId && !isQueued(after)) {
+      if (
+        after?.clientId === decision.clientId &&
+        after.answer !== decision.answer
+      ) {
         answered.push(after);
       }
       dispatch(sendingEnded(failure));
       if (!failure) {
         failuresInARow = 0;
+        if (isUnconfirmed(decision)) {
+          checked.add(decision.clientId);
+          countFailure(decision, true);
+        }
       } else if (!lifetime.aborted) {
         startBackoff(decision, failure);
       }
     }
+    scheduleCheck();
     // Once for the whole run, which after a flight holds dozens.
     if (answered.length > 0) {
       dispatch(markStale('approvalHistory'));
@@ -129,6 +163,9 @@ export const sender = perSession((dispatch, getState, services) => {
     }));
   }
 
-  lifetime.addEventListener('abort', () => clearTimeout(backoff?.timer));
+  lifetime.addEventListener('abort', () => {
+    clearTimeout(backoff?.timer);
+    clearTimeout(checkTimer);
+  });
   return {flush};
 });

@@ -1,0 +1,121 @@
+import {
+  approvalItemSchema,
+  approvalPageSchema,
+  lenient,
+  type ApprovalItem,
+} from '@companion/contract';
+import {keysUnder, readStored, tryToStore, type Services} from '@companion/core';
+import * as z from 'zod';
+import type {PendingList, SeenItem} from './pendingList';
+
+const INDEX = 'pending/index';
+const ROW = 'pending/row/';
+
+const indexSchema = z.object({
+  ids: z.array(z.string()),
+  /** The rows that open the screen, which are read before the others. */
+  firstIds: z.array(z.string()),
+  counts: approvalPageSchema.shape.counts,
+  askedAt: z.number(),
+  fetchedAt: z.number(),
+  isLoaded: z.boolean(),
+  missing: z.int(),
+  changesCursor: z.string().optional(),
+});
+
+const rowSchema = z.object({
+  item: lenient(approvalItemSchema),
+  askedAt: z.number(),
+});
+
+/** Pending between runs: a key for each row, so that a change writes only itself and the index. */
+export function createPendingStorage({stores, sequence}: Services) {
+  const store = stores.copies;
+  const written = new Map<string, ApprovalItem | undefined>();
+  const forgetWritten = () => {
+    written.clear();
+    keysUnder(store, ROW).forEach(id => written.set(id, undefined));
+  };
+
+  /** Yields the list with more rows each time, starting with those that are seen first. */
+  function* read(rowsAtATime: number): Generator<PendingList> {
+    forgetWritten();
+    const index = readStored(store, INDEX, indexSchema);
+    if (!index) {
+      return;
+    }
+    const {ids, firstIds, ...rest} = index;
+    const found = new Map<string, SeenItem>();
+    const askedAt = sequence.restore(rest.askedAt);
+    const unread = [...new Set([...firstIds, ...ids])];
+    let count = firstIds.length;
+    do {
+      for (const id of unread.splice(0, count)) {
+        const row = readStored(store, ROW + id, rowSchema);
+        if (row) {
+          written.set(id, row.item);
+          found.set(id, {
+            item: row.item,
+            askedAt: Math.max(askedAt, sequence.restore(row.askedAt)),
+          });
+        }
+      }
+      count = rowsAtATime;
+      const isDone = unread.length === 0;
+      const lost = isDone ? ids.length - found.size : 0;
+      yield {
+        ...rest,
+        askedAt,
+        countedAt: askedAt,
+        rows: new Map(
+          ids.flatMap(id => {
+            const row = found.get(id);
+            return row ? [[id, row]] : [];
+          }),
+        ),
+        closed: new Map(),
+        isLoaded: isDone && rest.isLoaded,
+        missing: rest.missing + lost,
+        changesCursor: lost > 0 ? undefined : rest.changesCursor,
+      };
+    } while (unread.length > 0);
+  }
+
+  /** The index goes last, so that its cursor is never ahead of the rows. Returns whether all was stored. */
+  function write(list: PendingList, firstIds: string[]) {
+    const {rows, counts, askedAt, fetchedAt, isLoaded, missing} = list;
+    if (store.get(INDEX) === undefined) {
+      // The cache may have been emptied to make room.
+      forgetWritten();
+    }
+    for (const id of written.keys()) {
+      if (!rows.has(id)) {
+        if (!tryToStore(store, ROW + id, undefined)) {
+          return false;
+        }
+        written.delete(id);
+      }
+    }
+    for (const [id, row] of rows) {
+      if (written.get(id) !== row.item) {
+        if (!tryToStore(store, ROW + id, row)) {
+          return false;
+        }
+        written.set(id, row.item);
+      }
+    }
+    const index: z.infer<typeof indexSchema> = {
+      ids: [...rows.keys()],
+      firstIds: firstIds.filter(id => rows.has(id)),
+      counts,
+      askedAt,
+      fetchedAt,
+      isLoaded,
+      missing,
+      changesCursor: list.changesCursor,
+    };
+    return tryToStore(store, INDEX, index);
+  }
+
+  return {read, write};
+}
