@@ -1,22 +1,23 @@
 import type {AppModule} from '@companion/core';
-import {startDecisionToasts} from './components/toasts';
+import {DecisionToasts} from './components/toasts';
 import {t} from './i18n';
 import {freePdfSpace} from './pdfs/pdfCache';
 import {pdfIndexSlice} from './pdfs/pdfIndexSlice';
+import {pendingLoader} from './pending/pendingLoader';
+import {pendingSlice, selectPendingList} from './pending/pendingSlice';
 import {ApprovalDetailScreen} from './screens/ApprovalDetailScreen';
 import {ApprovalsScreen} from './screens/ApprovalsScreen';
 import {PdfViewerScreen} from './screens/PdfViewerScreen';
-import {startApprovalsSync, syncApprovals} from './state/sync';
-import {outboxSlice} from './state/outboxSlice';
-import {
-  selectOpenCount,
-  selectPendingPage,
-  selectPendingRows,
-  selectQueuedCount,
-} from './state/selectors';
+import {prefetchItem, startApprovalsSync, syncApprovals} from './state/sync';
+import {isQueued, isShownAsFailed} from './state/decision';
+import {openedVersionsSlice} from './state/openedVersions';
+import {outboxSlice, selectDecisions} from './state/outboxSlice';
+import {selectOpenCount} from './state/selectors';
+import {listUnsent} from './state/unsentWork';
 
 export const approvalsModule: AppModule = {
   name: 'approvals',
+  features: ['approvals'],
   tab: {
     name: 'Approvals',
     label: t('title'),
@@ -26,20 +27,20 @@ export const approvalsModule: AppModule = {
     isInitialTab:
       () =>
       (_, getState, {employee}) =>
-        selectPendingPage(getState())
-          ? selectPendingRows(getState(), 0).length > 0
+        selectPendingList(getState())
+          ? selectOpenCount(getState()) > 0 ||
+            selectDecisions(getState()).some(
+              decision => isQueued(decision) || isShownAsFailed(decision),
+            )
           : employee.isApprover,
+    firstLoad: () => dispatch => dispatch(pendingLoader).refresh(),
   },
   screens: {ApprovalDetail: ApprovalDetailScreen, PdfViewer: PdfViewerScreen},
-  slices: [outboxSlice, pdfIndexSlice],
-  selectUnsent(state) {
-    const count = selectQueuedCount(state);
-    return count > 0 ? t('unsent', {count}) : undefined;
-  },
-  start: () => dispatch => {
-    dispatch(startApprovalsSync());
-    dispatch(startDecisionToasts());
-  },
+  slices: [pendingSlice, outboxSlice, openedVersionsSlice, pdfIndexSlice],
+  Listener: DecisionToasts,
+  listUnsent,
+  start: startApprovalsSync,
+  prefetch: {ApprovalDetail: prefetchItem},
   sync: syncApprovals,
   freeDiskSpace: () => freePdfSpace(),
 };

@@ -12,14 +12,18 @@ export type HistoryTab = Exclude<ApprovalTab, 'pending'>;
 export const historyList = defineResource({
   name: 'approvalHistory',
   topic: 'approvalHistory',
+  features: ['approvals'],
   schema: approvalPageSchema,
   load: (client, status: HistoryTab, cursor) =>
-    client.call(routes.listApprovals, {query: {status, cursor}}).then(clampItems),
+    client
+      .call(routes.listApprovals, {query: {status, cursor}})
+      .then(clampItems),
 });
 
 export const searchResults = defineResource({
   name: 'approvalSearch',
   topic: 'approvalHistory',
+  features: ['approvals'],
   schema: approvalPageSchema,
   load: (client, q: string, cursor) =>
     client.call(routes.listApprovals, {query: {q, cursor}}).then(clampItems),
@@ -30,7 +34,9 @@ export const searchResults = defineResource({
 export const approvalDetail = defineResource({
   name: 'approval',
   topic: 'pendingApprovals',
+  features: ['approvals'],
   schema: approvalItemSchema,
-  load: (client, id: string) => client.call(routes.getApproval, {params: {id}}).then(clampItem),
+  load: (client, id: string) =>
+    client.call(routes.getApproval, {params: {id}}).then(clampItem),
   maxAgeMs: 5000,
 });

@@ -11,13 +11,17 @@ import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../i18n';
 import {selectCachedPdf} from '../pdfs/pdfIndexSlice';
-import {isQueued, isShownAsFailed} from '../state/decision';
+import {selectItem} from '../state/latestItems';
 import {openItem} from '../state/nextItem';
+import {selectEarlierVersion} from '../state/openedVersions';
+import {selectCanGiveUp} from '../state/outbox';
 import {selectDecision} from '../state/outboxSlice';
-import {selectItem} from '../state/selectors';
+import {isAwaiting, isRefused, selectProgress} from '../state/progress';
+import {decidingStep} from '../state/turns';
+import {GiveUpNotice} from './GiveUpNotice';
 import {RefusalNotice} from './RefusalNotice';
 import {displayStatusOf} from './displayStatus';
-import {amountOf, decidingStep, finalOutcomeOf, outcomeOf} from './format';
+import {amountOf, finalOutcomeOf, outcomeOf} from './format';
 
 interface ApprovalCardProps {
   row: ApprovalItem;
@@ -28,8 +32,19 @@ interface ApprovalCardProps {
 export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
   const now = useNow();
   const {employee} = useServices();
-  const item = useAppSelector(state => selectItem(state, row.id) ?? row);
+  const latest = useAppSelector(state => selectItem(state, row.id) ?? row);
   const decision = useAppSelector(state => selectDecision(state, row.id));
+  const progress = useAppSelector(state => selectProgress(state, row.id));
+  const awaiting = isAwaiting(progress) ? decision : undefined;
+  // A decision is shown on the version that it was made on.
+  const item =
+    awaiting && awaiting.version !== latest.version ? awaiting.item : latest;
+  const isStuck = useAppSelector(
+    state => awaiting !== undefined && selectCanGiveUp(state, awaiting),
+  );
+  const hasChanged = useAppSelector(
+    state => !progress && selectEarlierVersion(state, item) !== undefined,
+  );
   const isSending = useAppSelector(state => state.outbox.sending === row.id);
   const isReadyOffline = useAppSelector(
     state =>
@@ -37,11 +52,11 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
       (!item.pdfUrl || selectCachedPdf(state, item) !== undefined),
   );
 
-  const displayStatus = displayStatusOf(item, decision, isSending, now);
+  const displayStatus = displayStatusOf(item, progress, isSending, now);
   const status = STATUS_DISPLAY[item.status];
   const amount = amountOf(item);
-  const outcome = outcomeOf(item, employee.displayName, now);
-  const comment = decidingStep(item)?.comment;
+  const outcome = outcomeOf(item, employee, now);
+  const comment = decidingStep(item, employee)?.comment;
   const finalOutcome = finalOutcomeOf(item);
   const requester = (
     <IconLine icon="person" text={item.requesterName} numberOfLines={2} />
@@ -51,7 +66,9 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
     <>
       <Card tone={displayStatus.tone} onPress={() => openItem(item.id)}>
         <Row wrap spread>
-          <Text variant="strong">{item.docNumber}</Text>
+          <Text variant="strong" numberOfLines={2}>
+            {item.docNumber}
+          </Text>
           {amount && (
             <Text variant="title" tone="primary">
               {amount}
@@ -76,11 +93,11 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
             icon="calendar"
             text={t('card.routed', {day: formatDay(item.routedAt, now)})}
           />
-          {decision && isQueued(decision) ? (
+          {awaiting ? (
             <IconLine
               icon="send"
               tone="primary"
-              text={t(`card.queued.${decision.action}`)}
+              text={t(`card.queued.${awaiting.action}`)}
             />
           ) : item.status === 'pending' ? (
             isReadyOffline && (
@@ -90,14 +107,36 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
             outcome && <IconLine {...outcome} />
           )}
         </Row>
+        {awaiting && item !== latest && (
+          <IconLine
+            icon="alert"
+            tone="waiting"
+            text={
+              latest.amount && amountOf(latest) !== amount
+                ? t('card.changedTo', {amount: amountOf(latest)})
+                : t('card.changedSinceDecided')
+            }
+          />
+        )}
+        {hasChanged && (
+          <IconLine
+            icon="alert"
+            tone="waiting"
+            text={t('changed.sinceOpened')}
+          />
+        )}
         {comment ? (
           <IconLine icon="comment" text={comment} numberOfLines={2} />
         ) : null}
         {finalOutcome && <IconLine {...finalOutcome} />}
       </Card>
-      {decision && isShownAsFailed(decision) && (
+      {decision && (isStuck || isRefused(progress)) && (
         <View style={styles.failure}>
-          <RefusalNotice decision={decision} />
+          {isStuck ? (
+            <GiveUpNotice decision={decision} />
+          ) : (
+            <RefusalNotice decision={decision} />
+          )}
         </View>
       )}
     </>

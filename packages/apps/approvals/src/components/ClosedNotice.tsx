@@ -12,7 +12,7 @@ export function ClosedNotice({
   item: ApprovalItem;
   inFooter?: boolean;
 }) {
-  const outcome = outcomeOf(item, useServices().employee.displayName, useNow());
+  const outcome = outcomeOf(item, useServices().employee, useNow());
   const look =
     item.status === 'withdrawn'
       ? ({

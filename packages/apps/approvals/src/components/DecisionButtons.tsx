@@ -2,7 +2,7 @@ import type {DecisionAction} from '@companion/contract';
 import {Button, hideToast, Row} from '@companion/ui';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
-import {isQueued} from '../state/decision';
+import {isAwaiting} from '../state/progress';
 
 export const ACTION_DISPLAY = {
   approve: {tone: 'success', icon: 'approve'},
@@ -10,13 +10,13 @@ export const ACTION_DISPLAY = {
 } as const;
 
 export const showsDecisionButtons = ({
-  item,
-  decision,
+  actions,
+  progress,
   isClosedElsewhere,
-}: Review) =>
-  item?.status === 'pending' && !isClosedElsewhere && !isQueued(decision);
+}: Review) => actions.length > 0 && !isClosedElsewhere && !isAwaiting(progress);
 
 interface DecisionButtonsProps {
+  actions: DecisionAction[];
   /** Not in a header, where on a phone they would take its whole width. */
   grow: boolean;
   disabled: boolean;
@@ -24,6 +24,7 @@ interface DecisionButtonsProps {
 }
 
 export function DecisionButtons({
+  actions,
   grow,
   disabled,
   onChoose,
@@ -34,7 +35,7 @@ export function DecisionButtons({
   };
   return (
     <Row wrap>
-      {(['reject', 'approve'] as const).map(action => (
+      {actions.map(action => (
         <Button
           key={action}
           grow={grow}

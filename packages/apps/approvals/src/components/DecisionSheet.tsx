@@ -5,7 +5,12 @@ import {
   type ApprovalItem,
   type DecisionAction,
 } from '@companion/contract';
-import {describeFailure, useAppDispatch, useAsyncAction} from '@companion/core';
+import {
+  describeFailure,
+  useAppDispatch,
+  useAppSelector,
+  useAsyncAction,
+} from '@companion/core';
 import {
   Button,
   Column,
@@ -20,9 +25,10 @@ import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
 import {saveComment, loadComment} from '../state/comments';
 import {decide} from '../state/outbox';
+import {selectCanDecide} from '../state/selectors';
 import {ClosedNotice} from './ClosedNotice';
 import {ACTION_DISPLAY} from './DecisionButtons';
-import {ChangedNotice} from './ReviewNotices';
+import {ChangedNotice, EarlierVersionNotice} from './ReviewNotices';
 import {amountOf} from './format';
 
 interface DecisionSheetProps {
@@ -36,23 +42,29 @@ interface DecisionSheetProps {
 
 export function DecisionSheet({
   item,
-  review: {canDecide, hasChanged, isClosedElsewhere, openLatest},
+  review,
   action,
   onQueued,
   onClose,
 }: DecisionSheetProps) {
+  const {hasChanged, isClosedElsewhere, openLatest} = review;
   const dispatch = useAppDispatch();
+  const canDecide = useAppSelector(state =>
+    selectCanDecide(state, item, action),
+  );
   const {failure, run} = useAsyncAction();
-  const [comment, setComment] = useState(() => dispatch(loadComment(item.id)));
+  const [comment, setComment] = useState(() =>
+    dispatch(loadComment(item.id, action)),
+  );
   const problem = commentProblem(action, comment);
   const length = textLength(comment);
 
   const type = (text: string) => {
     setComment(text);
-    dispatch(saveComment(item.id, text));
+    dispatch(saveComment(item.id, action, text));
   };
   const confirm = () =>
-    run(() => dispatch(decide(item, action, comment, onQueued)));
+    run(() => dispatch(decide([item], action, comment, onQueued)));
   const openNewVersion = () => {
     openLatest();
     onClose();
@@ -71,6 +83,7 @@ export function DecisionSheet({
         />
       }>
       {hasChanged && <ChangedNotice onOpen={openNewVersion} />}
+      <EarlierVersionNotice review={review} />
       {isClosedElsewhere && <ClosedNotice item={item} />}
       {failure && (
         <Notice announced tone="danger" message={describeFailure(failure)} />

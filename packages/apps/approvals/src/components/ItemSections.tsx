@@ -1,69 +1,119 @@
 import {formatAmount, type ApprovalItem} from '@companion/contract';
 import {Timeline} from '@companion/core';
 import {
-  AfterPaint,
-  Button,
+  CardList,
   Column,
   Divider,
   DetailRow,
   Panel,
   Row,
+  space,
   Text,
+  useAfterPaint,
 } from '@companion/ui';
-import {Fragment, memo, useState} from 'react';
+import {Fragment, memo, useMemo, type PropsWithChildren} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {t} from '../i18n';
 
-const FIRST_LINES = 8;
-const MORE_LINES = 50;
+const LINES_IN_A_PANEL = 20;
 
-function Lines({item: {lines, currency}}: {item: ApprovalItem}) {
-  const [shown, setShown] = useState(FIRST_LINES);
+const Lines = memo(({item, from}: {item: ApprovalItem; from: number}) => {
+  const lines = item.lines.slice(from, from + LINES_IN_A_PANEL);
+  const title =
+    item.lines.length > LINES_IN_A_PANEL
+      ? t('detail.someLines', {
+          from: (from + 1).toLocaleString('en'),
+          to: (from + lines.length).toLocaleString('en'),
+          total: item.lines.length.toLocaleString('en'),
+        })
+      : t('detail.lines');
   return (
-    <Panel title={t('detail.lines')}>
-      {lines.slice(0, shown).map(({description, detail, amount}, index) => (
-        <Fragment key={index}>
-          {index > 0 && <Divider />}
-          <Column accessible gap="xs">
-            <Text>{description}</Text>
-            <Row wrap spread>
-              <Text variant="small" tone="muted">
-                {detail}
-              </Text>
-              {amount && (
-                <Text variant="strong">{formatAmount(amount, currency)}</Text>
-              )}
-            </Row>
-          </Column>
-        </Fragment>
-      ))}
-      {lines.length > shown && (
-        <Button
-          look="plain"
-          label={t('detail.moreLines', {count: lines.length - shown})}
-          onPress={() => setShown(shown + MORE_LINES)}
-        />
-      )}
-    </Panel>
+    <View style={styles.section}>
+      <Panel title={title}>
+        {lines.map(({description, detail, amount}, index) => (
+          <Fragment key={index}>
+            {index > 0 && <Divider />}
+            <Column accessible gap="xs" testID="line">
+              <Text>{description}</Text>
+              <Row wrap spread>
+                <Text variant="small" tone="muted">
+                  {detail}
+                </Text>
+                {amount && (
+                  <Text variant="strong">
+                    {formatAmount(amount, item.currency)}
+                  </Text>
+                )}
+              </Row>
+            </Column>
+          </Fragment>
+        ))}
+      </Panel>
+    </View>
+  );
+});
+
+const Fields = memo(
+  ({item: {fields}}: {item: ApprovalItem}) =>
+    fields.length > 0 && (
+      <Panel title={t('detail.fields')}>
+        {fields.map((field, index) => (
+          <DetailRow key={index} {...field} />
+        ))}
+      </Panel>
+    ),
+);
+
+const Routing = memo(
+  ({item: {steps, documentStatus}}: {item: ApprovalItem}) =>
+    steps.length > 0 && (
+      <View style={styles.section}>
+        <Panel title={t('detail.trail')}>
+          <Timeline steps={steps} status={documentStatus} />
+        </Panel>
+      </View>
+    ),
+);
+
+interface ItemSectionsProps {
+  item: ApprovalItem;
+  onRefresh(): Promise<unknown>;
+}
+
+/** The whole document as text, under its children. It is one scroll, with only the lines near the screen mounted. */
+export function ItemSections({
+  item,
+  onRefresh,
+  children,
+}: PropsWithChildren<ItemSectionsProps>) {
+  // What is below the fields can arrive while the screen slides in.
+  const isPainted = useAfterPaint(true, false);
+  const panels = isPainted
+    ? Math.ceil(item.lines.length / LINES_IN_A_PANEL)
+    : 0;
+  const starts = useMemo(
+    () => Array.from({length: panels}, (_, index) => index * LINES_IN_A_PANEL),
+    [panels],
+  );
+  return (
+    <CardList
+      data={starts}
+      keyExtractor={String}
+      renderItem={({item: from}) => <Lines item={item} from={from} />}
+      initialNumToRender={1}
+      maxToRenderPerBatch={1}
+      onRefresh={onRefresh}
+      ListHeaderComponent={
+        <View style={styles.section}>
+          {children}
+          <Fields item={item} />
+        </View>
+      }
+      ListFooterComponent={isPainted ? <Routing item={item} /> : undefined}
+    />
   );
 }
 
-/** The whole document as text, so that it can be reviewed without the PDF. */
-export const ItemSections = memo(({item}: {item: ApprovalItem}) => {
-  return (
-    <>
-      {item.fields.length > 0 && (
-        <Panel title={t('detail.fields')}>
-          {item.fields.map((field, index) => (
-            <DetailRow key={index} {...field} />
-          ))}
-        </Panel>
-      )}
-      {item.steps.length > 0 && (
-        <Panel title={t('detail.trail')}>
-          <Timeline steps={item.steps} status={item.documentStatus} />
-        </Panel>
-      )}
-      <AfterPaint>{item.lines.length > 0 && <Lines item={item} />}</AfterPaint>
-    </>
-  );
+const styles = StyleSheet.create({
+  section: {gap: space.m, paddingHorizontal: space.m, paddingTop: space.m},
 });

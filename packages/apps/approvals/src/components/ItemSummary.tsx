@@ -3,21 +3,21 @@ import {formatTime, useAppSelector, useNow, useServices} from '@companion/core';
 import {Badge, Column, IconLine, Panel, Row, Text} from '@companion/ui';
 import type {PropsWithChildren} from 'react';
 import {t} from '../i18n';
-import type {Decision} from '../state/decision';
+import type {Progress} from '../state/progress';
 import {isOverdue} from '../state/selectors';
 import {displayStatusOf} from './displayStatus';
 import {amountOf, finalOutcomeOf, outcomeOf} from './format';
 
 export function ItemSummary({
   item,
-  decision,
+  progress,
   children,
-}: PropsWithChildren<{item: ApprovalItem; decision?: Decision}>) {
+}: PropsWithChildren<{item: ApprovalItem; progress?: Progress}>) {
   const now = useNow();
   const {employee} = useServices();
   const isSending = useAppSelector(state => state.outbox.sending === item.id);
-  const displayStatus = displayStatusOf(item, decision, isSending, now);
-  const outcome = outcomeOf(item, employee.displayName, now);
+  const displayStatus = displayStatusOf(item, progress, isSending, now);
+  const outcome = outcomeOf(item, employee, now);
   const finalOutcome = finalOutcomeOf(item);
   return (
     <Panel tone={displayStatus.tone}>

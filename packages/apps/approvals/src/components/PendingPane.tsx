@@ -1,19 +1,14 @@
-import {
-  ResourceList,
-  useAppSelector,
-  useNow,
-  useResource,
-} from '@companion/core';
+import {ResourceList, useAppSelector, useNow} from '@companion/core';
 import {EmptyState} from '@companion/ui';
 import {memo} from 'react';
-import {pendingList} from '../api/resources';
+import {usePendingView} from '../hooks/usePendingView';
 import {t} from '../i18n';
 import {selectPendingRows} from '../state/selectors';
 import {idOf, renderCard} from './ApprovalCard';
 import {useOutboxNotices} from './useOutboxNotices';
 
 export const PendingPane = memo(() => {
-  const view = useResource(pendingList, undefined);
+  const view = usePendingView();
   const now = useNow();
   const rows = useAppSelector(state => selectPendingRows(state, now));
   const notices = useOutboxNotices();

@@ -3,37 +3,41 @@ import {Notice, Text} from '@companion/ui';
 import {t} from '../i18n';
 import type {Decision} from '../state/decision';
 import {dismissFailure} from '../state/outbox';
+import {selectProgress} from '../state/progress';
 import {selectOpenIds} from '../state/selectors';
-import {describeRefusal} from './format';
+import {selectRefusalText} from './format';
 
-/** Why a decision was not applied, and what to do about it. */
-export function RefusalNotice({
-  decision: {itemId, action, comment, refusal},
-}: {
-  decision: Decision;
-}) {
+/** Why the ERP did not take a decision, and what to do about it. */
+export function RefusalNotice({decision}: {decision: Decision}) {
+  const {itemId, action, comment, refusal} = decision;
   const dispatch = useAppDispatch();
   const {run} = useAsyncAction();
+  const message = useAppSelector(state => selectRefusalText(state, decision));
   const isOpen = useAppSelector(state => selectOpenIds(state).has(itemId));
-  if (!refusal) {
-    return null;
-  }
+  const isDuplicate = useAppSelector(
+    state => selectProgress(state, itemId) === 'duplicate',
+  );
   const canRedo =
-    isOpen && (refusal.cause === 'changed' || refusal.cause === 'refused');
+    isOpen && (refusal?.cause === 'changed' || refusal?.cause === 'refused');
+  const tone = isDuplicate ? 'neutral' : 'danger';
   return (
     <Notice
-      tone="danger"
-      message={describeRefusal(refusal)}
+      tone={tone}
+      message={message}
       action={{
         label: t('refusal.dismiss'),
         onPress: () => run(() => dispatch(dismissFailure(itemId))),
       }}>
-      <Text variant="small" tone="danger">
-        {t(canRedo ? `refusal.redo.${action}` : `refusal.notApplied.${action}`)}
-      </Text>
+      {!isDuplicate && (
+        <Text variant="small" tone={tone}>
+          {t(
+            canRedo ? `refusal.redo.${action}` : `refusal.notApplied.${action}`,
+          )}
+        </Text>
+      )}
       {comment !== '' && (
-        <Text selectable variant="small" tone="danger">
-          {t('yourComment', {comment})}
+        <Text selectable variant="small" tone={tone}>
+          {t(isDuplicate ? 'refusal.phoneComment' : 'yourComment', {comment})}
         </Text>
       )}
     </Notice>

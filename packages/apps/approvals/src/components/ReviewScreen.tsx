@@ -29,6 +29,7 @@ export function ReviewScreen({
   const isShort = useShortWindow();
   const buttons = showsDecisionButtons(review) && (
     <DecisionButtons
+      actions={review.actions}
       grow={!isShort}
       disabled={!review.canDecide}
       onChoose={setAction}
@@ -64,6 +65,7 @@ export function ReviewScreen({
       {children}
       {item && action && (
         <DecisionSheet
+          key={action}
           item={item}
           review={review}
           action={action}

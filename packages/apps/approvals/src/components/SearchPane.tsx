@@ -12,7 +12,9 @@ import {Notice, EmptyState, Text, useAnnouncement} from '@companion/ui';
 import {memo, useMemo} from 'react';
 import {approvalDetail, searchResults} from '../api/resources';
 import {t} from '../i18n';
-import {selectPendingRows, selectLatestItems} from '../state/selectors';
+import {selectItem, selectSeenElsewhere} from '../state/latestItems';
+import {selectDecision} from '../state/outboxSlice';
+import {selectIsPendingWhole, selectPendingItems} from '../state/selectors';
 import {ApprovalCard, idOf} from './ApprovalCard';
 
 const renderMatch = ({item}: {item: ApprovalItem}) => (
@@ -23,9 +25,14 @@ const renderMatch = ({item}: {item: ApprovalItem}) => (
 const searchCache =
   (query: string, inStorage: boolean): AppThunk<ApprovalItem[]> =>
   (dispatch, getState) => {
-    const items = [...selectLatestItems(getState()).values()].map(
-      ({item}) => item,
-    );
+    const state = getState();
+    const pending = selectPendingItems(state);
+    const items = [
+      ...pending,
+      ...[...selectSeenElsewhere(state).keys()].flatMap(
+        id => selectItem(state, id) ?? [],
+      ),
+    ];
     if (inStorage) {
       items.push(
         ...dispatch(approvalDetail.cachedArgs()).flatMap(
@@ -34,9 +41,13 @@ const searchCache =
       );
     }
     // An old cache entry still reads as pending after its item was settled on the desktop.
-    const listed = new Set(selectPendingRows(getState(), 0).map(idOf));
+    const listed = new Set(pending.map(idOf));
+    const hasLeft = (id: string) =>
+      selectIsPendingWhole(state) &&
+      !listed.has(id) &&
+      !selectDecision(state, id);
     return uniqueById(items)
-      .filter(({id, status}) => status !== 'pending' || listed.has(id))
+      .filter(({id, status}) => status !== 'pending' || !hasLeft(id))
       .filter(searchFor(query))
       .sort(
         (one, other) => Date.parse(other.routedAt) - Date.parse(one.routedAt),

@@ -1,40 +1,55 @@
 import {
-  currentStep,
+  currentSteps,
   formatAmount,
   type ApprovalItem,
 } from '@companion/contract';
-import {formatTime, STATUS_DISPLAY} from '@companion/core';
+import {
+  formatTime,
+  selectEmployee,
+  STATUS_DISPLAY,
+  type RootState,
+} from '@companion/core';
 import {t} from '../i18n';
-import type {Refusal} from '../state/decision';
+import type {Decision} from '../state/decision';
+import {selectItem} from '../state/latestItems';
+import {itemAtRefusal, ownVerdict} from '../state/progress';
+import {decidingStep, isStepOf, type Approver} from '../state/turns';
 
-export const amountOf = ({amount, currency}: ApprovalItem) =>
+export const amountOf = ({
+  amount,
+  currency,
+}: Pick<ApprovalItem, 'amount' | 'currency'>) =>
   amount ? formatAmount(amount, currency) : undefined;
 
-export const describeRefusal = ({cause, detail}: Refusal) =>
-  cause === 'refused' ? detail : t(`refusal.${cause}`);
-
-/** The step that the item's own status comes from. */
-export const decidingStep = ({steps, status, decidedAt}: ApprovalItem) =>
-  steps.find(
-    step =>
-      step.status === status &&
-      Date.parse(step.decidedAt ?? '') === Date.parse(decidedAt ?? ''),
+/** Why the ERP did not take a decision. */
+export function selectRefusalText(state: RootState, decision: Decision) {
+  const {itemId, item, refusal} = decision;
+  const verdict = ownVerdict(
+    itemAtRefusal(decision, selectItem(state, itemId) ?? item),
+    selectEmployee(state),
   );
+  if (verdict) {
+    return t(`refusal.byYou.${verdict}`);
+  }
+  return !refusal || refusal.cause === 'refused'
+    ? (refusal?.detail ?? '')
+    : t(`refusal.${refusal.cause}`);
+}
 
 /** "Approved today, 14:05". If a colleague decided in the user's place, it says who. */
-export function outcomeOf(item: ApprovalItem, userName: string, now: number) {
+export function outcomeOf(item: ApprovalItem, user: Approver, now: number) {
   if (!item.decidedAt) {
     return undefined;
   }
   const {icon, tone, label: status} = STATUS_DISPLAY[item.status];
   const time = formatTime(item.decidedAt, now);
-  const name = decidingStep(item)?.approverName;
+  const step = decidingStep(item, user);
   return {
     icon,
     tone,
     text:
-      name && name !== userName
-        ? t('statusByAt', {status, name, time})
+      step && !isStepOf(user, step)
+        ? t('statusByAt', {status, name: step.approverName, time})
         : t('statusAt', {status, time}),
   };
 }
@@ -48,12 +63,14 @@ export function finalOutcomeOf({status, documentStatus, steps}: ApprovalItem) {
   ) {
     return undefined;
   }
-  const step =
-    currentStep(steps, documentStatus) ??
-    steps.find(other => other.status === 'rejected');
+  const names = (
+    documentStatus === 'pending'
+      ? currentSteps(steps, documentStatus)
+      : steps.filter(step => step.status === 'rejected')
+  ).map(({approverName}) => approverName);
   const text =
-    step && documentStatus !== 'withdrawn'
-      ? t(`finalOutcome.${documentStatus}By`, {name: step.approverName})
+    names.length > 0 && documentStatus !== 'withdrawn'
+      ? t(`finalOutcome.${documentStatus}By`, {name: names.join(', ')})
       : t(`finalOutcome.${documentStatus}`);
   return {
     icon: STATUS_DISPLAY[documentStatus].icon,

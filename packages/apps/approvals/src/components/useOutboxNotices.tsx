@@ -9,7 +9,8 @@ import {Notice} from '@companion/ui';
 import {t} from '../i18n';
 import {openFirstUndecided} from '../state/nextItem';
 import {discardUnreadable} from '../state/outbox';
-import {selectOpenCount, selectQueuedCount} from '../state/selectors';
+import {selectCountOf} from '../state/progress';
+import {selectOpenCount} from '../state/selectors';
 import {sender} from '../state/sender';
 
 /** What goes above the Pending list while the outbox needs explaining. Undefined otherwise. */
@@ -19,12 +20,12 @@ export function useOutboxNotices() {
   const isOnline = useIsConnected();
   const unreadable = useAppSelector(state => state.outbox.unreadable);
   const sendError = useAppSelector(state =>
-    isOnline && selectQueuedCount(state) > 0
+    isOnline && selectCountOf(state, 'queued') > 0
       ? state.outbox.sendError
       : undefined,
   );
   const offlineCount = useAppSelector(state =>
-    isOnline ? 0 : selectQueuedCount(state),
+    isOnline ? 0 : selectCountOf(state, 'queued'),
   );
   const hasOpen = useAppSelector(state => selectOpenCount(state) > 0);
   // Queued rows keep their places, so a long run of them pushes the open ones out of sight.

@@ -3,6 +3,7 @@ import type {
   ApprovalItem,
   ApprovalPage,
 } from '@companion/contract';
+import {MAX_PAGES_WITHOUT_NEW_ROWS} from '@companion/core';
 import {copyWithStructuralSharing} from '@reduxjs/toolkit/query';
 
 // Enough to say what became of the items that are open or have a decision waiting.
@@ -15,7 +16,7 @@ export interface SeenItem {
 }
 
 /** When a reply was asked for, and when it came by the ERP's clock. */
-export interface Stamps {
+interface Stamps {
   askedAt: number;
   fetchedAt: number;
 }
@@ -61,8 +62,7 @@ export interface Load {
   nextCursor?: string;
 }
 
-export const MAX_PENDING_PAGES = 400;
-const MAX_PAGES_WITH_NOTHING_NEW = 5;
+const MAX_PENDING_PAGES = 400;
 
 /** Adds a page. The load is over, and undefined, after the last page or when cursors lead nowhere. */
 export function withPage(
@@ -90,7 +90,7 @@ export function withPage(
   const isLoaded =
     !load.nextCursor ||
     load.pages >= MAX_PENDING_PAGES ||
-    load.pagesWithNothingNew >= MAX_PAGES_WITH_NOTHING_NEW;
+    load.pagesWithNothingNew >= MAX_PAGES_WITHOUT_NEW_ROWS;
   // Until the end, a row that has not come again may be on a later page.
   const older = isLoaded
     ? []

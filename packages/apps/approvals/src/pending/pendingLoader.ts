@@ -114,7 +114,9 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
       show(withChanges(list, clampItems(changes), stamps));
     } catch (error) {
       // Such as an expired cursor. The list itself may still be had.
-      if (!['refused', 'httpError', 'malformed'].includes(failureOf(error).kind)) {
+      if (
+        !['refused', 'httpError', 'malformed'].includes(failureOf(error).kind)
+      ) {
         throw error;
       }
       await fetchPage();
@@ -147,12 +149,14 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
   function fail(failure: Failure) {
     const isOnline = connectivity.current().online;
     failures += Number(isOnline);
+    // The ERP's refusal of the list itself would only be repeated.
+    const isFinal = failure.kind === 'refused' && !load;
     if (failures >= MAX_FAILURES_OF_A_CALL || failure.kind === 'refused') {
       load = undefined;
     }
     dispatch(pendingUpdated(load ? {moreFailure: failure} : {failure}));
     // The badge shows on every tab, so it is retried even with the list out of sight.
-    if (isOnline && !isBlocked() && !lifetime.aborted) {
+    if (isOnline && !isFinal && !isBlocked() && !lifetime.aborted) {
       retry = setTimeout(() => refresh(), retryDelay(failures, failure));
     }
   }
@@ -188,7 +192,9 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
       ? all
       : new Promise<void>(resolve => {
           waitingForFirstPage.add(resolve);
-          void all.then(resolve).then(() => waitingForFirstPage.delete(resolve));
+          void all
+            .then(resolve)
+            .then(() => waitingForFirstPage.delete(resolve));
         }));
   }
 

@@ -4,7 +4,12 @@ import {
   lenient,
   type ApprovalItem,
 } from '@companion/contract';
-import {keysUnder, readStored, tryToStore, type Services} from '@companion/core';
+import {
+  keysUnder,
+  readStored,
+  tryToStore,
+  type Services,
+} from '@companion/core';
 import * as z from 'zod';
 import type {PendingList, SeenItem} from './pendingList';
 

@@ -11,43 +11,40 @@ import {ReviewNotices} from '../components/ReviewNotices';
 import {ReviewScreen} from '../components/ReviewScreen';
 import {useReview} from '../hooks/useReview';
 import {t} from '../i18n';
-import {selectLatestItems} from '../state/selectors';
+import {selectFetchedAt} from '../state/latestItems';
 
 function ApprovalDetail({id, onViewPdf}: {id: string; onViewPdf(): void}) {
   const review = useReview(id);
-  const {view, item, decision, hasChanged} = review;
-  const fetchedAt = useAppSelector(
-    state => selectLatestItems(state).get(id)?.fetchedAt,
-  );
+  const {view, item, progress, isCurrent} = review;
+  const fetchedAt = useAppSelector(state => selectFetchedAt(state, id));
   return (
     <ReviewScreen review={review}>
-      <Page key={item?.version}>
-        {item ? (
-          <>
-            {fetchedAt !== undefined && (
-              <StaleDataNotice
-                fetchedAt={fetchedAt}
-                failure={view.failure}
-                onRetry={view.refresh}
+      {item ? (
+        <ItemSections key={item.version} item={item} onRefresh={view.refresh}>
+          {fetchedAt !== undefined && (
+            <StaleDataNotice
+              fetchedAt={fetchedAt}
+              failure={view.failure}
+              onRetry={view.refresh}
+            />
+          )}
+          <ReviewNotices review={review} />
+          <ItemSummary item={item} progress={progress}>
+            {item.pdfUrl && (
+              <Button
+                icon="pdf"
+                label={t('detail.viewPdf')}
+                disabled={!isCurrent}
+                onPress={onViewPdf}
               />
             )}
-            <ReviewNotices review={review} />
-            <ItemSummary item={item} decision={decision}>
-              {item.pdfUrl && (
-                <Button
-                  icon="pdf"
-                  label={t('detail.viewPdf')}
-                  disabled={hasChanged}
-                  onPress={onViewPdf}
-                />
-              )}
-            </ItemSummary>
-            <ItemSections item={item} />
-          </>
-        ) : (
+          </ItemSummary>
+        </ItemSections>
+      ) : (
+        <Page>
           <LoadingOrError {...view} />
-        )}
-      </Page>
+        </Page>
+      )}
     </ReviewScreen>
   );
 }

@@ -48,7 +48,10 @@ function separateAnswer(record: unknown) {
     ? rest
     : {
         ...rest,
-        answer: {at: answeredAt, item: itemIsFromAnswer ? rest.item : undefined},
+        answer: {
+          at: answeredAt,
+          item: itemIsFromAnswer ? rest.item : undefined,
+        },
       };
 }
 

@@ -2,6 +2,7 @@ import {REASONS, type ApprovalItem} from '@companion/contract';
 import {
   describeFailure,
   markStale,
+  selectEmployee,
   type AppThunk,
   type Failure,
 } from '@companion/core';
@@ -10,7 +11,7 @@ import {saveComment} from './comments';
 import {STATUS_AFTER, type Decision, type Refusal} from './decision';
 import {selectItem} from './latestItems';
 import {storeDecisions} from './outbox';
-import {outboxSlice, selectDecision, selectUser} from './outboxSlice';
+import {outboxSlice, selectDecision} from './outboxSlice';
 import {decidingStep, isNewTurn, isStepOf, type Approver} from './turns';
 
 const CONFLICTS = [REASONS.alreadyDecided, REASONS.changed, REASONS.withdrawn];
@@ -44,7 +45,7 @@ export const recordAnswer =
     }
     // A repeated `clientId` gets its first answer, which a later turn has outdated.
     const latest = selectItem(getState(), itemId) ?? decision.item;
-    const item = isNewTurn(decision.item, latest, selectUser(getState()))
+    const item = isNewTurn(decision.item, latest, selectEmployee(getState()))
       ? undefined
       : given;
     const answered: Decision = {
@@ -96,7 +97,7 @@ export const recordFromItem =
     if (item.status === 'pending' || item.status === 'unknown') {
       return false;
     }
-    const user = selectUser(getState());
+    const user = selectEmployee(getState());
     const shownComment = decidingStep(item, user)?.comment?.trim();
     const isApplied =
       showsDecision(item, decision, user) &&

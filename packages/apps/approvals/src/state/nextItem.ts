@@ -12,9 +12,8 @@ export const nextAfter =
       row => row.id,
     );
     const from = Math.max(0, ids.indexOf(id ?? ''));
-    return [...ids.slice(from), ...ids].find(other =>
-      selectOpenIds(getState()).has(other),
-    );
+    const open = selectOpenIds(getState());
+    return [...ids.slice(from), ...ids].find(other => open.has(other));
   };
 
 export const openFirstUndecided = (): AppThunk => dispatch => {

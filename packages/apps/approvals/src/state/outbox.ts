@@ -2,6 +2,7 @@ import type {ApprovalItem, DecisionAction} from '@companion/contract';
 import {
   erpClock,
   retryIfDiskFull,
+  selectEmployee,
   type AppThunk,
   type RootState,
 } from '@companion/core';
@@ -15,12 +16,7 @@ import {
   type Decision,
 } from './decision';
 import {acceptVersion} from './openedVersions';
-import {
-  outboxSlice,
-  selectDecision,
-  selectDecisions,
-  selectUser,
-} from './outboxSlice';
+import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
 import {isAwaiting, selectProgress} from './progress';
 import {selectCanDecide} from './selectors';
 import {isNewTurn} from './turns';
@@ -29,7 +25,7 @@ const {loaded, stored, removed, unreadableDiscarded} = outboxSlice.actions;
 
 export const loadOutbox = (): AppThunk => (dispatch, _, services) => {
   const {records, unreadable} = storedDecisions.load(services);
-  const {sequence, employee} = services;
+  const {sequence} = services;
   // A sent decision is only still here because no stored Pending list knows of it.
   const restamp = ({syncState, answer}: Decision) =>
     answer && {
@@ -41,7 +37,6 @@ export const loadOutbox = (): AppThunk => (dispatch, _, services) => {
     };
   dispatch(
     loaded({
-      user: {id: employee.id, displayName: employee.displayName},
       decisions: records.map(decision => ({
         ...decision,
         answer: restamp(decision),
@@ -152,7 +147,7 @@ function selectIsSettled(state: RootState, decision: Decision) {
   const row = list?.rows.get(itemId);
   return (
     syncState === 'failed' ||
-    (row ? isNewTurn(item, row.item, selectUser(state)) : isWhole(list))
+    (row ? isNewTurn(item, row.item, selectEmployee(state)) : isWhole(list))
   );
 }
 

@@ -6,11 +6,8 @@ import {
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import type {Decision} from './decision';
-import type {Approver} from './turns';
 
 interface Outbox {
-  /** Whose decisions they are. */
-  user: Approver;
   /** At most one for each item. */
   decisions: Decision[];
   /** The item whose decision is on its way. */
@@ -32,7 +29,6 @@ declare module '@companion/core' {
 }
 
 const initialState: Outbox = {
-  user: {id: '', displayName: ''},
   decisions: [],
   stuck: [],
   unreported: [],
@@ -78,8 +74,6 @@ export const outboxSlice = createSlice({
     },
   },
 });
-
-export const selectUser = (state: RootState) => state.outbox.user;
 
 export const selectDecisions = (state: RootState) => state.outbox.decisions;
 

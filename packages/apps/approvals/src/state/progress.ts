@@ -1,10 +1,14 @@
 import type {ApprovalItem} from '@companion/contract';
-import {shallowEqualResult, type RootState} from '@companion/core';
+import {
+  selectEmployee,
+  shallowEqualResult,
+  type RootState,
+} from '@companion/core';
 import {createSelector} from '@reduxjs/toolkit';
 import {selectPendingList} from '../pending/pendingSlice';
 import {STATUS_AFTER, type Decision} from './decision';
 import {newerOf, selectSeenElsewhere} from './latestItems';
-import {selectDecisions, selectUser} from './outboxSlice';
+import {selectDecisions} from './outboxSlice';
 import {decidingStep, isNewTurn, isStepOf, type Approver} from './turns';
 
 /**
@@ -55,7 +59,7 @@ export const selectProgressById = createSelector(
     selectDecisions,
     (state: RootState) => selectPendingList(state)?.rows,
     selectSeenElsewhere,
-    selectUser,
+    selectEmployee,
   ],
   (decisions, rows, elsewhere, user): Partial<Record<string, Progress>> =>
     Object.assign(

@@ -1,5 +1,10 @@
 import {routes} from '@companion/contract';
-import {failureOf, type AppThunk, type Failure} from '@companion/core';
+import {
+  failureOf,
+  selectEmployee,
+  type AppThunk,
+  type Failure,
+} from '@companion/core';
 import {clampItem} from '../api/clampItem';
 import {approvalDetail} from '../api/resources';
 import type {Decision} from './decision';
@@ -10,7 +15,6 @@ import {
   showsDecision,
 } from './decisionResults';
 import {selectItem} from './latestItems';
-import {selectUser} from './outboxSlice';
 
 /** The item as the ERP has it now, or else the latest that any list has shown. */
 const lookUp =
@@ -49,7 +53,7 @@ const recordRefusal =
       isRepeat &&
       refusal.cause === 'refused' &&
       item &&
-      showsDecision(item, decision, selectUser(getState()))
+      showsDecision(item, decision, selectEmployee(getState()))
     ) {
       dispatch(recordFromItem(decision, item));
     } else {

@@ -74,7 +74,9 @@ export const sender = perSession((dispatch, getState, services) => {
   async function send(due: Decision) {
     try {
       const decision = await claim(due);
-      return decision && (await dispatch(sendDecision(decision, due.attempted)));
+      return (
+        decision && (await dispatch(sendDecision(decision, due.attempted)))
+      );
     } catch (error) {
       return failureOf(error);
     }

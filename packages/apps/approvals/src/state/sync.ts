@@ -1,22 +1,23 @@
 import {
   connectivity,
   notifier,
-  retryDelay,
   selectStaleSince,
-  remainingRetryAfter,
   type AppThunk,
+  type RootState,
 } from '@companion/core';
 import {AppState} from 'react-native';
-import {historyList, pendingList} from '../api/resources';
+import {approvalDetail, historyList} from '../api/resources';
 import {downloads} from '../pdfs/downloads';
 import {loadPdfIndex} from '../pdfs/pdfCache';
-import {removeCommentsExcept} from './comments';
+import {pendingLoader} from '../pending/pendingLoader';
+import {selectPendingList} from '../pending/pendingSlice';
+import {removeComments} from './comments';
+import {selectIsUnlisted} from './latestItems';
+import {loadOpenedVersions, removeOpenedVersions} from './openedVersions';
 import {removeSettledDecisions, loadOutbox} from './outbox';
-import {
-  selectOpenCount,
-  selectPendingPage,
-  selectQueuedCount,
-} from './selectors';
+import {selectDecision, selectDecisions} from './outboxSlice';
+import {selectCountOf} from './progress';
+import {selectOpenCount} from './selectors';
 import {sender} from './sender';
 
 // No alert says that an item was decided on the desktop.
@@ -26,93 +27,119 @@ const HISTORY_TABS = ['approved', 'rejected'] as const;
 
 const ignore = () => {};
 
-/** Sends what is queued, and fetches Pending afresh. */
+const isInFront = () => AppState.currentState === 'active';
+
+/** With nothing routed, only a new item can change Pending, and an alert tells of that. */
+function selectNeedsPolling(state: RootState) {
+  const list = selectPendingList(state);
+  return (
+    (list !== undefined && list.rows.size + list.missing > 0) ||
+    selectDecisions(state).length > 0
+  );
+}
+
+const selectLoadedAt = (state: RootState) => {
+  const list = selectPendingList(state);
+  return list?.isLoaded ? list.askedAt : undefined;
+};
+
+/** Sends what is queued, and brings Pending up to date. In front, its first page is enough to go on with. */
 export const syncApprovals =
   (): AppThunk<Promise<unknown>> =>
   async (dispatch, getState, {lifetime}) => {
+    const {refresh, isRunning} = dispatch(pendingLoader);
     await Promise.all([
       dispatch(sender).flush(),
-      dispatch(
-        pendingList.refetchIfStale(undefined, {
-          force: selectPendingPage(getState()) !== undefined,
-        }),
-      ),
+      refresh({force: !isRunning(), waitForAll: !isInFront()}),
     ]);
     if (!lifetime.aborted) {
       await notifier.setBadge(selectOpenCount(getState()));
     }
   };
 
+/** For an alert. Pending brings most items with it. */
+export const prefetchItem =
+  (id: string): AppThunk<Promise<unknown>> =>
+  async (dispatch, getState) => {
+    await dispatch(pendingLoader).refresh();
+    return (
+      selectPendingList(getState())?.rows.has(id) ||
+      dispatch(approvalDetail.refetchIfStale(id))
+    );
+  };
+
+const removeNotesOfGoneItems = (): AppThunk => (dispatch, getState) => {
+  const isGone = (id: string) =>
+    selectIsUnlisted(getState(), id) && !selectDecision(getState(), id);
+  dispatch(removeComments(isGone));
+  dispatch(removeOpenedVersions(isGone));
+};
+
 /** Keeps the queue moving, and Pending, its PDFs and the icon's badge current, whichever screen is in front. */
 export const startApprovalsSync =
   (): AppThunk =>
   (dispatch, getState, {watch, onWake, lifetime, sequence}) => {
     dispatch(loadOutbox());
+    dispatch(loadOpenedVersions());
+    const {refresh} = dispatch(pendingLoader);
     dispatch(loadPdfIndex());
     const {flush} = dispatch(sender);
     const {prefetch} = dispatch(downloads);
-    let refusals = 0;
-    let retry: ReturnType<typeof setTimeout> | undefined;
-    // The badge shows on every tab, so a Retry-After is followed up even with the list out of sight.
-    const refetchIfStale = async (force = false) => {
-      const failure = await dispatch(
-        pendingList.refetchIfStale(undefined, {force}),
-      );
-      clearTimeout(retry);
-      if (failure && remainingRetryAfter(failure) && !lifetime.aborted) {
-        retry = setTimeout(
-          () => refetchIfStale(true),
-          retryDelay(++refusals, failure),
-        );
-      } else {
-        refusals = 0;
-      }
-    };
     const showBadge = () =>
       notifier.setBadge(selectOpenCount(getState())).catch(ignore);
 
-    const releases = [dispatch(pendingList.subscribe())];
-    watch(selectPendingPage, pendingPage => {
-      if (pendingPage && pendingPage.askedAt > sequence.start) {
-        dispatch(removeSettledDecisions()).catch(ignore);
-        dispatch(
-          removeCommentsExcept(pendingPage.value.items.map(({id}) => id)),
-        );
+    watch(selectLoadedAt, (askedAt = 0) => {
+      if (askedAt > sequence.start) {
+        dispatch(removeNotesOfGoneItems());
         void showBadge();
         void prefetch();
       }
     });
+    watch(
+      state => state.pending.storedAt,
+      () => dispatch(removeSettledDecisions()).catch(ignore),
+    );
     watch(selectOpenCount, showBadge);
     watch(
       state => selectStaleSince(state, 'pendingApprovals'),
-      () => refetchIfStale(),
+      () => refresh(),
     );
-    // A task later, so that the tap that queued it is drawn first.
-    watch(
-      selectQueuedCount,
-      (count, before) => count > before && setTimeout(flush),
-    );
-    onWake(flush);
+    for (const progress of ['queued', 'unconfirmed'] as const) {
+      // A task later, so that the tap that queued it is drawn first.
+      watch(
+        state => selectCountOf(state, progress),
+        (count, before) => count > before && setTimeout(flush),
+      );
+    }
+    onWake(() => {
+      void flush();
+      // It makes a call only if the last one failed, or Pending is stale.
+      void refresh();
+    });
 
     const poll = setInterval(
       () =>
-        AppState.currentState === 'active' &&
+        isInFront() &&
         connectivity.current().online &&
-        refetchIfStale(true),
+        selectNeedsPolling(getState()) &&
+        refresh({force: true}),
       POLL_EVERY_MS,
     );
+    const releases: (() => void)[] = [];
     lifetime.addEventListener('abort', () => {
       clearInterval(poll);
-      clearTimeout(retry);
       releases.forEach(release => release());
     });
 
     void flush();
     // History too, so that its tabs open at once and its items can be found and read offline.
-    void refetchIfStale().then(() => {
+    void refresh({waitForAll: true}).then(() => {
+      const counts = selectPendingList(getState())?.counts;
       for (const tab of lifetime.aborted ? [] : HISTORY_TABS) {
-        releases.push(dispatch(historyList.subscribe(tab)));
-        void dispatch(historyList.refetchIfStale(tab));
+        if (counts?.[tab]) {
+          releases.push(dispatch(historyList.subscribe(tab)));
+          void dispatch(historyList.refetchIfStale(tab));
+        }
       }
     });
   };

@@ -1,5 +1,5 @@
 import {
-  currentStep,
+  currentSteps,
   type ApprovalItem,
   type ApprovalStep,
   type Employee,
@@ -25,11 +25,8 @@ export function decidingStep(
   return candidates.find(step => isStepOf(user, step)) ?? candidates[0];
 }
 
-/** Everyone whose turn it is, since approvers can share an `order`. */
-export function waitingSteps({steps, documentStatus}: ApprovalItem) {
-  const order = currentStep(steps, documentStatus)?.order;
-  return steps.filter(step => step.status === 'waiting' && step.order === order);
-}
+const waitingSteps = ({steps, documentStatus}: ApprovalItem) =>
+  currentSteps(steps, documentStatus);
 
 export const routedLater = (item: ApprovalItem, than: ApprovalItem) =>
   item.routedAt !== than.routedAt &&
