@@ -2,9 +2,9 @@ import {routes} from '@companion/contract';
 import {
   approvalDetail,
   historyList,
-  pendingList,
   searchResults,
 } from '../../packages/apps/approvals/src/api/resources';
+import {pendingLoader} from '../../packages/apps/approvals/src/pending/pendingLoader';
 import {
   cancelDecision,
   decide,
@@ -62,7 +62,7 @@ export function approver(run) {
     const entry = {intent};
     confirmed.set(intent.comment, entry);
     return dispatch(
-      decide(reading, action, intent.comment, () => (entry.isOwed = true)),
+      decide([reading], action, intent.comment, () => (entry.isOwed = true)),
     ).catch(
       // The sheet stays open and says that the disk is full.
       () => {},
@@ -118,7 +118,7 @@ export function approver(run) {
         dispatch(
           pick(
             [
-              pendingList.refetchIfStale(undefined, {force: true}),
+              () => dispatch(pendingLoader).refresh({force: true}),
               historyList.refetchIfStale('approved'),
               searchResults.refetchIfStale('po'),
             ],

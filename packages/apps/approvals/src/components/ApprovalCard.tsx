@@ -55,6 +55,7 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
   const displayStatus = displayStatusOf(item, progress, isSending, now);
   const status = STATUS_DISPLAY[item.status];
   const amount = amountOf(item);
+  const newAmount = item === latest ? undefined : amountOf(latest);
   const outcome = outcomeOf(item, employee, now);
   const comment = decidingStep(item, employee)?.comment;
   const finalOutcome = finalOutcomeOf(item);
@@ -112,8 +113,8 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
             icon="alert"
             tone="waiting"
             text={
-              latest.amount && amountOf(latest) !== amount
-                ? t('card.changedTo', {amount: amountOf(latest)})
+              newAmount && newAmount !== amount
+                ? t('card.changedTo', {amount: newAmount})
                 : t('card.changedSinceDecided')
             }
           />

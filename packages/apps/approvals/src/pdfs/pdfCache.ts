@@ -8,7 +8,7 @@ import {
   type AppThunk,
   type RootState,
 } from '@companion/core';
-import {selectPendingPage} from '../state/selectors';
+import {selectPendingItems} from '../state/selectors';
 import {bytesIn, CACHE_BYTES, keysToEvict} from './eviction';
 import {
   pdfIndexSchema,
@@ -26,7 +26,7 @@ export const pathOf = (owner: string, key: string) =>
   `${folderOf(owner)}/${fileNameOf(key)}`;
 
 export const selectPendingKeys = (state: RootState) =>
-  selectPendingPage(state)?.value.items.map(pdfKey) ?? [];
+  selectPendingItems(state).map(pdfKey);
 
 const nextUse = (index: PdfIndex) =>
   Math.max(0, ...Object.values(index).map(({used}) => used)) + 1;

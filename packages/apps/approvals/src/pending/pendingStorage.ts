@@ -35,7 +35,7 @@ const rowSchema = z.object({
 
 /** Pending between runs: a key for each row, so that a change writes only itself and the index. */
 export function createPendingStorage({stores, sequence}: Services) {
-  const store = stores.copies;
+  const store = stores.cache;
   const written = new Map<string, ApprovalItem | undefined>();
   const forgetWritten = () => {
     written.clear();

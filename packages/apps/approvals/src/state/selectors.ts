@@ -19,6 +19,7 @@ import {
   isRefused,
   selectProgress,
   selectProgressById,
+  type Progress,
 } from './progress';
 
 // Each selector here keeps its result until something in it changes, so that
@@ -95,7 +96,7 @@ const selectOverdue = createSelector(
   shallowEqualResult,
 );
 
-const selectItemsWhose = (isWanted: typeof isAwaiting) =>
+const selectItemsWhose = (isWanted: (progress?: Progress) => boolean) =>
   createSelector(
     [(state: RootState) => state],
     state =>
