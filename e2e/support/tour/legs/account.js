@@ -1,6 +1,6 @@
 const {tab} = require('../../locators');
-const {chooseAccount, connect} = require('../../steps');
-const {press, setFlag, until} = require('../steps');
+const {chooseAccount, connect, signIn} = require('../../steps');
+const {open, press, setFlag, until} = require('../steps');
 
 async function account({page, office, see}) {
   await setFlag(page, 'notifications', 'denied');
@@ -35,4 +35,42 @@ async function account({page, office, see}) {
   await see('blocked');
 }
 
-module.exports = {account};
+async function endedSession({page, office, see}) {
+  await signIn(page, 'Approver');
+  const [item] = (await office.state()).pending;
+  await office.addFault({
+    route: 'decide',
+    kind: 'status',
+    status: 503,
+    retryAfter: 600,
+    count: 'always',
+  });
+  await open(page, item.docNumber);
+  await press(page, 'Approve');
+  await press(page, 'Confirm approval');
+  await until(page, 'Send now');
+  await tab(page, 'Profile').click();
+  await press(page, 'Sign out');
+  await until(page, 'Not confirmed: 1 decision');
+  await see('sign-out-unsent');
+
+  await office.revokeRefreshTokens();
+  await office.expireAccessTokens();
+  await page.reload();
+  await until(page, '1 decision is not sent');
+  await see('sign-in-queued');
+  await press(page, 'Remove data from this phone');
+  await see('remove-data');
+  await press(page, 'Cancel');
+
+  await page.evaluate(() =>
+    Object.keys(localStorage)
+      .filter(key => /-unsent(-backup)?\//.test(key))
+      .forEach(key => localStorage.removeItem(key)),
+  );
+  await chooseAccount(page, 'Approver');
+  await until(page, 'Some work may be lost');
+  await see('lost-work');
+}
+
+module.exports = {account, endedSession};
