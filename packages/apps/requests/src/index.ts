@@ -1,14 +1,19 @@
+import {requestKindSchema} from '@companion/contract';
 import type {AppModule} from '@companion/core';
 import {t} from './i18n';
 import {RequestDetailScreen} from './screens/RequestDetailScreen';
 import {RequestFormScreen} from './screens/RequestFormScreen';
 import {RequestsScreen} from './screens/RequestsScreen';
+import {answersSlice} from './state/answersSlice';
+import {draftsSlice} from './state/draftsSlice';
+import {refreshRequest} from './state/replies';
 import {syncRequests, startRequests} from './state/sync';
-import {draftsSlice, selectDrafts} from './state/draftsSlice';
-import {startAdjustmentToasts} from './state/adjustmentToasts';
+import {startToasts} from './state/toasts';
+import {listUnsent} from './state/unsent';
 
 export const requestsModule: AppModule = {
   name: 'requests',
+  features: requestKindSchema.options,
   tab: {
     name: 'Requests',
     label: t('tab'),
@@ -17,14 +22,12 @@ export const requestsModule: AppModule = {
     isInitialTab: () => () => true,
   },
   screens: {RequestDetail: RequestDetailScreen, RequestForm: RequestFormScreen},
-  slices: [draftsSlice],
+  slices: [draftsSlice, answersSlice],
   start: () => dispatch => {
     dispatch(startRequests());
-    dispatch(startAdjustmentToasts());
+    dispatch(startToasts());
   },
   sync: syncRequests,
-  selectUnsent(state) {
-    const count = selectDrafts(state).length + state.drafts.unreadable;
-    return count > 0 ? t('draft.count', {count}) : undefined;
-  },
+  prefetch: {RequestDetail: refreshRequest},
+  listUnsent,
 };

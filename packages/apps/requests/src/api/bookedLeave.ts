@@ -5,6 +5,7 @@ import {defineResource} from '@companion/core';
 export const bookedLeave = defineResource({
   name: 'bookedLeave',
   topic: 'leave',
+  features: ['leave', 'returnToWork', 'leaveCancellation'],
   schema: routes.listBookedLeave.reply,
   load: client => client.call(routes.listBookedLeave, {}),
 });

@@ -1,10 +1,11 @@
 import {
+  requestKindSchema,
   routes,
   type FiledRequest,
   type RequestKind,
   type KnownStatus,
 } from '@companion/contract';
-import {defineResource, type AppThunk} from '@companion/core';
+import {defineResource, rowsOf, type AppThunk} from '@companion/core';
 
 export interface RequestFilter {
   status?: KnownStatus;
@@ -16,9 +17,20 @@ export const ALL_REQUESTS: RequestFilter = {};
 export const requestList = defineResource({
   name: 'requests',
   topic: 'requests',
+  features: requestKindSchema.options,
   schema: routes.listRequests.reply,
   load: (client, filter: RequestFilter, cursor) =>
     client.call(routes.listRequests, {query: {...filter, cursor}}),
+});
+
+export const requestSearch = defineResource({
+  name: 'requestSearch',
+  topic: 'requests',
+  features: ['requestSearch'],
+  schema: routes.listRequests.reply,
+  load: (client, search: RequestFilter & {q: string}, cursor) =>
+    client.call(routes.listRequests, {query: {...search, cursor}}),
+  persist: false,
 });
 
 export const requestDetail = defineResource({
@@ -39,6 +51,16 @@ export const passesFilter = (
 export const updateCachedLists =
   (request: FiledRequest): AppThunk =>
   dispatch => {
+    for (const search of dispatch(requestSearch.cachedArgs())) {
+      dispatch(
+        requestSearch.patch(search, page => ({
+          ...page,
+          items: page.items
+            .map(row => (row.id === request.id ? request : row))
+            .filter(row => passesFilter(row, search)),
+        })),
+      );
+    }
     const submitted = Date.parse(request.submittedAt);
     const filters = dispatch(requestList.cachedArgs()).filter(({kind}) =>
       passesFilter(request, {kind}),
@@ -61,3 +83,11 @@ export const updateCachedLists =
       );
     }
   };
+
+/** Every request in a cached list, each as it was last seen. */
+export const cachedRequests = (): AppThunk<FiledRequest[]> => dispatch =>
+  rowsOf(
+    dispatch(requestList.cachedArgs())
+      .flatMap(filter => dispatch(requestList.peek(filter)) ?? [])
+      .sort((one, other) => other.askedAt - one.askedAt),
+  );

@@ -1,117 +1,133 @@
-import {
-  useAppDispatch,
-  useAppSelector,
-  type ScreenProps,
-} from '@companion/core';
+import {useAppDispatch, useAppSelector, useFeature} from '@companion/core';
 import {
   Button,
+  ConfirmSheet,
   HeaderPanel,
   Notice,
   Page,
   Panel,
   Row,
   Screen,
-  showToast,
   Text,
 } from '@companion/ui';
 import {useState} from 'react';
+import {RejectionNotice} from '../forms/RejectionNotice';
+import {useDraftOverview} from '../hooks/useDraftOverview';
+import {useStackNavigation} from '../hooks/useStackNavigation';
 import {t} from '../i18n';
-import type {Draft} from '../state/draftsSlice';
-import {submitDraft} from '../state/submission';
+import {copyUnconfirmed} from '../state/copies';
+import type {Draft} from '../state/storedDrafts';
+import {submitWithToast} from '../state/toasts';
 import {DeleteDraftSheet} from './DeleteDraftSheet';
 import {RequestSummaryPanel} from './RequestSummary';
 import {UploadProgress} from './UploadProgress';
-import {useDraftOverview} from '../hooks/useDraftOverview';
 
-interface DraftDetailProps extends Pick<
-  ScreenProps<'RequestDetail'>,
-  'navigation'
-> {
+function SubmitErrorNotice({
+  draft: {unconfirmed, submitError},
+}: {
   draft: Draft;
+}) {
+  if (unconfirmed) {
+    return (
+      <Notice announced tone="waiting" message={t('draft.unconfirmedHint')}>
+        {submitError ? (
+          <Text variant="small" tone="waiting">
+            {submitError}
+          </Text>
+        ) : null}
+      </Notice>
+    );
+  }
+  return submitError ? (
+    <Notice
+      announced
+      tone="danger"
+      message={t('submit.failed', {reason: submitError})}
+    />
+  ) : null;
 }
 
-export function DraftDetail({draft, navigation}: DraftDetailProps) {
+export function DraftDetail({draft}: {draft: Draft}) {
   const dispatch = useAppDispatch();
-  const {localId, unconfirmed, setback} = draft;
-  const {kind, payload, summary, displayStatus, isSending} =
-    useDraftOverview(draft);
+  const navigation = useStackNavigation();
+  const {localId, unconfirmed, rejection} = draft;
+  const {payload, isSending, ...overview} = useDraftOverview(draft);
+  const {kind} = overview;
   const isUnstored = useAppSelector(state => state.drafts.unstored[localId]);
-  const [isDeleting, setDeleting] = useState(false);
+  const isOffered = useFeature(draft.kind);
+  const [sheet, setSheet] = useState<'delete' | 'copy'>();
+  const closeSheet = () => setSheet(undefined);
+  const edit = (id: string) =>
+    navigation.replace('RequestForm', {kind: draft.kind, localId: id});
 
-  async function tryAgain() {
-    if ((await dispatch(submitDraft(localId))) === 'submitted') {
-      showToast({message: t('submit.done')});
-    }
-  }
-  const edit = () =>
-    navigation.replace('RequestForm', {kind: draft.kind, localId});
+  const mainAction = unconfirmed
+    ? {
+        label: t('draft.tryAgain'),
+        onPress: () => dispatch(submitWithToast(localId)),
+      }
+    : isOffered && {label: t('detail.edit'), onPress: () => edit(localId)};
+  const footer = isSending ? (
+    <>
+      <UploadProgress localId={localId} />
+      <Button
+        busy
+        look="solid"
+        label={t('draft.sending')}
+        onPress={closeSheet}
+      />
+    </>
+  ) : (
+    <Row wrap>
+      <Button
+        grow
+        tone="danger"
+        label={t('detail.delete')}
+        onPress={() => setSheet('delete')}
+      />
+      {mainAction && <Button grow look="solid" {...mainAction} />}
+    </Row>
+  );
 
   return (
-    <Screen
-      footer={
-        <>
-          <UploadProgress localId={localId} />
-          <Row wrap>
-            <Button
-              grow
-              tone="danger"
-              label={t('detail.delete')}
-              disabled={isSending}
-              onPress={() => setDeleting(true)}
-            />
-            {unconfirmed ? (
-              <Button
-                grow
-                look="solid"
-                label={t('draft.tryAgain')}
-                busy={isSending}
-                onPress={tryAgain}
-              />
-            ) : (
-              <Button
-                grow
-                look="solid"
-                label={t('detail.edit')}
-                disabled={isSending}
-                onPress={edit}
-              />
-            )}
-          </Row>
-        </>
-      }>
+    <Screen footer={footer}>
       <HeaderPanel title={kind.label} onBack={navigation.goBack} />
       <Page>
         {isUnstored && <Notice tone="danger" message={t('draft.unstored')} />}
-        {!isSending && unconfirmed && (
-          <Notice announced tone="waiting" message={t('draft.unconfirmedHint')}>
-            {setback ? (
-              <Text variant="small" tone="waiting">
-                {setback}
-              </Text>
-            ) : null}
-          </Notice>
+        {!isOffered && (
+          <Notice tone="waiting" message={t('draft.notOffered')} />
         )}
-        {!isSending && !unconfirmed && setback ? (
-          <Notice
-            announced
-            tone="danger"
-            message={t('submit.failed', {reason: setback})}
-          />
-        ) : null}
-        <RequestSummaryPanel
-          kind={kind}
-          summary={summary}
-          displayStatus={displayStatus}
-        />
+        {!isSending && <SubmitErrorNotice draft={draft} />}
+        <RequestSummaryPanel {...overview} />
+        {rejection && !isSending && <RejectionNotice rejection={rejection} />}
         <Panel title={t('detail.values')}>
           <kind.Details payload={payload} />
         </Panel>
+        {draft.wasRetried && isOffered && !isSending && (
+          <Button
+            look="plain"
+            icon="copy"
+            label={t('detail.copy')}
+            onPress={() => setSheet('copy')}
+          />
+        )}
       </Page>
-      {isDeleting && (
+      {sheet === 'delete' && (
         <DeleteDraftSheet
           localId={localId}
-          onClose={() => setDeleting(false)}
+          onClose={closeSheet}
           onDeleted={navigation.goBack}
+        />
+      )}
+      {sheet === 'copy' && (
+        <ConfirmSheet
+          title={t('copy.title')}
+          message={t('copy.unconfirmed')}
+          confirmLabel={t('copy.confirm')}
+          onConfirm={() => {
+            closeSheet();
+            edit(dispatch(copyUnconfirmed(draft)));
+          }}
+          onClose={closeSheet}
         />
       )}
     </Screen>

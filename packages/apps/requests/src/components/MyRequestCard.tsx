@@ -1,10 +1,10 @@
 import type {FiledRequest} from '@companion/contract';
-import {appNavigation, useNow} from '@companion/core';
+import {appNavigation} from '@companion/core';
 import {Card, IconLine} from '@companion/ui';
 import {memo} from 'react';
-import {KINDS} from '../kinds';
-import type {Draft} from '../state/draftsSlice';
-import {displayStatusOf} from './displayStatus';
+import {useRequestOverview} from '../hooks/useRequestOverview';
+import type {Draft} from '../state/storedDrafts';
+import {waitingQuestion} from './displayStatus';
 import {RequestSummary} from './RequestSummary';
 import {useDraftOverview} from '../hooks/useDraftOverview';
 
@@ -13,22 +13,11 @@ export type ListRow = FiledRequest | Draft;
 const open = (id: string) => appNavigation.navigate('RequestDetail', {id});
 
 const MyRequestCard = memo(({request}: {request: FiledRequest}) => {
-  const kind = KINDS[request.kind];
-  const displayStatus = displayStatusOf(request, useNow());
+  const overview = useRequestOverview(request);
+  const comment = waitingQuestion(request)?.text ?? request.decisionComment;
   return (
-    <Card tone={displayStatus.tone} onPress={() => open(request.id)}>
-      <RequestSummary
-        kind={kind}
-        summary={kind.summarise(request.payload)}
-        displayStatus={displayStatus}
-      />
-      {request.decisionComment ? (
-        <IconLine
-          icon="comment"
-          text={request.decisionComment}
-          numberOfLines={2}
-        />
-      ) : null}
+    <Card tone={overview.displayStatus.tone} onPress={() => open(request.id)}>
+      <RequestSummary {...overview} comment={comment} />
     </Card>
   );
 });
@@ -42,17 +31,23 @@ const DraftCard = memo(({draft}: {draft: Draft}) => {
         summary={summary}
         displayStatus={displayStatus}
       />
-      {draft.setback && !draft.unconfirmed ? (
+      {draft.submitError && !draft.unconfirmed ? (
         <IconLine
           icon="alert"
           tone="danger"
-          text={draft.setback}
+          text={draft.submitError}
           numberOfLines={2}
         />
       ) : null}
     </Card>
   );
 });
+
+const timeOf = (row: ListRow) =>
+  'id' in row ? Date.parse(row.submittedAt) : row.updatedAt;
+
+export const newestFirst = (rows: ListRow[]) =>
+  [...rows].sort((one, other) => timeOf(other) - timeOf(one));
 
 export const keyOfRow = (row: ListRow) => ('id' in row ? row.id : row.localId);
 

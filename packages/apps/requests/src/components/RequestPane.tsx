@@ -8,13 +8,13 @@ import {
   type ResourceView,
 } from '@companion/core';
 import {CardList, Notice, EmptyState, space} from '@companion/ui';
-import {memo, useMemo} from 'react';
+import {memo, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ALL_REQUESTS, passesFilter, requestList} from '../api/requests';
 import {t} from '../i18n';
-
-import type {Draft} from '../state/draftsSlice';
-import {keyOfRow, renderRow, type ListRow} from './MyRequestCard';
+import {selectNewKinds} from '../kinds';
+import type {Draft} from '../state/storedDrafts';
+import {keyOfRow, newestFirst, renderRow, type ListRow} from './MyRequestCard';
 
 export type Chip = 'all' | 'draft' | KnownStatus;
 
@@ -23,14 +23,15 @@ interface PaneProps {
   drafts?: Draft[];
 }
 
-const timeOf = (row: ListRow) =>
-  'id' in row ? Date.parse(row.submittedAt) : row.updatedAt;
-
 const ofKind = (drafts: Draft[] = [], kind?: RequestKind) =>
   drafts.filter(draft => !kind || draft.kind === kind);
 
 function EmptyList({chip, kind}: {chip: Chip; kind?: RequestKind}) {
-  const hint = chip === 'draft' ? t('empty.draftHint') : t('empty.allHint');
+  const [only, another] = useAppSelector(selectNewKinds);
+  const startHint = another
+    ? t('empty.allHint')
+    : only && t(only.name === 'leave' ? 'empty.leaveHint' : 'empty.allHint');
+  const hint = chip === 'draft' ? t('empty.draftHint') : startHint;
   return (
     <EmptyState
       icon={chip === 'draft' ? 'edit' : 'send'}
@@ -49,25 +50,27 @@ function useUnreadableNotice() {
   );
 }
 
-export const DraftPane = memo(({kind, drafts}: PaneProps) => {
-  const dispatch = useAppDispatch();
-  const notice = useUnreadableNotice();
-  return (
-    <CardList<ListRow>
-      aria-label={t('title')}
-      data={ofKind(drafts, kind)}
-      renderItem={renderRow}
-      keyExtractor={keyOfRow}
-      onRefresh={() =>
-        dispatch(requestList.refetchIfStale(ALL_REQUESTS, {byUser: true}))
-      }
-      ListHeaderComponent={
-        notice ? <View style={styles.inset}>{notice}</View> : undefined
-      }
-      ListEmptyComponent={<EmptyList chip="draft" kind={kind} />}
-    />
-  );
-});
+export const DraftPane = memo(
+  ({kind, drafts, empty}: PaneProps & {empty?: ReactElement}) => {
+    const dispatch = useAppDispatch();
+    const notice = useUnreadableNotice();
+    return (
+      <CardList<ListRow>
+        aria-label={t('title')}
+        data={ofKind(drafts, kind)}
+        renderItem={renderRow}
+        keyExtractor={keyOfRow}
+        onRefresh={() =>
+          dispatch(requestList.refetchIfStale(ALL_REQUESTS, {byUser: true}))
+        }
+        ListHeaderComponent={
+          notice ? <View style={styles.inset}>{notice}</View> : undefined
+        }
+        ListEmptyComponent={empty ?? <EmptyList chip="draft" kind={kind} />}
+      />
+    );
+  },
+);
 
 interface FilterProps extends PaneProps {
   status?: KnownStatus;
@@ -98,9 +101,7 @@ const RequestList = memo(
     const rows = useMemo(() => {
       const unsent = ofKind(drafts, kind);
       return unsent.length > 0
-        ? [...unsent, ...requests].sort(
-            (one, other) => timeOf(other) - timeOf(one),
-          )
+        ? newestFirst([...unsent, ...requests])
         : requests;
     }, [drafts, kind, requests]);
 

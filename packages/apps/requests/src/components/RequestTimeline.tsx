@@ -1,4 +1,4 @@
-import type {FiledRequest} from '@companion/contract';
+import {isCancelled, type FiledRequest} from '@companion/contract';
 import {
   formatTimestamp,
   STATUS_DISPLAY,
@@ -6,6 +6,8 @@ import {
   type TimelineEvent,
 } from '@companion/core';
 import {t} from '../i18n';
+import {partialApprovalOf} from '../kinds/expense/outcome';
+import {CANCELLED, PARTLY_APPROVED} from './displayStatus';
 
 function outcomeOf(request: FiledRequest): TimelineEvent | undefined {
   const {status, steps, decidedBy: name, decisionComment} = request;
@@ -18,15 +20,29 @@ function outcomeOf(request: FiledRequest): TimelineEvent | undefined {
     status !== 'withdrawn' &&
     name &&
     !steps.some(step => step.approverName === name && step.status === status);
+  const isPartial = status !== 'withdrawn' && partialApprovalOf(request);
+  const title = namesSomeoneNew
+    ? t(`displayStatus.${status}By`, {name})
+    : t(`timeline.${status}`);
   return {
-    ...STATUS_DISPLAY[status],
-    title: namesSomeoneNew
-      ? t(`displayStatus.${status}By`, {name})
-      : t(`timeline.${status}`),
+    ...(isPartial ? PARTLY_APPROVED : STATUS_DISPLAY[status]),
+    title: isPartial ? t('timeline.partly') : title,
     detail: time ? formatTimestamp(time) : undefined,
     comment: steps.some(step => step.comment === decisionComment)
       ? undefined
       : decisionComment,
+  };
+}
+
+function cancellationOf(request: FiledRequest): TimelineEvent | undefined {
+  if (request.kind !== 'leave' || !isCancelled(request)) {
+    return undefined;
+  }
+  const {requestId, decidedAt} = request.cancellation ?? {};
+  return {
+    ...CANCELLED,
+    title: t(requestId ? 'cancel.done' : 'cancel.doneInErp'),
+    detail: decidedAt ? formatTimestamp(decidedAt) : undefined,
   };
 }
 
@@ -38,10 +54,15 @@ export function RequestTimeline({request}: {request: FiledRequest}) {
       opening={{
         icon: 'send',
         tone: 'primary',
-        title: t('timeline.submitted'),
+        title: t(
+          request.previousRequestId
+            ? 'timeline.resubmitted'
+            : 'timeline.submitted',
+        ),
         detail: formatTimestamp(request.submittedAt),
       }}
-      closing={outcomeOf(request)}
+      messages={request.messages}
+      closing={[outcomeOf(request) ?? [], cancellationOf(request) ?? []].flat()}
     />
   );
 }

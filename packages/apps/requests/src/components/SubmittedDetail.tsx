@@ -1,151 +1,89 @@
-import {requestAllows} from '@companion/contract';
+import type {FiledRequest} from '@companion/contract';
 import {
-  describeFailure,
-  StaleDataNotice,
   LoadingOrError,
-  useAppDispatch,
-  useAsyncAction,
-  useNow,
-  useIsConnected,
-  type ScreenProps,
+  StaleDataNotice,
+  useServices,
+  type CachedPage,
+  type ResourceView,
 } from '@companion/core';
 import {
   AfterPaint,
   Button,
-  ConfirmSheet,
   HeaderPanel,
-  hideToast,
   Notice,
   Page,
   Panel,
   Screen,
-  showToast,
 } from '@companion/ui';
-import {useState} from 'react';
-import {FooterNote} from '../forms/FooterNote';
+import {useFollowUp} from '../hooks/useFollowUp';
+import {useRequest} from '../hooks/useRequest';
+import {useRequestOverview} from '../hooks/useRequestOverview';
+import {useStackNavigation} from '../hooks/useStackNavigation';
 import {t} from '../i18n';
 import {KINDS} from '../kinds';
-import {copyToDraft} from '../state/drafts';
-import {withdrawRequest} from '../state/replies';
-import {RequestTimeline} from './RequestTimeline';
-import {displayStatusOf} from './displayStatus';
+import {loadAdjustment} from '../state/adjustments';
+import {AnswerPanel} from './AnswerPanel';
+import {CancelLeaveButton} from './CancelLeaveButton';
+import {LinkedRequests} from './LinkedRequests';
+import {RemindButton} from './RemindButton';
 import {RequestSummaryPanel} from './RequestSummary';
-import {useRequest} from '../hooks/useRequest';
+import {RequestTimeline} from './RequestTimeline';
+import {WithdrawButton} from './WithdrawButton';
 
-interface SubmittedDetailProps extends Pick<
-  ScreenProps<'RequestDetail'>,
-  'navigation'
-> {
-  id: string;
-  adjustment?: string;
-}
+// A component of its own, so that typing an answer draws no more than this.
+const Overview = ({request}: {request: FiledRequest}) => (
+  <RequestSummaryPanel {...useRequestOverview(request)} />
+);
 
-export function SubmittedDetail({
-  id,
-  adjustment,
-  navigation,
-}: SubmittedDetailProps) {
-  const dispatch = useAppDispatch();
-  const {cached, view} = useRequest(id);
-  const now = useNow();
-  const isOnline = useIsConnected();
-  const {busy, failure, run} = useAsyncAction();
-  const [withdrawal, setWithdrawal] = useState<'asking' | 'tried'>();
-
-  if (!cached) {
-    return (
-      <Screen>
-        <HeaderPanel title={t('detail.title')} onBack={navigation.goBack} />
-        <LoadingOrError {...view} />
-      </Screen>
-    );
-  }
-  const request = cached.value;
-  const {status} = request;
+function LoadedDetail({
+  cached: {value: request, fetchedAt},
+  view,
+}: {
+  cached: CachedPage<FiledRequest>;
+  view: ResourceView<FiledRequest>;
+}) {
+  const navigation = useStackNavigation();
+  const adjustment = loadAdjustment(useServices(), request.id);
+  const followUp = useFollowUp(request);
   const kind = KINDS[request.kind];
-  const displayStatus = displayStatusOf(request, now);
-
-  function withdraw() {
-    setWithdrawal('tried');
-    void run(async () => {
-      if ((await dispatch(withdrawRequest(id))).status === 'withdrawn') {
-        showToast({
-          message: t('withdraw.done'),
-          tone: 'withdrawn',
-          icon: 'withdraw',
-        });
-      }
-    });
-  }
-  function startCopy() {
-    hideToast();
-    navigation.replace('RequestForm', {
-      kind: request.kind,
-      localId: dispatch(copyToDraft(request)),
-    });
-  }
-
-  const footer = requestAllows(request, 'withdraw') ? (
-    <>
-      {!isOnline && <FooterNote tone="neutral" text={t('withdraw.offline')} />}
-      {isOnline && failure && (
-        <FooterNote
-          tone="danger"
-          text={t('withdraw.failed', {reason: describeFailure(failure)})}
-        />
-      )}
-      <Button
-        icon="withdraw"
-        tone="withdrawn"
-        label={t('withdraw.button')}
-        busy={busy}
-        disabled={!isOnline}
-        onPress={() => setWithdrawal('asking')}
-      />
-    </>
-  ) : status === 'approved' ? undefined : (
-    <Button icon="copy" label={t('detail.copy')} onPress={startCopy} />
-  );
   return (
-    <Screen footer={footer}>
+    <Screen footer={followUp && <Button {...followUp} />}>
       <HeaderPanel title={kind.label} onBack={navigation.goBack} />
       <Page>
         <StaleDataNotice
-          fetchedAt={cached.fetchedAt}
+          fetchedAt={fetchedAt}
           failure={view.failure}
           onRetry={view.refresh}
         />
-        {withdrawal && (status === 'approved' || status === 'rejected') && (
-          <Notice
-            announced
-            tone="waiting"
-            message={t(`withdraw.tooLate.${status}`)}
-          />
-        )}
         {adjustment ? <Notice announced message={adjustment} /> : null}
-        <RequestSummaryPanel
-          kind={kind}
-          summary={kind.summarise(request.payload)}
-          displayStatus={displayStatus}
-        />
+        <Overview request={request} />
+        <AnswerPanel request={request} />
+        <LinkedRequests request={request} />
         <Panel title={t('detail.timeline')}>
           <RequestTimeline request={request} />
+          <RemindButton request={request} />
         </Panel>
         <AfterPaint>
           <Panel title={t('detail.values')}>
             <kind.Details payload={request.payload} />
           </Panel>
+          <WithdrawButton request={request} />
+          {request.kind === 'leave' && <CancelLeaveButton leave={request} />}
         </AfterPaint>
       </Page>
-      {withdrawal === 'asking' && requestAllows(request, 'withdraw') && (
-        <ConfirmSheet
-          title={t('withdraw.title')}
-          message={t('withdraw.message')}
-          confirmLabel={t('withdraw.confirm')}
-          onConfirm={withdraw}
-          onClose={() => setWithdrawal(undefined)}
-        />
-      )}
+    </Screen>
+  );
+}
+
+export function SubmittedDetail({id}: {id: string}) {
+  const navigation = useStackNavigation();
+  const {cached, view} = useRequest(id);
+  return cached ? (
+    <LoadedDetail cached={cached} view={view} />
+  ) : (
+    <Screen>
+      <HeaderPanel title={t('detail.title')} onBack={navigation.goBack} />
+      <LoadingOrError {...view} />
     </Screen>
   );
 }

@@ -1,8 +1,10 @@
+import {MAX_ATTACHMENT_BYTES, MAX_RECEIPT_BYTES} from '@companion/contract';
 import {
   describeFailure,
   failureOf,
   formatBytes,
   PickerError,
+  pickers,
   type PickedFile,
 } from '@companion/core';
 import {
@@ -20,32 +22,44 @@ import {t} from '../i18n';
 import {isStoredFile, type DraftFile} from '../state/draftFiles';
 import type {DraftForm} from './DraftForm';
 
-export interface FileSource {
+interface FileSource {
   icon: IconName;
   label: string;
-  fullLabel?: string;
   pick(): Promise<PickedFile | undefined>;
 }
+
+const PHOTO_SOURCES = (['camera', 'library'] as const).map(
+  (source): FileSource => ({
+    icon: source === 'camera' ? 'camera' : 'image',
+    label: t(`file.${source}`),
+    pick: () => pickers.photo(source, MAX_RECEIPT_BYTES),
+  }),
+);
 
 interface FileFieldProps {
   label: string;
   hint?: string;
   file: DraftFile | undefined;
-  sources: FileSource[];
-  maxBytes: number;
+  /** Adds a button for the phone's files to those for the camera and the photos. */
+  documentLabel?: string;
+  /** For an image among the files, which is sent as it is. */
+  maxImageBytes?: number;
+  /** Says which field a button belongs to, where there are several. */
+  fullLabelOf?(label: string): string;
   attachFile: DraftForm<object>['attachFile'];
   onChange(file: DraftFile | undefined): void;
 }
 
 const PDF_OR_IMAGE = /^(application\/pdf$|image\/)/i;
 
-function problemWith({type, size}: PickedFile, limit: number) {
+function problemWith({type, size}: PickedFile, maxImageBytes: number) {
   if (!PDF_OR_IMAGE.test(type)) {
     return t('file.wrongType');
   }
   if (size === 0) {
     return t('file.unreadable');
   }
+  const limit = /^image/i.test(type) ? maxImageBytes : MAX_ATTACHMENT_BYTES;
   return size > limit
     ? describeFailure({kind: 'tooLarge', bytes: size, limit})
     : undefined;
@@ -56,17 +70,24 @@ export function FileField({
   label,
   hint,
   file,
-  sources,
-  maxBytes,
+  documentLabel,
+  maxImageBytes = MAX_ATTACHMENT_BYTES,
+  fullLabelOf,
   attachFile,
   onChange,
 }: FileFieldProps) {
   const [picking, setPicking] = useState<string>();
   const [error, setError] = useState<string>();
+  const sources: FileSource[] = documentLabel
+    ? [
+        ...PHOTO_SOURCES,
+        {icon: 'attach', label: documentLabel, pick: () => pickers.document()},
+      ]
+    : PHOTO_SOURCES;
 
   async function pickFrom(source: FileSource) {
     const picked = await source.pick();
-    const problem = picked && problemWith(picked, maxBytes);
+    const problem = picked && problemWith(picked, maxImageBytes);
     setError(problem);
     return problem ? undefined : picked;
   }
@@ -119,7 +140,7 @@ export function FileField({
               tone="neutral"
               icon={source.icon}
               label={source.label}
-              fullLabel={source.fullLabel}
+              fullLabel={fullLabelOf?.(source.label)}
               busy={picking === source.label}
               onPress={() => attach(source)}
             />

@@ -1,18 +1,12 @@
-// Each follows the draft by itself, so that a keystroke or a tap on a date draws none of them.
+// Each is memoised, so that a keystroke or a tap on a date draws none of them.
 import {useAppSelector} from '@companion/core';
 import {Button, HeaderPanel, IconButton} from '@companion/ui';
 import {memo} from 'react';
 import {t} from '../i18n';
-import {selectDraft, selectIsSending} from '../state/draftsSlice';
+import {selectDraft} from '../state/draftsSlice';
 import type {DraftForm} from './DraftForm';
 
-type From<Keys extends keyof DraftForm<object>> = Pick<
-  DraftForm<object>,
-  'localId' | Keys
->;
-
-const useIsSending = (localId: string) =>
-  useAppSelector(state => selectIsSending(state, localId));
+type From<Keys extends keyof DraftForm<object>> = Pick<DraftForm<object>, Keys>;
 
 export const FormHeader = memo(
   ({
@@ -20,11 +14,10 @@ export const FormHeader = memo(
     title,
     close,
     askToDelete,
-  }: From<'title' | 'close' | 'askToDelete'>) => {
+  }: From<'localId' | 'title' | 'close' | 'askToDelete'>) => {
     const exists = useAppSelector(state =>
       Boolean(selectDraft(state, localId)),
     );
-    const isSending = useIsSending(localId);
     return (
       <HeaderPanel
         title={title}
@@ -35,7 +28,6 @@ export const FormHeader = memo(
               icon="trash"
               tone="neutral"
               label={t('delete.confirm')}
-              disabled={isSending}
               onPress={askToDelete}
             />
           )
@@ -46,30 +38,19 @@ export const FormHeader = memo(
 );
 
 export const SaveButton = memo(
-  ({localId, saveAndClose, grow}: From<'saveAndClose'> & {grow: boolean}) => {
-    return (
-      <Button
-        grow={grow}
-        label={t('form.save')}
-        disabled={useIsSending(localId)}
-        onPress={saveAndClose}
-      />
-    );
-  },
+  ({saveAndClose, grow}: From<'saveAndClose'> & {grow: boolean}) => (
+    <Button grow={grow} label={t('form.save')} onPress={saveAndClose} />
+  ),
 );
 
 export const SubmitButton = memo(
-  ({localId, submit, isBlocked}: From<'submit'> & {isBlocked?: boolean}) => {
-    const isSending = useIsSending(localId);
-    return (
-      <Button
-        grow
-        look="solid"
-        label={t('form.submit')}
-        busy={isSending}
-        disabled={isBlocked && !isSending}
-        onPress={submit}
-      />
-    );
-  },
+  ({submit, isBlocked}: From<'submit'> & {isBlocked?: boolean}) => (
+    <Button
+      grow
+      look="solid"
+      label={t('form.submit')}
+      disabled={isBlocked}
+      onPress={submit}
+    />
+  ),
 );

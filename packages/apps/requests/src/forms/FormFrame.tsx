@@ -1,20 +1,32 @@
-import {useAppSelector} from '@companion/core';
-import {Notice, Page, Row, Screen, useLargeText} from '@companion/ui';
-import {useEffect, useRef, type PropsWithChildren, type ReactNode} from 'react';
-import type {ScrollView} from 'react-native';
-import {UploadProgress} from '../components/UploadProgress';
+import {useAppSelector, type ResourceView} from '@companion/core';
+import {
+  Notice,
+  Page,
+  Row,
+  Screen,
+  space,
+  useLargeText,
+  useShortWindow,
+} from '@companion/ui';
+import type {PropsWithChildren, ReactNode, Ref} from 'react';
+import {StyleSheet, View, type ScrollView} from 'react-native';
 import {t} from '../i18n';
 import {selectDraft} from '../state/draftsSlice';
 import type {DraftForm} from './DraftForm';
 import {FooterNote} from './FooterNote';
 import {FormHeader, SaveButton, SubmitButton} from './FormControls';
+import {RejectionNotice} from './RejectionNotice';
 import type {Problems} from './rules';
+import {SetupNotice} from './SetupNotice';
 
 interface FormFrameProps<Values> {
   form: DraftForm<Values>;
   /** Stays in view above the buttons. It says why, if the form is blocked. */
   footerSummary?: ReactNode;
   isBlocked?: boolean;
+  /** What it shows besides its kind's `setup`. They share one "Last updated". */
+  views?: ResourceView<unknown>[];
+  pageRef?: Ref<ScrollView>;
 }
 
 /** The field may be far out of sight, so the footer names it. */
@@ -31,26 +43,26 @@ export function FormFrame<Values>({
   form,
   footerSummary,
   isBlocked,
+  views,
+  pageRef,
   children,
 }: PropsWithChildren<FormFrameProps<Values>>) {
   const {localId} = form;
-  const setback = useAppSelector(state => selectDraft(state, localId)?.setback);
+  const submitError = useAppSelector(
+    state => selectDraft(state, localId)?.submitError,
+  );
   const isUnstored = useAppSelector(state => state.drafts.unstored[localId]);
   const isLargeText = useLargeText();
-  const page = useRef<ScrollView>(null);
-  useEffect(() => {
-    if (setback) {
-      page.current?.scrollTo({y: 0, animated: false});
-    }
-  }, [setback]);
+  const rejection = useAppSelector(
+    state => selectDraft(state, localId)?.rejection,
+  );
+  const isShort = useShortWindow();
+  // It stays in sight, unless it would take most of the screen.
+  const pinsRejection = !isLargeText && !isShort;
 
   const problem = form.isAttempted && !isBlocked && sentenceOf(form.problems);
   const saveButton = (
-    <SaveButton
-      localId={localId}
-      grow={!isLargeText}
-      saveAndClose={form.saveAndClose}
-    />
+    <SaveButton grow={!isLargeText} saveAndClose={form.saveAndClose} />
   );
   return (
     <Screen
@@ -64,11 +76,9 @@ export function FormFrame<Values>({
           {form.isAttaching && (
             <FooterNote tone="neutral" text={t('file.attaching')} />
           )}
-          <UploadProgress localId={localId} />
           <Row>
             {!isLargeText && saveButton}
             <SubmitButton
-              localId={localId}
               isBlocked={isBlocked || form.isAttaching}
               submit={form.submit}
             />
@@ -81,17 +91,34 @@ export function FormFrame<Values>({
         close={form.close}
         askToDelete={form.askToDelete}
       />
-      <Page ref={page}>
-        {setback ? (
+      {rejection && pinsRejection && (
+        <View style={styles.pinned}>
+          <RejectionNotice isPinned rejection={rejection} />
+        </View>
+      )}
+      <Page ref={pageRef}>
+        {rejection && !pinsRejection && (
+          <RejectionNotice rejection={rejection} />
+        )}
+        {submitError ? (
           <Notice
             announced
             tone="danger"
-            message={t('submit.failed', {reason: setback})}
+            message={t('submit.failed', {reason: submitError})}
           />
         ) : null}
+        <SetupNotice also={views} />
         {children}
         {isLargeText && saveButton}
       </Page>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  pinned: {
+    paddingHorizontal: space.m,
+    paddingTop: space.m,
+    paddingBottom: space.xs,
+  },
+});

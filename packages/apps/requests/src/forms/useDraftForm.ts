@@ -1,15 +1,15 @@
 import type {RequestKind} from '@companion/contract';
 import {useAppDispatch, useAppSelector} from '@companion/core';
 import {showToast} from '@companion/ui';
-import {getIn, useFormik} from 'formik';
-import {useCallback, useEffect, useMemo, useState} from 'react';
+import {getIn, setIn, useFormik} from 'formik';
+import {useCallback, useMemo, useState} from 'react';
 import {Keyboard} from 'react-native';
 import {t} from '../i18n';
 import {KINDS} from '../kinds';
 import {storeFile} from '../state/draftFiles';
-import {isEditable, saveDraft} from '../state/drafts';
+import {saveDraft} from '../state/drafts';
 import {selectDraft} from '../state/draftsSlice';
-import {submitDraft} from '../state/submission';
+import {submitWithToast} from '../state/toasts';
 import type {DraftForm} from './DraftForm';
 
 type Form = DraftForm<object>;
@@ -20,84 +20,78 @@ interface DraftFormOptions extends Pick<
 > {
   kind: RequestKind;
   setup: object;
+  /** In place of the kind's blank form. */
+  initialValues?: object;
 }
 
-/** A form whose every change is stored as a draft. */
+const NO_VALUES = {};
+
+/**
+ * The draft owns the values, since they outlive the form: a file can arrive after it has closed.
+ * Formik knows which fields were visited, and lets only a valid form be submitted.
+ */
 export function useDraftForm({
   kind,
   localId,
   setup,
+  initialValues,
   close,
   askToDelete,
 }: DraftFormOptions): Form {
   const dispatch = useAppDispatch();
   const {blank, check, label} = KINDS[kind];
   const stored = useAppSelector(state => selectDraft(state, localId)?.values);
-  const [initialValues] = useState(() => stored ?? blank?.(setup) ?? {});
-  // Two changes can come before one render, and a file can arrive after its form has closed.
-  const latest = useCallback(
-    () =>
-      dispatch((_, getState) => selectDraft(getState(), localId)?.values) ??
-      initialValues,
-    [dispatch, localId, initialValues],
+  const [untouched] = useState(
+    () => initialValues ?? stored ?? blank?.(setup) ?? NO_VALUES,
   );
-  const [filesAwaited, setFilesAwaited] = useState(0);
-  const save = useCallback(
-    (values: object) => dispatch(saveDraft({localId, kind, values})),
-    [dispatch, localId, kind],
-  );
-
-  const formik = useFormik<object>({
-    initialValues,
-    // Formik validates a frame late, so what is shown comes from `problems` below.
-    validateOnChange: false,
-    validateOnBlur: false,
-    validate: values => check(values, setup),
-    async onSubmit() {
-      Keyboard.dismiss();
-      const isStored = save(latest());
-      const outcome = await dispatch(submitDraft(localId));
-      if (outcome === 'submitted') {
-        showToast({message: t('submit.done')});
-      } else if (outcome === 'offline' && (await isStored)) {
-        showToast({
-          message: t('submit.offline'),
-          tone: 'neutral',
-          icon: 'offline',
-        });
-        close();
-      }
-    },
-  });
-  const {
-    values,
-    touched,
-    submitCount,
-    setValues,
-    setFieldTouched,
-    setFormikState,
-  } = formik;
+  const values = stored ?? untouched;
   const problems = useMemo(() => check(values, setup), [check, values, setup]);
+  const [filesAwaited, setFilesAwaited] = useState(0);
 
-  useEffect(() => {
-    if (stored && stored !== values) {
-      void setValues(latest());
-    }
-  }, [stored, values, latest, setValues]);
-
-  const change = useCallback<Form['change']>(
-    update => {
-      if (dispatch(isEditable(localId))) {
-        const next =
-          typeof update === 'function'
-            ? update(latest())
-            : {...latest(), ...update};
-        void setValues(next);
-        void save(next);
-      }
-    },
-    [dispatch, localId, latest, save, setValues],
+  // Two changes can come before one render.
+  const latest = useCallback(
+    () => dispatch((_, getState) => selectDraft(getState(), localId)?.values),
+    [dispatch, localId],
   );
+  const save = useCallback(
+    (update = (current: object) => current) =>
+      dispatch(
+        saveDraft({localId, kind, values: update(latest() ?? untouched)}),
+      ),
+    [dispatch, localId, kind, latest, untouched],
+  );
+
+  const {touched, submitCount, submitForm, setFieldTouched, setFormikState} =
+    useFormik<object>({
+      initialValues: NO_VALUES,
+      // Formik validates a frame late, so what is shown comes from `problems`.
+      validateOnChange: false,
+      validateOnBlur: false,
+      validate() {
+        const found = check(latest() ?? untouched, setup);
+        setFormikState(state => ({
+          ...state,
+          touched: Object.keys(found).reduce(
+            (fields, field) => setIn(fields, field, true),
+            {},
+          ),
+        }));
+        return found;
+      },
+      async onSubmit() {
+        Keyboard.dismiss();
+        const isStored = save();
+        const outcome = await dispatch(submitWithToast(localId));
+        if (outcome === 'offline' && (await isStored)) {
+          showToast({
+            message: t('submit.offline'),
+            tone: 'neutral',
+            icon: 'offline',
+          });
+          close();
+        }
+      },
+    });
 
   return {
     localId,
@@ -111,7 +105,15 @@ export function useDraftForm({
       submitCount > 0 || getIn(touched, field)
         ? problems[field]?.message
         : undefined,
-    change,
+    change: useCallback<Form['change']>(
+      update =>
+        void save(current =>
+          typeof update === 'function'
+            ? update(current)
+            : {...current, ...update},
+        ),
+      [save],
+    ),
     touch: setFieldTouched,
     resetTouched: useCallback<Form['resetTouched']>(
       update =>
@@ -134,13 +136,20 @@ export function useDraftForm({
       },
       [dispatch, localId],
     ),
-    submit: formik.submitForm,
+    submit: submitForm,
     saveAndClose: useCallback(async () => {
-      if (await save(latest())) {
+      if (!latest() && !initialValues) {
+        showToast({
+          message: t('form.untouched'),
+          tone: 'neutral',
+          icon: 'info',
+        });
+        close();
+      } else if (await save()) {
         showToast({message: t('form.saved')});
         close();
       }
-    }, [save, latest, close]),
+    }, [save, latest, initialValues, close]),
     close,
     askToDelete,
   };

@@ -1,9 +1,10 @@
 import {useAppDispatch, useAppSelector, useNow} from '@companion/core';
 import {useMemo} from 'react';
-import {KINDS} from '../kinds';
-import {payloadOf} from '../state/drafts';
-import {selectIsSending, type Draft} from '../state/draftsSlice';
 import {displayStatusOfDraft} from '../components/displayStatus';
+import {KINDS} from '../kinds';
+import {overviewOf} from '../state/drafts';
+import {selectIsSending} from '../state/draftsSlice';
+import type {Draft} from '../state/storedDrafts';
 
 /** A draft, made ready to be shown as a filed request is. */
 export function useDraftOverview(draft: Draft) {
@@ -11,13 +12,16 @@ export function useDraftOverview(draft: Draft) {
   const isSending = useAppSelector(state =>
     selectIsSending(state, draft.localId),
   );
-  const payload = useMemo(() => dispatch(payloadOf(draft)), [dispatch, draft]);
-  const kind = KINDS[draft.kind];
+  const cached = useAppSelector(state => state.cache.queries);
+  const overview = useMemo(
+    () => dispatch(overviewOf(draft)),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- its labels and figures come from the cache
+    [dispatch, draft, cached],
+  );
   return {
-    kind,
-    payload,
+    ...overview,
+    kind: KINDS[draft.kind],
     isSending,
-    summary: kind.summarise(payload),
     displayStatus: displayStatusOfDraft(draft, isSending, useNow()),
   };
 }

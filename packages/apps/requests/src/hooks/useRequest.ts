@@ -1,23 +1,29 @@
 import type {FiledRequest} from '@companion/contract';
 import {
+  newest,
   useAppDispatch,
   useAppSelector,
   useResource,
-  type CachedPage,
 } from '@companion/core';
 import {useEffect, useMemo} from 'react';
-import {ALL_REQUESTS, requestDetail, requestList} from '../api/requests';
+import {
+  ALL_REQUESTS,
+  requestDetail,
+  requestList,
+  requestSearch,
+} from '../api/requests';
 import {applyRequestChange} from '../state/replies';
 
-const latestOf = (candidates: (CachedPage<FiledRequest> | undefined)[]) =>
-  candidates.reduce(
-    (latest, cached) =>
-      cached && cached.askedAt > (latest?.askedAt ?? 0) ? cached : latest,
-    undefined,
-  );
-
-const progressOf = ({status, steps}: FiledRequest) =>
-  [status, ...steps.map(step => step.status)].join();
+const progressOf = (request: FiledRequest) =>
+  JSON.stringify([
+    request.status,
+    request.steps.map(step => step.status),
+    request.messages?.length,
+    request.nextRequestId,
+    request.kind === 'leave' && request.cancellation?.status,
+    request.kind === 'expense' &&
+      request.payload.lines.map(line => line.status),
+  ]);
 
 /** A request, from its row at first and then from the ERP. What that reveals goes back to the lists. */
 export function useRequest(id: string) {
@@ -26,17 +32,18 @@ export function useRequest(id: string) {
   // An alert can open a request before any list has been shown.
   useResource(requestList, ALL_REQUESTS, {active: false});
   const pages = useAppSelector(requestList.selectAllPages);
+  const found = useAppSelector(requestSearch.selectAllPages);
   const listed = useMemo(
     () =>
-      latestOf(
-        pages.map(page => {
+      newest(
+        [...pages, ...found].map(page => {
           const value = page.value.items.find(row => row.id === id);
           return value && {...page, value};
         }),
       ),
-    [pages, id],
+    [pages, found, id],
   );
-  const cached = latestOf([view.pages?.[0], listed]);
+  const cached = newest([view.pages?.[0], listed]);
   useEffect(() => {
     if (
       cached &&

@@ -26,7 +26,7 @@ export interface FormProps<Values, Setup> {
   setup: Setup;
 }
 
-interface PayloadSources {
+export interface PayloadSources {
   peek<Value extends object, Arg>(
     resource: Resource<Value, Arg>,
     arg: Arg,

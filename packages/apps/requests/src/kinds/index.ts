@@ -1,4 +1,6 @@
-import type {RequestKind} from '@companion/contract';
+import {hasFeature, type RequestKind} from '@companion/contract';
+import {selectEmployee, shallowEqualResult} from '@companion/core';
+import {createSelector} from '@reduxjs/toolkit';
 import {eform} from './eform';
 import {expense} from './expense';
 import type {Kind} from './Kind';
@@ -15,4 +17,14 @@ export const KINDS: Record<RequestKind, Kind> = {
   leaveCancellation,
 };
 
-export const KIND_NAMES = Object.values(KINDS).map(({name}) => name);
+export const selectOfferedKinds = createSelector(
+  selectEmployee,
+  employee =>
+    Object.values(KINDS).filter(({name}) => hasFeature(employee, name)),
+  shallowEqualResult,
+);
+
+/** Those that can be started from nothing. */
+export const selectNewKinds = createSelector(selectOfferedKinds, kinds =>
+  kinds.filter(({blank}) => blank),
+);

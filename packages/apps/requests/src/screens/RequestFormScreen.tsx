@@ -1,6 +1,7 @@
 import {
   LoadingOrError,
   useAppSelector,
+  useFeature,
   useResource,
   type ScreenProps,
 } from '@companion/core';
@@ -8,6 +9,8 @@ import {HeaderPanel, Screen} from '@companion/ui';
 import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {DeleteDraftSheet} from '../components/DeleteDraftSheet';
+import {RequestDetail} from '../components/RequestDetail';
+import {SetupContext} from '../forms/SetupNotice';
 import {useDraftForm} from '../forms/useDraftForm';
 import {KINDS} from '../kinds';
 import {selectDraft, selectIsSending} from '../state/draftsSlice';
@@ -18,8 +21,7 @@ function OpenForm({route, navigation, setup}: Props & {setup: object}) {
   const {kind, localId} = route.params;
   const [isDeleting, setDeleting] = useState(false);
   const form = useDraftForm({
-    kind,
-    localId,
+    ...route.params,
     setup,
     close: navigation.goBack,
     askToDelete: useCallback(() => setDeleting(true), []),
@@ -47,13 +49,17 @@ export function RequestFormScreen({route, navigation}: Props) {
     void refresh();
   }, [refresh]);
 
-  // Once it is filed, or may have been, it can only be looked at.
-  const isOver = useAppSelector(
-    state =>
-      Boolean(state.drafts.results[localId]?.requestId) ||
-      (Boolean(selectDraft(state, localId)?.unconfirmed) &&
-        !selectIsSending(state, localId)),
-  );
+  const isOffered = useFeature(kind);
+  const isSending = useAppSelector(state => selectIsSending(state, localId));
+  // Once it is filed, or may have been, or cannot be, it can only be looked at.
+  const isOver = useAppSelector(state => {
+    const draft = selectDraft(state, localId);
+    return Boolean(
+      draft
+        ? !isSending && (draft.unconfirmed || !isOffered)
+        : state.drafts.results[localId]?.requestId,
+    );
+  });
   const isFocused = useIsFocused();
   useEffect(() => {
     if (isOver && isFocused) {
@@ -61,13 +67,19 @@ export function RequestFormScreen({route, navigation}: Props) {
     }
   }, [isOver, isFocused, navigation, localId]);
 
+  // While it is sent, what was entered shows with no control to change it.
+  if (isSending || isOver) {
+    return <RequestDetail id={localId} />;
+  }
   return view.value ? (
-    <OpenForm
-      key={localId}
-      route={route}
-      navigation={navigation}
-      setup={view.value}
-    />
+    <SetupContext value={view}>
+      <OpenForm
+        key={localId}
+        route={route}
+        navigation={navigation}
+        setup={view.value}
+      />
+    </SetupContext>
   ) : (
     <Screen>
       <HeaderPanel title={KINDS[kind].label} onBack={navigation.goBack} />

@@ -1,5 +1,5 @@
 import {statusSchema, type RequestKind} from '@companion/contract';
-import {STATUS_DISPLAY} from '@companion/core';
+import {STATUS_DISPLAY, useAppSelector} from '@companion/core';
 import {
   Chips,
   HeaderPanel,
@@ -8,15 +8,18 @@ import {
   Select,
   space,
   useLargeText,
+  useShortWindow,
 } from '@companion/ui';
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {NewRequestButton} from '../components/NewRequestButton';
 import {DraftPane, RequestPane, type Chip} from '../components/RequestPane';
+import {RequestSearchField} from '../components/RequestSearchField';
+import {RequestSearchPane} from '../components/RequestSearchPane';
 import {useDraftsWhileFocused} from '../hooks/useDraftsWhileFocused';
 import {t} from '../i18n';
-import {KIND_NAMES, KINDS} from '../kinds';
-import type {Draft} from '../state/draftsSlice';
+import {selectNewKinds, selectOfferedKinds} from '../kinds';
+import type {Draft} from '../state/storedDrafts';
 
 type KindChoice = RequestKind | 'all';
 
@@ -28,10 +31,7 @@ const CHIPS = [
   })),
 ];
 
-const KIND_OPTIONS = [
-  {value: 'all', label: t('filter.allKinds')},
-  ...KIND_NAMES.map(value => ({value, label: KINDS[value].label})),
-];
+const SEARCH = 'search';
 
 function paneOf(name: string, isShown: boolean, drafts: Draft[]) {
   const [chip, choice] = name.split('/') as [Chip, KindChoice];
@@ -48,16 +48,27 @@ function paneOf(name: string, isShown: boolean, drafts: Draft[]) {
 
 export function RequestsScreen() {
   const [chip, setChip] = useState<Chip>('all');
-  const [kind, setKind] = useState('all');
+  const [choice, setChoice] = useState('all');
+  const [query, setQuery] = useState<string>();
   const drafts = useDraftsWhileFocused();
   const isLargeText = useLargeText();
-  const kindFilter = (
+  const isShort = useShortWindow();
+
+  const kinds = useAppSelector(selectOfferedKinds);
+  const hasChoice = useAppSelector(selectNewKinds).length > 1;
+  const kind = hasChoice
+    ? kinds.find(({name}) => name === choice)?.name
+    : undefined;
+  const kindFilter = hasChoice && (
     <Select
       hideLabel
       label={t('filter.kind')}
-      options={KIND_OPTIONS}
-      value={kind}
-      onChange={setKind}
+      options={[
+        {value: 'all', label: t('filter.allKinds')},
+        ...kinds.map(({name, label}) => ({value: name, label})),
+      ]}
+      value={kind ?? 'all'}
+      onChange={setChoice}
     />
   );
   return (
@@ -66,15 +77,34 @@ export function RequestsScreen() {
         title={t('title')}
         actions={!isLargeText && <View style={styles.kind}>{kindFilter}</View>}>
         {isLargeText && kindFilter}
-        <Chips<Chip>
-          label={t('filter.status')}
-          options={CHIPS}
-          selected={chip}
-          onSelect={setChip}
-        />
+        <View style={isShort ? styles.beside : styles.stacked}>
+          <View style={isShort && styles.search}>
+            <RequestSearchField onSearch={setQuery} />
+          </View>
+          <View style={isShort && styles.chips}>
+            <Chips<Chip>
+              label={t('filter.status')}
+              options={CHIPS}
+              selected={chip}
+              onSelect={setChip}
+            />
+          </View>
+        </View>
       </HeaderPanel>
-      <Panes current={`${chip}/${kind}`}>
-        {(name, isShown) => paneOf(name, isShown, drafts)}
+      <Panes current={query ? SEARCH : `${chip}/${kind ?? 'all'}`}>
+        {(name, isShown) =>
+          name === SEARCH
+            ? query && (
+                <RequestSearchPane
+                  key={query}
+                  query={query}
+                  chip={chip}
+                  kind={kind}
+                  drafts={drafts}
+                />
+              )
+            : paneOf(name, isShown, drafts)
+        }
       </Panes>
       <NewRequestButton />
     </Screen>
@@ -83,4 +113,8 @@ export function RequestsScreen() {
 
 const styles = StyleSheet.create({
   kind: {maxWidth: '50%', marginEnd: space.m, marginVertical: 6},
+  stacked: {gap: space.xs},
+  beside: {flexDirection: 'row', alignItems: 'center', gap: space.l},
+  search: {flex: 1},
+  chips: {flex: 2},
 });

@@ -1,48 +1,18 @@
-import {
-  requestKindSchema,
-  submissionSchema,
-  type FiledRequest,
-} from '@companion/contract';
-import {
-  defineUnsentRecords,
-  erpClock,
-  files,
-  retryIfDiskFull,
-  type AppThunk,
-} from '@companion/core';
-import {v4 as uuid} from 'uuid';
-import * as z from 'zod';
+import type {FiledRequest} from '@companion/contract';
+import {erpClock, files, retryIfDiskFull, type AppThunk} from '@companion/core';
 import {KINDS} from '../kinds';
+import type {PayloadSources, Summary} from '../kinds/Kind';
+import {saveAdjustment} from './adjustments';
 import {
   discardFiles,
   draftPath,
   isStoredFile,
   type DraftFile,
 } from './draftFiles';
-import {
-  draftsSlice,
-  selectDraft,
-  selectIsSending,
-  type Draft,
-} from './draftsSlice';
+import {draftsSlice, selectDraft, selectIsSending} from './draftsSlice';
+import {storedDrafts, type Draft} from './storedDrafts';
 
 const {actions} = draftsSlice;
-
-const storedDrafts = defineUnsentRecords<Draft>(
-  'draft',
-  z
-    .object({
-      localId: z.uuid(),
-      kind: requestKindSchema,
-      values: z.looseObject({}),
-      updatedAt: z.number(),
-      unconfirmed: submissionSchema.optional(),
-      setback: z.string().optional(),
-    })
-    .refine(
-      ({kind, values}) => KINDS[kind].valuesSchema.safeParse(values).success,
-    ),
-);
 
 export const storedFilesOf = ({kind, values}: Pick<Draft, 'kind' | 'values'>) =>
   KINDS[kind].filesOf?.(values).filter(isStoredFile) ?? [];
@@ -84,7 +54,7 @@ export const storeDraft =
     return isStored;
   };
 
-export const isEditable =
+const isEditable =
   (localId: string): AppThunk<boolean> =>
   (_, getState) =>
     !getState().drafts.results[localId] &&
@@ -94,16 +64,20 @@ export const isEditable =
 /** Creates or changes a draft, unless it is locked or gone. Resolves to whether it was stored. */
 export const saveDraft =
   (
-    edit: Pick<Draft, 'localId' | 'kind' | 'values'>,
+    edit: Pick<Draft, 'localId' | 'kind' | 'values' | 'rejection'>,
   ): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, services) => {
-    const {localId, kind, values} = edit;
+    const {localId} = edit;
     if (!dispatch(isEditable(localId))) {
       return false;
     }
     const before = selectDraft(getState(), localId);
     const isStored = await dispatch(
-      storeDraft({localId, kind, values, updatedAt: erpClock.now()}),
+      storeDraft({
+        rejection: before?.rejection,
+        ...edit,
+        updatedAt: erpClock.now(),
+      }),
     );
     if (isStored && before) {
       const wanted = new Set(storedFilesOf(edit).map(({id}) => id));
@@ -138,6 +112,9 @@ export const replaceDrafts =
         const sent = draft.unconfirmed?.payload;
         const adjustment =
           sent && KINDS[kind].describeAdjustment?.(sent, payload);
+        if (adjustment) {
+          saveAdjustment(services, id, adjustment);
+        }
         // One that stays on the disk is locked there, and is replaced again in the next run.
         retryIfDiskFull(services, () =>
           storedDrafts.remove(services, localId),
@@ -148,16 +125,10 @@ export const replaceDrafts =
     }
   };
 
-/** Returns the new draft's `localId`. */
-export const copyToDraft =
-  ({kind, payload}: FiledRequest): AppThunk<string> =>
-  dispatch => {
-    const localId = uuid();
-    void dispatch(
-      saveDraft({localId, kind, values: KINDS[kind].fromPayload(payload)}),
-    );
-    return localId;
-  };
+const peekWith =
+  (dispatch: Parameters<AppThunk>[0]): PayloadSources['peek'] =>
+  (resource, arg) =>
+    dispatch(resource.peekValue(arg));
 
 /** A draft in the shape of a filed request, as far as it can be read. Until they are uploaded, files go by their ids. */
 export const payloadOf =
@@ -167,7 +138,23 @@ export const payloadOf =
   ): AppThunk<FiledRequest['payload']> =>
   dispatch =>
     KINDS[kind].toPayload(values, {
-      peek: (resource, arg) => dispatch(resource.peekValue(arg)),
+      peek: peekWith(dispatch),
       uriOf: (file?: DraftFile) =>
         isStoredFile(file) ? (uploaded.get(file.id) ?? file.id) : file?.uri,
     });
+
+export const overviewOf =
+  (
+    draft: Draft,
+  ): AppThunk<{payload: FiledRequest['payload']; summary: Summary}> =>
+  dispatch => {
+    const kind = KINDS[draft.kind];
+    const payload = dispatch(payloadOf(draft));
+    return {
+      payload,
+      summary: {
+        ...kind.summarise(payload),
+        ...kind.summariseDraft?.(draft.values, {peek: peekWith(dispatch)}),
+      },
+    };
+  };

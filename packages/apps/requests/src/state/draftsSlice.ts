@@ -1,22 +1,10 @@
-import type {RequestKind, Submission} from '@companion/contract';
 import type {RootState} from '@companion/core';
 import {
   createSelector,
   createSlice,
   type PayloadAction,
 } from '@reduxjs/toolkit';
-
-export interface Draft {
-  localId: string;
-  kind: RequestKind;
-  /** As typed, in the shape of its kind's form. */
-  values: object;
-  updatedAt: number;
-  /** Sent, or about to be, with no answer yet. It locks the draft, and is what every retry sends. */
-  unconfirmed?: Submission;
-  /** Why the last attempt to submit it failed. */
-  setback?: string;
-}
+import type {Draft} from './storedDrafts';
 
 /** What became of a draft in this run. One that was deleted has no request. */
 interface DraftResult {
@@ -100,7 +88,6 @@ export const selectDrafts = createSelector(
 export const selectIsSending = (state: RootState, localId: string) =>
   state.drafts.sending[localId] !== undefined;
 
-export const selectAdjustment = (state: RootState, requestId?: string) =>
-  Object.values(state.drafts.results).find(
-    result => result.requestId === requestId,
-  )?.adjustment;
+/** The request that a draft became, or else the id as it is. Undefined for a deleted draft. */
+export const selectRequestId = ({drafts}: RootState, id: string) =>
+  drafts.results[id] ? drafts.results[id].requestId : id;

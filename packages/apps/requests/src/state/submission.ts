@@ -5,12 +5,15 @@ import {
   type Submission,
 } from '@companion/contract';
 import {
+  certainlyNotApplied,
   connectivity,
   describeFailure,
   erpClock,
   failureOf,
   files,
   markStale,
+  retryIfDiskFull,
+  selectHasFeature,
   type AppThunk,
   type Failure,
 } from '@companion/core';
@@ -18,13 +21,9 @@ import {t} from '../i18n';
 import {KINDS} from '../kinds';
 import {draftPath} from './draftFiles';
 import {storedFilesOf, payloadOf, replaceDrafts, storeDraft} from './drafts';
-import {
-  draftsSlice,
-  selectDraft,
-  selectIsSending,
-  type Draft,
-} from './draftsSlice';
+import {draftsSlice, selectDraft, selectIsSending} from './draftsSlice';
 import {applyReply} from './replies';
+import {storedDrafts, type Draft} from './storedDrafts';
 
 const {actions} = draftsSlice;
 
@@ -74,8 +73,12 @@ const uploadFiles =
 /** Uploads the files, and stores what will be sent, so that a retry after a kill sends the same. */
 const lock =
   (draft: Draft): AppThunk<Promise<Submission>> =>
-  async dispatch => {
+  async (dispatch, getState) => {
+    const {localId, rejection} = draft;
     const kind = KINDS[draft.kind];
+    if (!selectHasFeature(getState(), kind.name)) {
+      throw new SubmitError(t('draft.notOffered'));
+    }
     const setup = dispatch(kind.setup.peekValue());
     if (!setup || Object.keys(kind.check(draft.values, setup)).length > 0) {
       throw new SubmitError(t('submit.incomplete'));
@@ -83,11 +86,20 @@ const lock =
     const payload = dispatch(
       payloadOf(draft, await dispatch(uploadFiles(draft))),
     );
-    const unconfirmed = submissionSchema.parse({...draft, payload});
+    const isSecondTry =
+      rejection &&
+      !rejection.isPartial &&
+      selectHasFeature(getState(), 'resubmission');
+    const unconfirmed = submissionSchema.parse({
+      localId,
+      kind: kind.name,
+      payload,
+      ...(isSecondTry && {previousRequestId: rejection.requestId}),
+    });
     const locked = {
       ...draft,
       unconfirmed,
-      setback: undefined,
+      submitError: undefined,
       updatedAt: erpClock.now(),
     };
     if (!(await dispatch(storeDraft(locked)))) {
@@ -96,10 +108,17 @@ const lock =
     return unconfirmed;
   };
 
+const unlocked = (draft: Draft, submitError: string): Draft => ({
+  ...draft,
+  unconfirmed: undefined,
+  wasRetried: undefined,
+  submitError,
+});
+
 const unlock =
-  (draft: Draft, setback: string): AppThunk<Promise<Outcome>> =>
+  (draft: Draft, submitError: string): AppThunk<Promise<Outcome>> =>
   async dispatch => {
-    await dispatch(storeDraft({...draft, unconfirmed: undefined, setback}));
+    await dispatch(storeDraft(unlocked(draft, submitError)));
     return 'notSubmitted';
   };
 
@@ -113,42 +132,66 @@ const accept =
   };
 
 const leaveLocked =
-  ({localId}: Draft, setback: string): AppThunk<Promise<Outcome>> =>
+  (draft: Draft, submitError: string): AppThunk<Promise<Outcome>> =>
   async (dispatch, getState) => {
-    const locked = selectDraft(getState(), localId);
-    if (!locked) {
-      return 'submitted';
+    const locked = selectDraft(getState(), draft.localId);
+    if (locked) {
+      const wasRetried = draft.unconfirmed !== undefined;
+      await dispatch(storeDraft({...locked, submitError, wasRetried}));
+      dispatch(markStale('requests'));
     }
-    await dispatch(storeDraft({...locked, setback}));
-    dispatch(markStale('requests'));
     return 'unconfirmed';
+  };
+
+/** Looks for an earlier attempt among the latest requests. Undefined if they cannot settle it. */
+const findEarlierAttempt =
+  (draft: Draft): AppThunk<Promise<FiledRequest | 'none' | undefined>> =>
+  async (_, __, {client}) => {
+    const page = await client
+      .call(routes.listRequests, {query: {kind: draft.kind}})
+      .catch(() => undefined);
+    if (!page) {
+      return undefined;
+    }
+    const reachesBack =
+      !page.nextCursor ||
+      page.items.some(row => Date.parse(row.submittedAt) < draft.updatedAt);
+    return (
+      page.items.find(row => row.localId === draft.localId) ??
+      (reachesBack && !page.unreadable ? 'none' : undefined)
+    );
   };
 
 const handleFailure =
   (draft: Draft, failure: Failure): AppThunk<Promise<Outcome>> =>
-  async (dispatch, _, {client}) => {
-    const setback = describeFailure(failure);
-    if (failure.kind !== 'refused') {
-      return dispatch(leaveLocked(draft, setback));
-    }
-    // A retry can be refused though the attempt before it arrived, and edits would then be lost.
+  async (dispatch, _, services) => {
+    const submitError = describeFailure(failure);
+    const isRefused = failure.kind === 'refused';
+    // A retry can be turned away though the attempt before it arrived, and edits would then be lost.
     // Only the ERP's own refusal, and then its list, can rule that out.
-    if (draft.unconfirmed) {
-      const latest =
-        failure.problem &&
-        (await client
-          .call(routes.listRequests, {query: {kind: draft.kind}})
-          .catch(() => undefined));
-      if (!latest) {
-        return dispatch(leaveLocked(draft, setback));
-      }
-      const filed = latest.items.find(row => row.localId === draft.localId);
-      if (filed) {
-        return dispatch(accept(draft, filed));
-      }
+    const filed = draft.unconfirmed
+      ? isRefused && (await dispatch(findEarlierAttempt(draft)))
+      : certainlyNotApplied(failure) && 'none';
+    if (!filed) {
+      return dispatch(leaveLocked(draft, submitError));
     }
-    dispatch(markStale('leave', 'setup'));
-    return dispatch(unlock(draft, setback));
+    if (filed !== 'none') {
+      return dispatch(accept(draft, filed));
+    }
+    if (isRefused) {
+      dispatch(markStale('leave', 'setup'));
+    }
+    if (failure.kind === 'signedOut') {
+      // The session is over and stores nothing more, but the next one must not find it locked.
+      await retryIfDiskFull(services, () =>
+        storedDrafts.save(
+          services,
+          draft.localId,
+          unlocked(draft, submitError),
+        ),
+      ).catch(() => {});
+    }
+    return dispatch(unlock(draft, submitError));
   };
 
 const send =
@@ -173,7 +216,7 @@ export const submitDraft =
     const hasUploads = !draft.unconfirmed && storedFilesOf(draft).length > 0;
     dispatch(actions.sending({localId, uploaded: hasUploads ? 0 : 1}));
     try {
-      return await (
+      const outcome = await (
         draft.unconfirmed
           ? Promise.resolve(draft.unconfirmed)
           : dispatch(lock(draft))
@@ -189,6 +232,10 @@ export const submitDraft =
             ),
           ),
       );
+      // A list can bring the request before its own reply fails.
+      return getState().drafts.results[localId]?.requestId
+        ? 'submitted'
+        : outcome;
     } finally {
       dispatch(actions.stoppedSending(localId));
     }

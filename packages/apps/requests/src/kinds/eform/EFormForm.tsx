@@ -2,6 +2,7 @@ import {isKnownField, type EFormTemplate} from '@companion/contract';
 import {Panel, Select} from '@companion/ui';
 import {FooterNote} from '../../forms/FooterNote';
 import {FormFrame} from '../../forms/FormFrame';
+import {useIsSetupWhole} from '../../forms/SetupNotice';
 import type {FormProps} from '../Kind';
 import {t} from './i18n';
 import {Question} from './Question';
@@ -12,13 +13,14 @@ export function EFormForm({
   setup: {items},
 }: FormProps<EFormValues, {items: EFormTemplate[]}>) {
   const {values, change, touch, errorOf} = form;
+  const isWhole = useIsSetupWhole();
   const template = items.find(({id}) => id === values.templateId);
   const unanswerable = template?.fields.find(
     field => field.required && !isKnownField(field),
   );
   const blocker = unanswerable
     ? t('problem.unknownType', {label: unanswerable.label})
-    : items.length === 0 && t('noTemplates');
+    : items.length === 0 && t(isWhole ? 'noTemplates' : 'noneReadable');
   return (
     <FormFrame
       form={form}

@@ -22,6 +22,7 @@ import {t} from './i18n';
 export const templates = defineResource({
   name: 'eformTemplates',
   topic: 'setup',
+  features: ['eform'],
   schema: routes.listEFormTemplates.reply,
   load: client => client.call(routes.listEFormTemplates, {}),
 });

@@ -12,8 +12,13 @@ import {
   space,
   Text,
 } from '@companion/ui';
-import {useCallback, useState} from 'react';
-import {StyleSheet} from 'react-native';
+import {useCallback, useRef, useState} from 'react';
+import {
+  StyleSheet,
+  View,
+  type LayoutChangeEvent,
+  type ScrollView,
+} from 'react-native';
 import {FormFrame} from '../../forms/FormFrame';
 import type {FormProps} from '../Kind';
 import {ClaimHeading} from './ClaimHeading';
@@ -21,7 +26,7 @@ import {FoldedLine} from './FoldedLine';
 import {t} from './i18n';
 import {LineFields} from './LineFields';
 import {
-  amountOf,
+  linesLeftOut,
   newLine,
   totalOf,
   type ClaimValues,
@@ -31,6 +36,8 @@ import {
 // Past this many, lines fold away, so that a long claim is quick to scan, to open and to type in.
 const MOST_OPEN_LINES = 4;
 
+const CHECKED_FIELDS = ['date', 'category', 'amount', 'description'];
+
 const FULL_NOTICE = (
   <Notice message={t('mostLines', {max: MAX_EXPENSE_LINES})} />
 );
@@ -39,9 +46,7 @@ const foldable = (earlier: Line[]) =>
   earlier.length < MOST_OPEN_LINES ? [] : earlier.map(({id}) => id);
 
 function Total({claim}: {claim: ClaimValues}) {
-  const count = claim.lines.filter(
-    line => line.amount.trim() && !amountOf(line, claim.currency),
-  ).length;
+  const count = linesLeftOut(claim);
   return (
     <Row accessible wrap spread style={styles.total}>
       <Text tone="muted" maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
@@ -63,19 +68,46 @@ export function ClaimForm({
 }: FormProps<ClaimValues, ExpenseOptions>) {
   const {values, change, touch, resetTouched, attachFile, errorOf} = form;
   const {lines, currency} = values;
-  const [indexToRemove, setDoomed] = useState<number>();
+  const [indexToRemove, setIndexToRemove] = useState<number>();
 
   const [folded, setFolded] = useState(() => foldable(lines.slice(0, -1)));
+  const fold = useCallback((id: string) => setFolded(ids => [...ids, id]), []);
+  // A folded line shows its problem, so the open one must too.
   const unfold = useCallback(
-    (id: string) => setFolded(ids => ids.filter(other => other !== id)),
-    [],
+    (id: string, index: number) => {
+      setFolded(ids => ids.filter(other => other !== id));
+      CHECKED_FIELDS.forEach(name => touch(`lines[${index}].${name}`));
+    },
+    [touch],
   );
+
+  const page = useRef<ScrollView>(null);
+  const lineToShow = useRef<string>(undefined);
+  const [firstProblem = ''] = Object.keys(form.problems);
+  const faultyId = lines.find((_, index) =>
+    firstProblem.startsWith(`lines[${index}].`),
+  )?.id;
+  const {submit: submitForm} = form;
+  const isFaultyFolded = faultyId !== undefined && folded.includes(faultyId);
+  const submit = useCallback(() => {
+    if (isFaultyFolded) {
+      lineToShow.current = faultyId;
+      setFolded(ids => ids.filter(other => other !== faultyId));
+    }
+    submitForm();
+  }, [isFaultyFolded, faultyId, submitForm]);
+  function showIfAsked(id: string, {nativeEvent}: LayoutChangeEvent) {
+    if (lineToShow.current === id) {
+      lineToShow.current = undefined;
+      page.current?.scrollTo({y: nativeEvent.layout.y - space.m});
+    }
+  }
 
   const remove = useCallback(
     (index: number) => {
       const others = <Item,>(items: Item[]) =>
         items.filter((_, position) => position !== index);
-      setDoomed(undefined);
+      setIndexToRemove(undefined);
       // Lines that were never touched leave holes, which `filter` would close up.
       resetTouched(touched => ({
         ...touched,
@@ -89,7 +121,7 @@ export function ClaimForm({
   );
   const askToRemove = useCallback(
     (index: number, isBlank: boolean) =>
-      isBlank ? remove(index) : setDoomed(index),
+      isBlank ? remove(index) : setIndexToRemove(index),
     [remove],
   );
   function addLine() {
@@ -104,7 +136,10 @@ export function ClaimForm({
   }
 
   return (
-    <FormFrame form={form} footerSummary={<Total claim={values} />}>
+    <FormFrame
+      form={{...form, submit}}
+      pageRef={page}
+      footerSummary={<Total claim={values} />}>
       <ClaimHeading
         title={values.title}
         titleError={errorOf('title')}
@@ -125,18 +160,20 @@ export function ClaimForm({
             onOpen={unfold}
           />
         ) : (
-          <LineFields
-            key={line.id}
-            line={line}
-            index={index}
-            currency={currency}
-            categories={categories}
-            touched={form.touched.lines?.[index]}
-            onRemove={lines.length > 1 ? askToRemove : undefined}
-            change={change}
-            touch={touch}
-            attachFile={attachFile}
-          />
+          <View key={line.id} onLayout={event => showIfAsked(line.id, event)}>
+            <LineFields
+              line={line}
+              index={index}
+              currency={currency}
+              categories={categories}
+              touched={form.touched.lines?.[index]}
+              onFold={lines.length > MOST_OPEN_LINES ? fold : undefined}
+              onRemove={lines.length > 1 ? askToRemove : undefined}
+              change={change}
+              touch={touch}
+              attachFile={attachFile}
+            />
+          </View>
         ),
       )}
       {lines.length < MAX_EXPENSE_LINES ? (
@@ -150,7 +187,7 @@ export function ClaimForm({
           message={t('remove.message')}
           confirmLabel={t('remove.confirm')}
           onConfirm={() => remove(indexToRemove)}
-          onClose={() => setDoomed(undefined)}
+          onClose={() => setIndexToRemove(undefined)}
         />
       )}
     </FormFrame>

@@ -2,6 +2,7 @@ import {readDate} from '@companion/contract';
 import {Column, IconLine, Panel, Text, Touchable} from '@companion/ui';
 import {memo} from 'react';
 import {StyleSheet} from 'react-native';
+import {DateWarning} from '../../forms/DateWarning';
 import {t as formText} from '../../i18n';
 import {t} from './i18n';
 import {LineSummary} from './LineSummary';
@@ -12,7 +13,7 @@ interface FoldedLineProps {
   index: number;
   currency: string;
   categories: string[];
-  onOpen(id: string): void;
+  onOpen(id: string, index: number): void;
 }
 
 /** A line of a long claim, out of the way until it is tapped. */
@@ -26,7 +27,7 @@ export const FoldedLine = memo(
       <Touchable
         testID="folded-line"
         aria-expanded={false}
-        onPress={() => onOpen(line.id)}
+        onPress={() => onOpen(line.id, index)}
         style={styles.line}>
         <Column grow>
           <Panel>
@@ -43,6 +44,7 @@ export const FoldedLine = memo(
               currency={currency}
               hasReceipt={line.receipt !== undefined}
             />
+            <DateWarning value={line.date} />
             {problem && (
               <IconLine
                 icon="alert"

@@ -1,5 +1,5 @@
 import {MAX_RECEIPT_BYTES} from '@companion/contract';
-import {pickers} from '@companion/core';
+import {useFeature} from '@companion/core';
 import {
   IconButton,
   Panel,
@@ -95,17 +95,14 @@ const ReceiptField = memo(
     edit,
     attachFile,
   }: FieldProps<Line['receipt']> & Pick<Form, 'attachFile'>) => {
+    const takesPdf = useFeature('pdfReceipts');
     return (
       <FileField
         label={t('receipt.optional')}
         file={value}
-        maxBytes={MAX_RECEIPT_BYTES}
-        sources={(['camera', 'library'] as const).map(source => ({
-          icon: source === 'camera' ? 'camera' : 'image',
-          label: t(`receipt.${source}`),
-          fullLabel: inLine(t(`receipt.${source}`), index),
-          pick: () => pickers.photo(source, MAX_RECEIPT_BYTES),
-        }))}
+        documentLabel={takesPdf ? t('receipt.pdf') : undefined}
+        maxImageBytes={MAX_RECEIPT_BYTES}
+        fullLabelOf={label => inLine(label, index)}
         attachFile={attachFile}
         onChange={receipt => edit({receipt})}
       />
@@ -116,15 +113,28 @@ const ReceiptField = memo(
 const LineHeading = memo(
   ({
     index,
+    id,
     isBlank,
+    onFold,
     onRemove,
-  }: Pick<LineFieldsProps, 'index' | 'onRemove'> & {isBlank: boolean}) => {
+  }: Pick<LineFieldsProps, 'index' | 'onFold' | 'onRemove'> & {
+    id: string;
+    isBlank: boolean;
+  }) => {
     const number = index + 1;
     return (
-      <Row spread style={styles.heading}>
-        <Text role="heading" variant="title">
+      <Row gap="xs" style={styles.heading}>
+        <Text role="heading" variant="title" style={styles.title}>
           {t('line', {number})}
         </Text>
+        {onFold && (
+          <IconButton
+            icon="up"
+            tone="neutral"
+            label={t('fold', {number})}
+            onPress={() => onFold(id)}
+          />
+        )}
         {onRemove && (
           <IconButton
             icon="close"
@@ -147,6 +157,8 @@ interface LineFieldsProps extends Pick<
   currency: string;
   categories: string[];
   touched: FormikTouched<Line> | undefined;
+  /** Undefined in a short claim. */
+  onFold?(id: string): void;
   /** Undefined for the only line. */
   onRemove?(index: number, isBlank: boolean): void;
 }
@@ -158,6 +170,7 @@ export const LineFields = memo(
     currency,
     categories,
     touched,
+    onFold,
     onRemove,
     change,
     touch,
@@ -188,6 +201,8 @@ export const LineFields = memo(
           isBlank={
             !(line.category || line.amount || line.description || line.receipt)
           }
+          id={line.id}
+          onFold={onFold}
           onRemove={onRemove}
         />
         <TypedField name="date" touch={touch} {...field('date')} />
@@ -210,5 +225,6 @@ export const LineFields = memo(
 );
 
 const styles = StyleSheet.create({
+  title: {flex: 1},
   heading: {minHeight: TOUCH_TARGET, marginVertical: -10, marginEnd: -12},
 });

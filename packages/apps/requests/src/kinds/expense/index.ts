@@ -1,5 +1,5 @@
 import {formatAmount, readDate} from '@companion/contract';
-import {defineKind} from '../Kind';
+import {defineKind, type PayloadOf} from '../Kind';
 import {ClaimDetails} from './ClaimDetails';
 import {ClaimForm} from './ClaimForm';
 import {t} from './i18n';
@@ -8,9 +8,15 @@ import {
   checkClaim,
   claimValuesSchema,
   expenseOptions,
+  linesLeftOut,
   newLine,
   totalOf,
 } from './values';
+
+function unpaid(lines: PayloadOf<'expense'>['lines']) {
+  const rest = lines.filter(({status}) => status !== 'approved');
+  return rest.length > 0 ? rest : lines;
+}
 
 export const expense = defineKind({
   name: 'expense',
@@ -44,7 +50,8 @@ export const expense = defineKind({
   fromPayload: ({title, currency, lines}) => ({
     title,
     currency,
-    lines: lines.map(
+    // What was approved must not be claimed a second time.
+    lines: unpaid(lines).map(
       ({date, category, amount, description, receiptUri: uri}) => ({
         ...newLine(date),
         category,
@@ -60,5 +67,9 @@ export const expense = defineKind({
     figure: formatAmount(total, currency),
     line: t('lines', {count: lines.length}),
   }),
+  summariseDraft(claim) {
+    const count = linesLeftOut(claim);
+    return count > 0 ? {warning: t('total.incomplete', {count})} : {};
+  },
   Details: ClaimDetails,
 });

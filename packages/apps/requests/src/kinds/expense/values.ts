@@ -31,6 +31,7 @@ import {t} from './i18n';
 export const expenseOptions = defineResource({
   name: 'expenseOptions',
   topic: 'setup',
+  features: ['expense'],
   schema: routes.getExpenseOptions.reply,
   load: client => client.call(routes.getExpenseOptions, {}),
 });
@@ -65,6 +66,10 @@ export const newLine = (date = today()): Line => ({
 export const amountOf = weakMapMemoize(
   (line: Line, currency: string) => readAmount(line.amount, currency).amount,
 );
+
+/** How many amounts were entered that the total cannot count. */
+export const linesLeftOut = ({lines, currency}: ClaimValues) =>
+  lines.filter(line => line.amount.trim() && !amountOf(line, currency)).length;
 
 export const totalOf = ({lines, currency}: ClaimValues) =>
   sumAmounts(lines.flatMap(line => amountOf(line, currency) ?? []));

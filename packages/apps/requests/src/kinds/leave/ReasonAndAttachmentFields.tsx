@@ -1,15 +1,11 @@
 import {MAX_ATTACHMENT_BYTES} from '@companion/contract';
-import {formatBytes, pickers} from '@companion/core';
+import {formatBytes} from '@companion/core';
 import {Panel, TextField} from '@companion/ui';
 import {memo} from 'react';
 import type {DraftForm} from '../../forms/DraftForm';
-import {FileField, type FileSource} from '../../forms/FileField';
+import {FileField} from '../../forms/FileField';
 import {t} from './i18n';
 import type {LeaveValues} from './values';
-
-const SOURCES: FileSource[] = [
-  {icon: 'attach', label: t('attachment.add'), pick: () => pickers.document()},
-];
 
 interface ReasonAndAttachmentFieldsProps
   extends
@@ -44,8 +40,7 @@ export const ReasonAndAttachmentFields = memo(
             limit: formatBytes(MAX_ATTACHMENT_BYTES),
           })}
           file={attachment}
-          sources={SOURCES}
-          maxBytes={MAX_ATTACHMENT_BYTES}
+          documentLabel={t('attachment.add')}
           attachFile={attachFile}
           onChange={file => change({attachment: file})}
         />

@@ -4,6 +4,7 @@ import {DateField} from '../../forms/DateField';
 import {DateWarning} from '../../forms/DateWarning';
 import {FooterNote} from '../../forms/FooterNote';
 import {FormFrame} from '../../forms/FormFrame';
+import {useIsSetupWhole} from '../../forms/SetupNotice';
 import type {FormProps} from '../Kind';
 import {t} from './i18n';
 import {describeLeave, type ReturnValues} from './values';
@@ -17,12 +18,20 @@ export function ReturnForm({
     value: leave.requestId,
     label: describeLeave(leave.leaveTypeName, leave.startDate, leave.endDate),
   }));
+  const isWhole = useIsSetupWhole();
   const hasNone = options.length === 0;
   return (
     <FormFrame
       form={form}
       isBlocked={hasNone}
-      footerSummary={hasNone && <FooterNote tone="waiting" text={t('none')} />}>
+      footerSummary={
+        hasNone && (
+          <FooterNote
+            tone="waiting"
+            text={t(isWhole ? 'none' : 'noneReadable')}
+          />
+        )
+      }>
       <Panel>
         <Select
           label={t('leave')}
