@@ -27,6 +27,7 @@ import pdf from '@iconify-icons/bi/file-earmark-pdf-fill';
 import person from '@iconify-icons/bi/person-fill';
 import plus from '@iconify-icons/bi/plus-lg';
 import receipt from '@iconify-icons/bi/receipt';
+import reference from '@iconify-icons/bi/hash';
 import reject from '@iconify-icons/bi/x-circle-fill';
 import returnToWork from '@iconify-icons/bi/briefcase-fill';
 import saved from '@iconify-icons/bi/cloud-check-fill';
@@ -68,6 +69,7 @@ export const icons = {
   person,
   plus,
   receipt,
+  reference,
   reject,
   returnToWork,
   saved,

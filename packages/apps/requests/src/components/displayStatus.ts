@@ -1,11 +1,15 @@
 import {
   currentSteps,
-  formatAmount,
   isCancelled,
   openQuestion,
   type FiledRequest,
 } from '@companion/contract';
-import {formatDay, formatTime, STATUS_DISPLAY} from '@companion/core';
+import {
+  formatDay,
+  formatTime,
+  STATUS_DISPLAY,
+  formatMoney,
+} from '@companion/core';
 import type {IconName, Tone} from '@companion/ui';
 import {t} from '../i18n';
 import {partialApprovalOf} from '../kinds/expense/outcome';
@@ -92,8 +96,8 @@ function linesOf(request: FiledRequest, answer?: UnsentAnswer) {
     partial && {
       icon: 'approve',
       text: t('displayStatus.partlyAmount', {
-        amount: formatAmount(partial.amount, partial.currency),
-        total: formatAmount(partial.total, partial.currency),
+        amount: formatMoney(partial.amount, partial.currency),
+        total: formatMoney(partial.total, partial.currency),
       }),
     },
     request.kind === 'leave' &&

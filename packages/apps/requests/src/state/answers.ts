@@ -88,7 +88,10 @@ const handleFailure =
     if (!isFinal) {
       void pause(retryDelay(failures, failure), lifetime).then(
         // A wake may have tried it since, and set a timer of its own.
-        () => attempts.failures === failures && dispatch(send(sent.requestId)),
+        () =>
+          attempts.failures === failures
+            ? dispatch(send(sent.requestId))
+            : undefined,
       );
     }
   };

@@ -1,4 +1,5 @@
 import type {FieldDef} from '@companion/contract';
+import {formatPlainNumber} from '@companion/core';
 import {Notice, Select, TextField, Toggle} from '@companion/ui';
 import {memo} from 'react';
 import {DateField} from '../../forms/DateField';
@@ -51,7 +52,11 @@ export const Question = memo(
         return (
           <NumberField
             {...input}
-            hint={typeof max === 'number' ? t('max.number', {max}) : undefined}
+            hint={
+              typeof max === 'number'
+                ? t('max.number', {max: formatPlainNumber(max)})
+                : undefined
+            }
           />
         );
       case 'date':

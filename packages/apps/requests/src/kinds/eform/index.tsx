@@ -5,7 +5,7 @@ import {
   type Answer,
   type FieldDef,
 } from '@companion/contract';
-import {formatDate} from '@companion/core';
+import {formatDate, formatPlainNumber} from '@companion/core';
 import {DetailList} from '../../components/DetailList';
 import {defineKind, type PayloadOf} from '../Kind';
 import {EFormForm} from './EFormForm';
@@ -16,8 +16,11 @@ function formatAnswer(field: FieldDef, answer: Answer) {
   if (typeof answer === 'boolean') {
     return t(answer ? 'yes' : 'no');
   }
-  const date = field.type === 'date' && readDate(String(answer)).date;
-  return date ? formatDate(date) : String(answer);
+  if (typeof answer === 'number') {
+    return formatPlainNumber(answer);
+  }
+  const date = field.type === 'date' && readDate(answer).date;
+  return date ? formatDate(date) : answer;
 }
 
 /** The questions that have an answer, in the template's order. */

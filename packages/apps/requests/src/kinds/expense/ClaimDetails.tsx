@@ -1,5 +1,4 @@
-import {formatAmount} from '@companion/contract';
-import {STATUS_DISPLAY} from '@companion/core';
+import {STATUS_DISPLAY, formatMoney} from '@companion/core';
 import {Badge, Column, Divider, IconLine, Row, Text} from '@companion/ui';
 import type {PayloadOf} from '../Kind';
 import {t} from './i18n';
@@ -39,7 +38,7 @@ export function ClaimDetails({
         <Text variant="strong">
           {count > 0 ? t('total.partial', {count}) : t('total')}
         </Text>
-        <Text variant="strong">{formatAmount(total, currency)}</Text>
+        <Text variant="strong">{formatMoney(total, currency)}</Text>
       </Row>
     </>
   );

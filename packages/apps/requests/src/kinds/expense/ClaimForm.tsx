@@ -1,8 +1,5 @@
-import {
-  formatAmount,
-  MAX_EXPENSE_LINES,
-  type ExpenseOptions,
-} from '@companion/contract';
+import {MAX_EXPENSE_LINES, type ExpenseOptions} from '@companion/contract';
+import {formatMoney} from '@companion/core';
 import {
   Button,
   ConfirmSheet,
@@ -56,7 +53,7 @@ function Total({claim}: {claim: ClaimValues}) {
         variant="heading"
         tone="primary"
         maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
-        {formatAmount(totalOf(claim), claim.currency)}
+        {formatMoney(totalOf(claim), claim.currency)}
       </Text>
     </Row>
   );

@@ -57,7 +57,7 @@ const TypedField = memo(
       case 'date':
         return (
           <>
-            <DateField {...input} />
+            <DateField tense="past" {...input} />
             <DateWarning value={shown.value} />
           </>
         );

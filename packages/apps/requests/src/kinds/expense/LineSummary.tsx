@@ -1,5 +1,5 @@
-import {formatAmount, type ExpenseLine} from '@companion/contract';
-import {formatDate} from '@companion/core';
+import type {ExpenseLine} from '@companion/contract';
+import {formatDate, formatMoney} from '@companion/core';
 import {IconLine, isolateDirection, Row, Text} from '@companion/ui';
 import {StyleSheet, View} from 'react-native';
 import {t} from './i18n';
@@ -29,7 +29,7 @@ export function LineSummary({
         </Text>
         {hasReceipt && <IconLine icon="attach" text={t('hasReceipt')} />}
       </View>
-      {amount ? <Text>{formatAmount(amount, currency)}</Text> : null}
+      {amount ? <Text>{formatMoney(amount, currency)}</Text> : null}
     </Row>
   );
 }

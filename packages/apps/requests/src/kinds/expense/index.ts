@@ -1,4 +1,5 @@
-import {formatAmount, readDate} from '@companion/contract';
+import {readDate} from '@companion/contract';
+import {formatMoney} from '@companion/core';
 import {defineKind, type PayloadOf} from '../Kind';
 import {ClaimDetails} from './ClaimDetails';
 import {ClaimForm} from './ClaimForm';
@@ -64,7 +65,7 @@ export const expense = defineKind({
   }),
   summarise: ({title, currency, total, lines}) => ({
     title,
-    figure: formatAmount(total, currency),
+    figure: formatMoney(total, currency),
     line: t('lines', {count: lines.length}),
   }),
   summariseDraft(claim) {

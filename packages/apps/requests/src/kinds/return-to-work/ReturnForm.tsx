@@ -41,6 +41,7 @@ export function ReturnForm({
           onChange={leaveRequestId => change({leaveRequestId})}
         />
         <DateField
+          tense="past"
           label={t('returnDate')}
           value={values.returnDate}
           error={errorOf('returnDate')}
