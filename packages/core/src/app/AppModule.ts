@@ -37,8 +37,6 @@ export interface AppModule {
   /** Mounted for as long as someone is signed in and screens can be opened. */
   Listener?: ComponentType;
   ProfileSection?: ComponentType;
-  /** Names what a sign-out would lose, such as "2 drafts". */
-  selectUnsent?(state: RootState): string | undefined;
   /** What removing an employee's data would lose. Read from storage, since they may be signed out. */
   listUnsent?(source: Pick<Services, 'stores'>): UnsentWork[];
 
