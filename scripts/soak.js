@@ -2,8 +2,10 @@ const {spawnSync} = require('node:child_process');
 const {InvalidArgumentError, program} = require('commander');
 
 function wholeNumber(text) {
-  if (!/^[1-9]\d{0,8}$/.test(text)) {
-    throw new InvalidArgumentError('Give a whole number from 1.');
+  if (!/^[1-9]\d{0,14}$/.test(text)) {
+    throw new InvalidArgumentError(
+      'Give a whole number from 1, of up to 15 digits.',
+    );
   }
   return text;
 }

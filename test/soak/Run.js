@@ -49,7 +49,7 @@ export class Run {
   }
 
   /** The dying app loses the network, which ends a sign-in too, and nothing that it goes on to write is kept. */
-  async killAndLaunch() {
+  async killAndLaunch(whileDead) {
     const stored = phone.snapshot();
     const {online} = connectivity.current();
     this.session.stop();
@@ -58,6 +58,7 @@ export class Run {
     this.session.stop();
     phone.setConnection({online});
     phone.restore(stored);
+    whileDead?.();
     await this.launch();
   }
 

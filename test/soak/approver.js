@@ -9,8 +9,10 @@ import {
   cancelDecision,
   decide,
   dismissFailure,
+  giveUpDecision,
 } from '../../packages/apps/approvals/src/state/outbox';
 import {selectDecisions} from '../../packages/apps/approvals/src/state/outboxSlice';
+import {selectProgress} from '../../packages/apps/approvals/src/state/progress';
 import {
   selectOpenIds,
   selectPendingRows,
@@ -19,6 +21,9 @@ import {
 import {pick} from './disruptions';
 
 const rowsIn = state => selectPendingRows(state, 0);
+// The same few at the phone and at the desktop, so that they collide however long the list is.
+const firstFew = items =>
+  [...items].sort((one, other) => one.id.localeCompare(other.id)).slice(0, 6);
 const idsOf = items => items.map(({id}) => id).sort();
 
 /** Somebody deciding documents, their colleagues at the desktop, and what must hold for them. */
@@ -27,10 +32,42 @@ export function approver(run) {
   /** By comment, which is different for each. */
   const confirmed = new Map();
   const seenDecided = new Set();
+  const seenProgress = new Set();
+  /** By item, what the same person did there. */
+  const decidedAtDesktop = new Map();
   let reading;
 
+  /** What the screen says of a decision, which the ERP's ledger must never contradict. */
+  function checkClaim(decision, progress, ledger) {
+    const {clientId, itemId, action, attempted, comment} = decision;
+    const isInLedger = ledger.some(entry => entry.clientId === clientId);
+    const mustBeInLedger = {
+      // Cancel is offered only for one that has never left the phone.
+      queued: attempted ? isInLedger : false,
+      unconfirmed: isInLedger,
+      applied: true,
+      duplicate: false,
+      failed: false,
+    }[progress];
+    expect({comment, progress, isInLedger}).toEqual({
+      comment,
+      progress,
+      isInLedger: mustBeInLedger,
+    });
+    if (progress === 'duplicate') {
+      expect(decidedAtDesktop.get(itemId)).toBe(action);
+    }
+  }
+
   run.observers.push(state => {
-    for (const {itemId, comment, syncState} of selectDecisions(state)) {
+    const {decisions: ledger} = office.ledger();
+    for (const decision of selectDecisions(state)) {
+      const {itemId, comment, syncState} = decision;
+      const progress = selectProgress(state, itemId);
+      if (progress) {
+        checkClaim(decision, progress, ledger);
+        seenProgress.add(progress);
+      }
       if (syncState === 'failed') {
         confirmed.get(comment).wasShownFailed = true;
       } else if (syncState === 'sent') {
@@ -43,11 +80,11 @@ export function approver(run) {
   });
 
   const atDesktop = command => (_, which) => {
-    const item = pick(office.state().pending, which);
+    const item = pick(firstFew(office.state().pending), which);
     return item && office[command]({id: item.id});
   };
   const read = ({getState, dispatch}, which) => {
-    reading = pick(rowsIn(getState()), which);
+    reading = pick(firstFew(rowsIn(getState())), which);
     if (reading) {
       dispatch(approvalDetail.refetchIfStale(reading.id));
     }
@@ -104,6 +141,18 @@ export function approver(run) {
         }
       }),
     ],
+    giveUp: [
+      1,
+      inApp(async ({getState, dispatch}, which) => {
+        const decision = pick(selectDecisions(getState()), which);
+        if (decision?.syncState === 'queued') {
+          await dispatch(giveUpDecision(decision.itemId)).catch(() => {});
+          confirmed.get(decision.comment).wasGivenUp = !selectDecisions(
+            getState(),
+          ).some(({clientId}) => clientId === decision.clientId);
+        }
+      }),
+    ],
     dismiss: [
       1,
       inApp(({getState, dispatch}, which) =>
@@ -130,18 +179,36 @@ export function approver(run) {
     route: [2, () => office.routeDocument()],
     change: [2, atDesktop('changeDocument')],
     decideElsewhere: [1, atDesktop('decideElsewhere')],
+    decideAtDesktop: [
+      1,
+      (_, which, how) => {
+        const item = pick(firstFew(office.state().pending), which);
+        const action = pick(['approve', 'reject'], how);
+        if (item) {
+          decidedAtDesktop.set(item.id, action);
+          office.decideElsewhere({id: item.id, action, by: 'Maya Okafor'});
+        }
+      },
+    ],
     withdraw: [1, atDesktop('withdrawDocument')],
   };
 
   async function check(tally) {
     const {dispatch, getState, services} = run.workspace;
     const {decisions} = office.ledger();
-    for (const {intent, isOwed, wasShownFailed} of confirmed.values()) {
+    for (const entry of confirmed.values()) {
+      const {intent, isOwed, wasShownFailed, wasGivenUp} = entry;
+      const applied = decisions.filter(
+        ({comment}) => comment === intent.comment,
+      );
       // Exactly once and on the version reviewed, or shown as failed and not at all.
-      expect(
-        decisions.filter(({comment}) => comment === intent.comment),
-      ).toMatchObject(isOwed && !wasShownFailed ? [intent] : []);
+      const isDue = wasGivenUp ? applied.length > 0 : isOwed && !wasShownFailed;
+      expect(applied).toMatchObject(isDue ? [intent] : []);
     }
+    tally(
+      'stories with an unconfirmed decision',
+      Number(seenProgress.has('unconfirmed')),
+    );
     tally('decisions applied', decisions.length);
     tally(
       'decisions shown as failed',

@@ -10,6 +10,7 @@ const ROUTES = [
   'submitRequest',
   'submitRequest',
   'listApprovals',
+  'listApprovalChanges',
   'listRequests',
   'getApproval',
   'uploadFile',
@@ -28,7 +29,28 @@ const FAULTS = [
   {kind: 'status', status: 401, count: 2},
   {kind: 'status', status: 500},
   {kind: 'status', status: 429, retryAfter: 20},
+  // A gateway's page, in place of the request or of the ERP's answer.
+  {kind: 'replace', status: 404},
+  {kind: 'replace', status: 403, count: 4},
+  {kind: 'replace', status: 403, afterCommit: true},
+  {kind: 'replace', status: 413, afterCommit: true, count: 4},
 ];
+
+/** Breaks the cache's file, or one of the two that hold unsent work if the other can stand in. */
+function damageStore(which, wholeEntries) {
+  const stores = phone.stores();
+  const named = ending =>
+    Object.keys(stores).find(name => name.endsWith(ending));
+  const copies = [named('-unsent'), named('-unsent-backup')];
+  const [one, other] = copies.map(name => stores[name]?.revision);
+  const name = pick(
+    [named('-cache') ?? named('-copies'), ...(one === other ? copies : [])],
+    which,
+  );
+  if (name) {
+    phone.damageStore(name, wholeEntries % 4);
+  }
+}
 
 export const disruptions = {
   fault: [
@@ -46,6 +68,12 @@ export const disruptions = {
     ({office}, ms) => office.setLatency({ms: pick([0, 0, 400], ms)}),
   ],
   kill: [4, run => run.killAndLaunch()],
+  damage: [
+    1,
+    (run, which, entries) =>
+      run.killAndLaunch(() => damageStore(which, entries)),
+  ],
+  lag: [2, ({office}, odds) => office.lagPending({lagging: odds % 3 > 0})],
   connection: [3, (_, odds) => phone.setConnection({online: odds % 3 > 0})],
   foreground: [2, () => phone.setAppState('active')],
   wait: [4, (run, ms) => run.wait(pick([300, 2000, 35_000, 130_000], ms))],
@@ -69,6 +97,7 @@ export const disruptions = {
 /** Ends every disruption, and gives the app time to catch up. */
 export async function recover(run) {
   run.office.clearFaults();
+  run.office.lagPending({lagging: false});
   run.office.setLatency({ms: 0});
   run.office.release();
   phone.setFreeSpace(Infinity);

@@ -79,11 +79,14 @@ export async function createWorld() {
   return {
     office,
     tokens,
-    reset() {
+    /** `pending` and `features` are the demo ERP's. */
+    reset(erp) {
       phone.reset();
       phone.onLogin(async () => ({code: 'code', codeVerifier: 'verifier'}));
       tokens.revoke();
-      office.reset({pending: 5, history: 4});
+      office.reset({history: 4, ...erp});
+      // Fetching thirty PDFs ahead would take most of a story's time.
+      phone.setConnection({metered: erp.pending > 5});
     },
     close: () => app.close(),
   };

@@ -23,6 +23,12 @@ const story = fc.array(
   {minLength: 1, maxLength: 90, size: 'max'},
 );
 
+// One page of Pending or two, from an ERP with the changes feed or one that offers nothing new.
+const erp = fc.record({
+  pending: fc.constantFrom(5, 5, 28),
+  features: fc.constantFrom(undefined, null),
+});
+
 function reporter({failed, numRuns: run, errorInstance}) {
   if (failed) {
     throw new Error(
@@ -43,13 +49,13 @@ afterAll(() => {
   return world.close();
 });
 
-async function play(steps, tally) {
+async function play(options, steps, tally) {
   jest.setSystemTime(START);
   // Backoff has jitter, which must be the same each time a story is told.
-  let random = seed;
+  let random = (seed % 2_147_483_646) + 1;
   Math.random = () =>
     (random = (random * 48_271) % 2_147_483_647) / 2_147_483_647;
-  world.reset();
+  world.reset(options);
   const run = new Run(world);
   const people = [approver(run), requester(run)];
   const choices = [disruptions, ...people.map(person => person.steps)]
@@ -74,7 +80,9 @@ async function play(steps, tally) {
       await run.finish(check(tally));
     }
   } catch (error) {
-    throw new Error(`After ${told.join(', ')}:\n${error.stack}`);
+    throw new Error(
+      `With ${JSON.stringify(options)}, after ${told.join(', ')}:\n${error.stack}`,
+    );
   } finally {
     run.session.stop();
     await run.turns(4).catch(() => {});
@@ -88,10 +96,15 @@ test(
     const totals = {};
     const tally = (name, count) => (totals[name] = (totals[name] ?? 0) + count);
     await fc.assert(
-      fc.asyncProperty(story, steps => play(steps, tally)),
+      fc.asyncProperty(erp, story, (options, steps) =>
+        play(options, steps, tally),
+      ),
       {seed, numRuns, path: String(from - 1), endOnFailure: true, reporter},
     );
-    expect(totals).toHaveProperty('decisions applied');
+    // One story alone, as when a failure is replayed, may well have none.
+    expect(totals['decisions applied']).toBeGreaterThanOrEqual(
+      Math.min(1, numRuns - 1),
+    );
     process.stdout.write(
       `Soak: ${Object.entries(totals)
         .map(([name, count]) => `${count} ${name}`)

@@ -75,4 +75,61 @@ async function deciding({page, office, see}) {
   await see('approval-closed');
 }
 
-module.exports = {approvalLists, deciding};
+async function unclearOutcomes({page, office, see}) {
+  const reconnect = async () => {
+    await setOffline(page, office, true);
+    await setOffline(page, office, false);
+  };
+  const approve = async () => {
+    await press(page, 'Approve');
+    await press(page, 'Confirm approval');
+  };
+  await office.reset({pending: 4});
+  await signIn(page);
+  await open(page, 'PO-10482');
+  await press(page, 'Back');
+  await office.changeDocument({id: 'po-10482', amount: '50000.00'});
+  await reconnect();
+  await until(page, 'Changed since you opened it');
+  await open(page, 'PO-10482');
+  await see('approval-changed-since-opened');
+
+  await office.addFault({
+    route: 'decide',
+    kind: 'replace',
+    status: 403,
+    count: 'always',
+  });
+  await approve();
+  await office.changeDocument({id: 'po-10482', amount: '72000.00'});
+  await reconnect();
+  await reconnect();
+  await until(page, 'Changed since you decided');
+  await until(page, 'Give up');
+  await see('approvals-stuck');
+  await open(page, 'PO-10482');
+  await see('approval-stuck');
+  await press(page, 'Give up');
+  await see('give-up-sheet');
+  await press(page, 'Close');
+  await press(page, 'Back');
+
+  await office.decideElsewhere({id: 'po-10482', by: 'Maya Okafor'});
+  await office.clearFaults();
+  await office.addFault({route: 'decide', kind: 'status', status: 409});
+  await reconnect();
+  await until(page, 'You already approved this.');
+  await office.addFault({
+    route: 'decide',
+    kind: 'replace',
+    status: 204,
+    body: '',
+    count: 'always',
+  });
+  await open(page, 'INV-20931');
+  await approve();
+  await until(page, 'Sent, not confirmed');
+  await see('approvals-unconfirmed');
+}
+
+module.exports = {approvalLists, deciding, unclearOutcomes};

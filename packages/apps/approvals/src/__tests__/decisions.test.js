@@ -251,7 +251,7 @@ test('a decision that a colleague made in my place names them', async () => {
 });
 
 test('a list that was asked for before a decision does not bring its row back', async () => {
-  await app.office.addFault({route: 'listApprovals', kind: 'hold'});
+  await app.office.addFault({route: 'listApprovalChanges', kind: 'hold'});
   await app.office.decideElsewhere({id: INVOICE.id});
   pullToRefresh();
   await expectHeld(app.office, 1);

@@ -7,6 +7,7 @@ import {
 } from '@companion/contract';
 import {
   describeFailure,
+  formatNumber,
   useAppDispatch,
   useAppSelector,
   useAsyncAction,
@@ -108,7 +109,7 @@ export function DecisionSheet({
           error={
             problem === 'tooLong'
               ? t('sheet.tooLong', {
-                  limit: MAX_COMMENT_LENGTH.toLocaleString('en'),
+                  limit: formatNumber(MAX_COMMENT_LENGTH),
                 })
               : undefined
           }

@@ -1,5 +1,5 @@
-import {formatAmount, type ApprovalItem} from '@companion/contract';
-import {Timeline} from '@companion/core';
+import type {ApprovalItem} from '@companion/contract';
+import {formatMoney, formatNumber, Timeline} from '@companion/core';
 import {
   CardList,
   Column,
@@ -22,9 +22,9 @@ const Lines = memo(({item, from}: {item: ApprovalItem; from: number}) => {
   const title =
     item.lines.length > LINES_IN_A_PANEL
       ? t('detail.someLines', {
-          from: (from + 1).toLocaleString('en'),
-          to: (from + lines.length).toLocaleString('en'),
-          total: item.lines.length.toLocaleString('en'),
+          from: formatNumber(from + 1),
+          to: formatNumber(from + lines.length),
+          total: formatNumber(item.lines.length),
         })
       : t('detail.lines');
   return (
@@ -41,7 +41,7 @@ const Lines = memo(({item, from}: {item: ApprovalItem; from: number}) => {
                 </Text>
                 {amount && (
                   <Text variant="strong">
-                    {formatAmount(amount, item.currency)}
+                    {formatMoney(amount, item.currency)}
                   </Text>
                 )}
               </Row>

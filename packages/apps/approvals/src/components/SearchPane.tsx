@@ -1,6 +1,7 @@
 import {searchFor, type ApprovalItem} from '@companion/contract';
 import {
   describeFailure,
+  formatNumber,
   ResourceList,
   rowsOf,
   uniqueById,
@@ -68,7 +69,7 @@ export const SearchPane = memo(({query}: {query: string}) => {
     value &&
     t('search.count', {
       count: value.total,
-      total: value.total.toLocaleString('en'),
+      total: formatNumber(value.total),
     });
   useAnnouncement(summary);
 

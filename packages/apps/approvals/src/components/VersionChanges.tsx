@@ -1,4 +1,5 @@
 import type {ApprovalItem} from '@companion/contract';
+import {formatNumber} from '@companion/core';
 import {Text, type Tone} from '@companion/ui';
 import {t} from '../i18n';
 import {summaryOf, type VersionSummary} from '../state/openedVersions';
@@ -17,7 +18,7 @@ function valuesOf(summary: VersionSummary) {
   add(t('changed.amount'), amountOf(summary));
   add(t('changed.subject'), summary.subject);
   summary.fields.forEach(({label, value}) => add(label, value));
-  add(t('changed.lineCount'), summary.lineCount.toLocaleString('en'));
+  add(t('changed.lineCount'), formatNumber(summary.lineCount));
   return values;
 }
 

@@ -1,9 +1,6 @@
+import {currentSteps, type ApprovalItem} from '@companion/contract';
 import {
-  currentSteps,
-  formatAmount,
-  type ApprovalItem,
-} from '@companion/contract';
-import {
+  formatMoney,
   formatTime,
   selectEmployee,
   STATUS_DISPLAY,
@@ -19,7 +16,7 @@ export const amountOf = ({
   amount,
   currency,
 }: Pick<ApprovalItem, 'amount' | 'currency'>) =>
-  amount ? formatAmount(amount, currency) : undefined;
+  amount ? formatMoney(amount, currency) : undefined;
 
 /** Why the ERP did not take a decision. */
 export function selectRefusalText(state: RootState, decision: Decision) {

@@ -98,10 +98,11 @@ export const recordFromItem =
       return false;
     }
     const user = selectEmployee(getState());
-    const shownComment = decidingStep(item, user)?.comment?.trim();
+    const step = decidingStep(item, user);
+    // Another comment means that the user decided it elsewhere too.
     const isApplied =
       showsDecision(item, decision, user) &&
-      (!shownComment || shownComment === decision.comment);
+      (!step || (step.comment ?? '').trim() === decision.comment);
     const cause = item.status === 'withdrawn' ? 'withdrawn' : 'alreadyDecided';
     dispatch(
       recordAnswer(decision, item, isApplied ? undefined : {cause, detail: ''}),

@@ -16,7 +16,9 @@ import {sendDecision} from './sendDecision';
 
 const {sendingBegan, sendingEnded, gotStuck, runEnded} = outboxSlice.actions;
 
-const TRIES_BEFORE_STUCK = 3;
+// Before the user is offered to give up. An ERP that has accepted a decision gets about two minutes.
+const MAX_BLOCKED_TRIES = 3;
+const MAX_UNCONFIRMED_CHECKS = 8;
 
 /** The only way that a decision reaches the ERP: one at a time, with the same `clientId` until it is confirmed or refused. */
 export const sender = perSession((dispatch, getState, services) => {
@@ -82,10 +84,10 @@ export const sender = perSession((dispatch, getState, services) => {
     }
   }
 
-  function countFailure(decision: Decision, canGiveUp: boolean) {
+  function countFailure(decision: Decision, limit: number) {
     const count = failureCountOf(decision) + 1;
     failureCounts.set(decision.clientId, count);
-    if (canGiveUp && Math.max(count, failuresInARow) >= TRIES_BEFORE_STUCK) {
+    if (Math.max(count, failuresInARow) >= limit) {
       dispatch(gotStuck(decision.clientId));
     }
   }
@@ -93,7 +95,10 @@ export const sender = perSession((dispatch, getState, services) => {
   function startBackoff(decision: Decision, failure: Failure) {
     failuresInARow++;
     if (failure.kind !== 'offline') {
-      countFailure(decision, failure.kind === 'httpError');
+      countFailure(
+        decision,
+        failure.kind === 'httpError' ? MAX_BLOCKED_TRIES : Infinity,
+      );
     }
     const resume = () => {
       backoff = undefined;
@@ -138,7 +143,7 @@ export const sender = perSession((dispatch, getState, services) => {
         failuresInARow = 0;
         if (isUnconfirmed(decision)) {
           checked.add(decision.clientId);
-          countFailure(decision, true);
+          countFailure(decision, MAX_UNCONFIRMED_CHECKS);
         }
       } else if (!lifetime.aborted) {
         startBackoff(decision, failure);
