@@ -11,5 +11,10 @@ module.exports = defineConfig({
   reporter: 'list',
   timeout: 60_000,
   expect: {timeout: 10_000},
+  projects: [
+    {name: 'full'},
+    // An ERP that was built to 0.1.0's contract, and so offers nothing else.
+    {name: 'basic', grep: /acceptance/, use: {features: null}},
+  ],
   use: {...PHONE, launchOptions, screenshot: 'only-on-failure'},
 });

@@ -6,6 +6,7 @@ const {spaceTaps} = require('./taps');
 const {chooseAccount, connect, setOffline, signIn} = require('./steps');
 
 const test = base.extend({
+  features: [undefined, {option: true}],
   erp: [
     // Playwright reads a fixture's needs from this pattern.
     async ({}, use) => {
@@ -21,8 +22,8 @@ const test = base.extend({
   },
   baseURL: ({erp}, use) => use(erp.origin),
   office: [
-    async ({erp}, use) => {
-      await erp.office.reset();
+    async ({erp, features}, use) => {
+      await erp.office.reset({features});
       await use(erp.office);
     },
     {auto: true},
