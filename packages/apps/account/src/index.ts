@@ -18,7 +18,9 @@ export const accountModule = (version: string): AppModule => ({
     name: 'Profile',
     label: t('profile.title'),
     icon: 'person',
-    component: () => createElement(ProfileScreen, {version}),
+    component: function Profile() {
+      return createElement(ProfileScreen, {version});
+    },
   },
   Listener: LostWorkSheet,
 });

@@ -28,6 +28,7 @@ test('a malformed row costs that row, and the list says so', async () => {
 });
 
 test('a 403 for any other reason concerns that call only', async () => {
+  await app.office.setFeatures({features: null});
   await app.open();
   await app.office.addFault({
     route: 'listApprovals',

@@ -78,8 +78,7 @@ test('the session outlives a restart, with no connection too', async () => {
   await openTab('Profile');
   expect(await screen.findByText('E-2317')).toBeVisible();
   expect(screen.getByText(version)).toBeVisible();
-  const {helpContact} = app.session.getState().company;
-  expect(screen.getByText(helpContact)).toBeVisible();
+  expect(screen.getByText('IT service desk, extension 4400')).toBeVisible();
 });
 
 test('a keychain that cannot be read yet costs nothing', async () => {

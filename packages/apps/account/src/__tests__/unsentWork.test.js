@@ -183,6 +183,8 @@ test('a damaged cache is fetched again, and the work is untouched', async () => 
 });
 
 test('someone else sees and sends none of it, late replies included', async () => {
+  // Without change tags, a foreground fetches the list.
+  await app.office.setFeatures({features: null});
   await app.office.addFault({route: 'listApprovals', kind: 'hold'});
   await foreground();
   await waitFor(async () => expect((await app.office.state()).held).toBe(1));
