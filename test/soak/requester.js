@@ -33,6 +33,14 @@ const claim = (title, receipt) => ({
     },
   ],
 });
+const TURNED_AWAY = [
+  {kind: 'replace', status: 403},
+  {kind: 'replace', status: 413, count: 2},
+  {kind: 'replace', status: 403, afterCommit: true},
+  {kind: 'replace', status: 404, afterCommit: true},
+  {kind: 'status', status: 422},
+];
+
 const displayStatuses = requests =>
   requests.map(({id, status}) => `${id} ${status}`).sort();
 
@@ -43,6 +51,29 @@ export function requester(run) {
   const typed = new Map();
   const submitted = new Set();
   let edits = 0;
+
+  // What the screen says of a submission, held against the ledger whenever it changes.
+  let shown;
+  function expectLedgerToAgree(drafts) {
+    const filed = new Map(
+      office.ledger().requests.map(({localId, id}) => [localId, id]),
+    );
+    const notSubmitted = Object.values(drafts.byId).filter(
+      ({unconfirmed}) => !unconfirmed,
+    );
+    expect(notSubmitted.filter(({localId}) => filed.has(localId))).toEqual([]);
+    for (const [localId, {requestId}] of Object.entries(drafts.results)) {
+      if (requestId) {
+        expect(filed.get(localId)).toBe(requestId);
+      }
+    }
+  }
+  run.observers.push(({drafts}) => {
+    if (drafts !== shown) {
+      shown = drafts;
+      expectLedgerToAgree(drafts);
+    }
+  });
 
   async function save({dispatch, getState}, localId, receipt) {
     const title = `Claim ${++edits}`;
@@ -98,6 +129,11 @@ export function requester(run) {
         }
       }),
     ],
+    turnAway: [
+      3,
+      (_, which) =>
+        office.addFault({route: 'submitRequest', ...pick(TURNED_AWAY, which)}),
+    ],
     deleteDraft: [
       1,
       onDraft(async ({dispatch, getState}, {localId}) => {
@@ -136,6 +172,7 @@ export function requester(run) {
   async function check(tally) {
     const {getState, services} = run.workspace;
     const {requests} = office.ledger();
+    expectLedgerToAgree(getState().drafts);
     const titles = requests.map(({id}) => office.request({id}).payload.title);
     expect(titles).toEqual([...new Set(titles)]);
     expect(requests.filter(({localId}) => !submitted.has(localId))).toEqual([]);
