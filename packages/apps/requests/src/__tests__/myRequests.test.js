@@ -278,11 +278,13 @@ describe('drafts stored in format 1', () => {
     ];
     const store = await openWith(entries);
     await sees(/^3 drafts cannot be read/);
-    expect(requestsModule.selectUnsent(workspaceOf(app).getState())).toBe(
-      '3 drafts',
-    );
-    expect(Object.values(phone.stores()[store])).toEqual(
-      entries.map(([, text]) => text),
+    expect(
+      requestsModule
+        .listUnsent(workspaceOf(app).services)
+        .flatMap(({count, label}) => (count ? label(count) : [])),
+    ).toEqual(['3 drafts']);
+    expect(phone.stores()[store]).toMatchObject(
+      Object.fromEntries(entries.map(([id, text]) => [`draft/${id}`, text])),
     );
   });
 });
