@@ -3,6 +3,7 @@ const {availableParallelism} = require('node:os');
 const NEEDS_BABEL = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
+  '@openspacelabs',
   '@react-navigation',
   '@reduxjs/toolkit',
   'immer',

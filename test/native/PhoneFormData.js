@@ -10,6 +10,8 @@ module.exports = class PhoneFormData extends FormData {
     if (!bytes || !value.name || !value.type) {
       throw new Error(`A phone could not upload ${JSON.stringify(value)}.`);
     }
-    super.append(part, new Blob([bytes], {type: value.type}), value.name);
+    // As React Native's FormData.js does.
+    const name = encodeURIComponent(value.name.replace(/\//g, '_'));
+    super.append(part, new Blob([bytes], {type: value.type}), name);
   }
 };

@@ -34,6 +34,7 @@ jest.mock('react-native-safe-area-context', () =>
 // Node has crypto.getRandomValues already.
 jest.mock('react-native-get-random-values', () => ({}));
 
+global.FileReader = require('./PhoneFileReader');
 global.FormData = require('./PhoneFormData');
 
 // Every call in flight listens to the session's one signal, which only Node warns about.

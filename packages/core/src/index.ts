@@ -23,12 +23,10 @@ export {build} from './device/build';
 export {connectivity} from './device/connectivity';
 export {files} from './device/files';
 export {notifier} from './device/notifier';
-export {PdfView} from './device/PdfView';
 export {PickerError} from './device/PickerError';
 export {pickers} from './device/pickers';
-export {sharePdf} from './device/sharePdf';
-export type {PdfViewHandle, PickedFile} from './device/types';
-export {MAX_ZOOM, MIN_ZOOM, clampZoom} from './device/zoom';
+export type {PickedFile} from './device/types';
+export * from './files';
 export {formatBytes} from './i18n/formatBytes';
 export {
   appNavigation,

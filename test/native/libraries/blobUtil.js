@@ -45,6 +45,12 @@ const fs = {
     makeFolders(dirname(location));
     writeFile(location, Buffer.from(data, encoding));
   }),
+  appendFile: call((location, data, encoding = 'utf8') => {
+    writeFile(
+      location,
+      Buffer.concat([read(location), Buffer.from(data, encoding)]),
+    );
+  }),
   cp: call((from, to) => {
     checkDestination(to);
     writeFile(to, read(from));

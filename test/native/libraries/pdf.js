@@ -35,9 +35,14 @@ function Pdf({ref, ...props}) {
   }
   const latest = React.useRef(props);
   latest.current = props;
+  const [shownPage, setShownPage] = React.useState(page);
 
   React.useImperativeHandle(ref, () => ({
-    setPage: next => latest.current.onPageChanged(next),
+    setPage(next) {
+      setShownPage(next);
+      // The native view answers later.
+      Promise.resolve().then(() => latest.current.onPageChanged(next));
+    },
   }));
 
   // Any new prop loads the file again, and goes back to `page`.
@@ -53,7 +58,7 @@ function Pdf({ref, ...props}) {
     latest.current.onPageChanged(Math.min(page, pageCount), pageCount);
   }, [source.uri, page, scale, password]);
 
-  return React.createElement(View, {...props, testID: 'native-pdf'});
+  return React.createElement(View, {...props, shownPage, testID: 'native-pdf'});
 }
 
 module.exports = {__esModule: true, default: Pdf};

@@ -1,8 +1,6 @@
 import type {AppModule} from '@companion/core';
 import {DecisionToasts} from './components/toasts';
 import {t} from './i18n';
-import {freePdfSpace} from './pdfs/pdfCache';
-import {pdfIndexSlice} from './pdfs/pdfIndexSlice';
 import {pendingLoader} from './pending/pendingLoader';
 import {pendingSlice, selectPendingList} from './pending/pendingSlice';
 import {ApprovalDetailScreen} from './screens/ApprovalDetailScreen';
@@ -36,11 +34,10 @@ export const approvalsModule: AppModule = {
     firstLoad: () => dispatch => dispatch(pendingLoader).refresh(),
   },
   screens: {ApprovalDetail: ApprovalDetailScreen, PdfViewer: PdfViewerScreen},
-  slices: [pendingSlice, outboxSlice, openedVersionsSlice, pdfIndexSlice],
+  slices: [pendingSlice, outboxSlice, openedVersionsSlice],
   Listener: DecisionToasts,
   listUnsent,
   start: startApprovalsSync,
   prefetch: {ApprovalDetail: prefetchItem},
   sync: syncApprovals,
-  freeDiskSpace: () => freePdfSpace(),
 };

@@ -15,6 +15,7 @@ import {Provider} from 'react-redux';
 import {CrashBoundary} from '../components/CrashBoundary';
 import {scheduleBackgroundTask} from '../device/backgroundTask';
 import {notifier} from '../device/notifier';
+import {filesModule} from '../files/filesModule';
 import {t} from '../i18n';
 import {Navigator} from '../navigation/Navigator';
 import type {Resolver} from '../session/CompanyConnection';
@@ -65,7 +66,7 @@ function CurrentPhase() {
 
 /** Puts modules together into an app. */
 export function createApp(resolver: Resolver, modules: AppModule[]) {
-  const session = new Session(resolver, modules);
+  const session = new Session(resolver, [filesModule, ...modules]);
 
   function App() {
     return (

@@ -21,9 +21,11 @@ function OpenDocument({ref, zoom, ...props}: PdfViewProps) {
   const native = useRef<PdfRef>(null);
   const page = useRef(props.initialPage);
   const pageCount = useRef<number>(undefined);
+  const placedKey = useRef<number>(undefined);
+  const isJumping = useRef(false);
   // A pinch comes back as the `zoom` prop, perhaps a few frames late.
   const [pinches, setPinches] = useState<number[]>([]);
-  const [view, setView] = useState({key: 0, page: page.current, zoom});
+  const [view, setView] = useState({key: 0, zoom});
   const [seen, setSeen] = useState({zoom, width});
 
   if (zoom !== seen.zoom || width !== seen.width) {
@@ -32,7 +34,7 @@ function OpenDocument({ref, zoom, ...props}: PdfViewProps) {
       setPinches(pinches.slice(pinches.indexOf(zoom) + 1));
     } else {
       setPinches([]);
-      setView({key: view.key + 1, page: page.current, zoom});
+      setView({key: view.key + 1, zoom});
     }
   }
 
@@ -61,7 +63,6 @@ function OpenDocument({ref, zoom, ...props}: PdfViewProps) {
         // Its default is true. It is never given a network address either way.
         trustAllCerts={false}
         password={props.password}
-        page={view.page}
         scale={view.zoom}
         minScale={MIN_ZOOM}
         maxScale={MAX_ZOOM}
@@ -74,8 +75,27 @@ function OpenDocument({ref, zoom, ...props}: PdfViewProps) {
             pageCount.current = count;
             props.onLoad(count);
           }
+          // Not as a prop: iOS applies its first props again at each layout, as when the keyboard opens.
+          if (placedKey.current !== view.key) {
+            placedKey.current = view.key;
+            const wanted = Math.min(page.current, count);
+            isJumping.current = wanted > 1;
+            turnTo(wanted);
+            if (wanted > 1) {
+              native.current?.setPage(wanted);
+            }
+          }
         }}
-        onPageChanged={turnTo}
+        onPageChanged={reported => {
+          // Each view reports its first page before it has been sent to the right one.
+          const isEarly =
+            placedKey.current !== view.key ||
+            (isJumping.current && reported === 1);
+          if (!isEarly) {
+            isJumping.current = false;
+            turnTo(reported);
+          }
+        }}
         onScaleChanged={scale => {
           // Android measures against the first frame that it drew.
           const pinched = clampZoom(

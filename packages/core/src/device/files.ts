@@ -1,4 +1,3 @@
-import {Buffer} from 'buffer';
 import {
   discard,
   erase,
@@ -12,7 +11,11 @@ import {
   uriOf,
 } from './disk';
 import {createSerialQueue} from './async';
+import {readBase64} from './blobs';
 import type {Files} from './types';
+
+// Crossing to the native side copies the text on JavaScript's thread, so a file goes in parts.
+const CHUNK_BYTES = 1_000_000;
 
 const stored = (path: string) => onDisk(directories.files, path);
 
@@ -42,10 +45,14 @@ function storeWhole(
 }
 
 export const files: Files = {
-  write: (path, bytes) =>
-    storeWhole(path, scratch =>
-      fs.writeFile(scratch, Buffer.from(bytes).toString('base64'), 'base64'),
-    ),
+  write: (path, content) =>
+    storeWhole(path, async scratch => {
+      await fs.writeFile(scratch, '', 'utf8');
+      for (let start = 0; start < content.size; start += CHUNK_BYTES) {
+        const part = await readBase64(content, start, start + CHUNK_BYTES);
+        await fs.appendFile(scratch, part, 'base64');
+      }
+    }),
   async keep(picked, path) {
     const source = locationOf(picked.uri);
     await storeWhole(path, scratch => fs.cp(source, scratch));

@@ -36,7 +36,7 @@ function releasePicked() {
 }
 
 export const files: Files = {
-  write: (path, bytes) => enqueue(() => put(path, new Blob([bytes]))),
+  write: (path, content) => enqueue(() => put(path, content)),
   keep: ({uri, type}, path) =>
     enqueue(async () => {
       if (latestPick?.uri !== uri) {

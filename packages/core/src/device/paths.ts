@@ -11,11 +11,13 @@ export function segmentsOf(path: string): string[] {
   return segments;
 }
 
-export function pdfFileName(title: string): string {
+/** The ending comes from the type, so a name can never make a PDF or an image pass for a program. */
+export function sharedFileName(title: string, type: string): string {
+  const ending = /\/([a-z]+)/.exec(type.toLowerCase())?.[1] ?? 'pdf';
   const plain = title
-    .replace(/\.pdf$/i, '')
+    .replace(/\.(pdf|jpe?g|png|gif|webp|hei[cf])$/i, '')
     .replace(NOT_IN_A_NAME, '-')
     .replace(/^[\s.-]+/, '');
   const stem = [...plain].slice(0, MAX_NAME_CODE_POINTS).join('').trim();
-  return `${stem || 'document'}.pdf`;
+  return `${stem || 'document'}.${ending}`;
 }

@@ -67,7 +67,7 @@ export interface PickedFile {
 /** Files that outlive restarts and updates and stay out of backups, by relative path. */
 export interface Files {
   /** Makes the folders, and leaves either the whole file or none. */
-  write(path: string, bytes: ArrayBuffer): Promise<void>;
+  write(path: string, content: Blob): Promise<void>;
   keep(picked: PickedFile, path: string): Promise<void>;
   /** Undefined if there is no such file. */
   size(path: string): Promise<number | undefined>;
@@ -112,8 +112,15 @@ export interface PdfViewProps {
   onError(cause: 'password' | 'damaged'): void;
 }
 
-/** Offers a stored PDF to the system's share sheet, under a name that is only ever a name. */
-export type SharePdf = (path: string, name: string) => Promise<void>;
+/** An address that `<Image>` can show a stored file by. */
+export type UseFileUri = (path: string | undefined) => string | undefined;
+
+/** Offers a stored PDF or image to the system's share sheet, under a name that is only ever a name. */
+export type ShareFile = (file: {
+  path: string;
+  name: string;
+  type: string;
+}) => Promise<void>;
 
 export interface Connection {
   online: boolean;

@@ -4,6 +4,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {FileSource} from '../files/sources';
 
 export type TabRoutes = Record<
   'Approvals' | 'Requests' | 'Notifications' | 'Profile',
@@ -15,6 +16,7 @@ export type Routes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   ApprovalDetail: {id: string};
   PdfViewer: {id: string};
+  FileViewer: {file: FileSource};
   RequestDetail: {id: string};
   RequestForm: {kind: RequestKind; localId: string; initialValues?: object};
 };

@@ -93,7 +93,7 @@ export class ErpClient {
       },
       reply => {
         expectSuccess(reply);
-        return reply.bytes;
+        return reply.blob ?? new Blob();
       },
     );
   }

@@ -4,7 +4,7 @@ import axios, {
   type AxiosRequestConfig,
   type AxiosResponse,
 } from 'axios';
-import {Buffer} from 'buffer';
+import {readBytes} from '../device/blobs';
 import {ErpError, failureOf, type Failure} from './failure';
 import {parseUrl, type PinnedOrigins} from './PinnedOrigins';
 import {SILENCE_LIMIT_MS, watchRequest} from './watchRequest';
@@ -44,7 +44,8 @@ export interface HttpResponse {
   status: number;
   header(name: string): string | undefined;
   text(): string;
-  bytes: ArrayBuffer;
+  /** Only for a call that wants bytes. */
+  blob?: Blob;
 }
 
 const BEARER = 'Bearer ';
@@ -53,6 +54,7 @@ const PLATFORM_LIMIT_MS = SILENCE_LIMIT_MS + 5000;
 // The platform's limit counts the whole call, so a file's has to allow for a slow connection.
 const PLATFORM_FILE_LIMIT_MS = 15 * 60_000;
 const MAX_REPLY_BYTES = 20_000_000;
+const MAX_PROBLEM_BYTES = 65_536;
 const REPLY_TOO_LARGE: Failure = {
   kind: 'replyTooLarge',
   limit: MAX_REPLY_BYTES,
@@ -103,18 +105,19 @@ const isOverLimit = ({loaded, total = 0, event}: AxiosProgressEvent) =>
   Math.max(loaded, total, event?.target?.responseText?.length ?? 0) >
   MAX_REPLY_BYTES;
 
-function toHttpResponse({
+async function toHttpResponse({
   status,
   headers,
   data,
-}: AxiosResponse<ArrayBuffer | string>): HttpResponse {
-  return {
-    status,
-    header: name => headers[name]?.toString(),
-    text: () =>
-      typeof data === 'string' ? data : Buffer.from(data).toString(),
-    bytes: typeof data === 'string' ? new ArrayBuffer(0) : data,
-  };
+}: AxiosResponse<Blob | string>): Promise<HttpResponse> {
+  const head = {status, header: (name: string) => headers[name]?.toString()};
+  if (typeof data === 'string') {
+    return {...head, text: () => data};
+  }
+  // In place of a file there may be a problem, which is short.
+  const text =
+    status >= 400 ? String(await readBytes(data, 0, MAX_PROBLEM_BYTES)) : '';
+  return {...head, text: () => text, blob: data};
 }
 
 /** The one door to the network: listed origins only, pinned, and never silent for over 30 seconds. */
@@ -169,7 +172,7 @@ export class Transport {
     };
     let isWaitingForToken = false;
     try {
-      const exchange = http.request<ArrayBuffer | string>({
+      const exchange = http.request<Blob | string>({
         method,
         data,
         headers,
@@ -189,7 +192,8 @@ export class Transport {
         // As it was checked. The platform may read the original differently.
         url: url.href,
         signal: watch.signal,
-        responseType: wantsBytes ? 'arraybuffer' : 'text',
+        // React Native would decode an ArrayBuffer from base64, in JavaScript.
+        responseType: wantsBytes ? 'blob' : 'text',
         timeout: onProgress ? PLATFORM_FILE_LIMIT_MS : PLATFORM_LIMIT_MS,
         ...(!wantsBytes && {
           onDownloadProgress: event =>
@@ -200,7 +204,9 @@ export class Transport {
         }),
       });
       // Axios heeds no signal while an interceptor waits, as it does for a refresh.
-      return toHttpResponse(await Promise.race([watch.stopped, exchange]));
+      return await toHttpResponse(
+        await Promise.race([watch.stopped, exchange]),
+      );
     } catch (error) {
       // Unlike a call that was cut off on its way, this one is known not to have been accepted.
       if (isWaitingForToken && lifetime?.aborted) {

@@ -1,3 +1,4 @@
+import {createContext, useContext} from 'react';
 import {
   Text as NativeText,
   type TextProps as NativeTextProps,
@@ -24,6 +25,9 @@ export function fontOf(variant: Variant, maxScale?: number) {
   return {fontSize, fontWeight, lineHeight: Math.round(fontSize * 1.35)};
 }
 
+/** The most lines that any text inside may take, unless it says otherwise. */
+export const MaxLinesContext = createContext<number | undefined>(undefined);
+
 export interface TextProps extends NativeTextProps {
   variant?: Variant;
   tone?: Tone | 'muted' | 'onSolid';
@@ -38,10 +42,12 @@ export function Text({
   ...props
 }: TextProps) {
   const styles = useStyles();
+  const maxLines = useContext(MaxLinesContext);
   const limit = props.maxFontSizeMultiplier;
   const isLimited = limit && limit < fontSizeFactor();
   return (
     <NativeText
+      numberOfLines={maxLines}
       {...props}
       style={[
         styles.text,

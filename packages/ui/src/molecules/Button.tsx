@@ -74,7 +74,7 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} size={18} />
       )}
-      <Text variant="strong" centered style={{color}}>
+      <Text variant="strong" numberOfLines={4} centered style={{color}}>
         {label}
       </Text>
     </Touchable>

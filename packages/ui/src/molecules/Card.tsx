@@ -1,11 +1,13 @@
 import type {PropsWithChildren} from 'react';
 import {View} from 'react-native';
-
+import {MaxLinesContext} from '../atoms/Text';
 import {Touchable} from '../atoms/Touchable';
 import {hideToast} from '../organisms/Toasts';
 import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
 import {themedStyles, usePalette} from '../theme/theme';
+
+const MAX_LINES = 4;
 
 /** A row of a list: a status stripe, lines of text, and a chevron. It is read out as its text. */
 export function Card({
@@ -25,7 +27,9 @@ export function Card({
       testID="card"
       onPress={open}
       style={[styles.card, {borderStartColor}]}>
-      <View style={styles.lines}>{children}</View>
+      <View style={styles.lines}>
+        <MaxLinesContext value={MAX_LINES}>{children}</MaxLinesContext>
+      </View>
       <View style={styles.chevron} />
     </Touchable>
   );

@@ -1,10 +1,14 @@
-import {memo} from 'react';
+import {memo, useRef, useState} from 'react';
 import {ScrollView, View} from 'react-native';
+import {Icon} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
 import {Touchable} from '../atoms/Touchable';
+import {shorten} from '../shorten';
 import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
 import {themedStyles, usePalette} from '../theme/theme';
+
+const MAX_LABEL_LENGTH = 40;
 
 interface ChipOption<Value> {
   value: Value;
@@ -36,8 +40,9 @@ const Chip = memo(
   }: ChipProps) => {
     const styles = useStyles();
     const {fill, strong} = usePalette()[tone];
+    const name = shorten(label, MAX_LABEL_LENGTH);
     const text =
-      count === undefined ? label : `${label} ${count.toLocaleString('en')}`;
+      count === undefined ? name : `${name} ${count.toLocaleString('en')}`;
     return (
       <Touchable
         role="radio"
@@ -70,29 +75,67 @@ export function Chips<Value extends string>({
   onSelect,
 }: ChipsProps<Value>) {
   const styles = useStyles();
+  const extent = useRef({offset: 0, shown: 0, whole: 0});
+  const [hasMoreBefore, setMoreBefore] = useState(false);
+  const [hasMoreAfter, setMoreAfter] = useState(false);
+  function track(change: Partial<typeof extent.current>) {
+    const {offset, shown, whole} = Object.assign(extent.current, change);
+    setMoreBefore(offset > space.l);
+    setMoreAfter(shown > 0 && whole - shown - offset > space.l);
+  }
   return (
-    <ScrollView
-      horizontal
-      role="radiogroup"
-      aria-label={label}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
-      contentContainerStyle={styles.row}>
-      {options.map(option => (
-        <Chip
-          key={option.value}
-          {...option}
-          isSelected={option.value === selected}
-          onSelect={onSelect}
-        />
-      ))}
-    </ScrollView>
+    <View style={styles.frame}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label={label}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={50}
+        onScroll={({nativeEvent}) =>
+          track({offset: nativeEvent.contentOffset.x})
+        }
+        onLayout={({nativeEvent}) => track({shown: nativeEvent.layout.width})}
+        onContentSizeChange={whole => track({whole})}
+        contentContainerStyle={styles.row}>
+        {options.map(option => (
+          <Chip
+            key={option.value}
+            {...option}
+            isSelected={option.value === selected}
+            onSelect={onSelect}
+          />
+        ))}
+      </ScrollView>
+      {hasMoreBefore && (
+        <View style={[styles.hint, styles.before]}>
+          <Icon name="back" size={14} tone="primary" />
+        </View>
+      )}
+      {hasMoreAfter && (
+        <View testID="more-chips" style={[styles.hint, styles.after]}>
+          <Icon name="forward" size={14} tone="primary" />
+        </View>
+      )}
+    </View>
   );
 }
 
-const useStyles = themedStyles(({line}) => ({
-  scroller: {flexGrow: 0, flexShrink: 0, marginHorizontal: -space.l},
+const useStyles = themedStyles(({line, surface}) => ({
+  frame: {flexShrink: 0, marginHorizontal: -space.l},
+  // A chip that happens to end at the edge would otherwise look like the last.
+  hint: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: surface,
+    pointerEvents: 'none',
+  },
+  before: {start: 0},
+  after: {end: 0},
   row: {flexGrow: 1, gap: space.xs, paddingHorizontal: space.l},
   target: {flexGrow: 1, justifyContent: 'center'},
   chip: {

@@ -20,7 +20,9 @@ export function MenuRow({icon, label, hint, onPress}: MenuRowProps) {
     <Touchable onPress={onPress} style={styles.row}>
       <IconCircle icon={icon} />
       <Column grow style={styles.words}>
-        <Text variant="strong">{label}</Text>
+        <Text variant="strong" numberOfLines={4}>
+          {label}
+        </Text>
         {hint !== undefined && (
           <Text variant="small" tone="muted">
             {hint}

@@ -3,12 +3,15 @@ import {StyleSheet, View} from 'react-native';
 import {Icon} from '../atoms/Icon';
 import {Column, Row} from '../atoms/Stack';
 import {Text} from '../atoms/Text';
+import {shorten} from '../shorten';
 import {useAnnouncement} from '../useAnnouncement';
 import type {IconName} from '../theme/icons';
 import {FOOTER_TEXT_SCALE, radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
 import {usePalette} from '../theme/theme';
 import {Button} from './Button';
+
+const MAX_MESSAGE_LENGTH = 1200;
 
 interface NoticeProps {
   message: string;
@@ -30,7 +33,8 @@ export function Notice({
   inFooter,
   children,
 }: PropsWithChildren<NoticeProps>) {
-  useAnnouncement(announced ? message : undefined);
+  const text = shorten(message, MAX_MESSAGE_LENGTH);
+  useAnnouncement(announced ? text : undefined);
   const isProblem = tone === 'danger' || tone === 'waiting';
   return (
     <View style={[styles.notice, {backgroundColor: usePalette()[tone].fill}]}>
@@ -41,7 +45,7 @@ export function Notice({
             variant="small"
             tone={tone}
             maxFontSizeMultiplier={inFooter ? FOOTER_TEXT_SCALE : undefined}>
-            {message}
+            {text}
           </Text>
           {children}
         </Column>

@@ -20,7 +20,7 @@ export function Panel({
         tone && [styles.striped, {borderStartColor: palette[tone].strong}],
       ]}>
       {title !== undefined && (
-        <Text role="heading" variant="title">
+        <Text role="heading" variant="title" numberOfLines={4}>
           {title}
         </Text>
       )}

@@ -10,6 +10,7 @@ import {themedStyles} from '../theme/theme';
 
 export interface HeaderPanelProps {
   title: string;
+  subtitle?: string;
   onBack?(): void;
   actions?: ReactNode;
 }
@@ -17,6 +18,7 @@ export interface HeaderPanelProps {
 /** The top of every screen: its title, then any search or filters. */
 export function HeaderPanel({
   title,
+  subtitle,
   onBack,
   actions,
   children,
@@ -28,14 +30,24 @@ export function HeaderPanel({
         {onBack && (
           <IconButton icon="back" label={t('back')} onPress={onBack} />
         )}
-        <Text
-          role="heading"
-          variant={onBack ? 'title' : 'heading'}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.title}>
+          <Text
+            role="heading"
+            variant={onBack ? 'title' : 'heading'}
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.4}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text
+              variant="small"
+              tone="muted"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.4}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
         {actions}
       </Row>
       {children ? <View style={styles.filters}>{children}</View> : null}
@@ -53,6 +65,6 @@ const useStyles = themedStyles(({surface, shadow}) => ({
   },
   bar: {minHeight: 56, paddingStart: space.l, paddingEnd: space.xs},
   barWithBack: {paddingStart: space.xs},
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: space.xs},
   filters: {gap: space.xs, paddingHorizontal: space.l, paddingBottom: 6},
 }));

@@ -1,16 +1,15 @@
 import type {PropsWithChildren, ReactNode} from 'react';
 import {
   KeyboardAvoidingView,
-  View,
   type ScrollView,
   type ScrollViewProps,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {KeyboardAwareScrollView} from '../platform/KeyboardAwareScrollView';
 import {TapScope} from '../tapGuard';
-import {radius, space} from '../theme/metrics';
+import {space} from '../theme/metrics';
 import {themedStyles} from '../theme/theme';
-import {useKeyboardHidesFooter} from '../shortWindow';
+import {Footer} from './Footer';
 
 /** The frame of a screen: clear of the notch in landscape, and of the keyboard. */
 export function Screen({
@@ -18,8 +17,7 @@ export function Screen({
   children,
 }: PropsWithChildren<{footer?: ReactNode}>) {
   const styles = useStyles();
-  const {left, right, bottom} = useSafeAreaInsets();
-  const keyboardHidesFooter = useKeyboardHidesFooter();
+  const {left, right} = useSafeAreaInsets();
   return (
     // Edge to edge, Android no longer resizes the window, so both platforms need the padding.
     <KeyboardAvoidingView
@@ -27,17 +25,7 @@ export function Screen({
       style={[styles.screen, {paddingLeft: left, paddingRight: right}]}>
       <TapScope>
         {children}
-        {footer ? (
-          <View
-            testID="footer"
-            style={[
-              styles.footer,
-              {paddingBottom: Math.max(bottom, space.m)},
-              keyboardHidesFooter && styles.hidden,
-            ]}>
-            {footer}
-          </View>
-        ) : null}
+        {footer ? <Footer>{footer}</Footer> : null}
       </TapScope>
     </KeyboardAvoidingView>
   );
@@ -67,7 +55,7 @@ export function Page({
   );
 }
 
-const useStyles = themedStyles(({page, surface, shadow}) => ({
+const useStyles = themedStyles(({page}) => ({
   screen: {flex: 1, backgroundColor: page},
   page: {
     width: '100%',
@@ -83,13 +71,4 @@ const useStyles = themedStyles(({page, surface, shadow}) => ({
     gap: space.l,
     padding: space.xl,
   },
-  footer: {
-    gap: space.s,
-    padding: space.m,
-    borderTopStartRadius: radius.card,
-    borderTopEndRadius: radius.card,
-    backgroundColor: surface,
-    boxShadow: shadow,
-  },
-  hidden: {display: 'none'},
 }));

@@ -89,6 +89,7 @@ export function Sheet({
               <Text
                 role="heading"
                 variant="title"
+                numberOfLines={3}
                 maxFontSizeMultiplier={1.4}
                 style={styles.title}>
                 {title}

@@ -1,5 +1,5 @@
-import {useEffect, useSyncExternalStore} from 'react';
-import {View} from 'react-native';
+import {useEffect} from 'react';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {
   type ToastConfig,
@@ -9,12 +9,16 @@ import {Icon} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
 import {Button} from '../molecules/Button';
 import {announce} from '../platform/announce';
+import {createSharedValue} from '../sharedValue';
+import {shorten} from '../shorten';
 import type {IconName} from '../theme/icons';
 import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
 import {InvertedTheme, themedStyles} from '../theme/theme';
+import {footerTop} from './Footer';
 
-const ABOVE_FOOTER = 84;
+const ABOVE_TAB_BAR = 84;
+const MAX_MESSAGE_LENGTH = 240;
 
 interface ToastContent {
   message: string;
@@ -25,36 +29,25 @@ interface ToastContent {
 
 /** Shows a passing message, and speaks it. */
 export function showToast(content: ToastContent) {
-  announce(content.message);
+  const message = shorten(content.message, MAX_MESSAGE_LENGTH);
+  announce(message);
   Toast.show({
     type: 'message',
     visibilityTime: content.action ? 7000 : 4000,
-    props: content,
+    props: {...content, message},
   });
 }
 
 export const hideToast = () => Toast.hide();
 
-let shownHeight = 0;
-const heightListeners = new Set<() => void>();
-
-function setShownHeight(height: number) {
-  shownHeight = height;
-  heightListeners.forEach(listener => listener());
-}
-
-function onHeightChange(listener: () => void) {
-  heightListeners.add(listener);
-  return () => heightListeners.delete(listener);
-}
+const toastHeight = createSharedValue(0);
 
 /** Zero while there is no toast. */
-export const useToastHeight = () =>
-  useSyncExternalStore(onHeightChange, () => shownHeight);
+export const useToastHeight = toastHeight.useValue;
 
 function ToastCard({message, tone = 'success', icon, action}: ToastContent) {
   const styles = useStyles();
-  useEffect(() => () => setShownHeight(0), []);
+  useEffect(() => () => toastHeight.set(0), []);
   const act = () => {
     hideToast();
     action?.onPress();
@@ -62,7 +55,7 @@ function ToastCard({message, tone = 'success', icon, action}: ToastContent) {
   return (
     <View
       testID="toast"
-      onLayout={({nativeEvent}) => setShownHeight(nativeEvent.layout.height)}
+      onLayout={({nativeEvent}) => toastHeight.set(nativeEvent.layout.height)}
       style={styles.toast}>
       <Icon
         name={icon ?? (tone === 'success' ? 'approve' : 'info')}
@@ -86,12 +79,17 @@ const config: ToastConfig = {
 
 /** In the opposite palette, so that a toast is never taken for one of the cards beneath it. */
 export function Toasts() {
+  const {height} = useWindowDimensions();
+  const {bottom} = useSafeAreaInsets();
+  const top = footerTop.useValue();
   return (
     <InvertedTheme>
       <Toast
         config={config}
         position="bottom"
-        bottomOffset={useSafeAreaInsets().bottom + ABOVE_FOOTER}
+        bottomOffset={top ? height - top + space.s : bottom + ABOVE_TAB_BAR}
+        // A footer has already risen above the keyboard.
+        avoidKeyboard={!top}
       />
     </InvertedTheme>
   );

@@ -1,5 +1,4 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
-import fc from 'fast-check';
 import {createServer} from 'node:http';
 import {
   foreground,
@@ -9,7 +8,6 @@ import {
   type,
 } from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
-import {bytesIn, keysToEvict} from '../pdfs/eviction';
 import {expectHeld, expectOnCard, INVOICE, openItem, PO} from './steps';
 
 const app = setUpApp();
@@ -173,7 +171,7 @@ test('PDFs are fetched ahead only when unmetered, one at a time, and after the o
 });
 
 describe('fetching ahead', () => {
-  beforeEach(() => app.office.reset({pending: 8, history: 0}));
+  beforeEach(() => app.office.reset({pending: 8, history: 0, features: null}));
   const askToWait = retryAfter =>
     app.office.addFault({
       route: 'pdf',
@@ -249,39 +247,4 @@ describe('fetching ahead', () => {
       expect((await asked()).slice(4).slice(-3)).toEqual(failed),
     );
   });
-});
-
-test('eviction frees just enough, least recently used first and pending items last', () => {
-  const file = fc.record({
-    bytes: fc.integer({min: 1, max: 25}),
-    isPending: fc.boolean(),
-  });
-  fc.assert(
-    fc.property(
-      fc.array(file, {maxLength: 30}),
-      fc.nat(200),
-      (cached, limit) => {
-        const index = Object.fromEntries(
-          cached
-            .map(({bytes}, used) => [`file${used}`, {bytes, used}])
-            .reverse(),
-        );
-        const keysWhere = isPending =>
-          cached.flatMap((entry, used) =>
-            entry.isPending === isPending ? `file${used}` : [],
-          );
-        const evicted = keysToEvict(index, new Set(keysWhere(true)), limit);
-        const left = bytesIn(index) - bytesIn(index, evicted);
-
-        expect(evicted).toEqual(
-          [...keysWhere(false), ...keysWhere(true)].slice(0, evicted.length),
-        );
-        expect(left).toBeLessThanOrEqual(limit);
-        expect(
-          left + (index[evicted.at(-1)]?.bytes ?? Infinity),
-        ).toBeGreaterThan(limit);
-      },
-    ),
-    {seed: 7},
-  );
 });

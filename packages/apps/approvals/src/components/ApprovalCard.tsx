@@ -10,7 +10,7 @@ import {Badge, Card, IconLine, Row, space, Text} from '@companion/ui';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../i18n';
-import {selectCachedPdf} from '../pdfs/pdfIndexSlice';
+import {selectIsReadyOffline} from '../files/offlineFiles';
 import {selectItem} from '../state/latestItems';
 import {openItem} from '../state/nextItem';
 import {selectEarlierVersion} from '../state/openedVersions';
@@ -47,9 +47,7 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
   );
   const isSending = useAppSelector(state => state.outbox.sending === row.id);
   const isReadyOffline = useAppSelector(
-    state =>
-      item.status === 'pending' &&
-      (!item.pdfUrl || selectCachedPdf(state, item) !== undefined),
+    state => item.status === 'pending' && selectIsReadyOffline(state, item),
   );
 
   const displayStatus = displayStatusOf(item, progress, isSending, now);

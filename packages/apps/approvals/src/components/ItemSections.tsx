@@ -1,19 +1,18 @@
 import type {ApprovalItem} from '@companion/contract';
-import {formatMoney, formatNumber, Timeline} from '@companion/core';
+import {formatNumber, Timeline} from '@companion/core';
 import {
   CardList,
-  Column,
   Divider,
   DetailRow,
   Panel,
-  Row,
   space,
-  Text,
   useAfterPaint,
 } from '@companion/ui';
 import {Fragment, memo, useMemo, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../i18n';
+import {ItemAttachments} from './ItemAttachments';
+import {ItemLine} from './ItemLine';
 
 const LINES_IN_A_PANEL = 20;
 
@@ -30,22 +29,10 @@ const Lines = memo(({item, from}: {item: ApprovalItem; from: number}) => {
   return (
     <View style={styles.section}>
       <Panel title={title}>
-        {lines.map(({description, detail, amount}, index) => (
+        {lines.map((line, index) => (
           <Fragment key={index}>
             {index > 0 && <Divider />}
-            <Column accessible gap="xs" testID="line">
-              <Text>{description}</Text>
-              <Row wrap spread>
-                <Text variant="small" tone="muted">
-                  {detail}
-                </Text>
-                {amount && (
-                  <Text variant="strong">
-                    {formatMoney(amount, item.currency)}
-                  </Text>
-                )}
-              </Row>
-            </Column>
+            <ItemLine item={item} line={line} />
           </Fragment>
         ))}
       </Panel>
@@ -107,6 +94,7 @@ export function ItemSections({
         <View style={styles.section}>
           {children}
           <Fields item={item} />
+          <ItemAttachments item={item} />
         </View>
       }
       ListFooterComponent={isPainted ? <Routing item={item} /> : undefined}

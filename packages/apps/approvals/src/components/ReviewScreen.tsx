@@ -12,12 +12,14 @@ import {showQueuedToast} from './toasts';
 
 interface ReviewScreenProps {
   review: Review;
+  subtitle?: string;
   actions?: ReactNode;
 }
 
 /** The frame that Approval Detail and the PDF Viewer share, with the way to decide. */
 export function ReviewScreen({
   review,
+  subtitle,
   actions,
   children,
 }: PropsWithChildren<ReviewScreenProps>) {
@@ -54,6 +56,7 @@ export function ReviewScreen({
     <Screen footer={closed || (!isShort && buttons)}>
       <HeaderPanel
         title={item?.docNumber ?? t('detail.title')}
+        subtitle={subtitle}
         onBack={navigation.goBack}
         actions={
           <>

@@ -1,50 +1,39 @@
 import {
-  describeFailure,
-  failureOf,
+  FileContent,
   LoadingOrError,
-  sharePdf,
-  useAppSelector,
-  useServices,
+  markStale,
+  pdfFile,
+  ShareButton,
+  useAppDispatch,
   type ScreenProps,
 } from '@companion/core';
-import {IconButton, Page, EmptyState, showToast} from '@companion/ui';
-import {PdfReader} from '../components/PdfReader';
+import {EmptyState, isolateDirection, Page} from '@companion/ui';
+import {amountOf} from '../components/format';
 import {ReviewNotices} from '../components/ReviewNotices';
 import {ReviewScreen} from '../components/ReviewScreen';
 import {useReview} from '../hooks/useReview';
 import {t} from '../i18n';
-import {pathOf} from '../pdfs/pdfCache';
-import {pdfKey, selectCachedPdf} from '../pdfs/pdfIndexSlice';
 
 export function PdfViewerScreen({route}: ScreenProps<'PdfViewer'>) {
-  const {owner} = useServices();
+  const dispatch = useAppDispatch();
   const review = useReview(route.params.id);
   const {item, view} = review;
-  const isStored = useAppSelector(
-    state => item !== undefined && selectCachedPdf(state, item) !== undefined,
-  );
-
-  const share = () =>
-    item &&
-    sharePdf(pathOf(owner, pdfKey(item)), item.docNumber).catch(error =>
-      showToast({tone: 'danger', message: describeFailure(failureOf(error))}),
-    );
+  const file = item && pdfFile(item);
+  const facts = item
+    ? [amountOf(item), isolateDirection(item.requesterName)]
+    : [];
 
   return (
     <ReviewScreen
       review={review}
-      actions={
-        <IconButton
-          icon="share"
-          label={t('pdf.share')}
-          disabled={!isStored}
-          onPress={share}
-        />
-      }>
-      {item?.pdfUrl ? (
-        <PdfReader key={item.version} item={item}>
+      subtitle={facts.filter(Boolean).join(' · ')}
+      actions={file && <ShareButton file={file} />}>
+      {file ? (
+        <FileContent
+          file={file}
+          onRefused={() => dispatch(markStale('pendingApprovals'))}>
           <ReviewNotices review={review} />
-        </PdfReader>
+        </FileContent>
       ) : (
         <Page centered>
           {item ? (

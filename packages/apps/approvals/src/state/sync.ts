@@ -7,8 +7,7 @@ import {
 } from '@companion/core';
 import {AppState} from 'react-native';
 import {approvalDetail, historyList} from '../api/resources';
-import {downloads} from '../pdfs/downloads';
-import {loadPdfIndex} from '../pdfs/pdfCache';
+import {prefetcher} from '../files/offlineFiles';
 import {pendingLoader} from '../pending/pendingLoader';
 import {selectPendingList} from '../pending/pendingSlice';
 import {removeComments} from './comments';
@@ -75,16 +74,15 @@ const removeNotesOfGoneItems = (): AppThunk => (dispatch, getState) => {
   dispatch(removeOpenedVersions(isGone));
 };
 
-/** Keeps the queue moving, and Pending, its PDFs and the icon's badge current, whichever screen is in front. */
+/** Keeps the queue moving, and Pending, its files and the icon's badge current, whichever screen is in front. */
 export const startApprovalsSync =
   (): AppThunk =>
   (dispatch, getState, {watch, onWake, lifetime, sequence}) => {
     dispatch(loadOutbox());
     dispatch(loadOpenedVersions());
     const {refresh} = dispatch(pendingLoader);
-    dispatch(loadPdfIndex());
     const {flush} = dispatch(sender);
-    const {prefetch} = dispatch(downloads);
+    const {prefetch} = dispatch(prefetcher);
     const showBadge = () =>
       notifier.setBadge(selectOpenCount(getState())).catch(ignore);
 

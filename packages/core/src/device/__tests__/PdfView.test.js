@@ -45,7 +45,8 @@ beforeEach(phone.reset);
 
 test('opens at the given page, and jumps no further than the last', async () => {
   const {ref, onLoad, onPageChange} = await open(pdf());
-  expect(nativeView().props.page).toBe(2);
+  expect(nativeView().props.page).toBeUndefined();
+  expect(nativeView().props.shownPage).toBe(2);
   act(() => ref.current.goToPage(50));
   expect(onLoad.mock.calls).toEqual([[9]]);
   expect(onPageChange.mock.calls).toEqual([[9]]);
@@ -62,7 +63,7 @@ test('a pinch does not reload the document, and a reset keeps the page', async (
 
   fireEvent.press(screen.getByText('Reset 4'));
   expect(nativeView() === before).toBe(false);
-  expect(nativeView().props).toMatchObject({page: 7, scale: 1});
+  expect(nativeView().props).toMatchObject({shownPage: 7, scale: 1});
   expect(onPageChange.mock.calls).toEqual([[7]]);
   expect(onLoad).toHaveBeenCalledTimes(1);
 });
@@ -72,7 +73,7 @@ test('turning the phone fits the new width at the same page', async () => {
   fireEvent(nativeView(), 'pageChanged', 5);
   const window = Dimensions.get('window');
   act(() => Dimensions.set({window: {...window, width: window.height}}));
-  expect(nativeView().props.page).toBe(5);
+  expect(nativeView().props.shownPage).toBe(5);
 });
 
 test('asks for a password, then opens with it', async () => {

@@ -35,9 +35,9 @@ describe.each(['ios', 'android'])('on %s', platform => {
 });
 
 test('removing a folder takes files still being written, and shared copies', async () => {
-  const {files, sharePdf} = startApp();
+  const {files, shareFile} = startApp();
   await files.write('me/a.pdf', bytesOf('first'));
-  await sharePdf('me/a.pdf', 'PO-1');
+  await shareFile({path: 'me/a.pdf', name: 'PO-1', type: 'application/pdf'});
   await Promise.all([
     files.write('me/b.pdf', bytesOf('late')),
     files.remove('me'),
@@ -83,9 +83,9 @@ test.each([
 ])(
   'sharing %s offers the stored bytes under a safe name',
   async (title, name) => {
-    const {files, sharePdf} = startApp();
+    const {files, shareFile} = startApp();
     await files.write('a.pdf', bytesOf('document'));
-    await sharePdf('a.pdf', title);
+    await shareFile({path: 'a.pdf', name: title, type: 'application/pdf'});
     expect(phone.shared()).toEqual([
       {name, type: 'application/pdf', bytes: Buffer.from('document')},
     ]);
@@ -104,7 +104,7 @@ describe('pickers', () => {
 
     const form = await files.toForm('file', {...picked, path: 'draft/1'});
     expect(await new Response(form).text()).toMatch(
-      /name="file"; filename="sick note.pdf"\r\nContent-Type: application\/pdf\r\n\r\nsigned\r\n/,
+      /name="file"; filename="sick%20note.pdf"\r\nContent-Type: application\/pdf\r\n\r\nsigned\r\n/,
     );
     await expect(
       files.toForm('file', {...picked, path: 'draft/2'}),

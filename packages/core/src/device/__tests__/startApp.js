@@ -15,10 +15,10 @@ export function startApp(platform = 'ios') {
     ...require('../notifier'),
     ...require('../pickers'),
     ...require('../secrets'),
-    ...require('../sharePdf'),
+    ...require('../shareFile'),
   };
 }
 
-export const bytesOf = text => Uint8Array.from(Buffer.from(text)).buffer;
+export const bytesOf = text => new Blob([text]);
 
 export const settle = () => new Promise(resolve => setTimeout(resolve));

@@ -43,8 +43,11 @@ function receive(id, call, url, reply) {
     }
   });
   reply.on('end', () => {
-    const encoding = call.responseType === 'base64' ? 'base64' : 'utf8';
-    emit('didReceiveNetworkData', id, Buffer.concat(chunks).toString(encoding));
+    const body =
+      call.responseType === 'blob'
+        ? new Blob(chunks)
+        : Buffer.concat(chunks).toString();
+    emit('didReceiveNetworkData', id, body);
     emit('didCompleteNetworkResponse', id, '');
   });
 }
@@ -86,7 +89,14 @@ function send(id, call) {
 network.reportUpload = (sent, total) =>
   emit('didSendNetworkData', lastId, sent, total);
 
-jest.doMock('react-native/Libraries/Blob/BlobManager', () => ({default: {}}));
+jest.doMock('react-native/Libraries/Blob/BlobManager', () => ({
+  default: {
+    isAvailable: true,
+    addNetworkingHandler() {},
+    createFromOptions: blob => blob,
+    createFromParts: parts => new Blob(parts),
+  },
+}));
 jest.doMock('react-native/Libraries/Network/RCTNetworking', () => ({
   default: {
     addListener(name, listener) {

@@ -27,7 +27,7 @@ const register = () =>
   });
 
 async function upload() {
-  await files.write('note', new Uint8Array(PDF).buffer);
+  await files.write('note', new Blob([PDF]));
   return acme
     .client()
     .upload({id: 'f', path: 'note', name: 'note.pdf', type: 'application/pdf'});
@@ -91,7 +91,8 @@ test('an upload reaches the platform as parts, with the content type left to it'
 test('a download gives its bytes and its progress', async () => {
   acme.answers['/a.pdf'] = reply => reply.end(PDF);
   const onProgress = jest.fn();
-  expect(Buffer.from(await download(onProgress))).toEqual(PDF);
+  const blob = await download(onProgress);
+  expect(Buffer.from(await blob.arrayBuffer())).toEqual(PDF);
   expect(onProgress).toHaveBeenLastCalledWith(PDF.length, PDF.length);
 });
 

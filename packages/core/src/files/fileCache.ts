@@ -1,55 +1,55 @@
-import type {ApprovalItem} from '@companion/contract';
-import {
-  erpClock,
-  files,
-  readStored,
-  safeName,
-  tryToStore,
-  type AppThunk,
-  type RootState,
-} from '@companion/core';
-import {selectPendingItems} from '../state/selectors';
+import {files} from '../device/files';
+import {perSession} from '../session/perSession';
+import type {AppThunk, RootState} from '../session/store';
+import {readStored, tryToStore} from '../storage/json';
+import {safeName} from '../storage/ownerStorage';
+import {erpClock} from '../time/erpClock';
 import {bytesIn, CACHE_BYTES, keysToEvict} from './eviction';
 import {
-  pdfIndexSchema,
-  pdfIndexSlice,
-  pdfKey,
-  type PdfIndex,
-} from './pdfIndexSlice';
+  fileCacheSlice,
+  fileIndexSchema,
+  selectFileIndex,
+  type FileIndex,
+} from './fileCacheSlice';
+import {ATTACHMENT_PREFIX} from './sources';
 
-const INDEX = 'pdfs';
+// The name of both the index and the folder. Phones already hold files under it.
+const STORED_AS = 'pdfs';
 const ROOM_FOR_UNSENT_WORK = 12_000_000;
 
-const folderOf = (owner: string) => `${owner}/pdfs`;
-const fileNameOf = (key: string) => `${safeName(key)}.pdf`;
+const folderOf = (owner: string) => `${owner}/${STORED_AS}`;
+const fileNameOf = (key: string) =>
+  safeName(key) + (key.startsWith(ATTACHMENT_PREFIX) ? '' : '.pdf');
 export const pathOf = (owner: string, key: string) =>
   `${folderOf(owner)}/${fileNameOf(key)}`;
 
-export const selectPendingKeys = (state: RootState) =>
-  selectPendingItems(state).map(pdfKey);
+/** Names the files that are evicted last, and never for one that is only fetched ahead. */
+export const keptFiles = perSession(() => ({
+  selectKeys: (_state: RootState): string[] => [],
+}));
 
-const nextUse = (index: PdfIndex) =>
+const nextUse = (index: FileIndex) =>
   Math.max(0, ...Object.values(index).map(({used}) => used)) + 1;
 
 const changeIndex =
-  (change: (index: PdfIndex) => PdfIndex): AppThunk =>
+  (change: (index: FileIndex) => FileIndex): AppThunk =>
   (dispatch, getState, {stores}) => {
-    const index = change(getState().pdfIndex);
-    tryToStore(stores.notes, INDEX, index);
-    dispatch(pdfIndexSlice.actions.replaced(index));
+    const index = change(selectFileIndex(getState()));
+    tryToStore(stores.notes, STORED_AS, index);
+    dispatch(fileCacheSlice.actions.indexReplaced(index));
   };
 
-export const loadPdfIndex =
+export const loadFileIndex =
   (): AppThunk =>
   (dispatch, _, {stores}) => {
     dispatch(
-      pdfIndexSlice.actions.replaced(
-        readStored(stores.notes, INDEX, pdfIndexSchema) ?? {},
+      fileCacheSlice.actions.indexReplaced(
+        readStored(stores.notes, STORED_AS, fileIndexSchema) ?? {},
       ),
     );
   };
 
-export const removePdfs =
+export const removeFiles =
   (keys: string[]): AppThunk<Promise<void>> =>
   async (dispatch, _, {owner}) => {
     if (keys.length > 0) {
@@ -69,25 +69,25 @@ const shrinkTo =
   (maxBytes: number): AppThunk<Promise<void>> =>
   (dispatch, getState) =>
     dispatch(
-      removePdfs(
+      removeFiles(
         keysToEvict(
-          getState().pdfIndex,
-          new Set(selectPendingKeys(getState())),
+          selectFileIndex(getState()),
+          new Set(dispatch(keptFiles).selectKeys(getState())),
           maxBytes,
         ),
       ),
     );
 
-export const freePdfSpace =
+export const freeFileSpace =
   (bytes = ROOM_FOR_UNSENT_WORK): AppThunk<Promise<void>> =>
   (dispatch, getState) =>
-    dispatch(shrinkTo(bytesIn(getState().pdfIndex) - bytes));
+    dispatch(shrinkTo(bytesIn(selectFileIndex(getState())) - bytes));
 
-export const cachePdf =
-  (key: string, bytes: ArrayBuffer): AppThunk<Promise<void>> =>
+export const cacheFile =
+  (key: string, blob: Blob): AppThunk<Promise<void>> =>
   async (dispatch, _, {owner, lifetime}) => {
-    await dispatch(shrinkTo(CACHE_BYTES - bytes.byteLength));
-    await files.write(pathOf(owner, key), bytes);
+    await dispatch(shrinkTo(CACHE_BYTES - blob.size));
+    await files.write(pathOf(owner, key), blob);
     if (lifetime.aborted) {
       // A sign-out may have emptied the folder while this was being written.
       await files.remove(pathOf(owner, key));
@@ -96,7 +96,7 @@ export const cachePdf =
         changeIndex(index => ({
           ...index,
           [key]: {
-            bytes: bytes.byteLength,
+            bytes: blob.size,
             fetchedAt: erpClock.now(),
             used: nextUse(index),
             page: 1,
@@ -106,24 +106,24 @@ export const cachePdf =
     }
   };
 
-export const rememberPage = (item: ApprovalItem, page: number) =>
+export const markAsViewed = (key: string, page: number) =>
   changeIndex(index => {
-    const entry = index[pdfKey(item)];
+    const entry = index[key];
     return entry
-      ? {...index, [pdfKey(item)]: {...entry, page, used: nextUse(index)}}
+      ? {...index, [key]: {...entry, page, used: nextUse(index)}}
       : index;
   });
 
 /** A kill between writing a file and writing the index leaves one without the other. */
-export const reconcilePdfs =
+export const reconcileFiles =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, {owner}) => {
     const onDisk = new Set(await files.list(folderOf(owner)));
-    const keys = Object.keys(getState().pdfIndex);
+    const keys = Object.keys(selectFileIndex(getState()));
     if (keys.length !== onDisk.size) {
       // What is left in the set afterwards has no entry.
       await dispatch(
-        removePdfs(keys.filter(key => !onDisk.delete(fileNameOf(key)))),
+        removeFiles(keys.filter(key => !onDisk.delete(fileNameOf(key)))),
       );
       await Promise.all(
         [...onDisk].map(name => files.remove(`${folderOf(owner)}/${name}`)),

@@ -1,15 +1,15 @@
-import type {PdfIndex} from './pdfIndexSlice';
+import type {FileIndex} from './fileCacheSlice';
 
 export const CACHE_BYTES = 200_000_000;
 // Keeps the index small however many tiny files pass through.
 const MAX_FILES = 1000;
 
-export const bytesIn = (index: PdfIndex, keys = Object.keys(index)) =>
+export const bytesIn = (index: FileIndex, keys = Object.keys(index)) =>
   keys.reduce((sum, key) => sum + (index[key]?.bytes ?? 0), 0);
 
 /** What must go for the rest to fit: least recently used first, pending items last. */
 export function keysToEvict(
-  index: PdfIndex,
+  index: FileIndex,
   pending: Set<string>,
   maxBytes: number,
 ) {

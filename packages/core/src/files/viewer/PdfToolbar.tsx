@@ -1,5 +1,4 @@
 import {readNumber} from '@companion/contract';
-import {MAX_ZOOM, MIN_ZOOM, clampZoom} from '@companion/core';
 import {
   Button,
   IconButton,
@@ -11,8 +10,7 @@ import {
 import {useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../i18n';
-
-const ZOOM_STEP = 0.5;
+import {ZoomButtons, type ZoomProps} from './ZoomButtons';
 
 interface PagingProps {
   pageCount: number;
@@ -57,12 +55,10 @@ function JumpSheet({
   );
 }
 
-interface PdfToolbarProps extends Omit<PagingProps, 'pageCount'> {
+interface PdfToolbarProps extends Omit<PagingProps, 'pageCount'>, ZoomProps {
   page: number;
   /** Undefined while the file opens. */
   pageCount: number | undefined;
-  zoom: number;
-  onZoom(zoom: number): void;
 }
 
 export function PdfToolbar({
@@ -102,18 +98,7 @@ export function PdfToolbar({
             : t('pdf.opening')}
         </Text>
       </Touchable>
-      <IconButton
-        icon="minus"
-        label={t('pdf.zoomOut')}
-        disabled={zoom <= MIN_ZOOM}
-        onPress={() => onZoom(clampZoom(zoom - ZOOM_STEP))}
-      />
-      <IconButton
-        icon="plus"
-        label={t('pdf.zoomIn')}
-        disabled={zoom >= MAX_ZOOM}
-        onPress={() => onZoom(clampZoom(zoom + ZOOM_STEP))}
-      />
+      <ZoomButtons zoom={zoom} onZoom={onZoom} />
       {isJumping && (
         <JumpSheet
           pageCount={pageCount}

@@ -1,0 +1,38 @@
+import type {ApprovalItem} from '@companion/contract';
+import {attachmentFile, formatMoney, Thumbnail} from '@companion/core';
+import {Column, IconLine, Row, Text} from '@companion/ui';
+import {t} from '../i18n';
+
+interface ItemLineProps {
+  item: ApprovalItem;
+  line: ApprovalItem['lines'][number];
+}
+
+export function ItemLine({item, line}: ItemLineProps) {
+  const {description, detail, amount, attachmentId, receiptMissing} = line;
+  const attachment = item.attachments?.find(({id}) => id === attachmentId);
+  return (
+    <Row gap="m">
+      <Column accessible grow gap="xs" testID="line">
+        <Text>{description}</Text>
+        <Row wrap spread>
+          <Text variant="small" tone="muted">
+            {detail}
+          </Text>
+          {amount && (
+            <Text variant="strong">{formatMoney(amount, item.currency)}</Text>
+          )}
+        </Row>
+        {receiptMissing && (
+          <IconLine icon="alert" tone="waiting" text={t('detail.noReceipt')} />
+        )}
+      </Column>
+      {attachment && (
+        <Thumbnail
+          file={attachmentFile(attachment)}
+          label={t('detail.openLineFile', {description})}
+        />
+      )}
+    </Row>
+  );
+}
