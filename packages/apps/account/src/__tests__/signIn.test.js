@@ -72,13 +72,20 @@ test.each([
 );
 
 test('the session outlives a restart, with no connection too', async () => {
+  const helpContact = 'IT service desk, extension 4400';
+  await app.office.addFault({
+    route: 'resolver',
+    kind: 'rewrite',
+    fields: {helpContact},
+    count: 'always',
+  });
   await app.openBySigningIn('Employee');
   phone.setConnection({online: false});
   await app.restart();
   await openTab('Profile');
   expect(await screen.findByText('E-2317')).toBeVisible();
   expect(screen.getByText(version)).toBeVisible();
-  expect(screen.getByText('IT service desk, extension 4400')).toBeVisible();
+  expect(screen.getByText(helpContact)).toBeVisible();
 });
 
 test('a keychain that cannot be read yet costs nothing', async () => {
