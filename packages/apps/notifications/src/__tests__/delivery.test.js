@@ -99,7 +99,7 @@ describe('an alert about the request that was just submitted', () => {
         id: 'approver-expense-rejected',
       }),
     );
-    await button('Copy to a new draft');
+    await button('Fix and resubmit');
     await button('Submit');
     await screen.findByLabelText('Withdraw');
     [{id}] = (await app.office.ledger()).requests;

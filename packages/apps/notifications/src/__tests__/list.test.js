@@ -109,7 +109,12 @@ test('a kind that is switched off is listed without a notification, and the ERP 
       account: 'employee',
       token: 'scripted-token',
       platform: 'ios',
-      kinds: ['requestDecided'],
+      kinds: [
+        'requestDecided',
+        'questionAsked',
+        'questionAnswered',
+        'reminder',
+      ],
     },
   ]);
   await app.restart();
