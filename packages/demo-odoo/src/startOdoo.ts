@@ -1,3 +1,5 @@
+import {readFile, writeFile} from 'node:fs/promises';
+import {join} from 'node:path';
 import getPort from 'get-port';
 import {DATABASE, OdooClient} from './client';
 import {startOdooServer} from './odooServer';
@@ -42,6 +44,13 @@ export async function startOdoo({port, proxyMode}: Options = {}) {
     },
     /** Creates an empty database beside Odoo's, for a gateway, and gives its URL. */
     createDatabase: postgres.createDatabase,
+    /** Makes a session look older, as Odoo's clock cannot be moved. */
+    async ageSession(id: string, hours: number) {
+      const file = join(folder, 'odoo/sessions', id.slice(0, 2), id);
+      const session = JSON.parse(await readFile(file, 'utf8'));
+      session.create_time -= hours * 3600;
+      await writeFile(file, JSON.stringify(session));
+    },
     /** Kills Odoo in the middle of whatever it is doing. Its data and sessions are kept. */
     kill: () => server.stop(),
     async restart() {

@@ -71,9 +71,13 @@ export async function seedCompany(admin: OdooClient) {
     po_double_validation: 'two_step',
     po_double_validation_amount: 1000,
   });
-  await admin.write('res.currency', await admin.ref('base.EUR'), {
-    active: true,
-  });
+  await admin.write(
+    'res.currency',
+    await admin.idByName('res.currency', 'EUR'),
+    {
+      active: true,
+    },
+  );
   const department = await admin.create('hr.department', {name: 'Operations'});
   for (const person of PEOPLE) {
     const employee = {department_id: person.manager ? department : false};

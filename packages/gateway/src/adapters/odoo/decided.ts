@@ -10,7 +10,8 @@ import {type Optional, toInstant} from './values';
 /** The user's own changes to one document. */
 interface Changes {
   lastAt: string;
-  approvedAt?: string;
+  /** When each subtype was last posted. */
+  at: Record<number, string>;
 }
 
 type Outcome = Omit<Summary, 'id'> | undefined;
@@ -18,11 +19,7 @@ type Outcomes = (
   session: Session,
 ) => Promise<Array<[recordId: number, outcome: Outcome]>>;
 
-async function ownChanges(
-  {odoo, user}: Session,
-  kind: DocumentKind,
-  approvedSubtype?: number,
-) {
+async function ownChanges({odoo, user}: Session, kind: DocumentKind) {
   const messages = await odoo.search<{
     res_id: number;
     create_date: string;
@@ -43,16 +40,22 @@ async function ownChanges(
     const at = toInstant(time);
     changes.set(id, {
       lastAt: at,
-      approvedAt:
-        subtype === approvedSubtype ? at : changes.get(id)?.approvedAt,
+      at: {...changes.get(id)?.at, [subtype]: at},
     });
   }
   return changes;
 }
 
-function outcomeOf(changes: Changes | undefined, isRejected: boolean): Outcome {
-  if (changes?.approvedAt) {
-    return {status: 'approved', at: changes.approvedAt};
+function outcomeOf(
+  changes: Changes | undefined,
+  approvals: Array<number | undefined>,
+  isRejected: boolean,
+): Outcome {
+  const [at] = approvals.flatMap(
+    subtype => (subtype && changes?.at[subtype]) || [],
+  );
+  if (at) {
+    return {status: 'approved', at};
   }
   return changes && isRejected
     ? {status: 'rejected', at: changes.lastAt}
@@ -61,36 +64,39 @@ function outcomeOf(changes: Changes | undefined, isRejected: boolean): Outcome {
 
 const orders: Outcomes = async session => {
   const {confirmed, approved} = await readOrderSubtypes(session);
-  const changes = await ownChanges(session, 'order', approved);
-  const among = (domain: unknown[]) =>
-    session.odoo
-      .searchIds(MODELS.order, [['id', 'in', [...changes.keys()]], ...domain])
-      .catch(noneIfForbidden);
-  const [decided, cancelled] = await Promise.all([
-    among([['state', '!=', 'to approve']]),
-    among([
-      ['state', '=', 'cancel'],
-      ['date_approve', '=', false],
+  const changes = await ownChanges(session, 'order');
+  const rows = await session.odoo
+    .search<{state: string; date_approve: Optional<string>}>(
+      MODELS.order,
       [
-        'message_ids',
-        'any',
+        ['id', 'in', [...changes.keys()]],
+        ['state', '!=', 'to approve'],
+        // Someone else sent it for approval.
         [
-          ['subtype_id', '=', confirmed],
-          ['author_id', '!=', session.user.partnerId],
+          'message_ids',
+          'any',
+          [
+            ['subtype_id', '=', confirmed],
+            ['author_id', '!=', session.user.partnerId],
+          ],
         ],
       ],
-    ]),
+      fields('state date_approve'),
+    )
+    .catch(noneIfForbidden);
+  return rows.map(({id, state, date_approve: approvedOn}) => [
+    id,
+    outcomeOf(
+      changes.get(id),
+      [approved, confirmed],
+      state === 'cancel' && !approvedOn,
+    ),
   ]);
-  const rejected = new Set<number>(cancelled);
-  return decided.map(id => [id, outcomeOf(changes.get(id), rejected.has(id))]);
 };
 
 const expenses: Outcomes = async session => {
-  const changes = await ownChanges(
-    session,
-    'expense',
-    (await readExpenseSubtypes(session)).approved,
-  );
+  const {approved} = await readExpenseSubtypes(session);
+  const changes = await ownChanges(session, 'expense');
   const rows = await session.odoo.search<{state: string}>(
     MODELS.expense,
     [
@@ -102,7 +108,7 @@ const expenses: Outcomes = async session => {
   );
   return rows.map(({id, state}) => [
     id,
-    outcomeOf(changes.get(id), state === 'refused'),
+    outcomeOf(changes.get(id), [approved], state === 'refused'),
   ]);
 };
 

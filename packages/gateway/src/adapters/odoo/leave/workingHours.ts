@@ -36,6 +36,8 @@ export async function calendarOn({odoo, user}: Session, date: string) {
       employee_id: user.employeeId,
       request_date_from: date,
       request_date_to: date,
+      // Only what differs from these values comes back.
+      resource_calendar_id: false,
     },
     field_names: ['request_date_from'],
     fields_spec: fields('employee_id request_date_from request_date_to', {

@@ -1,0 +1,328 @@
+import {
+  createOrders,
+  fileLeave,
+  refuseExpense,
+  submitExpense,
+  weekdayIn,
+} from '@companion/demo-odoo';
+import {createApiKey, idOf, useOdoo} from './support';
+
+const world = useOdoo();
+let desktops, approver, officer;
+
+beforeAll(async () => {
+  const logins = ['approver', 'buyer', 'hr'];
+  desktops = Object.fromEntries(
+    await Promise.all(
+      logins.map(async login => [login, await world.odoo.as(login)]),
+    ),
+  );
+  desktops.admin = world.odoo.admin;
+  approver = await world.connect('approver');
+  officer = await world.connect('hr');
+});
+
+const read = async (connection, id) =>
+  (await connection.readApprovals([id])).found[0];
+const trail = ({steps}) =>
+  steps
+    .map(({approverName, status}) => `${approverName.split(' ')[0]} ${status}`)
+    .join(', ');
+const standing = item =>
+  item && `${item.status}/${item.documentStatus}: ${trail(item)}`;
+
+/** Presses buttons on the desktop, each written as "login method". */
+async function press(model, id, presses, owner) {
+  for (const [login, method] of presses.map(each => each.split(' '))) {
+    const desktop = desktops[login] ?? owner;
+    if (method === 'cancel') {
+      const wizard = await desktop.create('hr.holidays.cancel.leave', {
+        leave_id: id,
+        reason: 'Plans changed',
+      });
+      await desktop.call('hr.holidays.cancel.leave', 'action_cancel_leave', [
+        [wizard],
+      ]);
+    } else {
+      await (method === 'refuse'
+        ? refuseExpense(desktop, id, 'No: see <policy>\nPart 2')
+        : desktop.call(model, method, [[id]]));
+    }
+  }
+}
+
+test.each([
+  [[], 'pending/pending: A waiting'],
+  [['approver button_approve'], 'approved/approved: Amara approved'],
+  [['approver button_cancel'], 'rejected/rejected: Amara rejected'],
+  [['admin button_cancel'], 'rejected/rejected: Administrator rejected'],
+  [['buyer button_cancel'], 'withdrawn/withdrawn: A waiting'],
+  [
+    ['approver button_approve', 'buyer button_cancel'],
+    'approved/withdrawn: Amara approved',
+  ],
+  [
+    ['buyer button_cancel', 'approver button_approve'],
+    'approved/approved: Amara approved',
+  ],
+  [
+    ['approver button_cancel', 'buyer button_draft', 'buyer button_confirm'],
+    'pending/pending: A waiting',
+  ],
+])('an order after %j is %s', async (presses, expected) => {
+  const [id] = await createOrders(desktops.buyer);
+  await press('purchase.order', id, presses);
+  expect(standing(await read(approver, idOf('order', id)))).toBe(expected);
+});
+
+test('an order that needed no approval is no item', async () => {
+  const [id] = await createOrders(desktops.approver);
+  expect(await read(approver, idOf('order', id))).toBeUndefined();
+  await press('purchase.order', id, ['approver button_cancel']);
+  expect(await read(approver, idOf('order', id))).toBeUndefined();
+});
+
+describe('leave', () => {
+  let person,
+    week = 10;
+  beforeAll(async () => {
+    person = await world.hire();
+  });
+
+  test.each([
+    ['Annual', [], 'pending/pending: Amara waiting', undefined],
+    [
+      'Annual',
+      ['approver action_approve'],
+      'approved/approved: Amara approved',
+      undefined,
+    ],
+    [
+      'Annual',
+      ['approver action_refuse'],
+      'rejected/rejected: Amara rejected',
+      undefined,
+    ],
+    [
+      'Annual',
+      ['hr action_refuse'],
+      'rejected/rejected: Hana rejected',
+      'rejected',
+    ],
+    [
+      'Annual',
+      ['approver action_approve', 'hr action_refuse'],
+      'approved/rejected: Amara approved, Hana rejected',
+      'rejected',
+    ],
+    [
+      'Annual',
+      ['approver action_refuse', 'approver action_approve'],
+      'approved/approved: Amara approved',
+      undefined,
+    ],
+    [
+      'Annual',
+      ['approver action_approve', 'hr action_back_to_approval'],
+      'pending/pending: Amara waiting',
+      undefined,
+    ],
+    [
+      'Annual',
+      ['approver action_approve', 'owner cancel'],
+      'approved/withdrawn: Amara approved',
+      undefined,
+    ],
+    ['Unpaid', [], 'pending/pending: Amara waiting, Hana waiting', undefined],
+    [
+      'Unpaid',
+      ['approver action_approve'],
+      'approved/pending: Amara approved, Hana waiting',
+      'pending',
+    ],
+    [
+      'Unpaid',
+      ['approver action_refuse'],
+      'rejected/rejected: Amara rejected, Hana waiting',
+      undefined,
+    ],
+    [
+      'Unpaid',
+      ['approver action_approve', 'hr action_approve'],
+      'approved/approved: Amara approved, Hana approved',
+      'approved',
+    ],
+    [
+      'Unpaid',
+      ['approver action_approve', 'hr action_refuse'],
+      'approved/rejected: Amara approved, Hana rejected',
+      'rejected',
+    ],
+    [
+      'Unpaid',
+      ['hr action_approve'],
+      'approved/approved: Amara skipped, Hana approved',
+      'approved',
+    ],
+    [
+      'Unpaid',
+      ['approver action_approve', 'owner cancel'],
+      'approved/withdrawn: Amara approved, Hana waiting',
+      'withdrawn',
+    ],
+  ])('%s leave after %j is %s', async (type, presses, expected, forOfficer) => {
+    const id = await fileLeave(person.desktop, {
+      type: `${type} leave`,
+      from: weekdayIn(week++, 2),
+    });
+    await press('hr.leave', id, presses, person.desktop);
+    expect(standing(await read(approver, idOf('leave', id)))).toBe(expected);
+    expect((await read(officer, idOf('leave', id)))?.status).toBe(forOfficer);
+  });
+});
+
+test.each([
+  [[], 'pending/pending: Amara waiting'],
+  [['approver action_approve'], 'approved/approved: Amara approved'],
+  [['approver refuse'], 'rejected/rejected: Amara rejected'],
+  [
+    ['approver action_approve', 'admin refuse'],
+    'approved/rejected: Amara approved, Administrator rejected',
+  ],
+  [['owner action_reset'], 'withdrawn/withdrawn: Amara waiting'],
+  [
+    ['approver refuse', 'approver action_reset', 'owner action_submit'],
+    'pending/pending: Amara waiting',
+  ],
+])('an expense after %j is %s', async (presses, expected) => {
+  const owner = await world.odoo.as('employee');
+  const id = await submitExpense(owner, {
+    name: 'Lunch',
+    amount: 10 + JSON.stringify(presses).length,
+  });
+  await press('hr.expense', id, presses, owner);
+  const item = await read(approver, idOf('expense', id));
+  expect(standing(item)).toBe(expected);
+  expect(item.steps.at(-1).comment).toBe(
+    item.documentStatus === 'rejected' ? 'No: see <policy>\nPart 2' : undefined,
+  );
+});
+
+test('a decision made in another language is read all the same, with the note that follows it', async () => {
+  const {admin} = world.odoo;
+  await admin.write(
+    'res.lang',
+    (await admin.find('res.lang', [['code', '=', 'de_DE']])).id,
+    {active: true},
+  );
+  await admin.call('ir.model.fields.selection', 'update_field_translations', [
+    [await admin.ref('purchase.selection__purchase_order__state__cancel')],
+    'name',
+    {de_DE: 'Storniert'},
+  ]);
+  const [id] = await createOrders(desktops.buyer);
+  await desktops.approver.call('purchase.order', 'button_cancel', [[id]], {
+    context: {lang: 'de_DE'},
+  });
+  await desktops.approver.call('purchase.order', 'message_post', [[id]], {
+    body: 'Zu teuer',
+    message_type: 'comment',
+  });
+  const thread = await desktops.approver.post('/mail/thread/messages', {
+    thread_model: 'purchase.order',
+    thread_id: id,
+  });
+
+  expect(JSON.stringify(thread)).toContain('Storniert');
+  expect(await read(approver, idOf('order', id))).toMatchObject({
+    status: 'rejected',
+    steps: [{comment: 'Zu teuer'}],
+  });
+});
+
+test.each(['a password', 'an API key'])(
+  'with %s, the quick lists agree with all the documents above',
+  async way => {
+    for (const login of ['approver', 'hr']) {
+      const credential =
+        way === 'an API key' &&
+        (await world.adapter.signInWithKey({
+          key: await createApiKey(desktops[login]),
+        }));
+      const connection = credential
+        ? world.adapter.connect(credential, async () => {})
+        : await world.connect(login);
+      const {id: me} = await connection.readAccount();
+      const ids = ['order', 'leave', 'expense'].flatMap(kind =>
+        Array.from({length: 33}, (_, index) => idOf(kind, index + 1)),
+      );
+      const expected = (await connection.readApprovals(ids)).found
+        .filter(
+          ({status, steps}) =>
+            status === 'pending' ||
+            steps.some(step => step.decidedAt && step.approverId === me),
+        )
+        .map(({id, status, routedAt, decidedAt}) => ({
+          id,
+          status,
+          at: decidedAt ?? routedAt,
+        }));
+      const listed = [
+        ...(await connection.listPending()),
+        ...(await connection.listDecided()),
+      ];
+
+      const byId = (one, other) => one.id.localeCompare(other.id);
+      expect(listed.length).toBeGreaterThan(4);
+      expect(listed.sort(byId)).toEqual(expected.sort(byId));
+    }
+  },
+);
+
+test('changes name what was routed, and a thorough look finds an edit that left no message', async () => {
+  const {cursor: start} = await approver.listChanges(undefined, {
+    thorough: false,
+  });
+  const [id] = await createOrders(desktops.buyer);
+  const routed = await approver.listChanges(start, {thorough: false});
+  expect(routed.approvalIds).toEqual([idOf('order', id)]);
+  await new Promise(resolve => setTimeout(resolve, 3100));
+  const {cursor} = await approver.listChanges(routed.cursor, {thorough: true});
+  expect(
+    (await approver.listChanges(cursor, {thorough: true})).approvalIds,
+  ).toEqual([]);
+
+  const line = await desktops.buyer.find('purchase.order.line', [
+    ['order_id', '=', id],
+  ]);
+  await desktops.buyer.write('purchase.order.line', line.id, {
+    name: 'Something else',
+  });
+  expect(
+    (await approver.listChanges(cursor, {thorough: false})).approvalIds,
+  ).toEqual([]);
+  expect(
+    (await approver.listChanges(cursor, {thorough: true})).approvalIds,
+  ).toEqual([idOf('order', id)]);
+});
+
+test('what was deleted counts as withdrawn, and what is forbidden does not', async () => {
+  const [report, stranger] = [
+    await world.hire(),
+    await world.hire({manager: 'hr'}),
+  ];
+  const deleted = await fileLeave(report.desktop, {from: weekdayIn(3, 1)});
+  const forbidden = await fileLeave(stranger.desktop, {from: weekdayIn(3, 1)});
+  await report.desktop.call('hr.leave', 'unlink', [[deleted]]);
+  const ids = [
+    idOf('leave', deleted),
+    idOf('leave', forbidden),
+    'leave-1; drop',
+    'order-99999999999',
+  ];
+  expect(await approver.readApprovals(ids)).toEqual({
+    found: [],
+    withdrawnIds: [idOf('leave', deleted)],
+  });
+  expect(await approver.filterVisible('approvals', ids)).toEqual([]);
+});

@@ -1,0 +1,88 @@
+import {randomUUID} from 'node:crypto';
+import {
+  addEmployee,
+  allocateLeave,
+  daysFromNow,
+  PASSWORD,
+  startOdoo,
+} from '@companion/demo-odoo';
+import {adapter as definition} from '../../src/adapters/odoo';
+
+export const idOf = (kind, recordId) => `${kind}-${recordId}`;
+
+/** Starts an Odoo for this test file, with the adapter on it. The fields are set before the first test. */
+export function useOdoo(options) {
+  const world = {
+    /** The adapter's connection for a user. */
+    async connect(login) {
+      const {credential} = await world.adapter.signInWithPassword({
+        login,
+        password: PASSWORD,
+        address: '127.0.0.1',
+      });
+      return world.adapter.connect(credential, async () => {});
+    },
+    /** A new report of the approver, with 30 days of annual leave. */
+    async hire(person = {}) {
+      const login = `user-${randomUUID().slice(0, 8)}`;
+      const {admin} = world.odoo;
+      const ids = await addEmployee(admin, {
+        login,
+        manager: 'approver',
+        ...person,
+      });
+      if (person.days !== 0) {
+        await allocateLeave(admin, {
+          ...ids,
+          type: 'Annual leave',
+          days: person.days ?? 30,
+          from: daysFromNow(-60),
+        });
+      }
+      return {login, ...ids, desktop: await world.odoo.as(login)};
+    },
+  };
+  beforeAll(async () => {
+    world.odoo = await startOdoo(options);
+    world.adapter = definition.create({
+      ODOO_URL: world.odoo.url,
+      ODOO_DATABASE: world.odoo.database,
+    });
+  });
+  afterAll(() => world.odoo?.stop());
+  return world;
+}
+
+/** Answers Odoo's request to confirm the password, and gives what the action then returns. */
+export async function confirmIdentity(desktop, dialog) {
+  return dialog.res_model === 'res.users.identitycheck'
+    ? desktop.call(dialog.res_model, 'run_check', [[dialog.res_id]], {
+        context: {password: PASSWORD},
+      })
+    : dialog;
+}
+
+export async function createApiKey(desktop) {
+  const model = 'res.users.apikeys.description';
+  const id = await desktop.create(model, {name: 'Phone', duration: '1'});
+  const {context} = await confirmIdentity(
+    desktop,
+    await desktop.call(model, 'make_key', [[id]]),
+  );
+  return context.default_key;
+}
+
+/** What people wrote on a document, oldest first. */
+export const notesOn = (desktop, model, id) =>
+  desktop.search(
+    'mail.message',
+    [
+      ['model', '=', model],
+      ['res_id', '=', id],
+      ['message_type', '=', 'comment'],
+    ],
+    ['body', 'author_id', 'subtype_id', 'partner_ids'],
+  );
+
+export const stateOf = async (desktop, model, id) =>
+  (await desktop.read(model, id, ['state'])).state;
