@@ -48,7 +48,7 @@ test.describe('west of the date line', () => {
     await signIn(page, 'Employee');
     await startForm(page, 'Leave request');
     await field(page, 'Leave type').selectOption({
-      label: 'Personal days · 2 days left',
+      label: 'Personal days · 2 days free to book',
     });
     await tapDay(page, monday);
     await expect(button(page, 'Submit')).toBeEnabled();
@@ -172,7 +172,7 @@ test('the employee submits, the approver decides, and the employee sees who, whe
   );
   await startForm(page, 'Leave request');
   await expect(field(page, 'Leave type').locator('[value=sick]')).toHaveText(
-    'Sick leave · 6 days left',
+    'Sick leave · 6 days free to book',
   );
 });
 

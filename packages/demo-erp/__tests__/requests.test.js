@@ -187,3 +187,25 @@ test('a withdrawal may name a content type for its empty body', async () => {
   });
   expect(reply.json().status).toBe('withdrawn');
 });
+
+test('days that lapse are set aside, used and given back first, unless it is a plain ERP', async () => {
+  const lapsing = [{days: 2, lastDay: week.friday}];
+  office.editLeaveType({id: 'personal', balanceDays: 5, lapsing});
+  const {id} = await employee.submit('leave', leave({leaveTypeId: 'personal'}));
+  expect(await typeOf('personal')).toMatchObject({
+    pendingDays: 3.5,
+    lapsing: [{days: 2, pendingDays: 2}],
+  });
+
+  office.decideRequest({id, action: 'approve'});
+  expect(await typeOf('personal')).toMatchObject({
+    balanceDays: 1.5,
+    lapsing: [{days: 0}],
+  });
+
+  await employee.submit('leaveCancellation', {leaveRequestId: id, reason: ''});
+  expect(await typeOf('personal')).toMatchObject({balanceDays: 5, lapsing});
+
+  office.setFeatures({features: null});
+  expect(await typeOf('personal')).not.toHaveProperty('lapsing');
+});

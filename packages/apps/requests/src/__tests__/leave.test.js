@@ -1,3 +1,4 @@
+import {formatDate} from '@companion/core';
 import {screen, waitFor} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {setOnline, setUpApp} from '../../../../../test/app';
@@ -80,8 +81,8 @@ test('a blocked Submit says why', async () => {
   await blockedBy('No working days selected');
   await dates(friday, monday);
   await blockedBy('The end date is before the start date.');
-  await fill('Start date', '03/04/2031');
-  await blockedBy(/^Start date: That could be day first or month first/);
+  await fill('Start date', '31/04/2031');
+  await blockedBy('Start date: That month has no such day.');
 
   await choose('Leave type', 'unpaid');
   await dates(monday, daysAfter(monday, 731));
@@ -131,7 +132,7 @@ test('the balance is the one for the dates asked', async () => {
   expect(field('Submit')).toBeDisabled();
 
   await dates(daysAfter(friday, 1), daysAfter(friday, 7));
-  await sees('Personal days · 9 days left');
+  await sees('Personal days · 9 days free to book');
   expect(field('Submit')).toBeEnabled();
 
   await choose('Leave type', 'lieu');
@@ -161,7 +162,7 @@ test('pending leave and an overlap only warn, and the ERP refuses in its own wor
   await sees(
     'Not submitted. Your balance does not cover this leave as well as the leave still pending.',
   );
-  expect(field('End date')).toHaveDisplayValue(friday);
+  expect(field('End date')).toHaveDisplayValue(formatDate(friday));
 
   await choose('Leave type', 'unpaid');
   await seesNo(/^Not submitted/);

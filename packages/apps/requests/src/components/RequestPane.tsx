@@ -4,6 +4,7 @@ import {
   rowsOf,
   useAppDispatch,
   useAppSelector,
+  useFeature,
   useResource,
   type ResourceView,
 } from '@companion/core';
@@ -12,6 +13,7 @@ import {memo, useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {ALL_REQUESTS, passesFilter, requestList} from '../api/requests';
 import {t} from '../i18n';
+import {LeaveBalances} from '../kinds/leave/LeaveBalances';
 import {selectNewKinds} from '../kinds';
 import type {Draft} from '../state/storedDrafts';
 import {keyOfRow, newestFirst, renderRow, type ListRow} from './MyRequestCard';
@@ -84,6 +86,7 @@ const RequestList = memo(
     view,
   }: FilterProps & {view: ResourceView<{items: FiledRequest[]}>}) => {
     const unreadableNotice = useUnreadableNotice();
+    const offersLeave = useFeature('leave');
 
     // Until a filter has a cache entry of its own, the unfiltered list stands in.
     const unfiltered = useResource(requestList, ALL_REQUESTS, {active: false});
@@ -110,6 +113,16 @@ const RequestList = memo(
     const partialNotice = fallbackPage && fallbackPage.nextCursor && (
       <Notice tone="neutral" message={t('filter.partial')} />
     );
+    const notice = partialNotice || (drafts && unreadableNotice);
+    const hasBalances = offersLeave && !status && (!kind || kind === 'leave');
+    const notices = hasBalances ? (
+      <>
+        <LeaveBalances />
+        {notice}
+      </>
+    ) : (
+      notice
+    );
     return (
       <ResourceList<ListRow>
         aria-label={t('title')}
@@ -121,7 +134,7 @@ const RequestList = memo(
         rows={rows}
         renderItem={renderRow}
         keyExtractor={keyOfRow}
-        notices={partialNotice || (drafts && unreadableNotice)}
+        notices={notices}
         empty={<EmptyList chip={status ?? 'all'} kind={kind} />}
       />
     );

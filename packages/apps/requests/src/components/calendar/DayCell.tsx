@@ -3,7 +3,7 @@ import {Text, themedStyles, TOUCH_TARGET, Touchable} from '@companion/ui';
 import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import {t} from '../../i18n';
-import {DayMark, type Mark} from './DayMark';
+import {DayMark, OthersCount, RestShade, type Mark, type Rest} from './DayMark';
 
 export const CALENDAR_TEXT_SCALE = 1.3;
 export const DAY_SIZE = 44;
@@ -14,9 +14,10 @@ const SLOP = {top: DAY_GAP, bottom: DAY_GAP};
 
 /** What there is to know about a day, whatever is selected. */
 export interface DayNotes {
-  isRestDay?: boolean;
+  rest?: Rest;
   /** Costs nothing when it is inside the range. */
   isFree?: boolean;
+  othersOff: number;
   marks: Mark[];
   /** The same in words. */
   spoken: string[];
@@ -38,24 +39,20 @@ interface DayFaceProps {
   marks?: Mark[];
   isToday: boolean;
   isEnd: boolean;
-  /** A rest day outside the range. */
-  isShaded: boolean;
+  othersOff?: number;
+  /** It is shaded outside the range. */
+  rest?: Rest;
   /** A free day inside it. */
   isStruck: boolean;
 }
 
 const DayFace = memo(
-  ({day, marks, isToday, isEnd, isShaded, isStruck}: DayFaceProps) => {
+  ({day, marks, isToday, isEnd, othersOff, rest, isStruck}: DayFaceProps) => {
     const styles = useStyles();
-    const isMuted = isShaded || isStruck;
+    const isMuted = rest === 'day' || isStruck;
     return (
-      <View
-        style={[
-          styles.face,
-          isToday && styles.today,
-          isShaded && styles.shaded,
-          isEnd && styles.end,
-        ]}>
+      <View style={[styles.face, isToday && styles.today, isEnd && styles.end]}>
+        {rest && <RestShade rest={rest} />}
         <Text
           variant={isEnd || (isToday && !isMuted) ? 'strong' : 'body'}
           tone={isEnd ? 'onSolid' : isMuted ? 'muted' : undefined}
@@ -70,6 +67,11 @@ const DayFace = memo(
             ))}
           </View>
         )}
+        {othersOff ? (
+          <View style={styles.others}>
+            <OthersCount count={othersOff} />
+          </View>
+        ) : null}
       </View>
     );
   },
@@ -98,7 +100,8 @@ export const DayCell = memo(
           marks={notes?.marks}
           isToday={isToday}
           isEnd={place !== undefined && place !== 'between'}
-          isShaded={Boolean(!place && notes?.isRestDay)}
+          othersOff={notes?.othersOff}
+          rest={place ? undefined : notes?.rest}
           isStruck={Boolean(place && notes?.isFree)}
         />
       </Touchable>
@@ -106,7 +109,7 @@ export const DayCell = memo(
   },
 );
 
-const useStyles = themedStyles(({primary, neutral, solid}) => ({
+const useStyles = themedStyles(({primary, solid}) => ({
   cell: {
     // Seven share the width of the smallest phone.
     alignSelf: 'stretch',
@@ -122,8 +125,9 @@ const useStyles = themedStyles(({primary, neutral, solid}) => ({
     borderRadius: DAY_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
+    overflow: 'hidden',
   },
-  shaded: {backgroundColor: neutral.fill},
+  others: {position: 'absolute', top: 1, end: 1},
   end: {backgroundColor: solid, borderColor: solid},
   today: {borderWidth: 1.5, borderColor: primary.strong},
   struck: {textDecorationLine: 'line-through', fontWeight: '400'},

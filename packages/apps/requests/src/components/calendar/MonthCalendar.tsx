@@ -1,4 +1,4 @@
-import {formatDate, today} from '@companion/core';
+import {formatDate, getRegion, today} from '@companion/core';
 import {
   announce,
   IconButton,
@@ -23,8 +23,7 @@ import {
 import {monthsAfter} from './months';
 import {RangeBand} from './RangeBand';
 
-const MONDAY = 1;
-const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0].map(day => moment.weekdaysShort(day));
+const WEEKDAYS = moment.weekdaysShort();
 const THEME = {calendarBackground: 'transparent', weekVerticalMargin: 0};
 
 interface Range {
@@ -101,6 +100,11 @@ function SelectedBand({month}: {month: string}) {
 const titleOf = (month: string) => formatDate(month, 'MMMM YYYY');
 
 const Month = memo(({month, onMonthChange}: Paging) => {
+  const {firstWeekday} = getRegion();
+  const weekdays = [
+    ...WEEKDAYS.slice(firstWeekday),
+    ...WEEKDAYS.slice(0, firstWeekday),
+  ];
   function turn(count: number) {
     const next = monthsAfter(month, count);
     onMonthChange(next);
@@ -128,7 +132,7 @@ const Month = memo(({month, onMonthChange}: Paging) => {
         />
       </Row>
       <View aria-hidden style={styles.weekdays}>
-        {WEEKDAYS.map(name => (
+        {weekdays.map(name => (
           <Text
             key={name}
             variant="caption"
@@ -145,7 +149,7 @@ const Month = memo(({month, onMonthChange}: Paging) => {
         <Calendar
           key={month}
           current={month}
-          firstDay={MONDAY}
+          firstDay={firstWeekday}
           hideExtraDays
           customHeader={NoHeader}
           dayComponent={SelectableDay}

@@ -1,4 +1,4 @@
-import type {PeriodCharge} from '@companion/contract';
+import type {LapsingDays, PeriodCharge} from '@companion/contract';
 import {formatDate} from '@companion/core';
 import {
   Column,
@@ -11,7 +11,8 @@ import {
   type Tone,
 } from '@companion/ui';
 import {View} from 'react-native';
-import {formatDays} from './formatDays';
+import {dayCount, formatDays} from './formatDays';
+import {formatShortDate} from './formatRange';
 import {t} from './i18n';
 
 function Figure({
@@ -35,18 +36,28 @@ function Figure({
   );
 }
 
-/** One leave period's balance, before and after. */
-export function BalanceFigures({
-  from,
-  before,
-  charged,
-  after,
-  pending,
-}: PeriodCharge) {
+/** Which days that lapse the leave uses, and which it comes too late for. */
+const lapseLinesOf = (parts: LapsingDays[]) =>
+  parts.flatMap(part =>
+    (['used', 'missed'] as const)
+      .filter(use => part[use] > 0)
+      .map(use =>
+        t(`lapse.${use}`, {
+          ...dayCount(part[use]),
+          date: formatShortDate(part.lastDay),
+        }),
+      ),
+  );
+
+/** One leave period's balance before and after, net of pending leave. */
+export function BalanceFigures(period: PeriodCharge) {
   const styles = useStyles();
+  const {from, charged, pending} = period;
+  const {before, after, lapsing} = period.lessPending;
   if (before === null || after === null) {
     return <IconLine icon="info" text={t('balance.unlimited')} />;
   }
+  const overTone = (period.after ?? 0) < 0 ? 'danger' : 'waiting';
   return (
     <Column gap="s">
       {from ? (
@@ -60,18 +71,18 @@ export function BalanceFigures({
         <Figure
           label={t('balance.after')}
           days={after}
-          tone={after < 0 ? 'danger' : 'success'}
+          tone={after < 0 ? overTone : 'success'}
         />
       </Row>
       {pending > 0 && (
         <IconLine
           icon="waiting"
-          text={t('balance.pending', {
-            pending: formatDays(pending),
-            left: formatDays(after - pending),
-          })}
+          text={t('balance.setAside', dayCount(pending))}
         />
       )}
+      {lapseLinesOf(lapsing).map((text, index) => (
+        <IconLine key={index} icon="clock" text={text} />
+      ))}
     </Column>
   );
 }

@@ -16,6 +16,7 @@ import {formatDays} from './formatDays';
 import {lineOfRun, runsOf, totalsOf, type CountLine} from './countLines';
 import {t} from './i18n';
 import type {LeaveCalculation} from './leaveCalculation';
+import {yearOf} from './resources';
 
 const MOST_LINES = 7;
 
@@ -71,7 +72,7 @@ const Breakdown = memo(
           chargeLeave(type, count.days).periods.map(period => (
             <BalanceFigures key={period.from ?? ''} {...period} />
           ))}
-        {back && (
+        {back && calendar.knownYears.includes(yearOf(back.date)) && (
           <IconLine
             icon="returnToWork"
             text={t(`back.${back.part}`, {

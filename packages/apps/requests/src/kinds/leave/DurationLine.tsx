@@ -3,18 +3,20 @@ import {Column, FOOTER_TEXT_SCALE, Text, useAnnouncement} from '@companion/ui';
 import {StyleSheet} from 'react-native';
 import {FooterNote} from '../../forms/FooterNote';
 import type {LeaveValidation} from './leaveValidation';
-import {formatDays} from './formatDays';
+import {dayCount, formatDays, formatFreeDays} from './formatDays';
 import {t} from './i18n';
 import type {LeaveCalculation} from './leaveCalculation';
+import {OthersOffLine} from './OthersOff';
+import type {TeamAbsences} from './useAbsences';
 
-function durationOf({count, calendar}: LeaveCalculation) {
+function durationOf({count, isEstimate}: LeaveCalculation) {
   if (count.total === 0) {
     return t('duration.none');
   }
   const duration = count.days.some(({reason}) => reason === 'calendarDay')
     ? formatDays(count.total)
-    : t('duration.working', {count: count.total});
-  return calendar.isEstimate ? t('duration.estimate', {duration}) : duration;
+    : t('duration.working', dayCount(count.total));
+  return isEstimate ? t('duration.estimate', {duration}) : duration;
 }
 
 function subtitleOf(
@@ -24,21 +26,28 @@ function subtitleOf(
   if (count.problem) {
     return t('duration.chooseHint');
   }
-  const left =
-    charge?.periods.length === 1 ? charge.periods[0]?.after : undefined;
-  const dates = formatDateRange(range.startDate, range.endDate);
-  return typeof left === 'number' && count.total > 0
-    ? `${dates} · ${t('duration.left', {days: formatDays(left)})}`
-    : dates;
+  const [period, ...others] = charge?.periods ?? [];
+  const {before = null, after = null} = period?.lessPending ?? {};
+  return before === null ||
+    after === null ||
+    others.length > 0 ||
+    count.total === 0
+    ? formatDateRange(range.startDate, range.endDate)
+    : t('duration.left', {free: formatFreeDays(before), ...dayCount(after)});
 }
 
 /** The live count, and under it the one thing that matters most. */
 export function DurationLine({
   leaveCalculation,
   validation,
+  team,
+  remark,
 }: {
   leaveCalculation: LeaveCalculation;
   validation: LeaveValidation;
+  team: TeamAbsences | undefined;
+  /** What the form has just changed by itself. */
+  remark: string | undefined;
 }) {
   const {problem, total} = leaveCalculation.count;
   const {blocker, warnings} = validation;
@@ -69,6 +78,8 @@ export function DurationLine({
           {subtitleOf(leaveCalculation, validation)}
         </Text>
       )}
+      {remark ? <FooterNote tone="neutral" text={remark} /> : null}
+      {team && <OthersOffLine {...team} />}
     </Column>
   );
 }

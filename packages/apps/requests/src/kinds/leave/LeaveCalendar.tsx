@@ -1,74 +1,19 @@
-import {
-  wholeDayCost,
-  type BookedLeave,
-  type LeaveCalendar as Calendar,
-  type LeaveType,
-} from '@companion/contract';
+import type {Absence, BookedLeave, LeaveType} from '@companion/contract';
 import {today, useResource} from '@companion/core';
-import {Row, Text, themedStyles} from '@companion/ui';
+import {Text} from '@companion/ui';
 import {memo, useCallback, useMemo, useState} from 'react';
 import {View} from 'react-native';
-import type {DayNotes} from '../../components/calendar/DayCell';
-import {DayMark} from '../../components/calendar/DayMark';
 import {MonthCalendar} from '../../components/calendar/MonthCalendar';
-import {monthOf} from '../../components/calendar/months';
+import {datesOf, monthOf} from '../../components/calendar/months';
+import {CalendarLegend} from './CalendarLegend';
+import {notesOf, restOn} from './dayNotes';
 import {t} from './i18n';
-import {joinCalendars, type Dates} from './leaveCalculation';
+import {joinCalendars} from './joinCalendars';
+import type {Dates} from './leaveCalculation';
 import {yearCalendar, yearOf} from './resources';
+import {useAbsences} from './useAbsences';
 
-const MARKS = ['holiday', 'pending', 'approved'] as const;
-
-function notesOf(
-  date: string,
-  calendar: Calendar,
-  booked: BookedLeave[],
-): DayNotes {
-  const {workingWeekdays} = calendar;
-  const isRestDay = wholeDayCost(date, {workingWeekdays, holidays: []}) === 0;
-  const holiday = calendar.holidays.find(other => other.date === date);
-  const own = booked.filter(
-    leave => leave.startDate <= date && date <= leave.endDate,
-  );
-  const holidayName = holiday?.afternoonOnly
-    ? t('count.halfHoliday', {name: holiday.name})
-    : holiday?.name;
-  return {
-    isRestDay,
-    isFree:
-      (isRestDay || holiday !== undefined) &&
-      wholeDayCost(date, calendar) === 0,
-    marks: MARKS.filter(mark =>
-      mark === 'holiday' ? holiday : own.some(({status}) => status === mark),
-    ),
-    spoken: [
-      ...(isRestDay ? [t('day.rest')] : []),
-      ...(holidayName ? [holidayName] : []),
-      ...own.map(leave =>
-        t(`day.${leave.status}`, {type: leave.leaveTypeName}),
-      ),
-    ],
-  };
-}
-
-const Legend = memo(() => {
-  const styles = useStyles();
-  return (
-    <Row aria-hidden wrap gap="m" style={styles.legend}>
-      {(['rest', ...MARKS] as const).map(mark => (
-        <Row key={mark} style={styles.entry}>
-          {mark === 'rest' ? (
-            <View style={styles.rest} />
-          ) : (
-            <DayMark mark={mark} />
-          )}
-          <Text variant="small" tone="muted">
-            {t(`legend.${mark}`)}
-          </Text>
-        </Row>
-      ))}
-    </Row>
-  );
-});
+const NOBODY: Absence[] = [];
 
 interface LeaveCalendarProps extends Dates {
   type: LeaveType | undefined;
@@ -76,7 +21,7 @@ interface LeaveCalendarProps extends Dates {
   onPick(date: string): void;
 }
 
-/** A month with its rest days, its holidays and the employee's own leave. */
+/** A month with the employee's schedule, holidays and own leave, and how many others are off. */
 export const LeaveCalendar = memo(
   ({startDate, endDate, type, booked, onPick}: LeaveCalendarProps) => {
     const [month, setMonth] = useState(() => monthOf(startDate || today()));
@@ -90,16 +35,42 @@ export const LeaveCalendar = memo(
       }
     }
 
-    const thisYear = useResource(yearCalendar, yearOf(today())).value;
-    const shownYear = useResource(yearCalendar, yearOf(month)).value;
+    const [thisYear, shownYear] = [yearOf(today()), yearOf(month)];
+    const current = useResource(yearCalendar, thisYear).value;
+    const shown = useResource(yearCalendar, shownYear).value;
     const calendar = useMemo(
-      () => joinCalendars([shownYear], thisYear, type),
-      [shownYear, thisYear, type],
+      () =>
+        joinCalendars(
+          [
+            [thisYear, current],
+            [shownYear, shown],
+          ],
+          type,
+        ),
+      [thisYear, current, shownYear, shown, type],
     );
+    const dates = useMemo(() => datesOf(month), [month]);
+    const hasHalfRest = useMemo(
+      () => dates.some(date => (restOn(date, calendar) ?? 'day') !== 'day'),
+      [dates, calendar],
+    );
+    const team = useAbsences(
+      useMemo(
+        () => ({
+          startDate: month,
+          endDate: dates.at(-1) ?? month,
+          startHalf: false,
+          endHalf: false,
+        }),
+        [month, dates],
+      ),
+    );
+    const absences = team?.absences ?? NOBODY;
     const notesOn = useCallback(
-      (date: string) => notesOf(date, calendar, booked),
-      [calendar, booked],
+      (date: string) => notesOf(date, calendar, booked, absences),
+      [calendar, booked, absences],
     );
+    const missing = !shown ? 'holidays' : team?.status === 'missing' && 'team';
     return (
       <View>
         <MonthCalendar
@@ -110,14 +81,13 @@ export const LeaveCalendar = memo(
           notesOn={notesOn}
           onPick={onPick}
         />
-        <Legend />
+        <CalendarLegend hasHalfRest={hasHalfRest} hasTeam={Boolean(team)} />
+        {missing && (
+          <Text variant="small" tone="waiting" centered>
+            {t(`legend.missing.${missing}`)}
+          </Text>
+        )}
       </View>
     );
   },
 );
-
-const useStyles = themedStyles(({neutral}) => ({
-  legend: {justifyContent: 'center', marginTop: 4},
-  entry: {gap: 6},
-  rest: {width: 14, height: 14, borderRadius: 4, backgroundColor: neutral.fill},
-}));

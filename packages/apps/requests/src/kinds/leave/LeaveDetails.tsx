@@ -2,7 +2,6 @@ import {startsAtNoon} from '@companion/contract';
 import {formatDate} from '@companion/core';
 import {DetailList} from '../../components/DetailList';
 import type {PayloadOf} from '../Kind';
-import {formatDays} from './formatDays';
 import {t} from './i18n';
 
 export function LeaveDetails({payload}: {payload: PayloadOf<'leave'>}) {
@@ -19,10 +18,6 @@ export function LeaveDetails({payload}: {payload: PayloadOf<'leave'>}) {
         [t('type'), payload.leaveTypeName],
         [t('start'), dayOf('start')],
         [t('end'), dayOf('end')],
-        [
-          t('duration'),
-          payload.durationDays ? formatDays(payload.durationDays) : '',
-        ],
         [t('reason'), payload.reason],
         [t('attachment'), payload.attachmentName],
       ]}

@@ -1,5 +1,5 @@
-import type {BookedLeave, LeaveType} from '@companion/contract';
-import {formatDate, useResource} from '@companion/core';
+import type {BookedLeave} from '@companion/contract';
+import {useAppDispatch, useResource} from '@companion/core';
 import {Notice, Panel, Row} from '@companion/ui';
 import {useCallback, useEffect} from 'react';
 import {StyleSheet} from 'react-native';
@@ -12,6 +12,11 @@ import {DurationLine} from './DurationLine';
 import {ReasonAndAttachmentFields} from './ReasonAndAttachmentFields';
 import {LeaveCalendar} from './LeaveCalendar';
 import {LeaveTypeSelect} from './LeaveTypeSelect';
+import {OthersOff} from './OthersOff';
+import {refreshCalendars} from './resources';
+import {UnavailableTypes, type LeaveTypeList} from './UnavailableTypes';
+import {useAbsences} from './useAbsences';
+import {useDroppedHalfNote} from './useDroppedHalfNote';
 import {RangeEnd} from './RangeEnd';
 import {readDates} from './leaveCalculation';
 import {useLeaveCalculation} from './useLeaveCalculation';
@@ -22,41 +27,34 @@ const NO_LEAVE: BookedLeave[] = [];
 /** A tap chooses one day, and a tap on a later one stretches it. Any other tap starts again. */
 function withTappedDay(values: LeaveValues, date: string): LeaveValues {
   const {startDate, endDate} = readDates(values.start, values.end);
-  const text = formatDate(date);
   const isOpenEnded =
     startDate !== '' && (endDate === '' || endDate === startDate);
   return isOpenEnded && date > startDate
-    ? {...values, end: text, endHalf: false}
-    : {...values, start: text, end: text, startHalf: false, endHalf: false};
+    ? {...values, end: date, endHalf: false}
+    : {...values, start: date, end: date, startHalf: false, endHalf: false};
 }
 
 export function LeaveForm({
   form,
-  setup: {items: types},
-}: FormProps<LeaveValues, {items: LeaveType[]}>) {
+  setup: {items: types, unavailable},
+}: FormProps<LeaveValues, LeaveTypeList>) {
   const {values, problems, change, touch, attachFile} = form;
   const type = types.find(({id}) => id === values.leaveTypeId);
-  const {value: {items: booked = NO_LEAVE} = {}, refresh} = useResource(
-    bookedLeave,
-    undefined,
-  );
+  const dispatch = useAppDispatch();
+  const bookedView = useResource(bookedLeave, undefined);
+  const {value: {items: booked = NO_LEAVE} = {}, refresh} = bookedView;
   useEffect(() => {
     void refresh();
-  }, [refresh]);
+    void dispatch(refreshCalendars());
+  }, [refresh, dispatch]);
 
-  const leaveCalculation = useLeaveCalculation(values, type);
+  const {leaveCalculation, calendarViews} = useLeaveCalculation(values, type);
+  const {range, count} = leaveCalculation;
+  const {startDate, endDate} = range;
   const validation = validateLeave(leaveCalculation, values, problems, booked);
-  const {startDate, endDate, startHalf, endHalf} = leaveCalculation.range;
-  // A date that is half typed has not yet lost its half day.
-  const hasStrayHalf =
-    startDate !== '' &&
-    endDate !== '' &&
-    (startHalf !== values.startHalf || endHalf !== values.endHalf);
-  useEffect(() => {
-    if (hasStrayHalf) {
-      change({startHalf, endHalf});
-    }
-  }, [hasStrayHalf, startHalf, endHalf, change]);
+  const absences = useAbsences(range);
+  const team = count.problem ? undefined : absences;
+  const droppedHalfNote = useDroppedHalfNote(form, leaveCalculation);
   const pick = useCallback(
     (date: string) => change(current => withTappedDay(current, date)),
     [change],
@@ -65,20 +63,24 @@ export function LeaveForm({
   return (
     <FormFrame
       form={form}
+      views={[bookedView, ...calendarViews]}
       isBlocked={validation.isBlocked}
       footerSummary={
         <DurationLine
           leaveCalculation={leaveCalculation}
           validation={validation}
+          team={team}
+          remark={droppedHalfNote}
         />
       }>
       <Panel>
         <LeaveTypeSelect
           types={types}
           value={values.leaveTypeId}
-          date={startDate}
+          days={count.days}
           change={change}
         />
+        <UnavailableTypes unavailable={unavailable} />
         <LeaveCalendar
           startDate={startDate}
           endDate={endDate}
@@ -109,6 +111,7 @@ export function LeaveForm({
         <Notice key={warning} announced tone="waiting" message={warning} />
       ))}
       <DurationBreakdown leaveCalculation={leaveCalculation} />
+      <OthersOff team={team} />
       <ReasonAndAttachmentFields
         reason={values.reason}
         reasonError={problems.reason?.message}

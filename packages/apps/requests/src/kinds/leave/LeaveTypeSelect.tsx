@@ -1,41 +1,40 @@
-import {chargeLeave, type LeaveType} from '@companion/contract';
+import {chargeLeave, type LeaveDay, type LeaveType} from '@companion/contract';
+import {today} from '@companion/core';
 import {Select, useAfterPaint} from '@companion/ui';
 import {memo} from 'react';
-import {formatDays} from './formatDays';
+import {formatTypeBalance} from './formatDays';
 import {t} from './i18n';
 
 interface LeaveTypeSelectProps {
   types: LeaveType[];
   value: string;
-  /** The balances shown are those of this day's leave period. */
-  date: string;
+  /** The balances shown are those for these days, or else for today. */
+  days: LeaveDay[];
   change(values: {leaveTypeId: string}): void;
 }
 
-function labelOf(type: LeaveType, date: string) {
-  const {name} = type;
-  const balance = chargeLeave(type, [{date, cost: 0}]).periods[0]?.before;
-  return typeof balance === 'number'
-    ? t('type.left', {name, days: formatDays(balance)})
-    : t('type.unlimited', {name});
+function labelOf(type: LeaveType, days: LeaveDay[]) {
+  const [period] = chargeLeave(
+    type,
+    days.length > 0 ? days : [{date: today(), cost: 0}],
+  ).periods;
+  return formatTypeBalance(type.name, period?.lessPending.before ?? null);
 }
 
 const TypeSelect = memo(
-  ({types, value, date, change}: LeaveTypeSelectProps) => {
-    return (
-      <Select
-        label={t('type')}
-        options={types.map(type => ({
-          value: type.id,
-          label: labelOf(type, date),
-        }))}
-        value={value}
-        onChange={leaveTypeId => change({leaveTypeId})}
-      />
-    );
-  },
+  ({types, value, days, change}: LeaveTypeSelectProps) => (
+    <Select
+      label={t('type')}
+      options={types.map(type => ({
+        value: type.id,
+        label: labelOf(type, days),
+      }))}
+      value={value}
+      onChange={leaveTypeId => change({leaveTypeId})}
+    />
+  ),
 );
 
 export function LeaveTypeSelect(props: LeaveTypeSelectProps) {
-  return <TypeSelect {...props} date={useAfterPaint(props.date)} />;
+  return <TypeSelect {...props} days={useAfterPaint(props.days)} />;
 }

@@ -1,25 +1,37 @@
 import {MAX_COMMENT_LENGTH} from '@companion/contract';
-import {formatDate, formatDateRange, today} from '@companion/core';
+import {today} from '@companion/core';
 import {choiceRule, dateRule, problemsIn, textRule} from '../../forms/rules';
-import {defineKind} from '../Kind';
+import {defineKind, type Kind} from '../Kind';
 import {formatDays} from './formatDays';
+import {formatRange} from './formatRange';
 import {t} from './i18n';
+import {joinCalendars} from './joinCalendars';
 import {LeaveDetails} from './LeaveDetails';
 import {LeaveForm} from './LeaveForm';
-import {
-  joinCalendars,
-  readDates,
-  calculateLeave,
-  yearsOf,
-} from './leaveCalculation';
+import {readDates, calculateLeave, yearsOf} from './leaveCalculation';
 import {fetchCalendars, leaveTypes, yearCalendar, yearOf} from './resources';
 import {leaveValuesSchema, type LeaveValues} from './values';
+
+type Peek = Parameters<Kind['toPayload']>[1]['peek'];
 
 const FIELD_RULES = {
   start: dateRule(t('start')),
   end: dateRule(t('end')),
   reason: textRule(t('reason'), MAX_COMMENT_LENGTH),
 };
+
+function calculateDraft(values: LeaveValues, peek: Peek) {
+  const type = peek(leaveTypes, undefined)?.items.find(
+    ({id}) => id === values.leaveTypeId,
+  );
+  const dates = readDates(values.start, values.end);
+  const years = [...new Set([yearOf(today()), ...yearsOf(dates)])];
+  const calendar = joinCalendars(
+    years.map(year => [year, peek(yearCalendar, year)]),
+    type,
+  );
+  return calculateLeave(dates, values, type, calendar);
+}
 
 export const leave = defineKind({
   name: 'leave',
@@ -53,17 +65,7 @@ export const leave = defineKind({
   Form: LeaveForm,
 
   toPayload(values, {peek, uriOf}) {
-    const type = peek(leaveTypes, undefined)?.items.find(
-      ({id}) => id === values.leaveTypeId,
-    );
-    const dates = readDates(values.start, values.end);
-    const calendarOf = (year: number) => peek(yearCalendar, year);
-    const calendar = joinCalendars(
-      yearsOf(dates).map(calendarOf),
-      calendarOf(yearOf(today())),
-      type,
-    );
-    const {range, count} = calculateLeave(dates, values, type, calendar);
+    const {type, range, count} = calculateDraft(values, peek);
     return {
       ...range,
       leaveTypeId: values.leaveTypeId,
@@ -76,21 +78,29 @@ export const leave = defineKind({
   },
   fromPayload: ({attachmentUri: uri, attachmentName: name, ...payload}) => ({
     leaveTypeId: payload.leaveTypeId,
-    start: formatDate(payload.startDate),
+    start: payload.startDate,
     startHalf: payload.startHalf,
-    end: formatDate(payload.endDate),
+    end: payload.endDate,
     endHalf: payload.endHalf,
     reason: payload.reason,
     attachment: uri ? {uri, name: name || t('attachment')} : undefined,
   }),
-  summarise: ({leaveTypeName, durationDays, startDate, endDate}) => ({
+  summarise: ({leaveTypeName, durationDays, ...range}) => ({
     title: leaveTypeName,
     figure: durationDays ? formatDays(durationDays) : undefined,
     line:
-      startDate && startDate <= endDate
-        ? formatDateRange(startDate, endDate)
+      range.startDate && range.startDate <= range.endDate
+        ? formatRange(range)
         : undefined,
   }),
+  summariseDraft(values, {peek}) {
+    const {count, isEstimate} = calculateDraft(values, peek);
+    const duration = count.total > 0 ? formatDays(count.total) : undefined;
+    return {
+      figure:
+        duration && isEstimate ? t('duration.estimate', {duration}) : duration,
+    };
+  },
   Details: LeaveDetails,
   describeAdjustment: (sent, filed) =>
     sent.durationDays === filed.durationDays

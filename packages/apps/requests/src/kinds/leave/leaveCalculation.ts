@@ -3,16 +3,12 @@ import {
   countLeave,
   leaveRangeProblem,
   readDate,
-  type LeaveCalendar,
   type LeaveType,
-  type WorkCalendar,
 } from '@companion/contract';
 import {today} from '@companion/core';
+import type {JoinedCalendar} from './joinCalendars';
 import {yearOf} from './resources';
 import type {LeaveValues} from './values';
-
-// Only for an estimate, on a phone that has never had the employee's own week.
-const USUAL_WEEK = [1, 2, 3, 4, 5];
 
 export interface Dates {
   startDate: string;
@@ -34,28 +30,12 @@ export function yearsOf(dates: Dates) {
   return [first, Math.min(first + 1, last), last] as const;
 }
 
-/** The calendars of a range's years as one. This year's lends its working week if they are missing. */
-export function joinCalendars(
-  years: (WorkCalendar | undefined)[],
-  thisYear: WorkCalendar | undefined,
-  type: LeaveType | undefined,
-): LeaveCalendar & {isEstimate: boolean} {
-  const known = [...new Set(years)].flatMap(year => year ?? []);
-  return {
-    workingWeekdays: (known[0] ?? thisYear)?.workingWeekdays ?? USUAL_WEEK,
-    holidays: known.flatMap(({holidays}) => holidays),
-    countsHolidays: type?.countsHolidays,
-    countsRestDays: type?.countsRestDays,
-    isEstimate: years.includes(undefined),
-  };
-}
-
 /** Counts a leave, without any half that its type or its day does not allow. */
 export function calculateLeave(
   dates: Dates,
   halves: Pick<LeaveValues, 'startHalf' | 'endHalf'>,
   type: LeaveType | undefined,
-  calendar: ReturnType<typeof joinCalendars>,
+  calendar: JoinedCalendar,
 ) {
   const allowsHalf = (date: string) =>
     type?.allowsHalfDay !== false && canTakeHalf(date, calendar);
@@ -72,6 +52,9 @@ export function calculateLeave(
     type,
     calendar,
     canHalve,
+    isEstimate: yearsOf(dates).some(
+      year => !calendar.knownYears.includes(year),
+    ),
     range,
     count: countLeave({...range, ...calendar}),
   };

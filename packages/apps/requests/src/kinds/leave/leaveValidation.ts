@@ -6,9 +6,10 @@ import {
   type BookedLeave,
   type LeaveCharge,
 } from '@companion/contract';
-import {formatDateRange} from '@companion/core';
+import {dateWarning} from '../../forms/DateWarning';
 import type {Problems} from '../../forms/rules';
 import {formatDays} from './formatDays';
+import {formatRange} from './formatRange';
 import {t} from './i18n';
 import type {LeaveCalculation} from './leaveCalculation';
 import type {LeaveValues} from './values';
@@ -18,6 +19,8 @@ function shortfallOf({periods}: LeaveCharge) {
   return {
     over: formatDays(-(period?.after ?? 0)),
     balance: formatDays(period?.before ?? 0),
+    // The balance on My Requests is larger, since it has the days that lapse before these dates.
+    context: period?.lapsing.some(({missed}) => missed > 0) ? 'lapsed' : '',
   };
 }
 
@@ -33,17 +36,19 @@ function dateBlocker({count}: LeaveCalculation, problems: Problems) {
 }
 
 function warningsOf(
-  {type, range, calendar}: LeaveCalculation,
+  {type, range, isEstimate}: LeaveCalculation,
   charge: LeaveCharge | undefined,
   booked: BookedLeave[],
 ) {
   const clash = booked.find(leave => leavesOverlap(leave, range));
   return [
-    calendar.isEstimate && t('warning.estimate'),
+    dateWarning(range.startDate, 'future') ??
+      dateWarning(range.endDate, 'future'),
+    isEstimate && t('warning.estimate'),
     clash &&
       t('warning.overlap', {
         type: clash.leaveTypeName,
-        dates: formatDateRange(clash.startDate, clash.endDate),
+        dates: formatRange(clash),
       }),
     charge?.problem === 'overBalance' &&
       type?.allowsNegativeBalance &&

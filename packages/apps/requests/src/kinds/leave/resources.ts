@@ -1,35 +1,67 @@
 import {routes} from '@companion/contract';
-import {defineResource, today, type AppThunk} from '@companion/core';
+import {defineResource, erpClock, today, type AppThunk} from '@companion/core';
 import {bookedLeave} from '../../api/bookedLeave';
 
-const HALF_A_DAY_MS = 12 * 3_600_000;
+const MINUTE_MS = 60_000;
+// The form fetches these as it opens, so that a tap on a date never has to.
+const HALF_A_DAY_MS = 720 * MINUTE_MS;
 
 export const yearOf = (date: string) => Number(date.slice(0, 4));
+
+const wholeYear = (year: number) => ({
+  query: {from: `${year}-01-01`, to: `${year}-12-31`},
+});
 
 export const leaveTypes = defineResource({
   name: 'leaveTypes',
   topic: 'leave',
+  features: ['leave'],
   schema: routes.listLeaveTypes.reply,
   load: client => client.call(routes.listLeaveTypes, {}),
 });
 
 export const yearCalendar = defineResource({
   name: 'calendar',
-  topic: 'setup',
+  topic: 'leave',
+  features: ['leave'],
   schema: routes.getCalendar.reply,
   load: (client, year: number) =>
-    client.call(routes.getCalendar, {
-      query: {from: `${year}-01-01`, to: `${year}-12-31`},
-    }),
-  // Each start and wake fetches it anyway, so that a tap on a date never has to.
+    client.call(routes.getCalendar, wholeYear(year)),
   maxAgeMs: HALF_A_DAY_MS,
 });
 
-export const fetchCalendars = (): AppThunk<Promise<unknown>> => dispatch => {
-  const year = yearOf(today());
-  return Promise.all([
-    dispatch(yearCalendar.refetchIfStale(year)),
-    dispatch(yearCalendar.refetchIfStale(year + 1)),
-    dispatch(bookedLeave.refetchIfStale()),
-  ]);
-};
+export const yearAbsences = defineResource({
+  name: 'absences',
+  topic: 'leave',
+  features: ['absences'],
+  schema: routes.listAbsences.reply,
+  load: (client, year: number) =>
+    client.call(routes.listAbsences, wholeYear(year)),
+  maxAgeMs: HALF_A_DAY_MS,
+});
+
+/** What the form needs for this year and the next. A copy older than `maxAgeMs` is fetched again. */
+export const fetchCalendars =
+  (maxAgeMs = Infinity): AppThunk<Promise<unknown>> =>
+  dispatch => {
+    const thisYear = yearOf(today());
+    const isOld = (pages?: {fetchedAt: number}[]) =>
+      pages?.some(({fetchedAt}) => erpClock.now() - fetchedAt > maxAgeMs);
+    return Promise.all([
+      dispatch(bookedLeave.refetchIfStale()),
+      ...[thisYear, thisYear + 1].flatMap(year => [
+        dispatch(
+          yearCalendar.refetchIfStale(year, {
+            force: isOld(dispatch(yearCalendar.peek(year))),
+          }),
+        ),
+        dispatch(
+          yearAbsences.refetchIfStale(year, {
+            force: isOld(dispatch(yearAbsences.peek(year))),
+          }),
+        ),
+      ]),
+    ]);
+  };
+
+export const refreshCalendars = () => fetchCalendars(MINUTE_MS);

@@ -1,14 +1,16 @@
 import type {LeaveType} from '@companion/contract';
 import {today, useResource} from '@companion/core';
 import {useMemo} from 'react';
-import {
-  joinCalendars,
-  readDates,
-  calculateLeave,
-  yearsOf,
-} from './leaveCalculation';
+import {joinCalendars} from './joinCalendars';
+import {calculateLeave, readDates, yearsOf} from './leaveCalculation';
 import {yearCalendar, yearOf} from './resources';
 import type {LeaveValues} from './values';
+
+function useYear(year: number) {
+  const view = useResource(yearCalendar, year);
+  const {value} = view;
+  return [useMemo(() => [year, value] as const, [year, value]), view] as const;
+}
 
 /** The count for what the form holds, in the same render, from the calendars that the phone has. */
 export function useLeaveCalculation(
@@ -17,16 +19,19 @@ export function useLeaveCalculation(
 ) {
   const dates = useMemo(() => readDates(start, end), [start, end]);
   const years = useMemo(() => yearsOf(dates), [dates]);
-  const thisYear = useResource(yearCalendar, yearOf(today())).value;
-  const first = useResource(yearCalendar, years[0]).value;
-  const middle = useResource(yearCalendar, years[1]).value;
-  const last = useResource(yearCalendar, years[2]).value;
+  // This year lends its week to one that is missing, and the day back at work may be in the next.
+  const [thisYear] = useYear(yearOf(today()));
+  const [nextYear] = useYear(yearOf(today()) + 1);
+  const [first, firstView] = useYear(years[0]);
+  const [middle] = useYear(years[1]);
+  const [last, lastView] = useYear(years[2]);
   const calendar = useMemo(
-    () => joinCalendars([first, middle, last], thisYear, type),
-    [first, middle, last, thisYear, type],
+    () => joinCalendars([thisYear, nextYear, first, middle, last], type),
+    [thisYear, nextYear, first, middle, last, type],
   );
-  return useMemo(
+  const leaveCalculation = useMemo(
     () => calculateLeave(dates, {startHalf, endHalf}, type, calendar),
     [dates, startHalf, endHalf, type, calendar],
   );
+  return {leaveCalculation, calendarViews: [firstView, lastView]};
 }

@@ -1,0 +1,81 @@
+import {
+  Button,
+  FOOTER_TEXT_SCALE,
+  Icon,
+  IconLine,
+  Panel,
+  Row,
+  Text,
+  useAfterPaint,
+} from '@companion/ui';
+import {memo, useState} from 'react';
+import {formatRange} from './formatRange';
+import {t} from './i18n';
+import {formatNames, namesOf, type TeamAbsences} from './useAbsences';
+
+const MOST_ROWS = 5;
+
+/** The names alone, for under the count. */
+export function OthersOffLine({absences}: TeamAbsences) {
+  return absences.length > 0 ? (
+    <Row>
+      <Icon name="person" size={14} />
+      <Text
+        variant="small"
+        tone="muted"
+        numberOfLines={1}
+        maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
+        {t('team.also', {names: formatNames(namesOf(absences))})}
+      </Text>
+    </Row>
+  ) : null;
+}
+
+const List = memo(({team}: {team: TeamAbsences | undefined}) => {
+  // It closes by itself when the dates change, so that a tap never has to draw a whole team.
+  const [openFor, setOpenFor] = useState<TeamAbsences>();
+  if (!team) {
+    return null;
+  }
+  const {absences, status} = team;
+  const isOpen = openFor === team;
+  return (
+    <Panel title={t('team.title')}>
+      {(isOpen ? absences : absences.slice(0, MOST_ROWS)).map(
+        (absence, index) => (
+          <Row key={index} accessible wrap spread>
+            <Text numberOfLines={2}>{absence.name}</Text>
+            <Text variant="small" tone="muted">
+              {formatRange(absence)}
+            </Text>
+          </Row>
+        ),
+      )}
+      {absences.length > MOST_ROWS && (
+        <Button
+          look="plain"
+          icon={isOpen ? 'up' : 'down'}
+          label={t(isOpen ? 'team.fewer' : 'team.all', {
+            count: absences.length,
+          })}
+          onPress={() => setOpenFor(isOpen ? undefined : team)}
+        />
+      )}
+      {status !== 'current' && (
+        <IconLine
+          icon="alert"
+          tone="waiting"
+          text={t(absences.length > 0 ? 'team.partial' : 'team.unknown')}
+        />
+      )}
+      {status === 'current' && absences.length === 0 && (
+        <IconLine icon="check" text={t('team.nobody')} />
+      )}
+    </Panel>
+  );
+});
+
+/** Each colleague who is off during the leave, and when. */
+export function OthersOff({team}: {team: TeamAbsences | undefined}) {
+  return <List team={useAfterPaint(team)} />;
+}
