@@ -170,7 +170,9 @@ export function requester(run) {
   };
 
   async function check(tally) {
-    const {getState, services} = run.workspace;
+    const {dispatch, getState, services} = run.workspace;
+    // A visit, since with no change tags only what is on screen is refreshed.
+    await dispatch(requestList.refetchIfStale(ALL_REQUESTS));
     const {requests} = office.ledger();
     expectLedgerToAgree(getState().drafts);
     const titles = requests.map(({id}) => office.request({id}).payload.title);

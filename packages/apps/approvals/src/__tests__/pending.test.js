@@ -15,7 +15,6 @@ import {
   openItem,
   openSegment,
   PO,
-  pullToRefresh,
 } from './steps';
 
 const app = setUpApp();
@@ -37,6 +36,7 @@ async function callsDuring(work) {
   await work();
   return (await approvalCalls()).slice(before);
 }
+const refresh = () => act(() => app.session.sync());
 const storedCache = () =>
   Object.values(phone.stores()).find(store => 'pending/index' in store);
 
@@ -73,7 +73,7 @@ test('a reload that is part way through makes no item look gone', async () => {
   await screen.findByText('Routing');
   await onList({kind: 'delay', ms: 0});
   await onList({kind: 'hold'});
-  await act(() => app.session.sync());
+  await refresh();
   await expectHeld(app.office, 1);
   expect(screen.getByRole('button', {name: 'Approve'})).toBeEnabled();
   await press('Back');
@@ -85,11 +85,11 @@ test('changes keep it current in one call, and write only what changed', async (
   await expectRows(60);
   await waitFor(() => expect(storedCache()['pending/index']).toMatch(/Cursor/));
   const ONE_CALL = ['listApprovalChanges'];
-  expect(await callsDuring(pullToRefresh)).toEqual(ONE_CALL);
+  expect(await callsDuring(refresh)).toEqual(ONE_CALL);
 
   const before = storedCache();
   await app.office.changeDocument({id: PO.id, amount: '7.00'});
-  expect(await callsDuring(pullToRefresh)).toEqual(ONE_CALL);
+  expect(await callsDuring(refresh)).toEqual(ONE_CALL);
   await expectOnCard(PO.number, 'EUR 7.00');
   const after = storedCache();
   expect(
@@ -99,7 +99,7 @@ test('changes keep it current in one call, and write only what changed', async (
   ).toEqual(['pending/index', `pending/row/${PO.id}`]);
 
   await app.office.removeDocument({id: PO.id});
-  expect(await callsDuring(pullToRefresh)).toEqual(ONE_CALL);
+  expect(await callsDuring(refresh)).toEqual(ONE_CALL);
   await expectNoCard(PO.number);
   expect(
     await callsDuring(async () => {
@@ -114,7 +114,7 @@ test('changes keep it current in one call, and write only what changed', async (
   await expectCount(60);
   phone.setConnection({online: true});
   await app.office.withdrawDocument({id: shownList().data[0].id});
-  await pullToRefresh();
+  await refresh();
   await expectRows(59);
   expect(await pendingCalls()).toHaveLength(3);
 });
@@ -128,7 +128,7 @@ test('an expired cursor reloads the list', async () => {
     status: 410,
     reason: 'cursorExpired',
   });
-  expect(await callsDuring(pullToRefresh)).toEqual([
+  expect(await callsDuring(refresh)).toEqual([
     'listApprovalChanges',
     'listApprovals',
   ]);
@@ -151,7 +151,7 @@ test.each([undefined, null])(
     await openSegment('Approved');
     await screen.findByText('Nothing approved yet');
     await app.office.decideElsewhere({id: PO.id});
-    await act(() => app.session.sync());
+    await refresh();
     await expectOnCard(PO.number, /^Approved by/);
   },
 );
@@ -171,7 +171,7 @@ test.each([
     expect(screen.queryByText('Nothing waiting for you.')).toBeNull();
 
     await app.office.clearFaults();
-    await pullToRefresh();
+    await refresh();
     await expectRows(pending);
   },
 );
@@ -236,6 +236,6 @@ test('with nothing routed there is no poll, and with no approvals no call', asyn
   phone.reset();
   await open({features: ['leave']});
   await foreground();
-  await act(() => app.session.sync());
+  await refresh();
   expect(await approvalCalls()).toEqual([]);
 });

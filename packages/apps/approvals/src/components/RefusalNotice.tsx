@@ -20,6 +20,13 @@ export function RefusalNotice({decision}: {decision: Decision}) {
   const canRedo =
     isOpen && (refusal?.cause === 'changed' || refusal?.cause === 'refused');
   const tone = isDuplicate ? 'neutral' : 'danger';
+  const details = [
+    isDuplicate
+      ? ''
+      : t(`refusal.${canRedo ? 'redo' : 'notApplied'}.${action}`),
+    comment &&
+      t(isDuplicate ? 'refusal.phoneComment' : 'yourComment', {comment}),
+  ].filter(Boolean);
   return (
     <Notice
       tone={tone}
@@ -28,18 +35,12 @@ export function RefusalNotice({decision}: {decision: Decision}) {
         label: t('refusal.dismiss'),
         onPress: () => run(() => dispatch(dismissFailure(itemId))),
       }}>
-      {!isDuplicate && (
-        <Text variant="small" tone={tone}>
-          {t(
-            canRedo ? `refusal.redo.${action}` : `refusal.notApplied.${action}`,
-          )}
-        </Text>
-      )}
-      {comment !== '' && (
-        <Text selectable variant="small" tone={tone}>
-          {t(isDuplicate ? 'refusal.phoneComment' : 'yourComment', {comment})}
-        </Text>
-      )}
+      {details.length > 0 &&
+        details.map(detail => (
+          <Text key={detail} selectable variant="small" tone={tone}>
+            {detail}
+          </Text>
+        ))}
     </Notice>
   );
 }

@@ -1,6 +1,7 @@
 import {PAGE_SIZE, routes} from '@companion/contract';
 import {
   connectivity,
+  createListeners,
   erpClock,
   failureOf,
   markStale,
@@ -49,7 +50,7 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
   let forcedAt = sequence.start;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let running: Promise<void> | undefined;
-  const waitingForFirstPage = new Set<() => void>();
+  const pageListeners = createListeners();
 
   async function restore() {
     for (const list of storage.read(ROWS_READ_AT_A_TIME)) {
@@ -99,7 +100,7 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
     changeCalls = 0;
     show(next.list);
     if (load) {
-      waitingForFirstPage.forEach(resolve => resolve());
+      pageListeners.emit();
     }
   }
 
@@ -191,10 +192,8 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
     await (waitForAll
       ? all
       : new Promise<void>(resolve => {
-          waitingForFirstPage.add(resolve);
-          void all
-            .then(resolve)
-            .then(() => waitingForFirstPage.delete(resolve));
+          const stopListening = pageListeners.subscribe(resolve);
+          void all.then(resolve).then(stopListening);
         }));
   }
 

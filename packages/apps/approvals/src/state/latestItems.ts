@@ -1,5 +1,5 @@
 import type {ApprovalItem} from '@companion/contract';
-import type {RootState} from '@companion/core';
+import {newer, type RootState} from '@companion/core';
 import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {approvalDetail, historyList, searchResults} from '../api/resources';
 import {isWhole, type SeenItem} from '../pending/pendingList';
@@ -21,10 +21,10 @@ export function newerOf(one?: LatestItem, other?: LatestItem) {
     old.item.status !== 'pending' &&
     routedLater(item, old.item) &&
     Date.parse(item.routedAt) >= Date.parse(old.item.decidedAt ?? '');
-  return reopens(one, other) ||
-    (!reopens(other, one) && one.askedAt > other.askedAt)
-    ? one
-    : other;
+  if (reopens(one, other)) {
+    return one;
+  }
+  return reopens(other, one) ? other : newer(one, other);
 }
 
 /** The latest of each item from all but the Pending rows, which are too many to go through on each change. */

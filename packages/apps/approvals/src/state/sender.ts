@@ -6,6 +6,7 @@ import {
   retryDelay,
   remainingRetryAfter,
   retryIfDiskFull,
+  singleFlight,
   type Failure,
 } from '@companion/core';
 import {isQueued, type Decision} from './decision';
@@ -34,7 +35,6 @@ export const sender = perSession((dispatch, getState, services) => {
   let failuresInARow = 0;
   let backoff:
     {timer: ReturnType<typeof setTimeout>; failure: Failure} | undefined;
-  let draining: Promise<void> | undefined;
 
   const isUnconfirmed = ({itemId}: Decision) =>
     selectProgress(getState(), itemId) === 'unconfirmed';
@@ -157,17 +157,16 @@ export const sender = perSession((dispatch, getState, services) => {
     }
   }
 
+  const drainOnce = singleFlight(drain);
+
   /** Sends what it can now. It cuts a backoff short, but never a wait that the ERP asked for. */
   function flush(): Promise<void> {
     if (backoff && !remainingRetryAfter(backoff.failure)) {
       clearTimeout(backoff.timer);
       backoff = undefined;
     }
-    return (draining ??= drain().finally(() => {
-      draining = undefined;
-      // One may have been queued after the last look.
-      return nextToSend() && flush();
-    }));
+    // One may have been queued after the last look.
+    return drainOnce().then(() => nextToSend() && flush());
   }
 
   lifetime.addEventListener('abort', () => {

@@ -1,6 +1,7 @@
 import {
   connectivity,
   notifier,
+  selectEmployee,
   selectStaleSince,
   type AppThunk,
   type RootState,
@@ -11,7 +12,7 @@ import {prefetcher} from '../files/offlineFiles';
 import {pendingLoader} from '../pending/pendingLoader';
 import {selectPendingList} from '../pending/pendingSlice';
 import {removeComments} from './comments';
-import {selectIsUnlisted} from './latestItems';
+import {selectIsUnlisted, selectSeenElsewhere} from './latestItems';
 import {loadOpenedVersions, removeOpenedVersions} from './openedVersions';
 import {removeSettledDecisions, loadOutbox} from './outbox';
 import {selectDecision, selectDecisions} from './outboxSlice';
@@ -33,7 +34,11 @@ function selectNeedsPolling(state: RootState) {
   const list = selectPendingList(state);
   return (
     (list !== undefined && list.rows.size + list.missing > 0) ||
-    selectDecisions(state).length > 0
+    selectDecisions(state).length > 0 ||
+    // An alert's item, which a list that lags behind does not have yet.
+    [...selectSeenElsewhere(state).values()].some(
+      ({item}) => item.status === 'pending',
+    )
   );
 }
 
@@ -111,8 +116,12 @@ export const startApprovalsSync =
     }
     onWake(() => {
       void flush();
-      // It makes a call only if the last one failed, or Pending is stale.
-      void refresh();
+      // A change tag can be ahead of a lagging list, and an empty one has no poll to correct it.
+      void refresh({
+        force:
+          selectEmployee(getState()).isApprover &&
+          !selectNeedsPolling(getState()),
+      });
     });
 
     const poll = setInterval(
