@@ -14,7 +14,8 @@ interface ChipOption<Value> {
   value: Value;
   label: string;
   tone?: Tone;
-  count?: number;
+  /** As the phone's region writes it. */
+  count?: string;
 }
 
 interface ChipsProps<Value> {
@@ -41,8 +42,7 @@ const Chip = memo(
     const styles = useStyles();
     const {fill, strong} = usePalette()[tone];
     const name = shorten(label, MAX_LABEL_LENGTH);
-    const text =
-      count === undefined ? name : `${name} ${count.toLocaleString('en')}`;
+    const text = count === undefined ? name : `${name} ${count}`;
     return (
       <Touchable
         role="radio"

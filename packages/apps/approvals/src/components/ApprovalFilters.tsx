@@ -4,7 +4,7 @@ import {
   textLength,
   type ApprovalTab,
 } from '@companion/contract';
-import {STATUS_DISPLAY, useAppSelector} from '@companion/core';
+import {formatNumber, STATUS_DISPLAY, useAppSelector} from '@companion/core';
 import {
   Chips,
   SearchField,
@@ -31,6 +31,10 @@ interface ApprovalFiltersProps {
 const StatusChips = memo(
   ({tab, onTab}: Omit<ApprovalFiltersProps, 'onSearch'>) => {
     const counts = useAppSelector(selectTabCounts);
+    const countOf = (value: ApprovalTab) => {
+      const count = counts?.[value];
+      return count === undefined ? undefined : formatNumber(count);
+    };
     return (
       <Chips
         label={t('tabs')}
@@ -38,7 +42,7 @@ const StatusChips = memo(
           value,
           label: STATUS_DISPLAY[value].label,
           tone: STATUS_DISPLAY[value].tone,
-          count: counts?.[value],
+          count: countOf(value),
         }))}
         selected={tab}
         onSelect={onTab}
