@@ -15,7 +15,15 @@ const [leave, back, form, claim, locked] = format1.map(({record}) => record);
 
 test.each([
   ['en-US', {country: 'US'}],
-  ['de-DE', {language: 'de', country: 'DE', decimalSeparator: ',', groupingSeparator: '.'}],
+  [
+    'de-DE',
+    {
+      language: 'de',
+      country: 'DE',
+      decimalSeparator: ',',
+      groupingSeparator: '.',
+    },
+  ],
 ])('format 1 is read as 0.1.0 read it on a phone in %s', (_, region) => {
   phone.setRegion(region);
   const line = (date, amount) => ({...claim.values.lines[0], date, amount});

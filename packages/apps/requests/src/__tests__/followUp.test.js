@@ -184,9 +184,9 @@ test('what another ERP can say of a request is shown for what it is', async () =
   expect(screen.queryByLabelText('Copy to a new draft')).toBeNull();
   await app.office.clearFaults();
 
-  await openAs(PENDING, ({steps: [step]}) => ({
+  await openAs(PENDING, ({steps}) => ({
     actions: [],
-    steps: [step, {...step, approverName: 'Li Wei'}],
+    steps: [...steps, {...steps.at(-1), approverName: 'Li Wei'}],
   }));
   await sees(/^Waiting for Maya Okafor and Li Wei since/);
   expect(screen.queryByLabelText('Withdraw')).toBeNull();

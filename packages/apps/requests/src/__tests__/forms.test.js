@@ -53,8 +53,8 @@ describe('a typed amount', () => {
   });
 
   test.each([
-    ['1,234', 'EUR', /Write thousands with no mark, as in 1234/],
-    ['1.235', 'EUR', /Write thousands with no mark, as in 1234/],
+    ['1,234', 'EUR', /two ways\. Write 1234 or/],
+    ['1.235', 'EUR', /two ways\. Write 1235 or/],
     ['0.125', 'EUR', /at most 2 decimals/],
     ['100.50', 'JPY', /JPY has no decimals/],
     ['0', 'EUR', /more than 0/],
@@ -127,6 +127,15 @@ describe('in the app', () => {
     });
 
     await tap('Back');
+    const upcoming = await makeDraft(app, 'returnToWork', {
+      leaveRequestId: 'employee-leave-upcoming',
+      returnDate: daysAfter(leave.startDate, 365),
+      notes: '',
+    });
+    await openDraft('returnToWork', upcoming);
+    await tap('Submit');
+    await sees('Timeline');
+    await tap('Back');
     await startForm('Return to work');
     await sees('You have no approved leave that still needs a return.');
     expect(field('Submit')).toBeDisabled();
@@ -142,7 +151,7 @@ describe('in the app', () => {
     await choose('Leave', 'employee-leave-approved');
     await tap('Submit');
     await sees('Withdraw');
-    expect((await app.office.ledger()).requests).toHaveLength(2);
+    expect((await app.office.ledger()).requests).toHaveLength(3);
   });
 
   test('an eForm checks each field by its definition, whatever its key', async () => {
@@ -164,7 +173,7 @@ describe('in the app', () => {
     await tap('Submit');
     await sees('Use at most 3 characters. This has 4.');
     await sees('Enter at most 3.');
-    await sees(/^That could be thousands or decimals/);
+    await sees(/^That can be read two ways/);
     await sees('Tick this to go on.');
     expect(await app.callsTo('submitRequest')).toEqual([]);
 

@@ -40,7 +40,7 @@ test('a proxy’s 403 in place of the reply leaves it locked, and sign-out says 
   await tap('Back');
   await openTab('Profile');
   await tap('Sign out');
-  await sees(/^Not confirmed: 1 request\. This may have arrived/);
+  await sees(/Not confirmed: 1 request\. This may have arrived/);
   await tap('Cancel');
 
   await openRequest(localId);
@@ -100,7 +100,7 @@ test('a refusal that comes after the form was left is told in a toast', async ()
   await choose('Category, line 1', 'Travel');
   await fill('Amount, line 1', '20');
   phone.setNextPhoto({name: 'taxi.jpg', bytes: Buffer.alloc(100, 1)});
-  await tap('Camera, line 1');
+  await tap('Photos, line 1');
   await sees('taxi.jpg');
   await fault('hold', {route: 'uploadFile'});
   await fault('status', {status: 422, detail: 'The period is closed.'});

@@ -12,6 +12,7 @@ import {
 } from '@companion/ui';
 import {useState} from 'react';
 import {RejectionNotice} from '../forms/RejectionNotice';
+import {useDraftFiles} from '../hooks/useDraftFiles';
 import {useDraftOverview} from '../hooks/useDraftOverview';
 import {useStackNavigation} from '../hooks/useStackNavigation';
 import {t} from '../i18n';
@@ -19,6 +20,7 @@ import {copyUnconfirmed} from '../state/copies';
 import type {Draft} from '../state/storedDrafts';
 import {submitWithToast} from '../state/toasts';
 import {DeleteDraftSheet} from './DeleteDraftSheet';
+import {RequestFilesContext} from './requestFiles';
 import {RequestSummaryPanel} from './RequestSummary';
 import {UploadProgress} from './UploadProgress';
 
@@ -54,6 +56,7 @@ export function DraftDetail({draft}: {draft: Draft}) {
   const {payload, isSending, ...overview} = useDraftOverview(draft);
   const {kind} = overview;
   const isUnstored = useAppSelector(state => state.drafts.unstored[localId]);
+  const fileAt = useDraftFiles(localId);
   const isOffered = useFeature(draft.kind);
   const [sheet, setSheet] = useState<'delete' | 'copy'>();
   const closeSheet = () => setSheet(undefined);
@@ -100,7 +103,9 @@ export function DraftDetail({draft}: {draft: Draft}) {
         <RequestSummaryPanel {...overview} />
         {rejection && !isSending && <RejectionNotice rejection={rejection} />}
         <Panel title={t('detail.values')}>
-          <kind.Details payload={payload} />
+          <RequestFilesContext value={fileAt}>
+            <kind.Details payload={payload} />
+          </RequestFilesContext>
         </Panel>
         {draft.wasRetried && isOffered && !isSending && (
           <Button

@@ -1,5 +1,7 @@
 import type {FiledRequest} from '@companion/contract';
 import {
+  attachmentFile,
+  AttachmentList,
   LoadingOrError,
   StaleDataNotice,
   useServices,
@@ -26,6 +28,7 @@ import {AnswerPanel} from './AnswerPanel';
 import {CancelLeaveButton} from './CancelLeaveButton';
 import {LinkedRequests} from './LinkedRequests';
 import {RemindButton} from './RemindButton';
+import {attachmentAt, RequestFilesContext} from './requestFiles';
 import {RequestSummaryPanel} from './RequestSummary';
 import {RequestTimeline} from './RequestTimeline';
 import {WithdrawButton} from './WithdrawButton';
@@ -34,6 +37,23 @@ import {WithdrawButton} from './WithdrawButton';
 const Overview = ({request}: {request: FiledRequest}) => (
   <RequestSummaryPanel {...useRequestOverview(request)} />
 );
+
+function Contents({
+  request: {kind, payload, attachments},
+}: {
+  request: FiledRequest;
+}) {
+  const {Details} = KINDS[kind];
+  const others = attachments?.filter(({uri}) => !uri) ?? [];
+  return (
+    <RequestFilesContext value={uri => attachmentAt(attachments, uri)}>
+      <Panel title={t('detail.values')}>
+        <Details payload={payload} />
+      </Panel>
+      <AttachmentList files={others.map(attachmentFile)} />
+    </RequestFilesContext>
+  );
+}
 
 function LoadedDetail({
   cached: {value: request, fetchedAt},
@@ -64,9 +84,7 @@ function LoadedDetail({
           <RemindButton request={request} />
         </Panel>
         <AfterPaint>
-          <Panel title={t('detail.values')}>
-            <kind.Details payload={request.payload} />
-          </Panel>
+          <Contents request={request} />
           <WithdrawButton request={request} />
           {request.kind === 'leave' && <CancelLeaveButton leave={request} />}
         </AfterPaint>

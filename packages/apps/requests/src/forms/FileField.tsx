@@ -1,8 +1,8 @@
 import {MAX_ATTACHMENT_BYTES, MAX_RECEIPT_BYTES} from '@companion/contract';
 import {
+  AttachmentRow,
   describeFailure,
   failureOf,
-  formatBytes,
   PickerError,
   pickers,
   type PickedFile,
@@ -18,6 +18,7 @@ import {
   type IconName,
 } from '@companion/ui';
 import {useState} from 'react';
+import {useRequestFiles} from '../components/requestFiles';
 import {t} from '../i18n';
 import {isStoredFile, type DraftFile} from '../state/draftFiles';
 import type {DraftForm} from './DraftForm';
@@ -78,6 +79,8 @@ export function FileField({
 }: FileFieldProps) {
   const [picking, setPicking] = useState<string>();
   const [error, setError] = useState<string>();
+  const fileAt = useRequestFiles();
+  const openable = file && fileAt(isStoredFile(file) ? file.id : file.uri);
   const sources: FileSource[] = documentLabel
     ? [
         ...PHOTO_SOURCES,
@@ -115,19 +118,22 @@ export function FileField({
     <Field label={label} hint={file ? undefined : hint} error={error}>
       {file ? (
         <Row gap="m">
-          <IconCircle icon="attach" />
-          <Column grow gap="xs">
-            <Text>{file.name}</Text>
-            {isStoredFile(file) && (
-              <Text variant="small" tone="muted">
-                {formatBytes(file.size)}
-              </Text>
-            )}
-          </Column>
+          {openable ? (
+            <Column grow>
+              <AttachmentRow file={openable} />
+            </Column>
+          ) : (
+            <>
+              <IconCircle icon="attach" />
+              <Column grow>
+                <Text>{file.name}</Text>
+              </Column>
+            </>
+          )}
           <IconButton
             icon="close"
             tone="neutral"
-            label={t('file.remove', {name: file.name})}
+            label={t('file.remove', {name: (openable ?? file).name})}
             onPress={() => onChange(undefined)}
           />
         </Row>

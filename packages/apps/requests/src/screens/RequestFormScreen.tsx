@@ -10,8 +10,10 @@ import {useIsFocused} from '@react-navigation/native';
 import {useCallback, useEffect, useState} from 'react';
 import {DeleteDraftSheet} from '../components/DeleteDraftSheet';
 import {RequestDetail} from '../components/RequestDetail';
+import {RequestFilesContext} from '../components/requestFiles';
 import {SetupContext} from '../forms/SetupNotice';
 import {useDraftForm} from '../forms/useDraftForm';
+import {useDraftFiles} from '../hooks/useDraftFiles';
 import {KINDS} from '../kinds';
 import {selectDraft, selectIsSending} from '../state/draftsSlice';
 
@@ -26,9 +28,10 @@ function OpenForm({route, navigation, setup}: Props & {setup: object}) {
     close: navigation.goBack,
     askToDelete: useCallback(() => setDeleting(true), []),
   });
+  const fileAt = useDraftFiles(localId);
   const {Form} = KINDS[kind];
   return (
-    <>
+    <RequestFilesContext value={fileAt}>
       <Form form={form} setup={setup} />
       {isDeleting && (
         <DeleteDraftSheet
@@ -37,7 +40,7 @@ function OpenForm({route, navigation, setup}: Props & {setup: object}) {
           onDeleted={navigation.goBack}
         />
       )}
-    </>
+    </RequestFilesContext>
   );
 }
 

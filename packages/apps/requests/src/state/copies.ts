@@ -2,22 +2,23 @@ import type {FiledRequest} from '@companion/contract';
 import type {AppThunk} from '@companion/core';
 import {v4 as uuid} from 'uuid';
 import {KINDS} from '../kinds';
-import {payloadOf, saveDraft, storedFilesOf} from './drafts';
+import {payloadOf, saveDraft, storedFilesOf, type DraftContent} from './drafts';
 import {selectDrafts} from './draftsSlice';
 import type {Draft} from './storedDrafts';
 
 // Each of these returns the draft's `localId`.
 
 const createDraft =
-  (draft: Pick<Draft, 'kind' | 'values' | 'rejection'>): AppThunk<string> =>
+  (draft: DraftContent): AppThunk<string> =>
   dispatch => {
     const localId = uuid();
     void dispatch(saveDraft({...draft, localId}));
     return localId;
   };
 
-const contentOf = ({kind, payload}: FiledRequest) => ({
+const contentOf = ({kind, payload, attachments}: FiledRequest) => ({
   kind,
+  attachments,
   values: KINDS[kind].fromPayload(payload),
 });
 
@@ -52,7 +53,7 @@ export const fixRequest =
 export const copyUnconfirmed =
   (draft: Draft): AppThunk<string> =>
   dispatch => {
-    const {kind, rejection, unconfirmed} = draft;
+    const {kind, rejection, attachments, unconfirmed} = draft;
     // Its files go when it does, so the copy names the ones that were uploaded.
     const values =
       storedFilesOf(draft).length > 0
@@ -61,5 +62,5 @@ export const copyUnconfirmed =
             ...unconfirmed?.payload,
           })
         : draft.values;
-    return dispatch(createDraft({kind, values, rejection}));
+    return dispatch(createDraft({kind, values, rejection, attachments}));
   };

@@ -61,11 +61,14 @@ const isEditable =
     !selectIsSending(getState(), localId) &&
     !selectDraft(getState(), localId)?.unconfirmed;
 
+export type DraftContent = Pick<
+  Draft,
+  'kind' | 'values' | 'rejection' | 'attachments'
+>;
+
 /** Creates or changes a draft, unless it is locked or gone. Resolves to whether it was stored. */
 export const saveDraft =
-  (
-    edit: Pick<Draft, 'localId' | 'kind' | 'values' | 'rejection'>,
-  ): AppThunk<Promise<boolean>> =>
+  (edit: DraftContent & {localId: string}): AppThunk<Promise<boolean>> =>
   async (dispatch, getState, services) => {
     const {localId} = edit;
     if (!dispatch(isEditable(localId))) {
@@ -75,6 +78,7 @@ export const saveDraft =
     const isStored = await dispatch(
       storeDraft({
         rejection: before?.rejection,
+        attachments: before?.attachments,
         ...edit,
         updatedAt: erpClock.now(),
       }),

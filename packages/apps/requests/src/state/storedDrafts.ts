@@ -29,6 +29,19 @@ const draftSchema = z.object({
       comment: z.string().optional(),
     })
     .optional(),
+  /** Where the ERP serves the files of the request that it was copied from. */
+  attachments: z
+    .array(
+      z.object({
+        uri: z.string().nullish(),
+        id: z.string(),
+        name: z.string(),
+        type: z.string(),
+        url: z.string(),
+        bytes: z.number().nullish(),
+      }),
+    )
+    .nullish(),
   /** Sent, or about to be, with no answer yet. It locks the draft, and every retry sends it unchanged. */
   unconfirmed: z
     .custom<Submission>(body => sentBodySchema.safeParse(body).success)

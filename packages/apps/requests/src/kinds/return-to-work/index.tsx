@@ -16,7 +16,9 @@ export const returnToWork = defineKind({
 
   valuesSchema: returnValuesSchema,
   blank({items}) {
-    const [only, another] = items.filter(canReturnFrom);
+    const [only, another] = items.filter(
+      leave => canReturnFrom(leave) && leave.startDate <= today(),
+    );
     return {
       leaveRequestId: only && !another ? only.requestId : '',
       returnDate: today(),
