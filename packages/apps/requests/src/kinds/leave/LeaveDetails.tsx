@@ -1,6 +1,7 @@
 import {startsAtNoon} from '@companion/contract';
-import {formatDate} from '@companion/core';
+import {AttachmentRow, formatDate} from '@companion/core';
 import {DetailList} from '../../components/DetailList';
+import {useRequestFiles} from '../../components/requestFiles';
 import type {PayloadOf} from '../Kind';
 import {t} from './i18n';
 
@@ -12,15 +13,20 @@ export function LeaveDetails({payload}: {payload: PayloadOf<'leave'>}) {
       formatDate(payload[`${end}Date`], 'ddd D MMM YYYY');
     return date && isHalf[end] ? t(`${end}.halfDay`, {date}) : date;
   };
+  const fileAt = useRequestFiles();
+  const file = payload.attachmentUri && fileAt(payload.attachmentUri);
   return (
-    <DetailList
-      of={[
-        [t('type'), payload.leaveTypeName],
-        [t('start'), dayOf('start')],
-        [t('end'), dayOf('end')],
-        [t('reason'), payload.reason],
-        [t('attachment'), payload.attachmentName],
-      ]}
-    />
+    <>
+      <DetailList
+        of={[
+          [t('type'), payload.leaveTypeName],
+          [t('start'), dayOf('start')],
+          [t('end'), dayOf('end')],
+          [t('reason'), payload.reason],
+          [t('attachment'), file ? '' : payload.attachmentName],
+        ]}
+      />
+      {file ? <AttachmentRow file={file} /> : null}
+    </>
   );
 }
