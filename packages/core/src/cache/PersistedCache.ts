@@ -35,7 +35,6 @@ export const storedPagesSchema = <Value>(value: z.ZodType<Value>) =>
 export class PersistedCache {
   private order?: Set<string>;
   private readonly writtenThisRun = new Set<string>();
-  private readonly outdated = new Set<string>();
 
   constructor(
     private readonly store: KeyValueStore,
@@ -53,19 +52,15 @@ export class PersistedCache {
         }));
   }
 
-  /** On a full disk the older entry stays, and is outdated until a write succeeds. */
+  /** On a full disk the older entry stays. */
   write(key: string, pages: CachedPage<unknown>[]) {
     const order = this.keys();
     if (!tryToStore(this.store, key, pages.slice(0, MAX_PAGES))) {
-      if (order.has(key)) {
-        this.outdated.add(key);
-      }
       return;
     }
     order.delete(key);
     order.add(key);
     this.writtenThisRun.add(key);
-    this.outdated.delete(key);
     for (const oldest of [...order].slice(0, -MAX_ENTRIES)) {
       order.delete(oldest);
       tryToStore(this.store, oldest, undefined);
@@ -73,16 +68,10 @@ export class PersistedCache {
     tryToStore(this.store, INDEX, [...order]);
   }
 
-  /** Whether a restart would bring back an older entry than the one in memory. */
-  isOutdated(key: string) {
-    return this.outdated.has(key);
-  }
-
   /** Makes room for unsent work. What is in memory stays on show. */
   clear() {
     this.store.clear();
     this.order = new Set();
-    this.outdated.clear();
   }
 
   keys() {

@@ -275,12 +275,6 @@ export function defineResource<Value extends object, Arg = void>({
       }
     };
 
-  /** Whether a full disk has left an older copy in storage, which a restart would bring back. */
-  const isStoredCopyOutdated =
-    (arg: Arg): AppThunk<boolean> =>
-    (_, __, {persistedCache}) =>
-      persistedCache.isOutdated(keyOf(arg));
-
   /** Every argument that has a cache entry. */
   const cachedArgs =
     (): AppThunk<Arg[]> =>
@@ -313,7 +307,6 @@ export function defineResource<Value extends object, Arg = void>({
     keyOf,
     selectPages,
     selectOffered,
-    isStoredCopyOutdated,
     peek,
     peekValue,
     subscribe,
