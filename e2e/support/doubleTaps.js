@@ -19,7 +19,7 @@ exports.installDoubleTaps = () => {
   function nameOf(button) {
     const group = button.closest('[data-testid=footer], [aria-modal=true]');
     const kind = group.matches('[aria-modal]')
-      ? `sheet "${group.querySelector('[role=heading]').textContent}"`
+      ? `sheet "${group.getAttribute('aria-label')}"`
       : 'footer';
     return `${kind}: ${labelOf(button)}`.replace(/\d+/g, '0');
   }

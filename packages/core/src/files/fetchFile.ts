@@ -8,7 +8,8 @@ export const MAX_DOWNLOAD_BYTES = MAX_PDF_BYTES;
 
 // PDF readers accept a header anywhere in the first kilobyte, and junk after the end marker.
 const HEAD_BYTES = 1024;
-const TAIL_BYTES = 65_536;
+// The short one first, as it nearly always does and each byte is decoded in JavaScript.
+const TAIL_BYTES = [1024, 65_536];
 
 // Over bytes read as Latin-1. Any image will do for any image type, since phones and ERPs mislabel them.
 const SIGNATURES = {
@@ -45,8 +46,12 @@ export async function isWholeFile(
   // that is shorter than stated must stop exactly at one.
   const marker =
     blob.size < (file.bytes ?? 0) ? signature.lastBytes : signature.end;
-  const tail = await read(Math.max(0, blob.size - TAIL_BYTES), blob.size);
-  return marker?.test(tail) ?? false;
+  for (const bytes of TAIL_BYTES) {
+    if (marker?.test(await read(Math.max(0, blob.size - bytes), blob.size))) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /** Hands the file's content to `store`. Never half of it, an error, or a login page. */

@@ -1,6 +1,7 @@
 import {PassThrough} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
-import {encodePNGToStream, make} from 'pureimage';
+import type {Path} from 'fontkit';
+import {encodePNGToStream, make, type Context} from 'pureimage';
 import {formatAmount} from '@companion/contract';
 import type {Receipt} from '../erp/files';
 import {runsOf, type Weight} from './fonts';
@@ -9,6 +10,21 @@ const WIDTH = 600;
 const HEIGHT = 760;
 const LEFT = 110;
 const RIGHT = WIDTH - LEFT;
+
+/** The library's `closePath` goes back to the first contour's start, which blots a letter with a hole. */
+function fillOutline(pen: Context, {commands}: Path) {
+  let start: number[] = [];
+  pen.beginPath();
+  for (const {command, args} of commands) {
+    start = command === 'moveTo' ? args : start;
+    if (command === 'closePath') {
+      pen.lineTo(...(start as [number, number]));
+    } else {
+      Reflect.apply(pen[command], pen, args);
+    }
+  }
+  pen.fill();
+}
 
 /** A till receipt on a desk, as a PNG. */
 export async function drawReceipt({description, amount, currency}: Receipt) {
@@ -25,9 +41,7 @@ export async function drawReceipt({description, amount, currency}: Receipt) {
       const scale = size / font.unitsPerEm;
       for (const {path, advanceWidth} of font.layout(run).glyphs) {
         if (path.commands.length > 0) {
-          pen.beginPath();
-          path.scale(scale, -scale).translate(x, y).toFunction()(pen);
-          pen.fill();
+          fillOutline(pen, path.scale(scale, -scale).translate(x, y));
         }
         x += advanceWidth * scale;
       }

@@ -1,6 +1,7 @@
 import type {ApprovalItem} from '@companion/contract';
 import {attachmentFile, formatMoney, Thumbnail} from '@companion/core';
-import {Column, IconLine, Row, Text} from '@companion/ui';
+import {Column, IconLine, Row, Text, TOUCH_TARGET} from '@companion/ui';
+import {StyleSheet, View} from 'react-native';
 import {t} from '../i18n';
 
 interface ItemLineProps {
@@ -27,12 +28,17 @@ export function ItemLine({item, line}: ItemLineProps) {
           <IconLine icon="alert" tone="waiting" text={t('detail.noReceipt')} />
         )}
       </Column>
-      {attachment && (
+      {attachment ? (
         <Thumbnail
           file={attachmentFile(attachment)}
           label={t('detail.openLineFile', {description})}
         />
+      ) : (
+        receiptMissing && <View style={styles.noThumbnail} />
       )}
     </Row>
   );
 }
+
+// Keeps the amounts in one column.
+const styles = StyleSheet.create({noThumbnail: {width: TOUCH_TARGET}});

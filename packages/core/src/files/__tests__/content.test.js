@@ -21,6 +21,13 @@ test.each([
     1030,
     false,
   ],
+  [
+    'a PDF with padding after its end',
+    PDF + '\0'.repeat(5000),
+    'application/pdf',
+    null,
+    true,
+  ],
   ['a PDF with no end', '%PDF-1.7 first', 'application/pdf', null, false],
   ['a login page as a PDF', '<html>', 'application/pdf', 6, false],
   ['a login page as an image', '<html>', 'image/png', 6, false],
