@@ -22,6 +22,16 @@ function hasToastSettled() {
   return !toast || Number(getComputedStyle(toast.parentElement).opacity) > 0.99;
 }
 
+function doesToastCoverFooter() {
+  const toast = document.querySelector('[data-testid=toast]');
+  return [...document.querySelectorAll('[data-testid=footer]')].some(
+    footer =>
+      footer.checkVisibility({visibilityProperty: true}) &&
+      toast?.getBoundingClientRect().bottom >
+        footer.getBoundingClientRect().top,
+  );
+}
+
 /** In the page: text that runs off the screen, out of its own box, or over other text. */
 function findMisfits() {
   const front = document.querySelector('[aria-modal=true]') ?? document.body;
@@ -92,6 +102,9 @@ for (const [look, {textScale, ...phone}] of Object.entries(PHONES)) {
         await setFlag(page, 'text-scale', textScale);
         const see = async state => {
           await page.waitForFunction(hasToastSettled);
+          expect
+            .soft(await page.evaluate(doesToastCoverFooter), state)
+            .toBe(false);
           expect.soft(await page.evaluate(findMisfits), state).toEqual([]);
           expect.soft(await violationsOn(page), state).toEqual([]);
         };

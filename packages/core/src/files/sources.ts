@@ -11,7 +11,7 @@ export interface RemoteFile {
 }
 
 /** A file that is only on this phone, such as a draft's. */
-export interface LocalFile {
+interface LocalFile {
   path: string;
   name: string;
   type: string;

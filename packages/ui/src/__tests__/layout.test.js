@@ -1,6 +1,5 @@
 import {act, fireEvent, render, screen} from '@testing-library/react-native';
 import {Dimensions, Modal} from 'react-native';
-import Toast from 'react-native-toast-message';
 import {
   Badge,
   Card,
@@ -37,19 +36,20 @@ test('very long text is clamped in cards, headers and toasts', () => {
   jest.useRealTimers();
 });
 
-test('a toast stays above a footer, however tall', () => {
+test('a toast stays above a footer, however tall it grows', () => {
+  jest.useFakeTimers();
   render(
     <>
       <Screen footer={<Text>Approve</Text>} />
       <Toasts />
     </>,
   );
+  act(() => showToast({message: 'Saved'}));
   layOut(screen.getByTestId('footer'), {
     y: Dimensions.get('window').height - 200,
   });
-  expect(screen.UNSAFE_getByType(Toast).props.bottomOffset).toBeGreaterThan(
-    200,
-  );
+  expect(screen.getByTestId('toast')).toHaveStyle({marginBottom: 208});
+  jest.useRealTimers();
 });
 
 test('chips hint at more until the last is in view', () => {

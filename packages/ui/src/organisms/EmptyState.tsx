@@ -25,7 +25,7 @@ export function EmptyState({
   return (
     <Column style={styles.emptyState}>
       <IconCircle icon={icon} tone={tone} size={76} />
-      <Text role="heading" variant="title" centered>
+      <Text role="heading" variant="title" centered numberOfLines={6}>
         {title}
       </Text>
       {message !== undefined && (

@@ -47,6 +47,11 @@ export const useToastHeight = toastHeight.useValue;
 
 function ToastCard({message, tone = 'success', icon, action}: ToastContent) {
   const styles = useStyles();
+  const {height} = useWindowDimensions();
+  const {bottom} = useSafeAreaInsets();
+  const top = footerTop.useValue();
+  // Not the library's offset, which is fixed when the toast is shown: the footer may change under it.
+  const marginBottom = top ? height - top + space.s : bottom + ABOVE_TAB_BAR;
   useEffect(() => () => toastHeight.set(0), []);
   const act = () => {
     hideToast();
@@ -56,7 +61,7 @@ function ToastCard({message, tone = 'success', icon, action}: ToastContent) {
     <View
       testID="toast"
       onLayout={({nativeEvent}) => toastHeight.set(nativeEvent.layout.height)}
-      style={styles.toast}>
+      style={[styles.toast, {marginBottom}]}>
       <Icon
         name={icon ?? (tone === 'success' ? 'approve' : 'info')}
         tone={tone}
@@ -79,15 +84,13 @@ const config: ToastConfig = {
 
 /** In the opposite palette, so that a toast is never taken for one of the cards beneath it. */
 export function Toasts() {
-  const {height} = useWindowDimensions();
-  const {bottom} = useSafeAreaInsets();
   const top = footerTop.useValue();
   return (
     <InvertedTheme>
       <Toast
         config={config}
         position="bottom"
-        bottomOffset={top ? height - top + space.s : bottom + ABOVE_TAB_BAR}
+        bottomOffset={0}
         // A footer has already risen above the keyboard.
         avoidKeyboard={!top}
       />

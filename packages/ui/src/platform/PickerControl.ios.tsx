@@ -28,7 +28,9 @@ export function PickerControl({
         aria-valuetext={shown}
         onPress={() => setOpen(true)}
         style={[style, pickerStyles.face]}>
-        <Text tone={value ? undefined : 'muted'}>{shown}</Text>
+        <Text numberOfLines={4} tone={value ? undefined : 'muted'}>
+          {shown}
+        </Text>
         <Icon name="down" />
       </Touchable>
       {isOpen && (

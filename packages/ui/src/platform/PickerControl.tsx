@@ -15,7 +15,7 @@ export function PickerControl({
 }: PickerControlProps) {
   return (
     <View style={[style, pickerStyles.face]}>
-      <Text aria-hidden tone={value ? undefined : 'muted'}>
+      <Text aria-hidden numberOfLines={4} tone={value ? undefined : 'muted'}>
         {shown}
       </Text>
       <Icon name="down" />
