@@ -29,6 +29,8 @@ const pendingCalls = async () =>
   );
 const approvalCalls = async () =>
   (await app.office.log())
+    // History is fetched once at the start.
+    .filter(({url}) => !/status=(approved|rejected)/.test(url))
     .map(({route}) => route)
     .filter(route => route.includes('Approval'));
 async function callsDuring(work) {

@@ -141,12 +141,11 @@ export const startApprovalsSync =
     void flush();
     // History too, so that its tabs open at once and its items can be found and read offline.
     void refresh({waitForAll: true}).then(() => {
-      const counts = selectPendingList(getState())?.counts;
-      for (const tab of lifetime.aborted ? [] : HISTORY_TABS) {
-        if (counts?.[tab]) {
-          releases.push(dispatch(historyList.subscribe(tab)));
-          void dispatch(historyList.refetchIfStale(tab));
-        }
+      const counts = selectPendingList(getState())?.counts ?? {};
+      const hasItems = Object.values(counts).some(Boolean);
+      for (const tab of hasItems && !lifetime.aborted ? HISTORY_TABS : []) {
+        releases.push(dispatch(historyList.subscribe(tab)));
+        void dispatch(historyList.refetchIfStale(tab));
       }
     });
   };
