@@ -323,7 +323,7 @@ describe('in the app', () => {
 
     await tap('Save draft');
     await tapText('Total incomplete: 1 amount needs fixing');
-    await sees('Total, 1 line left out');
+    await sees('Total so far');
     await tap('Edit');
     await tap('Submit');
     await sees(/^Use digits only/);

@@ -63,21 +63,18 @@ export function DraftDetail({draft}: {draft: Draft}) {
   const edit = (id: string) =>
     navigation.replace('RequestForm', {kind: draft.kind, localId: id});
 
+  const submit = () => dispatch(submitWithToast(localId));
+
   const mainAction = unconfirmed
     ? {
         label: t('draft.tryAgain'),
-        onPress: () => dispatch(submitWithToast(localId)),
+        onPress: submit,
       }
     : isOffered && {label: t('detail.edit'), onPress: () => edit(localId)};
   const footer = isSending ? (
     <>
       <UploadProgress localId={localId} />
-      <Button
-        busy
-        look="solid"
-        label={t('draft.sending')}
-        onPress={closeSheet}
-      />
+      <Button busy look="solid" label={t('draft.sending')} onPress={submit} />
     </>
   ) : (
     <Row wrap>

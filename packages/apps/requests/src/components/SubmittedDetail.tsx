@@ -17,6 +17,8 @@ import {
   Panel,
   Screen,
 } from '@companion/ui';
+import {useRef} from 'react';
+import type {ScrollView} from 'react-native';
 import {useFollowUp} from '../hooks/useFollowUp';
 import {useRequest} from '../hooks/useRequest';
 import {useRequestOverview} from '../hooks/useRequestOverview';
@@ -64,12 +66,13 @@ function LoadedDetail({
 }) {
   const navigation = useStackNavigation();
   const adjustment = loadAdjustment(useServices(), request.id);
+  const page = useRef<ScrollView>(null);
   const followUp = useFollowUp(request);
   const kind = KINDS[request.kind];
   return (
     <Screen footer={followUp && <Button {...followUp} />}>
       <HeaderPanel title={kind.label} onBack={navigation.goBack} />
-      <Page>
+      <Page ref={page}>
         <StaleDataNotice
           fetchedAt={fetchedAt}
           failure={view.failure}
@@ -85,7 +88,10 @@ function LoadedDetail({
         </Panel>
         <AfterPaint>
           <Contents request={request} />
-          <WithdrawButton request={request} />
+          <WithdrawButton
+            request={request}
+            onWithdrawn={() => page.current?.scrollTo({y: 0})}
+          />
           {request.kind === 'leave' && <CancelLeaveButton leave={request} />}
         </AfterPaint>
       </Page>

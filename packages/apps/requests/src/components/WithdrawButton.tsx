@@ -26,7 +26,13 @@ function failureMessage({status}: FiledRequest, failure: Failure) {
 }
 
 /** A quiet action at the end of the page, and what became of it if it failed. */
-export function WithdrawButton({request}: {request: FiledRequest}) {
+export function WithdrawButton({
+  request,
+  onWithdrawn,
+}: {
+  request: FiledRequest;
+  onWithdrawn(): void;
+}) {
   const dispatch = useAppDispatch();
   const isOnline = useIsConnected();
   const {busy, failure, run} = useAsyncAction();
@@ -38,6 +44,7 @@ export function WithdrawButton({request}: {request: FiledRequest}) {
     setAsking(false);
     void run(async () => {
       if ((await dispatch(withdrawRequest(id))).status === 'withdrawn') {
+        onWithdrawn();
         showToast({
           message: t('withdraw.done'),
           tone: 'withdrawn',

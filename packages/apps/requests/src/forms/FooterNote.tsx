@@ -20,7 +20,11 @@ export function FooterNote({
   useAnnouncement(silent ? undefined : text);
   return (
     <Row>
-      <Icon name="alert" tone={tone} size={14} />
+      <Icon
+        name={tone === 'neutral' ? 'info' : 'alert'}
+        tone={tone}
+        size={14}
+      />
       <Text
         variant="small"
         tone={tone}

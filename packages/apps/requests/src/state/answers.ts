@@ -5,6 +5,7 @@ import {
   failureOf,
   pause,
   perSession,
+  remainingRetryAfter,
   retryDelay,
   retryIfDiskFull,
   type AppThunk,
@@ -24,6 +25,7 @@ const {actions} = answersSlice;
 interface Attempts {
   isRunning: boolean;
   failures: number;
+  lastFailure?: Failure;
 }
 
 const attemptsByClientId = perSession(() => new Map<string, Attempts>());
@@ -75,6 +77,7 @@ const handleFailure =
     const isFinal = failure.kind === 'refused' || failure.kind === 'notOffered';
     if (failure.kind === 'refused' && failure.problem.request) {
       dispatch(applyReply(failure.problem.request));
+      dispatch(settleAnswers([failure.problem.request]));
     }
     const answer = selectAnswer(getState(), sent.requestId);
     if (!answer || answer.clientId !== sent.clientId || lifetime.aborted) {
@@ -84,15 +87,16 @@ const handleFailure =
     dispatch(update({...answer, sendError, isQueued: !isFinal})).catch(
       () => {},
     );
+    attempts.lastFailure = failure;
     const failures = ++attempts.failures;
     if (!isFinal) {
-      void pause(retryDelay(failures, failure), lifetime).then(
-        // A wake may have tried it since, and set a timer of its own.
-        () =>
-          attempts.failures === failures
-            ? dispatch(send(sent.requestId))
-            : undefined,
-      );
+      void pause(retryDelay(failures, failure), lifetime).then(() => {
+        // Unless a wake has tried it since, and set a timer of its own.
+        if (attempts.failures === failures) {
+          attempts.lastFailure = undefined;
+          void dispatch(send(sent.requestId));
+        }
+      });
     }
   };
 
@@ -108,7 +112,7 @@ const send =
     const {clientId, text} = answer;
     const all = dispatch(attemptsByClientId);
     const attempts = all.get(clientId) ?? {isRunning: false, failures: 0};
-    if (attempts.isRunning) {
+    if (attempts.isRunning || remainingRetryAfter(attempts.lastFailure) > 0) {
       return;
     }
     all.set(clientId, attempts);

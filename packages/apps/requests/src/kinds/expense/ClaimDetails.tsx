@@ -1,6 +1,14 @@
 import {formatMoney, STATUS_DISPLAY, Thumbnail} from '@companion/core';
-import {Badge, Column, Divider, IconLine, Row, Text} from '@companion/ui';
-import {StyleSheet} from 'react-native';
+import {
+  Badge,
+  Column,
+  Divider,
+  IconLine,
+  Row,
+  Text,
+  TOUCH_TARGET,
+} from '@companion/ui';
+import {StyleSheet, View} from 'react-native';
 import {useRequestFiles} from '../../components/requestFiles';
 import type {PayloadOf} from '../Kind';
 import {t} from './i18n';
@@ -13,14 +21,27 @@ interface ClaimLineProps {
   number: number;
   currency: string;
   showsOutcome: boolean;
+  /** Some line of the claim has a thumbnail. */
+  isIndented: boolean;
 }
 
-function ClaimLine({line, number, currency, showsOutcome}: ClaimLineProps) {
+function ClaimLine({
+  line,
+  number,
+  currency,
+  showsOutcome,
+  isIndented,
+}: ClaimLineProps) {
   const {receiptUri, status, comment} = line;
   const fileAt = useRequestFiles();
   const receipt = receiptUri && fileAt(receiptUri);
   return (
     <Row gap="m" style={styles.line}>
+      {receipt ? (
+        <Thumbnail file={receipt} label={t('receipt.open', {number})} />
+      ) : (
+        isIndented && <View style={styles.noThumbnail} />
+      )}
       <Column accessible grow gap="xs">
         <LineSummary
           line={line}
@@ -35,9 +56,6 @@ function ClaimLine({line, number, currency, showsOutcome}: ClaimLineProps) {
           </Row>
         )}
       </Column>
-      {receipt ? (
-        <Thumbnail file={receipt} label={t('receipt.open', {number})} />
-      ) : null}
     </Row>
   );
 }
@@ -50,7 +68,10 @@ export function ClaimDetails({
   const isMixed = lines.some(
     ({status, comment}) => comment || status !== lines[0]?.status,
   );
-  const count = lines.filter(({amount}) => !amount).length;
+  const fileAt = useRequestFiles();
+  const hasThumbnails = lines.some(
+    ({receiptUri}) => receiptUri && fileAt(receiptUri),
+  );
   return (
     <>
       {lines.map((line, index) => (
@@ -60,12 +81,13 @@ export function ClaimDetails({
           number={index + 1}
           currency={currency}
           showsOutcome={isMixed}
+          isIndented={hasThumbnails}
         />
       ))}
       <Divider />
       <Row accessible wrap spread>
         <Text variant="strong">
-          {count > 0 ? t('total.partial', {count}) : t('total')}
+          {t(lines.every(({amount}) => amount) ? 'total' : 'total.soFar')}
         </Text>
         <Text variant="strong">{formatMoney(total, currency)}</Text>
       </Row>
@@ -73,4 +95,7 @@ export function ClaimDetails({
   );
 }
 
-const styles = StyleSheet.create({line: {alignItems: 'flex-start'}});
+const styles = StyleSheet.create({
+  line: {alignItems: 'flex-start'},
+  noThumbnail: {width: TOUCH_TARGET},
+});
