@@ -1,29 +1,10 @@
-import {readFile} from 'node:fs/promises';
 import type {AddressInfo} from 'node:net';
-import {join} from 'node:path';
-import fastifyStatic from '@fastify/static';
-import type {FastifyInstance} from 'fastify';
+import {Refusal, servePreview} from '@companion/server';
 import type {Defaults} from './api/erp';
 import {buildErp} from './buildErp';
-import {Refusal} from '@companion/server';
 import {createSignInService} from './signIn/signInService';
 
 const LOOPBACK_NAMES = ['127.0.0.1', 'localhost'];
-
-function servePreview(app: FastifyInstance, root: string, run: string) {
-  app.register(fastifyStatic, {root, index: false});
-  const pages = {'/': '', '/app/': 'app', '/app': 'app'};
-  for (const [url, folder] of Object.entries(pages)) {
-    app.get(url, async (_, reply) => {
-      // The page learns which run this is, so that it can drop what an earlier one stored.
-      const html = await readFile(join(root, folder, 'index.html'), 'utf8');
-      return reply
-        .type('text/html')
-        .header('Cache-Control', 'no-store')
-        .send(html.replace('DEMO_RUN', run));
-    });
-  }
-}
 
 interface ServerOptions extends Defaults {
   port: number;

@@ -1,22 +1,22 @@
-import {createHash, X509Certificate} from 'node:crypto';
+import {X509Certificate} from 'node:crypto';
 import {Agent} from 'node:https';
 import {
   checkServerIdentity,
   type DetailedPeerCertificate,
   type PeerCertificate,
 } from 'node:tls';
+import {pinOf} from '@companion/server';
 
 /** As on a phone, a pin may name the server's key or that of any issuer above it. */
 function pinsOfChain(peer: PeerCertificate): string[] {
   const certificate = new X509Certificate(peer.raw);
-  const key = certificate.publicKey.export({type: 'spki', format: 'der'});
   const issuer = (peer as Partial<DetailedPeerCertificate>).issuerCertificate;
   const hasIssuer =
     issuer &&
     issuer !== peer &&
     certificate.verify(new X509Certificate(issuer.raw).publicKey);
   return [
-    createHash('sha256').update(key).digest('base64'),
+    pinOf(certificate.publicKey),
     ...(hasIssuer ? pinsOfChain(issuer) : []),
   ];
 }

@@ -33,7 +33,7 @@ export function answerErrorsAsProblems(app: FastifyInstance) {
         new Refusal(status, 'badRequest', error.message),
       );
     }
-    request.log.error(error);
+    request.log.error({err: error}, 'A call failed.');
     return sendProblem(
       reply,
       new Refusal(status, 'serverError', 'The server failed.'),

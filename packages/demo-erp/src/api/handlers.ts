@@ -1,6 +1,6 @@
-import {type Handlers, readUpload} from '@companion/server';
+import {type Handlers, longPoll, readUpload} from '@companion/server';
 import {type AccountName, EMPLOYEES} from '../erp/accounts';
-import {alertsAfter, nextAlert, wakeAlertListeners} from '../erp/alerts';
+import {alertsAfter} from '../erp/alerts';
 import {changeTagsOf} from '../erp/changes';
 import {
   askQuestion,
@@ -86,18 +86,20 @@ export const handlers: Required<Handlers<Caller>> = {
   listEFormTemplates: ({world}) => ({items: world.templates}),
   getExpenseOptions: ({world}) => world.expenseOptions,
 
-  async pollAlerts(call, {query: {after, wait = 0}}) {
-    const {world, account, network, reply, hiddenKinds} = call;
-    const isOpen = () => network.openCalls.has(reply);
-    reply.raw.once('close', () => wakeAlertListeners(world));
-    const deadline = Date.now() + wait * 1000;
-    let feed = alertsAfter(world, account, hiddenKinds, after);
-    while (after && !feed.items.length && Date.now() < deadline && isOpen()) {
-      await nextAlert(world, deadline - Date.now());
-      feed = alertsAfter(world, account, hiddenKinds, after);
-    }
-    return feed;
-  },
+  pollAlerts: (
+    {world, account, network, reply, hiddenKinds},
+    {query: {after, wait = 0}},
+  ) =>
+    longPoll({
+      reply,
+      seconds: after ? wait : 0,
+      read: () => alertsAfter(world, account, hiddenKinds, after),
+      listen(wake, end) {
+        const listener = () => (network.openCalls.has(reply) ? wake() : end());
+        world.alertListeners.add(listener);
+        return () => world.alertListeners.delete(listener);
+      },
+    }),
   registerDevice({world, account}, {body}) {
     forgetDevice(world, body.token);
     world.ledger.devices.push({...body, account});

@@ -1,22 +1,8 @@
 import type {FastifyInstance} from 'fastify';
 import {type Company, companyRoute} from '@companion/contract';
+import {companyAt, found} from '@companion/server';
 import {COMPANY_NAME} from '../erp/accounts';
-import {found} from '@companion/server';
 import {type Erp, originOf} from './erp';
-
-export const CLIENT_ID = 'companion';
-
-const companyAt = (origin: string) => ({
-  apiBaseUrl: `${origin}/api`,
-  signIn: {
-    authorizationEndpoint: `${origin}/oidc/auth`,
-    tokenEndpoint: `${origin}/oidc/token`,
-    revocationEndpoint: `${origin}/oidc/token/revocation`,
-    clientId: CLIENT_ID,
-    scopes: ['openid', 'offline_access'],
-  },
-  origins: [{origin, pins: []}],
-});
 
 export function addResolver(app: FastifyInstance, erp: Erp) {
   app.get<{Params: {code: string}}>(

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
-import {type Alert, PAGE_SIZE} from '@companion/contract';
-import {readCursor, writeCursor} from '@companion/server';
+import {PAGE_SIZE} from '@companion/contract';
+import {type AlertContent, readCursor, writeCursor} from '@companion/server';
 import type {AccountName} from './accounts';
 import {nowIn, type World} from './world';
 
@@ -11,7 +11,7 @@ export function wakeAlertListeners(world: World) {
 export function raiseAlert(
   world: World,
   account: AccountName,
-  alert: Omit<Alert, 'id' | 'createdAt'>,
+  alert: AlertContent,
 ) {
   world.desks[account].alerts.push({
     ...alert,
@@ -37,17 +37,4 @@ export function alertsAfter(
   }
   const items = alerts.slice(start, start + PAGE_SIZE);
   return {items, cursor: writeCursor(world.epoch, start + items.length)};
-}
-
-/** Resolves at the next alert for anyone, at a reset, or when the time is up. */
-export function nextAlert(world: World, ms: number) {
-  return new Promise<void>(resolve => {
-    const wake = () => {
-      clearTimeout(timer);
-      world.alertListeners.delete(wake);
-      resolve();
-    };
-    const timer = setTimeout(wake, ms);
-    world.alertListeners.add(wake);
-  });
 }

@@ -3,7 +3,6 @@ import {
   basicSearchTexts,
   type DecisionAction,
   type DecisionBody,
-  formatAmount,
   itemSearchTexts,
   matchesSearch,
   type QuestionBody,
@@ -13,13 +12,14 @@ import {
   checkQuestion,
   checkSearch,
   found,
+  pageOf,
   Refusal,
+  routedAlert,
 } from '@companion/server';
 import {type AccountName, EMPLOYEES} from './accounts';
 import {raiseAlert} from './alerts';
 import {changesCursorOf, changesSince, markChanged} from './changes';
 import {postMessage} from './messages';
-import {pageOf} from './paging';
 import {asItem, type Viewer} from './presentation';
 import {decideStep, workflowOfDocument} from './workflow';
 import {offers, type RoutedDocument, type World} from './world';
@@ -34,17 +34,9 @@ export const documentFor = (world: World, account: AccountName, id: string) =>
   );
 
 export function routeDocument(world: World, document: RoutedDocument) {
-  const {id, docType, docNumber, requesterName, amount, currency} = document;
-  world.documents.set(id, document);
-  markChanged(world, id);
-  raiseAlert(world, 'approver', {
-    kind: 'approvalRouted',
-    refId: id,
-    title: `${docType} ${docNumber}`,
-    body: amount
-      ? `${requesterName} · ${formatAmount(amount, currency)}`
-      : requesterName,
-  });
+  world.documents.set(document.id, document);
+  markChanged(world, document.id);
+  raiseAlert(world, 'approver', routedAlert(document));
 }
 
 function searchIn(world: World, q: string) {

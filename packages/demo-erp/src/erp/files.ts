@@ -1,4 +1,5 @@
 import type {Attachment, FiledRequest} from '@companion/contract';
+import {fileUrisOf} from '@companion/server';
 import type {Desk} from './world';
 
 export interface Receipt {
@@ -37,10 +38,5 @@ export const asAttachment = (
 export const fileAt = ({files}: Desk, uri: string | null | undefined) =>
   uri ? [...files.values()].find(file => file.uri === uri) : undefined;
 
-export function filesOfRequest(desk: Desk, {kind, payload}: FiledRequest) {
-  const uris =
-    kind === 'expense'
-      ? payload.lines.map(line => line.receiptUri)
-      : [kind === 'leave' ? payload.attachmentUri : undefined];
-  return [...new Set(uris)].flatMap(uri => fileAt(desk, uri) ?? []);
-}
+export const filesOfRequest = (desk: Desk, request: FiledRequest) =>
+  [...new Set(fileUrisOf(request))].flatMap(uri => fileAt(desk, uri) ?? []);

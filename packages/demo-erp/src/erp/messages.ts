@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Message} from '@companion/contract';
+import {questionAlert, requesterMessageAlert} from '@companion/server';
 import {raiseAlert} from './alerts';
-import {titleOf} from './requestDocument';
 import {markWorkflowChanged, type Workflow} from './workflow';
 import {nowIn, type World} from './world';
 
@@ -12,7 +12,6 @@ export function postMessage(
   message: Omit<Message, 'id' | 'sentAt'>,
 ) {
   const {document, request, requester} = workflow;
-  const {kind, authorName} = message;
   const text = message.text.trim();
   const thread = [
     ...((request ?? document)?.messages ?? []),
@@ -25,21 +24,10 @@ export function postMessage(
   }
   markWorkflowChanged(world, workflow);
 
-  const body = [authorName, text].filter(Boolean).join(': ');
-  if (kind === 'question' && request) {
-    raiseAlert(world, requester, {
-      kind: 'questionAsked',
-      refId: request.id,
-      title: `Question about ${titleOf(request)}`,
-      body,
-    });
-  } else if (kind !== 'question' && document?.status === 'pending') {
-    const isAnswer = kind === 'answer';
-    raiseAlert(world, 'approver', {
-      kind: isAnswer ? 'questionAnswered' : 'reminder',
-      refId: document.id,
-      title: `${isAnswer ? 'Answer' : 'Reminder'} about ${document.docNumber}`,
-      body,
-    });
+  const said = {...message, text};
+  if (message.kind === 'question' && request) {
+    raiseAlert(world, requester, questionAlert(request, said));
+  } else if (message.kind !== 'question' && document?.status === 'pending') {
+    raiseAlert(world, 'approver', requesterMessageAlert(document, said));
   }
 }

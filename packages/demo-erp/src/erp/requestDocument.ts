@@ -5,27 +5,13 @@ import {
   type FiledRequest,
   type RequestKind,
 } from '@companion/contract';
+import {titleOf} from '@companion/server';
 import {EMPLOYEES} from './accounts';
 import {fileAt, filesOfRequest} from './files';
 import type {Desk, RoutedDocument} from './world';
 
 export const dayInWords = (date: string) =>
   moment.utc(date).format('ddd D MMM YYYY');
-
-export function titleOf({kind, payload}: FiledRequest) {
-  switch (kind) {
-    case 'leave':
-      return payload.leaveTypeName;
-    case 'returnToWork':
-      return 'Return to work';
-    case 'leaveCancellation':
-      return `Cancellation of ${payload.leaveTypeName}`;
-    case 'eform':
-      return payload.templateTitle;
-    case 'expense':
-      return payload.title;
-  }
-}
 
 /** Header fields from an object; blank ones are left out. */
 export const fieldsOf = (values: Record<string, string | null | undefined>) =>

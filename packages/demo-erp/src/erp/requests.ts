@@ -8,10 +8,11 @@ import {
   type Submission,
 } from '@companion/contract';
 import {
+  acceptPrevious,
   checkRequesterMessage,
   checkSearch,
   found,
-  refusalOf,
+  pageOf,
 } from '@companion/server';
 import {
   type AccountName,
@@ -21,7 +22,6 @@ import {
 } from './accounts';
 import {routeDocument} from './documents';
 import {postMessage} from './messages';
-import {pageOf} from './paging';
 import {asRequest, cancelsAtOnce, type Viewer} from './presentation';
 import {documentOfRequest, referenceOf} from './requestDocument';
 import {accept} from './submissions';
@@ -81,11 +81,7 @@ function replacedBy({world, account}: Viewer, {previousRequestId}: Submission) {
   if (!previousRequestId || !offers(world, 'resubmission')) {
     return undefined;
   }
-  const previous = world.desks[account].requests.get(previousRequestId);
-  if (previous?.status !== 'rejected') {
-    throw refusalOf('notRejected');
-  }
-  return previous;
+  return acceptPrevious(world.desks[account].requests.get(previousRequestId));
 }
 
 export function submitRequest(viewer: Viewer, submission: Submission) {

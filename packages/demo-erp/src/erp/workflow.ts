@@ -1,10 +1,9 @@
 import {type FiledRequest, REASONS} from '@companion/contract';
+import {decidedAlert, Refusal} from '@companion/server';
 import type {AccountName} from './accounts';
 import {raiseAlert} from './alerts';
 import {markChanged} from './changes';
 import {creditLeave, debitLeave} from './leave';
-import {Refusal} from '@companion/server';
-import {titleOf} from './requestDocument';
 import {
   advanceTrail,
   settleDocument,
@@ -110,14 +109,7 @@ function settle(world: World, workflow: Workflow, at: string) {
   settleRequest(request, at);
   applyRequest(world, requester, request);
   if (request.decidedBy) {
-    raiseAlert(world, requester, {
-      kind: 'requestDecided',
-      refId: request.id,
-      title: `${titleOf(request)} ${request.status}`,
-      body: [request.decidedBy, request.decisionComment]
-        .filter(Boolean)
-        .join(': '),
-    });
+    raiseAlert(world, requester, decidedAlert(request));
   }
 }
 

@@ -1,13 +1,12 @@
 import * as z from 'zod';
 import {currentStep} from '@companion/contract';
+import {found, Refusal, titleOf} from '@companion/server';
 import type {Erp} from '../api/erp';
 import {ACCOUNT_NAMES} from '../erp/accounts';
 import {wakeAlertListeners} from '../erp/alerts';
 import {statusAfter} from '../erp/documents';
 import {postMessage} from '../erp/messages';
 import {asItem} from '../erp/presentation';
-import {found, Refusal} from '@companion/server';
-import {titleOf} from '../erp/requestDocument';
 import {requestOf} from '../erp/requests';
 import {decideStep, workflowOfRequest} from '../erp/workflow';
 import {nowIn, type World} from '../erp/world';

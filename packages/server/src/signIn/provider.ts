@@ -1,0 +1,98 @@
+import type {KeyObject} from 'node:crypto';
+import Provider, {type Configuration} from 'oidc-provider';
+import {CLIENT_ID, SCOPES} from '../company';
+import {errorPage} from './pages';
+
+const MINUTE = 60;
+export const SIGN_IN_DAYS = 30;
+const SIGN_IN_SECONDS = SIGN_IN_DAYS * 24 * 60 * MINUTE;
+
+export const SESSION_COOKIE = 'companion_session';
+
+interface ProviderSettings extends Pick<
+  Configuration,
+  'adapter' | 'findAccount'
+> {
+  origin: string;
+  /** Where the browser preview is served. */
+  previewOrigins: string[];
+  /** A private key on P-256. */
+  signingKey: KeyObject;
+  cookieKey: string;
+}
+
+export const accountWithId = (accountId: string) => ({
+  accountId,
+  claims: () => ({sub: accountId}),
+});
+
+/** A standard OpenID Connect provider under /oidc, whose one client is the app. */
+export function createProvider({
+  origin,
+  previewOrigins,
+  signingKey,
+  cookieKey,
+  adapter,
+  findAccount = (_, accountId) => accountWithId(accountId),
+}: ProviderSettings) {
+  const provider = new Provider(`${origin}/oidc`, {
+    adapter,
+    findAccount,
+    clients: [
+      {
+        client_id: CLIENT_ID,
+        application_type: 'native',
+        token_endpoint_auth_method: 'none',
+        id_token_signed_response_alg: 'ES256',
+        grant_types: ['authorization_code', 'refresh_token'],
+        redirect_uris: [
+          ...previewOrigins.map(preview => `${preview}/app/callback.html`),
+          'com.companion.approvals:/oauth',
+        ],
+      },
+    ],
+    responseTypes: ['code'],
+    jwks: {keys: [signingKey.export({format: 'jwk'})]},
+    cookies: {keys: [cookieKey], names: {session: SESSION_COOKIE}},
+    features: {
+      devInteractions: {enabled: false},
+      pushedAuthorizationRequests: {enabled: false},
+      revocation: {enabled: true},
+      rpInitiatedLogout: {enabled: false},
+    },
+    interactions: {url: (_, {uid}) => `/oidc/login/${uid}`},
+    pkce: {required: () => true},
+    // By default these need `prompt=consent`, which the app does not send.
+    issueRefreshToken: () => true,
+    expiresWithSession: () => false,
+    rotateRefreshToken: true,
+    clientBasedCORS: (_, caller) => previewOrigins.includes(caller),
+    renderError(ctx, {error, error_description: description}) {
+      ctx.type = 'html';
+      ctx.body = errorPage(description ?? error);
+    },
+    ttl: {
+      AccessToken: 15 * MINUTE,
+      AuthorizationCode: MINUTE,
+      IdToken: 15 * MINUTE,
+      Interaction: 60 * MINUTE,
+      Session: MINUTE,
+      Grant: SIGN_IN_SECONDS,
+      RefreshToken: SIGN_IN_SECONDS,
+    },
+  });
+  // `forwardToProvider` sets the forwarded headers itself.
+  provider.proxy = true;
+  provider.use((ctx, next) => {
+    Object.assign(ctx, {mountPath: '/oidc'});
+    return next();
+  });
+  return provider;
+}
+
+/** What the login page tells the provider once it knows who someone is. */
+export async function grantLogin({Grant}: Provider, accountId: string) {
+  const grant = new Grant({accountId, clientId: CLIENT_ID});
+  grant.addOIDCScope(SCOPES.join(' '));
+  return {login: {accountId}, consent: {grantId: await grant.save()}};
+}
