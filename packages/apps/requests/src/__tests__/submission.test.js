@@ -221,7 +221,10 @@ test('an untouched form leaves no draft, and a touched one outlives Back and a k
 test('with the disk full it says so, and nothing is sent that could not be locked', async () => {
   await openLetter();
   await act(() => app.session.sync());
-  await act(() => workspaceOf(app).services.freeDiskSpace());
+  // So that nothing is left to make room with.
+  const {services} = workspaceOf(app);
+  await act(() => services.freeDiskSpace());
+  services.persistedCache.clear();
   phone.setFreeSpace(0);
   await fill(
     'Addressed to (optional)',

@@ -16,7 +16,7 @@ import {partialApprovalOf} from '../kinds/expense/outcome';
 import type {UnsentAnswer} from '../state/answersSlice';
 import type {Draft} from '../state/storedDrafts';
 
-export interface StatusLine {
+interface StatusLine {
   icon: IconName;
   text: string;
   tone?: Tone;

@@ -106,12 +106,13 @@ export function useDraftForm({
         ? problems[field]?.message
         : undefined,
     change: useCallback<Form['change']>(
-      update =>
+      update => {
         void save(current =>
           typeof update === 'function'
             ? update(current)
             : {...current, ...update},
-        ),
+        );
+      },
       [save],
     ),
     touch: setFieldTouched,
