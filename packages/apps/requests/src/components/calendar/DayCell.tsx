@@ -39,7 +39,6 @@ interface DayFaceProps {
   marks?: Mark[];
   isToday: boolean;
   isEnd: boolean;
-  othersOff?: number;
   /** It is shaded outside the range. */
   rest?: Rest;
   /** A free day inside it. */
@@ -47,12 +46,12 @@ interface DayFaceProps {
 }
 
 const DayFace = memo(
-  ({day, marks, isToday, isEnd, othersOff, rest, isStruck}: DayFaceProps) => {
+  ({day, marks, isToday, isEnd, rest, isStruck}: DayFaceProps) => {
     const styles = useStyles();
     const isMuted = rest === 'day' || isStruck;
     return (
       <View style={[styles.face, isToday && styles.today, isEnd && styles.end]}>
-        {rest && <RestShade rest={rest} />}
+        {rest && <RestShade rest={rest} radius={DAY_RADIUS} />}
         <Text
           variant={isEnd || (isToday && !isMuted) ? 'strong' : 'body'}
           tone={isEnd ? 'onSolid' : isMuted ? 'muted' : undefined}
@@ -67,11 +66,6 @@ const DayFace = memo(
             ))}
           </View>
         )}
-        {othersOff ? (
-          <View style={styles.others}>
-            <OthersCount count={othersOff} />
-          </View>
-        ) : null}
       </View>
     );
   },
@@ -90,21 +84,28 @@ export const DayCell = memo(
       (place === 'first' || place === 'last') && t(`calendar.${place}`),
     ];
     return (
-      <Touchable
-        aria-label={label.filter(Boolean).join(', ')}
-        hitSlop={SLOP}
-        onPress={() => onPick(date)}
-        style={styles.cell}>
-        <DayFace
-          day={Number(date.slice(8))}
-          marks={notes?.marks}
-          isToday={isToday}
-          isEnd={place !== undefined && place !== 'between'}
-          othersOff={notes?.othersOff}
-          rest={place ? undefined : notes?.rest}
-          isStruck={Boolean(place && notes?.isFree)}
-        />
-      </Touchable>
+      <>
+        <Touchable
+          aria-label={label.filter(Boolean).join(', ')}
+          hitSlop={SLOP}
+          onPress={() => onPick(date)}
+          style={styles.cell}>
+          <DayFace
+            day={Number(date.slice(8))}
+            marks={notes?.marks}
+            isToday={isToday}
+            isEnd={place !== undefined && place !== 'between'}
+            rest={place ? undefined : notes?.rest}
+            isStruck={Boolean(place && notes?.isFree)}
+          />
+        </Touchable>
+        {/* Beside the button, or it would be taken for part of the date. */}
+        {notes?.othersOff ? (
+          <View aria-hidden style={styles.others}>
+            <OthersCount count={notes.othersOff} />
+          </View>
+        ) : null}
+      </>
     );
   },
 );
@@ -125,9 +126,8 @@ const useStyles = themedStyles(({primary, solid}) => ({
     borderRadius: DAY_RADIUS,
     alignItems: 'center',
     justifyContent: 'center',
-    overflow: 'hidden',
   },
-  others: {position: 'absolute', top: 1, end: 1},
+  others: {position: 'absolute', top: -1, end: 1, pointerEvents: 'none'},
   end: {backgroundColor: solid, borderColor: solid},
   today: {borderWidth: 1.5, borderColor: primary.strong},
   struck: {textDecorationLine: 'line-through', fontWeight: '400'},

@@ -13,15 +13,23 @@ export function DayMark({mark, onSolid}: {mark: Mark; onSolid?: boolean}) {
 export type Rest = 'day' | 'morning' | 'afternoon';
 
 /** Fills its parent, or the half of it that stands for the morning or the afternoon. */
-export function RestShade({rest}: {rest: Rest}) {
+export function RestShade({rest, radius}: {rest: Rest; radius: number}) {
   const styles = useStyles();
-  return <View style={[styles.shade, rest !== 'day' && styles[rest]]} />;
+  return (
+    <View
+      style={[
+        styles.shade,
+        {borderRadius: radius},
+        rest !== 'day' && styles[rest],
+      ]}
+    />
+  );
 }
 
 export function RestSwatch({rest}: {rest: Rest}) {
   return (
     <View style={useStyles().swatch}>
-      <RestShade rest={rest} />
+      <RestShade rest={rest} radius={3} />
     </View>
   );
 }
@@ -50,15 +58,18 @@ const useStyles = themedStyles(
       end: 0,
       backgroundColor: neutral.fill,
     },
-    morning: {end: '50%'},
-    afternoon: {start: '50%'},
+    morning: {end: '50%', borderTopEndRadius: 0, borderBottomEndRadius: 0},
+    afternoon: {
+      start: '50%',
+      borderTopStartRadius: 0,
+      borderBottomStartRadius: 0,
+    },
     swatch: {
       width: 14,
       height: 14,
       borderRadius: 4,
       borderWidth: 1,
       borderColor: line,
-      overflow: 'hidden',
     },
     others: {
       minWidth: 14,

@@ -7,7 +7,6 @@ import {dayCount, formatDays, formatFreeDays} from './formatDays';
 import {t} from './i18n';
 import type {LeaveCalculation} from './leaveCalculation';
 import {OthersOffLine} from './OthersOff';
-import type {TeamAbsences} from './useAbsences';
 
 function durationOf({count, isEstimate}: LeaveCalculation) {
   if (count.total === 0) {
@@ -40,12 +39,10 @@ function subtitleOf(
 export function DurationLine({
   leaveCalculation,
   validation,
-  team,
   remark,
 }: {
   leaveCalculation: LeaveCalculation;
   validation: LeaveValidation;
-  team: TeamAbsences | undefined;
   /** What the form has just changed by itself. */
   remark: string | undefined;
 }) {
@@ -79,7 +76,7 @@ export function DurationLine({
         </Text>
       )}
       {remark ? <FooterNote tone="neutral" text={remark} /> : null}
-      {team && <OthersOffLine {...team} />}
+      <OthersOffLine range={leaveCalculation.range} />
     </Column>
   );
 }

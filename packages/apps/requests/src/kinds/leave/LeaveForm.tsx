@@ -15,7 +15,6 @@ import {LeaveTypeSelect} from './LeaveTypeSelect';
 import {OthersOff} from './OthersOff';
 import {refreshCalendars} from './resources';
 import {UnavailableTypes, type LeaveTypeList} from './UnavailableTypes';
-import {useAbsences} from './useAbsences';
 import {useDroppedHalfNote} from './useDroppedHalfNote';
 import {RangeEnd} from './RangeEnd';
 import {readDates} from './leaveCalculation';
@@ -52,8 +51,6 @@ export function LeaveForm({
   const {range, count} = leaveCalculation;
   const {startDate, endDate} = range;
   const validation = validateLeave(leaveCalculation, values, problems, booked);
-  const absences = useAbsences(range);
-  const team = count.problem ? undefined : absences;
   const droppedHalfNote = useDroppedHalfNote(form, leaveCalculation);
   const pick = useCallback(
     (date: string) => change(current => withTappedDay(current, date)),
@@ -69,7 +66,6 @@ export function LeaveForm({
         <DurationLine
           leaveCalculation={leaveCalculation}
           validation={validation}
-          team={team}
           remark={droppedHalfNote}
         />
       }>
@@ -111,7 +107,7 @@ export function LeaveForm({
         <Notice key={warning} announced tone="waiting" message={warning} />
       ))}
       <DurationBreakdown leaveCalculation={leaveCalculation} />
-      <OthersOff team={team} />
+      <OthersOff range={range} />
       <ReasonAndAttachmentFields
         reason={values.reason}
         reasonError={problems.reason?.message}

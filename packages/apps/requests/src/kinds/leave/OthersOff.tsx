@@ -1,3 +1,4 @@
+import type {LeaveRange} from '@companion/contract';
 import {
   Button,
   FOOTER_TEXT_SCALE,
@@ -11,34 +12,39 @@ import {
 import {memo, useState} from 'react';
 import {formatRange} from './formatRange';
 import {t} from './i18n';
-import {formatNames, namesOf, type TeamAbsences} from './useAbsences';
+import {formatNames, namesOf, useAbsences} from './useAbsences';
 
 const MOST_ROWS = 5;
 
-/** The names alone, for under the count. */
-export function OthersOffLine({absences}: TeamAbsences) {
+interface OthersOffProps {
+  range: LeaveRange;
+}
+
+const Line = memo(({range}: OthersOffProps) => {
+  const absences = useAbsences(range)?.absences ?? [];
   return absences.length > 0 ? (
     <Row>
       <Icon name="person" size={14} />
       <Text
         variant="small"
         tone="muted"
-        numberOfLines={1}
+        numberOfLines={2}
         maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
         {t('team.also', {names: formatNames(namesOf(absences))})}
       </Text>
     </Row>
   ) : null;
-}
+});
 
-const List = memo(({team}: {team: TeamAbsences | undefined}) => {
+const List = memo(({range}: OthersOffProps) => {
+  const team = useAbsences(range);
   // It closes by itself when the dates change, so that a tap never has to draw a whole team.
-  const [openFor, setOpenFor] = useState<TeamAbsences>();
+  const [openFor, setOpenFor] = useState<LeaveRange>();
   if (!team) {
     return null;
   }
   const {absences, status} = team;
-  const isOpen = openFor === team;
+  const isOpen = openFor === range;
   return (
     <Panel title={t('team.title')}>
       {(isOpen ? absences : absences.slice(0, MOST_ROWS)).map(
@@ -58,7 +64,7 @@ const List = memo(({team}: {team: TeamAbsences | undefined}) => {
           label={t(isOpen ? 'team.fewer' : 'team.all', {
             count: absences.length,
           })}
-          onPress={() => setOpenFor(isOpen ? undefined : team)}
+          onPress={() => setOpenFor(isOpen ? undefined : range)}
         />
       )}
       {status !== 'current' && (
@@ -75,7 +81,14 @@ const List = memo(({team}: {team: TeamAbsences | undefined}) => {
   );
 });
 
+// The count answers a tap. Both of these can follow.
+
+/** The names alone, for under the count. */
+export function OthersOffLine({range}: OthersOffProps) {
+  return <Line range={useAfterPaint(range)} />;
+}
+
 /** Each colleague who is off during the leave, and when. */
-export function OthersOff({team}: {team: TeamAbsences | undefined}) {
-  return <List team={useAfterPaint(team)} />;
+export function OthersOff({range}: OthersOffProps) {
+  return <List range={useAfterPaint(range)} />;
 }

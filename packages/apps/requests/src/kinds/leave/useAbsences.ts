@@ -1,4 +1,5 @@
 import {
+  leaveRangeProblem,
   leavesOverlap,
   type Absence,
   type LeaveRange,
@@ -18,7 +19,7 @@ import {yearAbsences} from './resources';
 
 const MOST_NAMES = 2;
 
-export interface TeamAbsences {
+interface TeamAbsences {
   /** By first day. */
   absences: Absence[];
   /** Only a `current` list can say that nobody is off. */
@@ -39,7 +40,7 @@ export function formatNames(names: string[]) {
     : t('team.more', {list, count: names.length - shown.length});
 }
 
-/** Who else is off during a valid range, from what the phone has. Undefined if the ERP does not say. */
+/** Who else is off during a range, from what the phone has. Undefined if the range is not valid or the ERP does not say. */
 export function useAbsences(range: LeaveRange): TeamAbsences | undefined {
   const years = yearsOf(range);
   const first = useResource(yearAbsences, years[0]);
@@ -78,9 +79,7 @@ export function useAbsences(range: LeaveRange): TeamAbsences | undefined {
       .map(([, absence]) => absence);
   }, [first.value, middle.value, last.value, range]);
 
-  const {isOffered} = first;
-  return useMemo(
-    () => (isOffered ? {absences, status} : undefined),
-    [isOffered, absences, status],
-  );
+  return first.isOffered && !leaveRangeProblem(range)
+    ? {absences, status}
+    : undefined;
 }

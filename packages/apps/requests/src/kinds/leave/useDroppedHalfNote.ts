@@ -25,13 +25,14 @@ export function useDroppedHalfNote(
       ? t('dropped.type', {type: type.name})
       : t('dropped.day', {date: formatDate(date, 'ddd D MMM')}));
 
+  if (dropped && !note && dropped.from !== from) {
+    setDropped(undefined);
+  }
   useEffect(() => {
     if (note) {
       change({startHalf, endHalf});
+      setDropped({note, from});
     }
-    setDropped(last =>
-      note ? {note, from} : last?.from === from ? last : undefined,
-    );
   }, [note, from, startHalf, endHalf, change]);
   return dropped?.note;
 }
