@@ -127,7 +127,7 @@ const useStyles = themedStyles(({primary, solid}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  others: {position: 'absolute', top: -1, end: 1, pointerEvents: 'none'},
+  others: {position: 'absolute', top: -2, end: 1, pointerEvents: 'none'},
   end: {backgroundColor: solid, borderColor: solid},
   today: {borderWidth: 1.5, borderColor: primary.strong},
   struck: {textDecorationLine: 'line-through', fontWeight: '400'},

@@ -72,12 +72,12 @@ const useStyles = themedStyles(
       borderColor: line,
     },
     others: {
-      minWidth: 14,
+      minWidth: 13,
       paddingHorizontal: 3,
       borderRadius: 7,
       overflow: 'hidden',
       fontSize: 10,
-      lineHeight: 14,
+      lineHeight: 12,
       backgroundColor: withdrawn.fill,
     },
     // Marks are drawn with borders alone, so that one colour changes any of them.

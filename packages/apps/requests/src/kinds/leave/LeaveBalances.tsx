@@ -1,4 +1,4 @@
-import {balanceOn, type BookedLeave, type LeaveType} from '@companion/contract';
+import {balanceOn, type LeaveType} from '@companion/contract';
 import {formatTime, today, useNow, useResource} from '@companion/core';
 import {
   Icon,
