@@ -102,8 +102,8 @@ for (const [look, {textScale, ...phone}] of Object.entries(PHONES)) {
         await setFlag(page, 'text-scale', textScale);
         const see = async state => {
           await page.waitForFunction(hasToastSettled);
-          expect
-            .soft(await page.evaluate(doesToastCoverFooter), state)
+          await expect
+            .poll(() => page.evaluate(doesToastCoverFooter), state)
             .toBe(false);
           expect.soft(await page.evaluate(findMisfits), state).toEqual([]);
           expect.soft(await violationsOn(page), state).toEqual([]);

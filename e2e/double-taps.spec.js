@@ -79,7 +79,4 @@ test('a double tap on any footer or sheet button of the tour counts once', async
     landedOn: 'Confirm approval',
     counted: false,
   });
-  console.log(nearest.size, [
-    ...new Set(reports.map(r => r.name + ' > ' + r.landedOn)),
-  ]); //TMP
 });

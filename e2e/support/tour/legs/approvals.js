@@ -64,8 +64,10 @@ async function deciding({page, office, see}) {
   await setOffline(page, office, false);
   await until(page, 'Your rejection was not applied');
   await see('approvals-conflict');
-  await office.changeDocument({id: 'po-10503'});
   await open(page, 'PO-10503');
+  await office.changeDocument({id: 'po-10503'});
+  await setOffline(page, office, true);
+  await setOffline(page, office, false);
   await until(page, 'has changed');
   await see('approval-changed');
   await office.decideElsewhere({id: 'po-10503', by: 'Sam Deputy'});

@@ -3,6 +3,13 @@ const {open, press, setFlag, until} = require('../steps');
 
 async function attachments({page, office, see}) {
   await setFlag(page, 'metered', '1');
+  await office.changeDocument({
+    id: 'po-10482',
+    files: [
+      ['Quotation for twelve chairs, second revision.pdf', 'application/pdf'],
+      ['Price comparison.xlsx', 'application/vnd.ms-excel'],
+    ].map(([name, type]) => ({id: name, name, type, base64: btoa(name)})),
+  });
   await signIn(page);
   await open(page, 'EXP-3318');
   await page.getByText('No receipt').scrollIntoViewIfNeeded();
@@ -20,15 +27,7 @@ async function attachments({page, office, see}) {
   await press(page, 'Back');
   await press(page, 'Back');
 
-  await office.changeDocument({
-    id: 'po-10482',
-    files: [
-      ['Quotation for twelve chairs, second revision.pdf', 'application/pdf'],
-      ['Price comparison.xlsx', 'application/vnd.ms-excel'],
-    ].map(([name, type]) => ({id: name, name, type, base64: btoa(name)})),
-  });
   await open(page, 'PO-10482');
-  await press(page, 'Open the new version');
   await setOffline(page, office, true);
   await page.getByText('Price comparison').scrollIntoViewIfNeeded();
   await see('attachments');
