@@ -68,6 +68,14 @@ test.each([undefined, null])(
   },
 );
 
+test('400 load though every 15th call fails', async () => {
+  await app.office.reset({pending: 400, history: 0});
+  await onList({kind: 'status', status: 502, count: 'always', every: 15});
+  await app.open();
+  await expectRows(400);
+  expect(await pendingCalls()).toHaveLength(17);
+});
+
 test('a reload that is part way through makes no item look gone', async () => {
   await open({pending: 60, features: null});
   await expectRows(60);
