@@ -254,6 +254,9 @@ describe('search', () => {
     await app.open('Employee');
     await search((await app.office.request({id})).reference.toLowerCase());
     await finds([id]);
+    await openRequest(id);
+    await waitFor(() => expect(stored()).toContain(id));
+    await tap('Back');
 
     const localId = await makeDraft(app, 'eform', letter());
     await search('letter employment');
@@ -262,6 +265,8 @@ describe('search', () => {
     await setOnline(false);
     await search((await app.office.request({id: PENDING})).reference);
     await finds([PENDING]);
+    await search((await app.office.request({id})).reference);
+    await finds([id]);
     await sees(/^Only the requests that this phone has were searched\. There/);
   });
 

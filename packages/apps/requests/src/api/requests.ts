@@ -84,10 +84,15 @@ export const updateCachedLists =
     }
   };
 
-/** Every request in a cached list, each as it was last seen. */
-export const cachedRequests = (): AppThunk<FiledRequest[]> => dispatch =>
-  rowsOf(
-    dispatch(requestList.cachedArgs())
-      .flatMap(filter => dispatch(requestList.peek(filter)) ?? [])
-      .sort((one, other) => other.askedAt - one.askedAt),
+/** Every request that the phone has, in a list or by itself, each as it was last seen. */
+export const cachedRequests = (): AppThunk<FiledRequest[]> => dispatch => {
+  const lists = dispatch(requestList.cachedArgs()).flatMap(
+    filter => dispatch(requestList.peek(filter)) ?? [],
   );
+  const details = dispatch(requestDetail.cachedArgs())
+    .flatMap(id => dispatch(requestDetail.peek(id)) ?? [])
+    .map(page => ({...page, value: {items: [page.value]}}));
+  return rowsOf<FiledRequest>(
+    [...lists, ...details].sort((one, other) => other.askedAt - one.askedAt),
+  );
+};
