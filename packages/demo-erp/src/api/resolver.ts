@@ -13,6 +13,7 @@ export function addResolver(app: FastifyInstance, erp: Erp) {
       const demo = {
         code: 'DEMO',
         name: COMPANY_NAME,
+        helpContact: 'IT service desk, extension 4400',
         mobileEnabled: erp.world.mobileEnabled,
       };
       const port = request.host.slice(request.hostname.length);
