@@ -224,6 +224,7 @@ test('who else is off is named, and is never “nobody” unless that is known',
   await sees(NOBODY);
   await setOnline(false);
   await sees('This could not be checked yet.');
+  await sees('Who else is off may be out of date.');
   await setOnline(true);
   await sees(NOBODY);
 

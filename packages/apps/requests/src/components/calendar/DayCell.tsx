@@ -1,5 +1,11 @@
 import {formatDate} from '@companion/core';
-import {Text, themedStyles, TOUCH_TARGET, Touchable} from '@companion/ui';
+import {
+  Text,
+  themedStyles,
+  TOUCH_TARGET,
+  Touchable,
+  useLargeText,
+} from '@companion/ui';
 import {memo, useMemo} from 'react';
 import {View} from 'react-native';
 import {t} from '../../i18n';
@@ -71,6 +77,15 @@ const DayFace = memo(
   },
 );
 
+function CornerCount({count}: {count: number}) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={[styles.corner, useLargeText() && styles.raised]}>
+      <OthersCount count={count} />
+    </View>
+  );
+}
+
 export const DayCell = memo(
   ({date, isToday, place, notesOn, onPick}: DayCellProps) => {
     const styles = useStyles();
@@ -100,11 +115,7 @@ export const DayCell = memo(
           />
         </Touchable>
         {/* Beside the button, or it would be taken for part of the date. */}
-        {notes?.othersOff ? (
-          <View aria-hidden style={styles.others}>
-            <OthersCount count={notes.othersOff} />
-          </View>
-        ) : null}
+        {notes?.othersOff ? <CornerCount count={notes.othersOff} /> : null}
       </>
     );
   },
@@ -127,7 +138,8 @@ const useStyles = themedStyles(({primary, solid}) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  others: {position: 'absolute', top: -2, end: 1, pointerEvents: 'none'},
+  corner: {position: 'absolute', top: 4, end: '7%', pointerEvents: 'none'},
+  raised: {top: -2},
   end: {backgroundColor: solid, borderColor: solid},
   today: {borderWidth: 1.5, borderColor: primary.strong},
   struck: {textDecorationLine: 'line-through', fontWeight: '400'},

@@ -70,7 +70,9 @@ export const LeaveCalendar = memo(
       (date: string) => notesOf(date, calendar, booked, absences),
       [calendar, booked, absences],
     );
-    const missing = !shown ? 'holidays' : team?.status === 'missing' && 'team';
+    const gap = shown
+      ? team?.status !== 'current' && team?.status
+      : 'noHolidays';
     return (
       <View>
         <MonthCalendar
@@ -82,9 +84,9 @@ export const LeaveCalendar = memo(
           onPick={onPick}
         />
         <CalendarLegend hasHalfRest={hasHalfRest} hasTeam={Boolean(team)} />
-        {missing && (
+        {gap && (
           <Text variant="small" tone="waiting" centered>
-            {t(`legend.missing.${missing}`)}
+            {t(`legend.gap.${gap}`)}
           </Text>
         )}
       </View>
