@@ -17,7 +17,7 @@ export function addResolver(app: FastifyInstance, erp: Erp) {
         mobileEnabled: erp.world.mobileEnabled,
       };
       const port = request.host.slice(request.hostname.length);
-      const companies = new Map([
+      const companies = new Map<string, Omit<Company, keyof typeof common>>([
         ['DEMO', demo],
         ['erp.demo.example', demo],
         [`127.0.0.1${port}`, demo],
