@@ -1,10 +1,10 @@
 const {join} = require('node:path');
 const {buildSync} = require('esbuild');
 
-/** Bundles the demo ERP into one file that plain Node starts quickly. */
-exports.bundleServer = outfile =>
+/** Bundles a server's package into one file that plain Node starts quickly. */
+exports.bundleServer = (outfile, name = 'demo-erp') =>
   buildSync({
-    entryPoints: [join(__dirname, '../packages/demo-erp/src/main.ts')],
+    entryPoints: [join(__dirname, `../packages/${name}/src/main.ts`)],
     outfile,
     bundle: true,
     platform: 'node',

@@ -22,17 +22,20 @@ const tokensFor = async (origin, account) =>
   exchangeCode(origin, await logIn(origin, account));
 
 /** A bundle of the present sources, of its own so that parallel runs do not collide. */
-function bundleDemoErp() {
+function bundleServer(name) {
   const file = join(ROOT, 'node_modules/.cache/demo', `${randomUUID()}.cjs`);
   // In a process of its own, because esbuild does not run inside Jest's sandbox.
   execFileSync(process.execPath, [
     '-e',
-    'require(process.argv[1]).bundleServer(process.argv[2])',
+    'require(process.argv[1]).bundleServer(...process.argv.slice(2))',
     join(ROOT, 'scripts/build-demo.server.js'),
     file,
+    name,
   ]);
   return file;
 }
+
+const bundleDemoErp = () => bundleServer('demo-erp');
 
 /**
  * Starts the demo ERP in a child process on a free port. Options are those of the command
@@ -72,4 +75,4 @@ async function startDemoErp({preview = '', ...options} = {}) {
   };
 }
 
-module.exports = {bundleDemoErp, startDemoErp};
+module.exports = {bundleDemoErp, bundleServer, startDemoErp};

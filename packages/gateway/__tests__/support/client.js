@@ -1,0 +1,70 @@
+const {URL, URLSearchParams} = require('node:url');
+const {
+  ACCEPT_KINDS_HEADER,
+  fillPath,
+  OPT_IN_KINDS,
+  routes,
+} = require('@companion/contract');
+
+/** A client of the contract. `call` rejects for any status but 2xx, with the `status`, `problem` and `retryAfter`. */
+function createClient(origin, tokens) {
+  const send = (url, {headers, ...init} = {}) =>
+    fetch(new URL(url, origin), {
+      ...init,
+      headers: {
+        Authorization: `Bearer ${tokens.access_token}`,
+        [ACCEPT_KINDS_HEADER]: OPT_IN_KINDS.join(', '),
+        ...headers,
+      },
+    });
+
+  async function call(name, {params, query = {}, body, headers, signal} = {}) {
+    const route = routes[name];
+    const given = Object.entries(query).filter(([, value]) => value != null);
+    const isJson = body && !(body instanceof FormData);
+    const response = await send(
+      `/api${fillPath(route, params)}?${new URLSearchParams(given)}`,
+      {
+        method: route.method,
+        body: isJson ? JSON.stringify(body) : body,
+        headers: {
+          ...(isJson && {'Content-Type': 'application/json'}),
+          ...headers,
+        },
+        signal,
+      },
+    );
+    const {ok, status} = response;
+    const answer = status === 204 ? undefined : await response.json();
+    if (!ok) {
+      throw Object.assign(
+        new Error(
+          `${name} answered ${status}: ${answer.reason}, ${answer.detail}`,
+        ),
+        {
+          status,
+          problem: answer,
+          retryAfter: response.headers.get('retry-after'),
+        },
+      );
+    }
+    return answer;
+  }
+
+  async function upload(id, {name, type, bytes}) {
+    const body = new FormData();
+    body.set('file', new Blob([bytes], {type}), encodeURIComponent(name));
+    return (await call('uploadFile', {params: {id}, body})).uri;
+  }
+
+  return {
+    tokens,
+    call,
+    upload,
+    fetch: send,
+    /** The same phone, calling another process. */
+    through: gateway => createClient(gateway.origin, tokens),
+  };
+}
+
+module.exports = {createClient};

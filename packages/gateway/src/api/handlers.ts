@@ -1,0 +1,98 @@
+import {type Feature, hasFeature} from '@companion/contract';
+import {type Handlers, readUpload} from '@companion/server';
+import type {Account} from '../adapters/Adapter';
+import {saveUpload} from '../files/uploads';
+import type {Caller} from '../Gateway';
+import {waitForAlerts} from '../lists/alerts';
+import {approvalList, asItem} from '../lists/approvalList';
+import {changeTagsOf, listChanges} from '../lists/changes';
+import {listApprovals} from '../lists/listApprovals';
+import {listRequests} from '../lists/listRequests';
+import {readFresh} from '../lists/refresh';
+import {asRequest, requestList} from '../lists/requestList';
+import {offered} from '../offered';
+import {checkAccount} from '../signIn/sessions';
+import {decision} from '../writes/decision';
+import {intentOn, runOnce} from '../writes/intents';
+import {question, requesterMessage} from '../writes/messages';
+import {submission, submissionIntent} from '../writes/submission';
+import {withdrawal} from '../writes/withdrawal';
+import {checkAccess} from './authenticate';
+
+/** The adapter's, and those that the gateway gives any ERP. */
+export const featuresOf = (account: Account): Feature[] => [
+  ...account.features,
+  ...(hasFeature(account, 'approvals')
+    ? (['approvalChanges', 'wideSearch'] as const)
+    : []),
+  'alerts',
+  'requestSearch',
+  'decodedFileNames',
+];
+
+export const handlers: Required<Handlers<Caller>> = {
+  async getProfile(call) {
+    const caller = checkAccess(await checkAccount(call));
+    return {
+      ...caller.account,
+      features: featuresOf(caller.account),
+      changeTags: await changeTagsOf(caller),
+    };
+  },
+
+  listApprovals: (call, {query}) => listApprovals(call, query),
+  listApprovalChanges: (call, {query}) => listChanges(call, query.since),
+  getApproval: async (call, {params}) =>
+    asItem(call, await readFresh(call, approvalList, params.id)),
+  async decide(call, {params, body}) {
+    const intent = intentOn(params.id, body.clientId, body);
+    return asItem(call, await runOnce(call, decision, intent));
+  },
+  async askQuestion(call, {params, body}) {
+    const intent = intentOn(params.id, body.clientId, body);
+    return asItem(call, await runOnce(call, question, intent));
+  },
+
+  listRequests: (call, {query}) => listRequests(call, call.hiddenKinds, query),
+  getRequest: (call, {params}) => readFresh(call, requestList, params.id),
+  async submitRequest(call, {body}) {
+    const intent = submissionIntent(call, body);
+    return asRequest(call, await runOnce(call, submission, intent));
+  },
+  withdrawRequest: (call, {params: {id}}) =>
+    runOnce(call, withdrawal, intentOn(id, id, null)),
+  async postRequestMessage(call, {params, body}) {
+    const intent = intentOn(params.id, body.clientId, body);
+    return asRequest(call, await runOnce(call, requesterMessage, intent));
+  },
+  uploadFile: async (call, {params}) => ({
+    uri: await saveUpload(call, params.id, await readUpload(call.request)),
+  }),
+
+  listLeaveTypes: ({erp}) => offered(erp.listLeaveTypes?.()),
+  getCalendar: ({erp}, {query}) =>
+    offered(erp.getCalendar?.(query.from, query.to)),
+  listBookedLeave: async ({erp, account}) => ({
+    items: hasFeature(account, 'leave')
+      ? await offered(erp.listBookedLeave?.())
+      : [],
+  }),
+  listAbsences: async ({erp}, {query}) => ({
+    items: await offered(erp.listAbsences?.(query.from, query.to)),
+  }),
+  listEFormTemplates: async ({erp}) => ({
+    items: await offered(erp.listEFormTemplates?.()),
+  }),
+  getExpenseOptions: ({erp}) => offered(erp.getExpenseOptions?.()),
+
+  pollAlerts: (call, {query: {after, wait = 0}}) =>
+    waitForAlerts(
+      call,
+      call.reply,
+      {hiddenKinds: call.hiddenKinds, after},
+      wait,
+    ),
+  // Phones fetch their alerts and nothing is pushed, so there is no reason to keep a device's token.
+  registerDevice: () => {},
+  removeDevice: () => {},
+};

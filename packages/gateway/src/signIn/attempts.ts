@@ -1,0 +1,64 @@
+import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
+import {foldForSearch} from '@companion/contract';
+import {WrongCredentials} from '../adapters/errors';
+import type {Gateway} from '../Gateway';
+
+const WINDOW_SECONDS = 15 * 60;
+/** Below the point at which an ERP locks out an address, which may be the gateway's own. */
+const WRONG_PER_LOGIN = 5;
+/** High, because a whole office can share one address. */
+const WRONG_PER_ADDRESS = 100;
+
+export class TooManyAttempts extends Error {
+  constructor(readonly seconds: number) {
+    super();
+  }
+}
+
+export function createAttemptLimits({pool, keys}: Gateway) {
+  const limiter = (keyPrefix: string, points: number) =>
+    new RateLimiterPostgres({
+      storeClient: pool,
+      storeType: 'pool',
+      tableName: 'login_attempts',
+      tableCreated: true,
+      clearExpiredByTimeout: false,
+      duration: WINDOW_SECONDS,
+      keyPrefix,
+      points,
+    });
+  const logins = limiter('login', WRONG_PER_LOGIN);
+  const addresses = limiter('address', WRONG_PER_ADDRESS);
+
+  /** An attempt is counted before it is made, so that many at once cannot slip through. */
+  async function counted<Result>(
+    limit: RateLimiterPostgres,
+    key: string,
+    attempt: () => Promise<Result>,
+  ) {
+    await limit.consume(key).catch(error => {
+      throw error instanceof RateLimiterRes
+        ? new TooManyAttempts(Math.ceil(error.msBeforeNext / 1000))
+        : error;
+    });
+    let wasWrong = false;
+    try {
+      return await attempt();
+    } catch (error) {
+      wasWrong = error instanceof WrongCredentials;
+      throw error;
+    } finally {
+      if (!wasWrong) {
+        await limit.reward(key);
+      }
+    }
+  }
+
+  return {
+    byAddress: <Result>(address: string, attempt: () => Promise<Result>) =>
+      counted(addresses, address, attempt),
+    // Hashed, because people type passwords into the login field.
+    byLogin: <Result>(login: string, attempt: () => Promise<Result>) =>
+      counted(logins, keys.hash(foldForSearch(login)), attempt),
+  };
+}

@@ -1,0 +1,69 @@
+import type {FastifyInstance} from 'fastify';
+import {errors, type default as Provider} from 'oidc-provider';
+import {
+  errorPage,
+  formOf,
+  forwardToProvider,
+  keepBodiesRaw,
+  sendPage,
+} from '@companion/server/signIn';
+import type {Gateway} from '../Gateway';
+import {createLogin} from './login';
+import {accessOffPage, loginPage} from './pages';
+
+const MAX_FORM_BYTES = 16_000;
+
+/** The login page, and the provider's own routes. */
+export async function signInService(
+  app: FastifyInstance,
+  {gateway, provider}: {gateway: Gateway; provider: Provider},
+) {
+  const {settings} = gateway;
+  const logIn = createLogin(gateway, provider);
+  keepBodiesRaw(app);
+
+  app.route<{Querystring: {step?: string}}>({
+    method: ['GET', 'POST'],
+    url: '/login/:uid',
+    bodyLimit: MAX_FORM_BYTES,
+    errorHandler(err, request, reply) {
+      if (err instanceof errors.SessionNotFound) {
+        return sendPage(reply.code(400), errorPage('it has expired'));
+      }
+      request.log.error({err}, 'Sign-in failed.');
+      return sendPage(
+        reply.code(err.statusCode ?? 500),
+        errorPage('the server could not handle it'),
+      );
+    },
+    async handler(request, reply) {
+      if (settings.GATEWAY_MOBILE_ACCESS === 'off') {
+        return sendPage(reply.code(403), accessOffPage(gateway));
+      }
+      // This needs the provider's cookie, so no other site can post the form.
+      const {uid} = await provider.interactionDetails(request.raw, reply.raw);
+      if (request.method !== 'POST') {
+        const step = request.query.step === 'key' ? 'key' : 'password';
+        return sendPage(reply, loginPage(gateway, {step}));
+      }
+      const fields = formOf(request);
+      const outcome = await logIn({uid, address: request.ip, fields});
+      if ('form' in outcome) {
+        const {form, status, problem} = outcome;
+        return sendPage(reply.code(status), loginPage(gateway, form, problem));
+      }
+      return reply.redirect(
+        await provider.interactionResult(
+          request.raw,
+          reply.raw,
+          outcome.granted,
+        ),
+        303,
+      );
+    },
+  });
+
+  app.all('/*', {bodyLimit: MAX_FORM_BYTES}, (request, reply) =>
+    forwardToProvider(provider, settings.GATEWAY_URL, request, reply),
+  );
+}
