@@ -34,6 +34,7 @@ export {ScreenFocusContext, Sheet} from './organisms/Sheet';
 export {Tab, TabBar} from './organisms/TabBar';
 export {hideToast, showToast, Toasts} from './organisms/Toasts';
 export {announce} from './platform/announce';
+export {isScreenReaderOn} from './platform/screenReader';
 
 export {TapScope} from './tapGuard';
 export type {IconName} from './theme/icons';

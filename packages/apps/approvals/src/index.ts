@@ -10,6 +10,8 @@ import {prefetchItem, startApprovalsSync, syncApprovals} from './state/sync';
 import {isQueued, isShownAsFailed} from './state/decision';
 import {openedVersionsSlice} from './state/openedVersions';
 import {outboxSlice, selectDecisions} from './state/outboxSlice';
+import {questionsSlice} from './state/questionsSlice';
+import {reviewQueueSlice} from './state/reviewQueue';
 import {selectOpenCount} from './state/selectors';
 import {listUnsent} from './state/unsentWork';
 
@@ -34,7 +36,13 @@ export const approvalsModule: AppModule = {
     firstLoad: () => dispatch => dispatch(pendingLoader).refresh(),
   },
   screens: {ApprovalDetail: ApprovalDetailScreen, PdfViewer: PdfViewerScreen},
-  slices: [pendingSlice, outboxSlice, openedVersionsSlice],
+  slices: [
+    pendingSlice,
+    outboxSlice,
+    openedVersionsSlice,
+    questionsSlice,
+    reviewQueueSlice,
+  ],
   Listener: DecisionToasts,
   listUnsent,
   start: startApprovalsSync,

@@ -15,6 +15,7 @@ export type TabRoutes = Record<
 export type Routes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   ApprovalDetail: {id: string};
+  ApprovalReview: undefined;
   PdfViewer: {id: string};
   FileViewer: {file: FileSource};
   RequestDetail: {id: string};

@@ -25,17 +25,28 @@ interface ToastContent {
   tone?: Tone;
   icon?: IconName;
   action?: {label: string; onPress(): void};
+  /** False leaves it up until it is hidden or replaced. */
+  autoHide?: boolean;
 }
 
-/** Shows a passing message, and speaks it. */
+let latest: ToastContent | undefined;
+
+/** Shows a passing message, and speaks it. Returns a function that hides it, unless another has replaced it. */
 export function showToast(content: ToastContent) {
   const message = shorten(content.message, MAX_MESSAGE_LENGTH);
   announce(message);
+  latest = content;
   Toast.show({
     type: 'message',
+    autoHide: content.autoHide ?? true,
     visibilityTime: content.action ? 7000 : 4000,
     props: {...content, message},
   });
+  return () => {
+    if (latest === content) {
+      hideToast();
+    }
+  };
 }
 
 export const hideToast = () => Toast.hide();

@@ -2,7 +2,7 @@ import {useAppDispatch} from '@companion/core';
 import {Notice} from '@companion/ui';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
-import {acceptVersion} from '../state/openedVersions';
+import {acceptVersions} from '../state/openedVersions';
 import {isAwaiting, isRefused} from '../state/progress';
 import {ClosedNotice} from './ClosedNotice';
 import {GiveUpNotice} from './GiveUpNotice';
@@ -35,7 +35,7 @@ export function EarlierVersionNotice({
   }
   const dismiss = {
     label: t('changed.accept'),
-    onPress: () => dispatch(acceptVersion(item)),
+    onPress: () => dispatch(acceptVersions([item])),
   };
   return (
     <Notice

@@ -21,6 +21,7 @@ import {
   selectProgress,
   type Progress,
 } from '../state/progress';
+import {selectIsReviewing} from '../state/reviewQueue';
 import {selectRefusalText} from './format';
 
 const memory = perSession(() => ({
@@ -124,11 +125,15 @@ const showResultToast = (): AppThunk => (dispatch, getState) => {
 export function DecisionToasts() {
   const dispatch = useAppDispatch();
   const unreported = useAppSelector(state => state.outbox.unreported);
+  // It would take the place of Undo, and a Review has its own summary.
+  const mustWait = useAppSelector(
+    state => state.outbox.held.length > 0 || selectIsReviewing(state),
+  );
   useEffect(() => {
-    if (unreported.length > 0) {
+    if (unreported.length > 0 && !mustWait) {
       dispatch(showResultToast());
     }
-  }, [dispatch, unreported]);
+  }, [dispatch, unreported, mustWait]);
   // Without the screens, a toast's action would lead nowhere.
   useEffect(() => hideToast, []);
   return null;

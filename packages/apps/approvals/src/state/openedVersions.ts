@@ -78,15 +78,20 @@ export const loadOpenedVersions =
     );
   };
 
-export const acceptVersion =
-  (item: ApprovalItem): AppThunk =>
+export const acceptVersions =
+  (items: ApprovalItem[]): AppThunk =>
   (dispatch, getState, {stores}) => {
-    if (selectKnown(getState(), item.id)?.version !== item.version) {
-      const summary = summaryOf(item);
+    const summaries = items
+      .filter(
+        item => selectKnown(getState(), item.id)?.version !== item.version,
+      )
+      .map(summaryOf);
+    if (summaries.length > 0) {
+      const ids = new Set(summaries.map(({id}) => id));
       const {known} = getState().openedVersions;
-      tryToStore(stores.notes, PREFIX + item.id, summary);
+      summaries.forEach(one => tryToStore(stores.notes, PREFIX + one.id, one));
       dispatch(
-        knownChanged([...known.filter(({id}) => id !== item.id), summary]),
+        knownChanged([...known.filter(({id}) => !ids.has(id)), ...summaries]),
       );
     }
   };
@@ -95,7 +100,7 @@ export const markOpened =
   (item: ApprovalItem): AppThunk =>
   (dispatch, getState) => {
     if (item.status === 'pending' && !selectKnown(getState(), item.id)) {
-      dispatch(acceptVersion(item));
+      dispatch(acceptVersions([item]));
     }
   };
 

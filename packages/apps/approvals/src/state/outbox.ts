@@ -15,13 +15,14 @@ import {
   storedDecisions,
   type Decision,
 } from './decision';
-import {acceptVersion} from './openedVersions';
+import {acceptVersions} from './openedVersions';
 import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
 import {isAwaiting, selectProgress} from './progress';
 import {selectCanDecide} from './selectors';
 import {isNewTurn} from './turns';
 
-const {loaded, stored, removed, unreadableDiscarded} = outboxSlice.actions;
+const {loaded, stored, removed, takenBack, unreadableDiscarded} =
+  outboxSlice.actions;
 
 export const loadOutbox = (): AppThunk => (dispatch, _, services) => {
   const {records, unreadable} = storedDecisions.load(services);
@@ -57,14 +58,19 @@ export const storeDecisions =
     dispatch(stored(decisions));
   };
 
+const eraseDecisions =
+  (ids: string[]): AppThunk =>
+  (_dispatch, _getState, services) =>
+    storedDecisions.saveAll(
+      services,
+      ids.map(id => [id, undefined]),
+    );
+
 const removeDecisions =
   (ids: string[]): AppThunk =>
-  (dispatch, _, services) => {
+  dispatch => {
     if (ids.length > 0) {
-      storedDecisions.saveAll(
-        services,
-        ids.map(id => [id, undefined]),
-      );
+      dispatch(eraseDecisions(ids));
       dispatch(removed(ids));
     }
   };
@@ -102,32 +108,45 @@ export const decide =
       }));
       if (decisions.length > 0) {
         dispatch(storeDecisions(decisions));
-        for (const item of open) {
-          dispatch(saveComment(item.id, action, ''));
-          dispatch(acceptVersion(item));
-        }
+        open.forEach(({id}) => dispatch(saveComment(id, action, '')));
+        dispatch(acceptVersions(open));
         onStored(decisions);
       }
     });
 
-/** Its comment returns to the sheet. */
+/** All or none. Each comment returns to its sheet. */
 const takeBack =
   (
-    id: string,
-    isAllowed: (decision: Decision, state: RootState) => boolean,
-  ): AppThunk<Promise<void>> =>
-  (dispatch, getState, services) =>
-    retryIfDiskFull(services, () => {
-      const decision = selectDecision(getState(), id);
-      if (decision && isAllowed(decision, getState())) {
-        dispatch(removeDecisions([id]));
-        dispatch(saveComment(id, decision.action, decision.comment));
+    isWanted: (decision: Decision, state: RootState) => boolean,
+  ): AppThunk<Promise<number>> =>
+  async (dispatch, getState, services) => {
+    let decisions: Decision[] = [];
+    await retryIfDiskFull(services, () => {
+      decisions = selectDecisions(getState()).filter(decision =>
+        isWanted(decision, getState()),
+      );
+      if (decisions.length > 0) {
+        dispatch(eraseDecisions(decisions.map(({itemId}) => itemId)));
+        for (const {itemId, action, comment} of decisions) {
+          dispatch(saveComment(itemId, action, comment));
+        }
+        dispatch(takenBack(decisions));
       }
     });
+    return decisions.length;
+  };
 
-/** Takes back a decision that has never left the phone. */
+const hasNeverLeft = (decision: Decision) =>
+  isQueued(decision) && !decision.attempted;
+
 export const cancelDecision = (id: string) =>
-  takeBack(id, decision => isQueued(decision) && !decision.attempted);
+  takeBack(decision => decision.itemId === id && hasNeverLeft(decision));
+
+/** Resolves to how many were taken back. */
+export const undoDecisions = (clientIds: string[]) =>
+  takeBack(
+    decision => clientIds.includes(decision.clientId) && hasNeverLeft(decision),
+  );
 
 export const selectCanGiveUp = (state: RootState, decision: Decision) =>
   isAwaiting(selectProgress(state, decision.itemId)) &&
@@ -135,7 +154,10 @@ export const selectCanGiveUp = (state: RootState, decision: Decision) =>
 
 /** Stops sending a decision that never gets a clear answer. The ERP may have it. */
 export const giveUpDecision = (id: string) =>
-  takeBack(id, (decision, state) => selectCanGiveUp(state, decision));
+  takeBack(
+    (decision, state) =>
+      decision.itemId === id && selectCanGiveUp(state, decision),
+  );
 
 /** Whether the stored Pending list has caught up with the answer, so that nothing is lost by forgetting it. */
 function selectIsSettled(state: RootState, decision: Decision) {

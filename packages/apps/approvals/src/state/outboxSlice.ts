@@ -12,6 +12,8 @@ interface Outbox {
   decisions: Decision[];
   /** The item whose decision is on its way. */
   sending?: string;
+  /** The `clientId`s that wait while Undo is offered. Not stored, so a restart sends them. */
+  held: string[];
   /** Why the queue is waiting. */
   sendError?: Failure;
   /** The `clientId`s that have been tried so often that the user may give up. */
@@ -30,6 +32,7 @@ declare module '@companion/core' {
 
 const initialState: Outbox = {
   decisions: [],
+  held: [],
   stuck: [],
   unreported: [],
   unreadable: 0,
@@ -52,6 +55,21 @@ export const outboxSlice = createSlice({
     },
     removed(outbox, {payload}: PayloadAction<string[]>) {
       outbox.decisions = without(outbox.decisions, payload);
+    },
+    takenBack(outbox, {payload}: PayloadAction<Decision[]>) {
+      const ids = payload.map(({itemId}) => itemId);
+      outbox.decisions = without(outbox.decisions, ids);
+      if (payload.some(({clientId}) => outbox.held.includes(clientId))) {
+        outbox.held = [];
+      }
+    },
+    held(outbox, {payload}: PayloadAction<string[]>) {
+      outbox.held = payload;
+    },
+    released(outbox) {
+      if (outbox.held.length > 0) {
+        outbox.held = [];
+      }
     },
     sendingBegan(outbox, {payload}: PayloadAction<string>) {
       outbox.sending = payload;

@@ -39,7 +39,8 @@ export const sender = perSession((dispatch, getState, services) => {
   const isUnconfirmed = ({itemId}: Decision) =>
     selectProgress(getState(), itemId) === 'unconfirmed';
   const isDue = (decision: Decision) =>
-    isQueued(decision) ||
+    (isQueued(decision) &&
+      !getState().outbox.held.includes(decision.clientId)) ||
     (isUnconfirmed(decision) && !checked.has(decision.clientId));
 
   function nextToSend() {

@@ -114,6 +114,10 @@ export const startApprovalsSync =
         (count, before) => count > before && setTimeout(flush),
       );
     }
+    watch(
+      state => state.outbox.held,
+      (_, before) => before.length > 0 && setTimeout(flush),
+    );
     onWake(() => {
       void flush();
       // A change tag can be ahead of a lagging list, and an empty one has no poll to correct it.
