@@ -1,6 +1,8 @@
 import type {AppModule} from '@companion/core';
 import {DecisionToasts} from './components/toasts';
 import {t} from './i18n';
+import {listSlice} from './list/listSlice';
+import {selectionSlice} from './list/selection';
 import {pendingLoader} from './pending/pendingLoader';
 import {pendingSlice, selectPendingList} from './pending/pendingSlice';
 import {ApprovalDetailScreen} from './screens/ApprovalDetailScreen';
@@ -38,6 +40,8 @@ export const approvalsModule: AppModule = {
   screens: {ApprovalDetail: ApprovalDetailScreen, PdfViewer: PdfViewerScreen},
   slices: [
     pendingSlice,
+    listSlice,
+    selectionSlice,
     outboxSlice,
     openedVersionsSlice,
     questionsSlice,

@@ -1,16 +1,15 @@
 import {appNavigation, erpClock, type AppThunk} from '@companion/core';
-import {selectOpenIds, selectPendingRows} from './selectors';
+import {selectShownIds} from '../list/shownRows';
+import {selectOpenIds} from './selectors';
 
 export const openItem = (id: string) =>
   appNavigation.navigate('ApprovalDetail', {id});
 
-/** The open item that follows one in the list, wrapping round to the top. */
+/** The open item that follows one in the list as it is shown, wrapping round to the top. */
 export const nextAfter =
   (id: string | undefined): AppThunk<string | undefined> =>
   (_, getState) => {
-    const ids = selectPendingRows(getState(), erpClock.now()).map(
-      row => row.id,
-    );
+    const ids = selectShownIds(getState(), erpClock.now());
     const from = Math.max(0, ids.indexOf(id ?? ''));
     const open = selectOpenIds(getState());
     return [...ids.slice(from), ...ids].find(other => open.has(other));

@@ -9,6 +9,7 @@ import {
 import {AppState} from 'react-native';
 import {approvalDetail, historyList} from '../api/resources';
 import {prefetcher} from '../files/offlineFiles';
+import {loadFilters} from '../list/listSlice';
 import {pendingLoader} from '../pending/pendingLoader';
 import {selectPendingList} from '../pending/pendingSlice';
 import {removeComments} from './comments';
@@ -83,6 +84,7 @@ const removeNotesOfGoneItems = (): AppThunk => (dispatch, getState) => {
 export const startApprovalsSync =
   (): AppThunk =>
   (dispatch, getState, {watch, onWake, lifetime, sequence}) => {
+    dispatch(loadFilters());
     dispatch(loadOutbox());
     dispatch(loadOpenedVersions());
     const {refresh} = dispatch(pendingLoader);
