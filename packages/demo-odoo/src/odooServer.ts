@@ -1,10 +1,9 @@
 import {randomBytes} from 'node:crypto';
 import {writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import getPort from 'get-port';
 import {DATABASE} from './client';
 import {installOdoo} from './install';
-import {LOOPBACK} from './postgres';
+import {freePort, LOOPBACK} from './ports';
 import {run, startService, untilWeExit} from './processes';
 
 export const MODULES = [
@@ -20,10 +19,11 @@ interface Server {
   port: number;
   /** libpq's variables. */
   connection: NodeJS.ProcessEnv;
-  proxyMode?: boolean;
+  /** Settings in place of the usual ones. */
+  overrides?: Record<string, string | boolean>;
 }
 
-async function prepare({folder, port, connection, proxyMode = false}: Server) {
+async function prepare({folder, port, connection, overrides}: Server) {
   const {command, env} = await installOdoo();
   const url = `http://${LOOPBACK}:${port}`;
   const settings = {
@@ -31,7 +31,6 @@ async function prepare({folder, port, connection, proxyMode = false}: Server) {
     data_dir: join(folder, 'odoo'),
     admin_passwd: randomBytes(16).toString('hex'),
     http_port: port,
-    proxy_mode: proxyMode,
     log_level: 'info',
     // Nothing here may reach another host: no scheduled jobs, no mail, no call home.
     http_interface: LOOPBACK,
@@ -39,7 +38,8 @@ async function prepare({folder, port, connection, proxyMode = false}: Server) {
     list_db: false,
     publisher_warranty_url: url,
     smtp_server: LOOPBACK,
-    smtp_port: await getPort({host: LOOPBACK}),
+    smtp_port: await freePort(),
+    ...overrides,
   };
   const file = join(folder, 'odoo.conf');
   const lines = Object.entries(settings).map(

@@ -1,13 +1,13 @@
 import {randomBytes} from 'node:crypto';
-import {chown, mkdtemp, readFile, rm, writeFile} from 'node:fs/promises';
+import {rmSync} from 'node:fs';
+import {chown, mkdtemp, readFile, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import getPort from 'get-port';
 import {cachedFolder, IS_ROOT} from './cache';
 import {installPostgres} from './install';
+import {freePort, LOOPBACK} from './ports';
 import {type Command, run, startService, untilWeExit} from './processes';
 
-export const LOOPBACK = '127.0.0.1';
 const USER = 'companion';
 const NOBODY = 65534;
 
@@ -30,8 +30,13 @@ export const copyFolder = (from: string, to: string) =>
 /** A temporary copy of a folder, and the function that removes it. */
 export async function createScratchCopy(template: string) {
   const folder = await mkdtemp(join(tmpdir(), 'companion-odoo-'));
+  const remove = () => {
+    process.off('exit', remove);
+    rmSync(folder, {recursive: true, force: true, maxRetries: 5});
+  };
+  process.on('exit', remove);
   await copyFolder(template, folder);
-  return {folder, remove: () => rm(folder, {recursive: true, force: true})};
+  return {folder, remove};
 }
 
 /** The folder of a cluster with no databases, to be copied. */
@@ -62,7 +67,7 @@ export async function emptyCluster() {
 /** Starts the cluster in a folder, on a free port of loopback. */
 export async function startCluster(folder: string) {
   const {bin, env} = await installPostgres();
-  const port = await getPort({host: LOOPBACK});
+  const port = await freePort();
   const password = await readFile(join(folder, 'password'), 'utf8');
   const connection = {
     PGHOST: LOOPBACK,

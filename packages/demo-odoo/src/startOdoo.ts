@@ -1,9 +1,9 @@
 import {readFile, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
-import getPort from 'get-port';
 import {DATABASE, OdooClient} from './client';
 import {startOdooServer} from './odooServer';
-import {createScratchCopy, LOOPBACK, startCluster} from './postgres';
+import {freePort} from './ports';
+import {createScratchCopy, startCluster} from './postgres';
 import {prepareTemplate, signInAsAdmin} from './template';
 
 interface Options {
@@ -11,17 +11,23 @@ interface Options {
   port?: number;
   /** Whether Odoo believes forwarded addresses. */
   proxyMode?: boolean;
+  /** Whether Odoo lists its databases, as a throw-away one does. */
+  listsDatabases?: boolean;
 }
 
 /** Starts a seeded Odoo on loopback, with a PostgreSQL of its own. `stop` deletes both. */
-export async function startOdoo({port, proxyMode}: Options = {}) {
+export async function startOdoo({
+  port,
+  proxyMode = false,
+  listsDatabases = false,
+}: Options = {}) {
   const {folder, remove} = await createScratchCopy(await prepareTemplate());
   const postgres = await startCluster(folder);
   const settings = {
     folder,
     connection: postgres.connection,
-    port: port || (await getPort({host: LOOPBACK})),
-    proxyMode,
+    port: port ?? (await freePort()),
+    overrides: {proxy_mode: proxyMode, list_db: listsDatabases},
   };
   const discard = () => postgres.stop().then(remove);
   let server = await startOdooServer(settings).catch(async error => {

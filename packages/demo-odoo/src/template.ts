@@ -1,12 +1,12 @@
 import {createHash} from 'node:crypto';
 import {readdirSync, readFileSync} from 'node:fs';
 import {join} from 'node:path';
-import getPort from 'get-port';
 import {cachedFolder} from './cache';
 import {OdooClient, PASSWORD} from './client';
 import {installOdoo} from './install';
 import {initialiseDatabase, MODULES, startOdooServer} from './odooServer';
-import {copyFolder, emptyCluster, LOOPBACK, startCluster} from './postgres';
+import {freePort} from './ports';
+import {copyFolder, emptyCluster, startCluster} from './postgres';
 import {reportProgress} from './progress';
 import {seedActivity} from './seed/activity';
 import {seedCompany} from './seed/company';
@@ -32,7 +32,7 @@ async function derive(
   await copyFolder(from, folder);
   const {connection, stop} = await startCluster(folder);
   try {
-    await change({folder, connection, port: await getPort({host: LOOPBACK})});
+    await change({folder, connection, port: await freePort()});
   } finally {
     await stop();
   }

@@ -7,6 +7,7 @@ import {
   startOdoo,
 } from '@companion/demo-odoo';
 import {adapter as definition} from '../../src/adapters/odoo';
+import {startGateway} from '../support/gateway';
 
 export const idOf = (kind, recordId) => `${kind}-${recordId}`;
 
@@ -49,7 +50,10 @@ export function useOdoo(options) {
       ODOO_DATABASE: world.odoo.database,
     });
   });
-  afterAll(() => world.odoo?.stop());
+  afterAll(async () => {
+    await world.gateway?.stop();
+    await world.odoo?.stop();
+  });
   return world;
 }
 
@@ -86,3 +90,54 @@ export const notesOn = (desktop, model, id) =>
 
 export const stateOf = async (desktop, model, id) =>
   (await desktop.read(model, id, ['state'])).state;
+
+/** `useOdoo` with a gateway in front. `world.phone(login)` gives a signed-in client of the contract. */
+export function useGateway() {
+  const world = useOdoo();
+  const phones = new Map();
+  world.phone = login => {
+    phones.set(
+      login,
+      phones.get(login) ?? world.gateway.signIn(login).then(withShortcuts),
+    );
+    return phones.get(login);
+  };
+  beforeAll(async () => {
+    world.gateway = await startGateway(world.odoo);
+  });
+  return world;
+}
+
+function withShortcuts(client) {
+  const call = (route, id, body) => client.call(route, {params: {id}, body});
+  return {
+    ...client,
+    item: id => call('getApproval', id),
+    request: id => call('getRequest', id),
+    list: async (route, query) => (await client.call(route, {query})).items,
+    decide: ({id, version}, action, comment = '', clientId = randomUUID()) =>
+      call('decide', id, {clientId, action, comment, version}),
+    ask: (id, text, clientId = randomUUID()) =>
+      call('askQuestion', id, {clientId, text}),
+    say: (id, kind, text) =>
+      call('postRequestMessage', id, {clientId: randomUUID(), kind, text}),
+    submit: (kind, payload, more) =>
+      client.call('submitRequest', {
+        body: {localId: randomUUID(), kind, payload, ...more},
+      }),
+    withdraw: id => call('withdrawRequest', id),
+    download: async url =>
+      Buffer.from(await (await client.fetch(url)).arrayBuffer()),
+  };
+}
+
+/** A one-pixel PNG. */
+export const PICTURE = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
+  'base64',
+);
+
+export const refusal = (status, reason) => ({
+  status,
+  problem: reason ? {reason} : expect.anything(),
+});

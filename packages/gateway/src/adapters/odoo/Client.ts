@@ -1,4 +1,4 @@
-import {SessionEnded, ErpUnavailable} from '../errors';
+import {ErpRefusal, ErpUnavailable, SessionEnded} from '../errors';
 import {
   json2Result,
   type OdooReply,
@@ -133,6 +133,10 @@ export class Client {
     });
     if (reply.headers.get('Location')?.includes('/web/login')) {
       throw new SessionEnded('The session has expired.');
+    }
+    if (reply.status === 500) {
+      // Such as when a receipt that it appends is damaged.
+      throw new ErpRefusal('Odoo could not make the PDF.');
     }
     if (reply.headers.get('Content-Type') !== 'application/pdf') {
       throw new ErpUnavailable(`Odoo answered ${reply.status} with no PDF.`);

@@ -1,4 +1,4 @@
-import {ErpRefusal} from '../errors';
+import {ErpRefusal, ErpUnavailable} from '../errors';
 import {findByExternalId} from './references';
 import type {Session} from './user';
 
@@ -34,8 +34,16 @@ export async function createOnce(
       ...Object.values(row).map(String),
     ]),
   });
-  if (!ids) {
-    throw new ErpRefusal(messages[0]?.message ?? 'Odoo did not accept it.');
+  if (ids) {
+    return ids;
   }
-  return ids;
+  // An import reports a lost race as it does a refusal.
+  const message = messages[0]?.message ?? 'Odoo did not accept it.';
+  if (
+    /could not serialize|deadlock/.test(message) ||
+    (await findCreated(session, key))
+  ) {
+    throw new ErpUnavailable('Another write to Odoo came first.');
+  }
+  throw new ErpRefusal(message);
 }

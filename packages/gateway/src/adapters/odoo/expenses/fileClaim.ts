@@ -72,6 +72,9 @@ async function createLines(
   return createOnce(session, MODELS.expense, key, rows);
 }
 
+const wasSubmitted = async (session: Session, ids: number[]) =>
+  ids.length > 0 && (await readExpenses(session, ids)).length > 0;
+
 /** Files a claim, going on from wherever an earlier attempt stopped, and gives its id. */
 export async function fileClaim(
   session: Session,
@@ -82,7 +85,7 @@ export async function fileClaim(
   const {odoo, user} = session;
   const requestId = expenseRequestId(0, {title: payload.title, key});
   const found = await findClaimLines(session, [requestId], user.employeeId);
-  if (found.length > 0 && (await readExpenses(session, found)).length > 0) {
+  if (await wasSubmitted(session, found)) {
     return requestId;
   }
   const ids =
@@ -100,10 +103,14 @@ export async function fileClaim(
     }
     await odoo.call(MODELS.expense, 'action_submit', {ids});
   } catch (error) {
-    if (error instanceof ErpRefusal) {
-      await odoo.call(MODELS.expense, 'unlink', {ids});
+    if (!(error instanceof ErpRefusal)) {
+      throw error;
     }
-    throw error;
+    // An earlier attempt that was still on its way may be why this one was refused.
+    if (!(await wasSubmitted(session, ids))) {
+      await odoo.call(MODELS.expense, 'unlink', {ids});
+      throw error;
+    }
   }
   return requestId;
 }

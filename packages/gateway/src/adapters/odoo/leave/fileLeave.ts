@@ -6,7 +6,7 @@ import {
 } from '@companion/contract';
 import type {FileContent} from '@companion/server';
 import {ErpRefusal} from '../../errors';
-import {attach, readAttachments} from '../attachments';
+import {attach} from '../attachments';
 import {fields} from '../Client';
 import {createOnce, findCreated} from '../createOnce';
 import {documentId} from '../documents/document';
@@ -27,6 +27,7 @@ async function createLeave(
   session: Session,
   key: string,
   payload: LeavePayload,
+  file?: FileContent,
 ) {
   // Odoo would count all of it by the first schedule.
   const [, change] = await calendarsBetween(
@@ -39,40 +40,48 @@ async function createLeave(
       `Your working schedule changes on ${formatDate(change.from)}. Ask separately for the days before it and from it.`,
     );
   }
-  const [id = 0] = await createOnce(session, MODELS.leave, key, [
-    {
-      'employee_id/.id': session.user.employeeId ?? '',
-      'holiday_status_id/.id': payload.leaveTypeId,
-      ...toOdooRange(payload),
-      name: payload.reason,
-    },
-  ]);
-  return id;
+  // The file goes first: leave that needs no approval is closed to its owner as soon as it exists.
+  const attachment =
+    file &&
+    (await attach(session, MODELS.leave, 0, {
+      ...file,
+      name: payload.attachmentName || file.name,
+    }));
+  const row = {
+    'employee_id/.id': session.user.employeeId ?? '',
+    'holiday_status_id/.id': payload.leaveTypeId,
+    ...toOdooRange(payload),
+    name: payload.reason,
+    ...(attachment && {'supported_attachment_ids/.id': attachment.id}),
+  };
+  try {
+    const [id = 0] = await createOnce(session, MODELS.leave, key, [row]);
+    return id;
+  } catch (error) {
+    if (attachment && error instanceof ErpRefusal) {
+      await session.odoo.call('ir.attachment', 'unlink', {
+        ids: [attachment.id],
+      });
+    }
+    throw error;
+  }
 }
 
-/** Files leave, going on from wherever an earlier attempt stopped, and gives its id. */
+/** Files leave, unless an earlier attempt did, and gives its id. */
 export async function fileLeave(
   session: Session,
   key: string,
   payload: LeavePayload,
   readFile: (uri: string) => Promise<FileContent>,
 ) {
+  const filed = await findCreated(session, key);
+  if (filed) {
+    return documentId('leave', filed);
+  }
   const file = payload.attachmentUri
     ? await readFile(payload.attachmentUri)
     : undefined;
-  const id =
-    (await findCreated(session, key)) ||
-    (await createLeave(session, key, payload));
-  if (
-    file &&
-    (await readAttachments(session, MODELS.leave, [id]))(id).length === 0
-  ) {
-    await attach(session, MODELS.leave, id, {
-      ...file,
-      name: payload.attachmentName || file.name,
-    });
-  }
-  return documentId('leave', id);
+  return documentId('leave', await createLeave(session, key, payload, file));
 }
 
 export const cancelLeave = (
