@@ -27,7 +27,7 @@ import {finishInterruptedIntents} from './writes/recovery';
 
 const MAX_BODY_BYTES = 1_000_000;
 const MAX_SECONDS_TO_SEND_A_CALL = 600;
-const RECOVERY_SECONDS = 5;
+const RECOVERY_SECONDS = 2;
 
 interface Options {
   /** Used instead of the one that the settings name. */

@@ -5,6 +5,7 @@ const {
   OPT_IN_KINDS,
   routes,
 } = require('@companion/contract');
+const {postToProvider} = require('../../../../test/oauth');
 
 /** A client of the contract. `call` rejects for any status but 2xx, with the `status`, `problem` and `retryAfter`. */
 function createClient(origin, tokens) {
@@ -57,8 +58,22 @@ function createClient(origin, tokens) {
     return (await call('uploadFile', {params: {id}, body})).uri;
   }
 
+  /** Takes the new tokens, if it is given any. */
+  async function refresh() {
+    const response = await postToProvider(origin, 'token', {
+      grant_type: 'refresh_token',
+      refresh_token: tokens.refresh_token,
+    });
+    const answer = await response.json();
+    Object.assign(tokens, response.ok && answer);
+    return {status: response.status, error: answer.error};
+  }
+
   return {
     tokens,
+    refresh,
+    signOut: () =>
+      postToProvider(origin, 'token/revocation', {token: tokens.refresh_token}),
     call,
     upload,
     fetch: send,

@@ -126,7 +126,7 @@ export interface Account extends Omit<Employee, 'features' | 'changeTags'> {
   timeZone: string;
 }
 
-/** A document has the same id in both lists and for every employee, because the id is what is locked. */
+/** A document has the same id in both lists, and for every employee: the id is what is locked. */
 export type ListName = 'approvals' | 'requests';
 
 /** Enough to count and order items before they are read. */
@@ -166,9 +166,15 @@ export interface ErpApproval extends Omit<
  */
 export type ErpRequest = FiledRequest extends infer Request
   ? Request extends FiledRequest
-    ? Omit<Request, 'attachments'> & {attachments: ErpAttachment[]}
+    ? Omit<Request, 'attachments'> &
+        RequestParts & {attachments: ErpAttachment[]}
     : never
   : never;
+
+export interface RequestParts {
+  /** If it is decided under other ids than its own, such as line by line. Withdrawing it locks them all. */
+  approvalIds?: string[];
+}
 
 export interface Note {
   /** A decision's comment, which may be empty; one of `messages`; or the gateway's own `notice`. */

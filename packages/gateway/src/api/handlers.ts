@@ -16,7 +16,7 @@ import {decision} from '../writes/decision';
 import {intentOn, runOnce} from '../writes/intents';
 import {question, requesterMessage} from '../writes/messages';
 import {submission, submissionIntent} from '../writes/submission';
-import {withdrawal} from '../writes/withdrawal';
+import {withdrawal, withdrawalIntent} from '../writes/withdrawal';
 import {checkAccess} from './authenticate';
 
 /** The adapter's, and those that the gateway gives any ERP. */
@@ -59,8 +59,8 @@ export const handlers: Required<Handlers<Caller>> = {
     const intent = submissionIntent(call, body);
     return asRequest(call, await runOnce(call, submission, intent));
   },
-  withdrawRequest: (call, {params: {id}}) =>
-    runOnce(call, withdrawal, intentOn(id, id, null)),
+  withdrawRequest: async (call, {params}) =>
+    runOnce(call, withdrawal, await withdrawalIntent(call, params.id)),
   async postRequestMessage(call, {params, body}) {
     const intent = intentOn(params.id, body.clientId, body);
     return asRequest(call, await runOnce(call, requesterMessage, intent));

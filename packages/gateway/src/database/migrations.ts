@@ -84,7 +84,7 @@ export const migrations: Record<string, Migration> = {
       kind text not null,
       key text not null,
       document_id text,
-      lock_name text not null,
+      lock_names text[] not null,
       body json not null,
       checkpoint json,
       is_writing boolean not null default false,
@@ -94,7 +94,7 @@ export const migrations: Record<string, Migration> = {
       primary key (account_id, kind, key)
     );
     create index on intents (account_id, document_id);
-    create index on intents (lock_name) where result is null;
+    create index on intents (created_at) where result is null;
 
     create table uploads (
       account_id text not null references accounts,

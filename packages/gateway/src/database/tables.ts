@@ -88,7 +88,7 @@ export interface Tables {
     kind: IntentKind;
     key: string;
     documentId: string | null;
-    lockName: string;
+    lockNames: string[];
     body: Json<unknown>;
     /** Set before the first write to the ERP: whatever is needed to carry on from there. */
     checkpoint: OptionalJson<unknown>;

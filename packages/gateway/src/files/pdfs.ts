@@ -50,7 +50,7 @@ function render(caller: Caller, wanted: Version) {
   };
   // Shared within a session only, because its errors are that session's.
   return caller.sharedRuns.join(`${name} ${caller.sessionId}`, () =>
-    caller.pdfQueues.rendering(() => caller.withLock(name, renderOnce)),
+    caller.pdfQueues.rendering(() => caller.withLock([name], renderOnce)),
   );
 }
 

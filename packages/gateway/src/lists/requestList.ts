@@ -5,7 +5,7 @@ import {
   questionAlert,
   remindAfter,
 } from '@companion/server';
-import type {ErpRequest} from '../adapters/Adapter';
+import type {ErpRequest, RequestParts} from '../adapters/Adapter';
 import {attachmentUrl, uploadIdIn} from '../files/addresses';
 import type {Caller} from '../Gateway';
 import {type List, newMessagesIn, skipWaiting} from './List';
@@ -57,7 +57,7 @@ function complete(
   );
 }
 
-export const requestList: List<FiledRequest> = {
+export const requestList: List<FiledRequest & RequestParts> = {
   name: 'requests',
 
   async read(caller, ids) {

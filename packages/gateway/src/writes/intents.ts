@@ -12,11 +12,11 @@ export interface Intent<Body> {
   key: string;
   /** Null for a submission that has not been filed yet. */
   documentId: string | null;
-  lockName: string;
+  lockNames: string[];
   body: Body;
 }
 
-/** One go at an intent, under its lock. No earlier write to the document is still on its way. */
+/** One go at an intent, under its locks. No earlier write to the document is still on its way. */
 export interface Attempt<Body, Checkpoint> {
   documentId: string;
   body: Body;
@@ -43,10 +43,11 @@ export const intentOn = <Body>(
   documentId: string,
   key: string,
   body: Body,
+  alsoLocked: string[] = [],
 ) => ({
   key,
   documentId,
-  lockName: `document ${documentId}`,
+  lockNames: [documentId, ...alsoLocked].map(id => `document ${id}`),
   body,
 });
 
@@ -65,12 +66,12 @@ function rowOf({db, account}: Caller, kind: IntentKind, key: string) {
 }
 
 /** A write whose sender died or gave up may yet commit in the ERP, so nothing is read or sent until it cannot. */
-async function checkSettled({db, settings}: Caller, lockName: string) {
+async function checkSettled({db, settings}: Caller, lockNames: string[]) {
   const deadline = fromNow(settings.GATEWAY_SETTLE_SECONDS);
   const unanswered = await db
     .updateTable('intents')
     .set({settlesAt: sql`coalesce(settles_at, ${deadline})`})
-    .where('lockName', '=', lockName)
+    .where(sql<boolean>`lock_names && ${lockNames}`)
     .where('result', 'is', null)
     .where('isWriting', '=', true)
     .returning(sql<number>`date_part('epoch', settles_at - now())`.as('left'))
@@ -85,7 +86,7 @@ async function checkSettled({db, settings}: Caller, lockName: string) {
   }
 }
 
-/** Call it under the intent's lock. Undefined if the intent is no longer there. */
+/** Call it under the intent's locks. Undefined if the intent is no longer there. */
 async function attempt<Body, Checkpoint, Result>(
   caller: Caller,
   operation: Operation<Body, Checkpoint, Result>,
@@ -99,7 +100,7 @@ async function attempt<Body, Checkpoint, Result>(
   let hasWritten = intent.checkpoint !== null;
   const answered = () => row.update.set({isWriting: false}).execute();
   try {
-    await checkSettled(caller, intent.lockName);
+    await checkSettled(caller, intent.lockNames);
     const result = await operation.run(caller, {
       documentId: intent.documentId ?? '',
       body: intent.body as Body,
@@ -141,13 +142,13 @@ async function attempt<Body, Checkpoint, Result>(
 export async function runOnce<Body, Checkpoint, Result>(
   caller: Caller,
   operation: Operation<Body, Checkpoint, Result>,
-  {key, documentId, lockName, body}: Intent<Body>,
+  {key, documentId, lockNames, body}: Intent<Body>,
 ) {
   const {db, account, withLock} = caller;
   const {kind} = operation;
   const earlierResult = async () => {
     const earlier = await rowOf(caller, kind, key).read();
-    if (earlier && earlier.lockName !== lockName) {
+    if (earlier && documentId && earlier.documentId !== documentId) {
       throw new Refusal(422, 'clientIdReused', 'That id was for another item.');
     }
     return earlier?.result as Result | null | undefined;
@@ -156,14 +157,14 @@ export async function runOnce<Body, Checkpoint, Result>(
     db
       .insertInto('intents')
       .values({
-        ...{accountId: account.id, kind, key, documentId, lockName},
+        ...{accountId: account.id, kind, key, documentId, lockNames},
         body: JSON.stringify(body),
       })
       .onConflict(conflict => conflict.doNothing())
       .execute();
   return (
     (await earlierResult()) ??
-    withLock(lockName, async () => {
+    withLock(lockNames, async () => {
       await record();
       const result =
         (await earlierResult()) ?? (await attempt(caller, operation, key));
@@ -176,5 +177,5 @@ export async function runOnce<Body, Checkpoint, Result>(
 export const resume = (
   caller: Caller,
   operation: Operation<never, never, unknown>,
-  {key, lockName}: Pick<Intent<unknown>, 'key' | 'lockName'>,
-) => caller.withLock(lockName, () => attempt(caller, operation, key));
+  {key, lockNames}: Pick<Intent<unknown>, 'key' | 'lockNames'>,
+) => caller.withLock(lockNames, () => attempt(caller, operation, key));

@@ -25,7 +25,7 @@ export async function finishInterruptedIntents(gateway: Gateway) {
     .select(({selectFrom}) => [
       'kind',
       'key',
-      'lockName',
+      'lockNames',
       selectFrom('sessions')
         .select('sessions.id')
         .whereRef('sessions.accountId', '=', 'intents.accountId')

@@ -82,7 +82,7 @@ async function check(caller: Caller, body: Submission) {
 export const submissionIntent = ({account}: Caller, body: Submission) => ({
   key: body.localId,
   documentId: null,
-  lockName: `submissions ${account.id}`,
+  lockNames: [`submissions ${account.id}`],
   body,
 });
 

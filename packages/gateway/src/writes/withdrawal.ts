@@ -1,8 +1,9 @@
 import {type FiledRequest, REASONS, requestAllows} from '@companion/contract';
 import {Refusal} from '@companion/server';
+import type {Caller} from '../Gateway';
 import {readFresh} from '../lists/refresh';
 import {requestList} from '../lists/requestList';
-import type {Operation} from './intents';
+import {intentOn, type Operation} from './intents';
 
 function isWithdrawn(request: FiledRequest) {
   const {status} = request;
@@ -12,6 +13,11 @@ function isWithdrawn(request: FiledRequest) {
     });
   }
   return status === 'withdrawn';
+}
+
+export async function withdrawalIntent(caller: Caller, id: string) {
+  const {approvalIds} = await readFresh(caller, requestList, id);
+  return intentOn(id, id, null, approvalIds);
 }
 
 export const withdrawal: Operation<null, true, FiledRequest> = {
