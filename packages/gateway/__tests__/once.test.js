@@ -5,14 +5,8 @@ import {
   fileLeave,
   weekdayIn,
 } from '@companion/demo-odoo';
-import {
-  idOf,
-  notesOn,
-  PICTURE,
-  refusal,
-  stateOf,
-  withShortcuts,
-} from './odoo/support';
+import {idOf, notesOn, stateOf} from './odoo/support';
+import {PICTURE, refusal} from './support/client';
 import {eventually, useProxiedGateway} from './support/useProxiedGateway';
 
 const ORDER = 'purchase.order';
@@ -21,8 +15,8 @@ let approver, employee, buyer;
 
 beforeAll(async () => {
   [approver, employee, buyer] = await Promise.all([
-    world.signIn('approver'),
-    world.signIn('employee'),
+    world.gateway.signIn('approver'),
+    world.gateway.signIn('employee'),
     world.odoo.as('buyer'),
   ]);
 });
@@ -271,9 +265,7 @@ describe('two gateways on one database', () => {
   let twin;
   const both = (phone, send) =>
     Promise.allSettled(
-      [phone, withShortcuts(phone.through(twin))].map((one, index) =>
-        send(one, index),
-      ),
+      [phone, phone.through(twin)].map((one, index) => send(one, index)),
     );
   const outcomes = results =>
     results.map(({value, reason}) => value?.status ?? reason.problem.reason);
@@ -332,7 +324,8 @@ describe('two gateways on one database', () => {
     const held = holdAt('before', 'action_reset');
     const withdrawn = employee.withdraw(claim.id);
     const release = await held;
-    const decided = withShortcuts(approver.through(twin))
+    const decided = approver
+      .through(twin)
       .decide(item, 'approve')
       .catch(error => error);
     await eventually(async () =>

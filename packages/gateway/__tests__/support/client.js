@@ -1,3 +1,5 @@
+const {Buffer} = require('node:buffer');
+const {randomUUID} = require('node:crypto');
 const {URL, URLSearchParams} = require('node:url');
 const {
   ACCEPT_KINDS_HEADER,
@@ -69,7 +71,24 @@ function createClient(origin, tokens) {
     return {status: response.status, error: answer.error};
   }
 
+  const callOn = (route, id, body) => call(route, {params: {id}, body});
+
   return {
+    item: id => callOn('getApproval', id),
+    request: id => callOn('getRequest', id),
+    list: async (route, query) => (await call(route, {query})).items,
+    decide: ({id, version}, action, comment = '', clientId = randomUUID()) =>
+      callOn('decide', id, {clientId, action, comment, version}),
+    ask: (id, text, clientId = randomUUID()) =>
+      callOn('askQuestion', id, {clientId, text}),
+    say: (id, kind, text) =>
+      callOn('postRequestMessage', id, {clientId: randomUUID(), kind, text}),
+    submit: (kind, payload, more) =>
+      call('submitRequest', {
+        body: {localId: randomUUID(), kind, payload, ...more},
+      }),
+    withdraw: id => callOn('withdrawRequest', id),
+    download: async url => Buffer.from(await (await send(url)).arrayBuffer()),
     tokens,
     refresh,
     signOut: () =>
@@ -82,4 +101,16 @@ function createClient(origin, tokens) {
   };
 }
 
-module.exports = {createClient};
+/** What a rejected `call` matches. */
+const refusal = (status, reason) => ({
+  status,
+  ...(reason && {problem: {reason}}),
+});
+
+/** A one-pixel PNG. */
+const PICTURE = Buffer.from(
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
+  'base64',
+);
+
+module.exports = {createClient, PICTURE, refusal};

@@ -1,13 +1,11 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {useOdoo, withShortcuts} from '../odoo/support';
+import {useOdoo} from '../odoo/support';
 import {startGateway} from './gateway';
 import {startProxy} from './proxy';
 
 /** An Odoo, a proxy in front of it, and a gateway that waits for nothing longer than it must. */
 export function useProxiedGateway(settings) {
   const world = useOdoo();
-  world.signIn = async login =>
-    withShortcuts(await world.gateway.signIn(login));
   beforeAll(async () => {
     world.proxy = await startProxy(world.odoo);
     world.gateway = await startGateway(world.odoo, {
@@ -17,7 +15,10 @@ export function useProxiedGateway(settings) {
       ...settings,
     });
   });
-  afterAll(() => world.proxy?.stop());
+  afterAll(async () => {
+    await world.gateway?.stop();
+    world.proxy?.stop();
+  });
   return world;
 }
 
