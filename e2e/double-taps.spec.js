@@ -6,7 +6,7 @@ const {legs} = require('./support/tour');
 
 const FAR_ENOUGH = new Error('The walk has reached its state.');
 
-test('a double tap on any footer or sheet button of the tour counts once', async ({
+test('a double tap on any footer or sheet button of the tour counts once @slow', async ({
   browser,
   baseURL,
   office,
