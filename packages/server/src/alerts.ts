@@ -47,10 +47,18 @@ export const routedAlert = ({
     : requesterName,
 });
 
+/** Where a claim's lines are decided separately, some may not have been approved with it. */
+const outcomeOf = (request: FiledRequest) =>
+  request.kind === 'expense' &&
+  request.status === 'approved' &&
+  request.payload.lines.some(({status}) => status && status !== 'approved')
+    ? 'partly approved'
+    : request.status;
+
 export const decidedAlert = (request: FiledRequest): AlertContent => ({
   kind: 'requestDecided',
   refId: request.id,
-  title: `${titleOf(request)} ${request.status}`,
+  title: `${titleOf(request)} ${outcomeOf(request)}`,
   body: quote(request.decidedBy, request.decisionComment),
 });
 

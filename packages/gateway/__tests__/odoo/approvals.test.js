@@ -9,9 +9,9 @@ import {
   submitExpense,
   weekdayIn,
 } from '@companion/demo-odoo';
-import {idOf, notesOn, PICTURE, refusal, stateOf, useGateway} from './support';
+import {idOf, notesOn, PICTURE, refusal, stateOf, withGateway} from './support';
 
-const world = useGateway();
+const world = withGateway();
 let approver, buyer, admin, report;
 let counter = 0;
 

@@ -1,9 +1,9 @@
 import {execFile} from 'node:child_process';
 import {join} from 'node:path';
 import {promisify} from 'node:util';
-import {useOdoo} from './support';
+import {withOdoo} from './support';
 
-const world = useOdoo({listsDatabases: true});
+const world = withOdoo({listsDatabases: true});
 
 const SCRIPT = join(__dirname, '../../../../scripts/demo-odoo.js');
 const runDemo = (...args) =>

@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import {daysFromNow, weekdayIn} from '@companion/demo-odoo';
 import {ErpRefusal, ErpUnavailable} from '../../src/adapters/errors';
-import {idOf, PICTURE, useOdoo} from './support';
+import {idOf, PICTURE, withOdoo} from './support';
 
-const world = useOdoo();
+const world = withOdoo();
 
 const readPicture = async () => ({
   name: 'receipt.png',

@@ -5,9 +5,9 @@ import {
   submitExpense,
   weekdayIn,
 } from '@companion/demo-odoo';
-import {createApiKey, idOf, useOdoo} from './support';
+import {createApiKey, idOf, withOdoo} from './support';
 
-const world = useOdoo();
+const world = withOdoo();
 let desktops, approver, officer;
 
 beforeAll(async () => {

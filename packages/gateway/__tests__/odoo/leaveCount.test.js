@@ -8,9 +8,9 @@ import {
 import fc from 'fast-check';
 import {DateTime} from 'luxon';
 import {toOdooRange} from '../../src/adapters/odoo/leave/fileLeave';
-import {useOdoo} from './support';
+import {withOdoo} from './support';
 
-const world = useOdoo();
+const world = withOdoo();
 
 const FROM = daysFromNow(7);
 const TO = daysFromNow(240);

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {daysFromNow, fileLeave, weekdayIn} from '@companion/demo-odoo';
-import {idOf, notesOn, PICTURE, refusal, stateOf, useGateway} from './support';
+import {idOf, notesOn, PICTURE, refusal, stateOf, withGateway} from './support';
 
-const world = useGateway();
+const world = withGateway();
 let approver, admin, person, employee, types;
 
 beforeAll(async () => {
@@ -342,7 +342,12 @@ test('a claim is an expense for each line, and shows each one’s outcome', asyn
     status: 'pending',
     actions: ['remind'],
   });
+  const {cursor} = await employee.call('pollAlerts');
   await decide(idOf('expense', second), 'reject', 'Too generous');
+  const alerts = await employee.list('pollAlerts', {after: cursor, wait: 25});
+  expect(alerts.map(alert => alert.title)).toEqual([
+    expect.stringMatching(/ partly approved$/),
+  ]);
   expect(await employee.request(filed.id)).toMatchObject({
     decisionComment: 'Only 1 of its 2 lines was approved.',
     payload: {

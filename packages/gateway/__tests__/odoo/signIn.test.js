@@ -1,13 +1,18 @@
-import {createHmac} from 'node:crypto';
 import {createOrders, PASSWORD, submitExpense} from '@companion/demo-odoo';
 import {
   LockedOut,
   SessionEnded,
   WrongCredentials,
 } from '../../src/adapters/errors';
-import {confirmIdentity, createApiKey, idOf, useOdoo} from './support';
+import {
+  createApiKey,
+  enableTwoFactor,
+  oneTimeCode,
+  idOf,
+  withOdoo,
+} from './support';
 
-const world = useOdoo({proxyMode: true});
+const world = withOdoo({proxyMode: true});
 
 // Addresses reserved for documentation. They travel only in a header.
 const address = '192.0.2.1';
@@ -15,25 +20,6 @@ const signIn = (login, password = PASSWORD, from = address) =>
   world.adapter.signInWithPassword({login, password, address: from});
 const connect = (credential, onRenewed = async () => {}) =>
   world.adapter.connect(credential, onRenewed);
-
-/** The code that an authenticator app shows, some periods from now. */
-function oneTimeCode(secret, periodsAhead) {
-  const bits = [...secret.replaceAll(' ', '')]
-    .map(letter =>
-      'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567'
-        .indexOf(letter)
-        .toString(2)
-        .padStart(5, '0'),
-    )
-    .join('');
-  const key = Buffer.from(bits.match(/.{8}/g).map(byte => parseInt(byte, 2)));
-  const counter = Buffer.alloc(8);
-  counter.writeUInt32BE(Math.floor(Date.now() / 30_000) + periodsAhead, 4);
-  const digest = createHmac('sha1', key).update(counter).digest();
-  return String(
-    (digest.readUInt32BE(digest[19] % 16) % 2 ** 31) % 1e6,
-  ).padStart(6, '0');
-}
 
 test('the account says who someone is and what Odoo offers them', async () => {
   const employee = await (await world.connect('employee')).readAccount();
@@ -94,17 +80,7 @@ test('a group is named by its external id or as Odoo shows it', async () => {
 
 test('two-factor sign-in takes a second try after a wrong code', async () => {
   const {login, userId, desktop} = await world.hire();
-  const dialog = await confirmIdentity(
-    desktop,
-    await desktop.call('res.users', 'action_totp_enable_wizard', [[userId]]),
-  );
-  const {secret} = await desktop.read(dialog.res_model, dialog.res_id, [
-    'secret',
-  ]);
-  await desktop.call(dialog.res_model, 'enable', [[dialog.res_id]], {
-    context: {code: oneTimeCode(secret, 0)},
-  });
-
+  const secret = await enableTwoFactor(desktop, userId);
   const {challenge, credential} = await signIn(login);
   expect(credential).toBeUndefined();
   const sendCode = code =>

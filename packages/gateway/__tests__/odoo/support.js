@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {createHmac, randomUUID} from 'node:crypto';
 import {
   addEmployee,
   allocateLeave,
@@ -12,7 +12,7 @@ import {startGateway} from '../support/gateway';
 export const idOf = (kind, recordId) => `${kind}-${recordId}`;
 
 /** Starts an Odoo for this test file, with the adapter on it. The fields are set before the first test. */
-export function useOdoo(options) {
+export function withOdoo(options) {
   const world = {
     /** The adapter's connection for a user. */
     async connect(login) {
@@ -58,7 +58,7 @@ export function useOdoo(options) {
 }
 
 /** Answers Odoo's request to confirm the password, and gives what the action then returns. */
-export async function confirmIdentity(desktop, dialog) {
+async function confirmIdentity(desktop, dialog) {
   return dialog.res_model === 'res.users.identitycheck'
     ? desktop.call(dialog.res_model, 'run_check', [[dialog.res_id]], {
         context: {password: PASSWORD},
@@ -76,6 +76,40 @@ export async function createApiKey(desktop) {
   return context.default_key;
 }
 
+/** The code that an authenticator app shows, some periods from now. */
+export function oneTimeCode(secret, periodsAhead) {
+  const bits = [...secret.replaceAll(' ', '')]
+    .map(letter =>
+      'ABCDEFGHIJKLMNOPQRSTUVWXYZ234567'
+        .indexOf(letter)
+        .toString(2)
+        .padStart(5, '0'),
+    )
+    .join('');
+  const key = Buffer.from(bits.match(/.{8}/g).map(byte => parseInt(byte, 2)));
+  const counter = Buffer.alloc(8);
+  counter.writeUInt32BE(Math.floor(Date.now() / 30_000) + periodsAhead, 4);
+  const digest = createHmac('sha1', key).update(counter).digest();
+  return String(
+    (digest.readUInt32BE(digest[19] % 16) % 2 ** 31) % 1e6,
+  ).padStart(6, '0');
+}
+
+/** Gives the secret. The present period's code is then used up. */
+export async function enableTwoFactor(desktop, userId) {
+  const dialog = await confirmIdentity(
+    desktop,
+    await desktop.call('res.users', 'action_totp_enable_wizard', [[userId]]),
+  );
+  const {secret} = await desktop.read(dialog.res_model, dialog.res_id, [
+    'secret',
+  ]);
+  await desktop.call(dialog.res_model, 'enable', [[dialog.res_id]], {
+    context: {code: oneTimeCode(secret, 0)},
+  });
+  return secret;
+}
+
 /** What people wrote on a document, oldest first. */
 export const notesOn = (desktop, model, id) =>
   desktop.search(
@@ -91,9 +125,9 @@ export const notesOn = (desktop, model, id) =>
 export const stateOf = async (desktop, model, id) =>
   (await desktop.read(model, id, ['state'])).state;
 
-/** `useOdoo` with a gateway in front. `world.phone(login)` gives a signed-in client of the contract. */
-export function useGateway() {
-  const world = useOdoo();
+/** `withOdoo` with a gateway in front. `world.phone(login)` gives a signed-in client of the contract. */
+export function withGateway() {
+  const world = withOdoo();
   const phones = new Map();
   world.phone = login => {
     phones.set(
@@ -103,7 +137,7 @@ export function useGateway() {
     return phones.get(login);
   };
   beforeAll(async () => {
-    world.gateway = await startGateway(world.odoo);
+    world.gateway = await startGateway(world.odoo, {GATEWAY_POLL_SECONDS: '1'});
   });
   return world;
 }

@@ -26,6 +26,15 @@ function allMessages(expenses: ExpenseDocument[]) {
   ];
 }
 
+/** For an app that does not show each line's outcome. They are nobody's words, so no name goes with them. */
+function partlyApproved(expenses: ExpenseDocument[]) {
+  const count = expenses.filter(({status}) => status === 'approved').length;
+  return {
+    decidedBy: undefined,
+    decisionComment: `Only ${count} of its ${expenses.length} lines ${count === 1 ? 'was' : 'were'} approved.`,
+  };
+}
+
 /** The expenses of one claim as one request. Its timeline is that of the line that ended last. */
 export function toClaimRequest(
   id: string,
@@ -39,17 +48,14 @@ export function toClaimRequest(
   );
   const request = requestOf(leading);
   const isMixed = unique(expenses.map(({status}) => status)).length > 1;
-  const approved = expenses.filter(({status}) => status === 'approved').length;
   const {previousRequestId, nextRequestId} = requestOf(first);
   return {
     ...request,
     id,
     kind: 'expense' as const,
     reference: expenses.map(({content}) => content.docNumber).join(', '),
-    decisionComment:
-      isMixed && request.status === 'approved'
-        ? `Only ${approved} of its ${expenses.length} lines ${approved === 1 ? 'was' : 'were'} approved.`
-        : request.decisionComment,
+    ...(isMixed && request.status === 'approved' && partlyApproved(expenses)),
+    approvalIds: expenses.map(expense => expense.id),
     actions: [
       ...(expenses.every(({status}) => status === 'pending')
         ? ['withdraw']
