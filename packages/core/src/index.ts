@@ -72,6 +72,7 @@ export {
   formatDate,
   formatDateRange,
   formatDay,
+  formatLeaveRange,
   formatTime,
   formatTimeSince,
   formatTimestamp,

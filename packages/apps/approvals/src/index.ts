@@ -6,6 +6,7 @@ import {selectionSlice} from './list/selection';
 import {pendingLoader} from './pending/pendingLoader';
 import {pendingSlice, selectPendingList} from './pending/pendingSlice';
 import {ApprovalDetailScreen} from './screens/ApprovalDetailScreen';
+import {ApprovalReviewScreen} from './screens/ApprovalReviewScreen';
 import {ApprovalsScreen} from './screens/ApprovalsScreen';
 import {PdfViewerScreen} from './screens/PdfViewerScreen';
 import {prefetchItem, startApprovalsSync, syncApprovals} from './state/sync';
@@ -37,7 +38,11 @@ export const approvalsModule: AppModule = {
           : employee.isApprover,
     firstLoad: () => dispatch => dispatch(pendingLoader).refresh(),
   },
-  screens: {ApprovalDetail: ApprovalDetailScreen, PdfViewer: PdfViewerScreen},
+  screens: {
+    ApprovalDetail: ApprovalDetailScreen,
+    ApprovalReview: ApprovalReviewScreen,
+    PdfViewer: PdfViewerScreen,
+  },
   slices: [
     pendingSlice,
     listSlice,

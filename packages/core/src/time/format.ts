@@ -1,3 +1,4 @@
+import {startsAtNoon, type LeaveRange} from '@companion/contract';
 import moment from 'moment';
 import {t} from '../i18n';
 import {getRegion} from '../region/region';
@@ -28,6 +29,14 @@ export function formatDateRange(start: string, end: string) {
     start: formatDate(start, pattern),
     end: formatDate(end),
   });
+}
+
+/** A leave's dates. Half of a single day says which half. */
+export function formatLeaveRange(range: LeaveRange) {
+  const date = formatDateRange(range.startDate, range.endDate);
+  return range.startDate === range.endDate && (range.startHalf || range.endHalf)
+    ? t(startsAtNoon(range) ? 'time.fromNoon' : 'time.untilNoon', {date})
+    : date;
 }
 
 const dayNumber = (time: Date) =>

@@ -1,5 +1,5 @@
 import type {DecisionAction} from '@companion/contract';
-import {Button, hideToast, Row} from '@companion/ui';
+import {Button, Row} from '@companion/ui';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
 import {isAwaiting} from '../state/progress';
@@ -29,10 +29,6 @@ export function DecisionButtons({
   disabled,
   onChoose,
 }: DecisionButtonsProps) {
-  const choose = (action: DecisionAction) => {
-    hideToast();
-    onChoose(action);
-  };
   return (
     <Row wrap>
       {actions.map(action => (
@@ -42,7 +38,7 @@ export function DecisionButtons({
           {...ACTION_DISPLAY[action]}
           label={t(`action.${action}`)}
           disabled={disabled}
-          onPress={() => choose(action)}
+          onPress={() => onChoose(action)}
         />
       ))}
     </Row>

@@ -21,10 +21,10 @@ import {
   Text,
   TextField,
 } from '@companion/ui';
-import {useState} from 'react';
+import {useCommentDraft} from '../hooks/useCommentDraft';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
-import {saveComment, loadComment} from '../state/comments';
+import type {Decision} from '../state/decision';
 import {decide} from '../state/outbox';
 import {selectCanDecide} from '../state/selectors';
 import {ClosedNotice} from './ClosedNotice';
@@ -37,7 +37,7 @@ interface DecisionSheetProps {
   review: Review;
   action: DecisionAction;
   /** The decision is stored by now. */
-  onQueued(): void;
+  onQueued(decisions: Decision[]): void;
   onClose(): void;
 }
 
@@ -54,16 +54,10 @@ export function DecisionSheet({
     selectCanDecide(state, item, action),
   );
   const {failure, run} = useAsyncAction();
-  const [comment, setComment] = useState(() =>
-    dispatch(loadComment(item.id, action)),
-  );
+  const [comment, setComment] = useCommentDraft(item.id, action);
   const problem = commentProblem(action, comment);
   const length = textLength(comment);
 
-  const type = (text: string) => {
-    setComment(text);
-    dispatch(saveComment(item.id, action, text));
-  };
   const confirm = () =>
     run(() => dispatch(decide([item], action, comment, onQueued)));
   const openNewVersion = () => {
@@ -104,7 +98,7 @@ export function DecisionSheet({
           multiline
           label={t('sheet.comment')}
           value={comment}
-          onChangeText={type}
+          onChangeText={setComment}
           autoFocus={action === 'reject'}
           error={
             problem === 'tooLong'

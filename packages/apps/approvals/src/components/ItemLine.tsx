@@ -1,5 +1,10 @@
 import type {ApprovalItem} from '@companion/contract';
-import {attachmentFile, formatMoney, Thumbnail} from '@companion/core';
+import {
+  attachmentFile,
+  formatMoney,
+  STATUS_DISPLAY,
+  Thumbnail,
+} from '@companion/core';
 import {Column, IconLine, Row, Text, TOUCH_TARGET} from '@companion/ui';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../i18n';
@@ -12,6 +17,7 @@ interface ItemLineProps {
 export function ItemLine({item, line}: ItemLineProps) {
   const {description, detail, amount, attachmentId, receiptMissing} = line;
   const attachment = item.attachments?.find(({id}) => id === attachmentId);
+  const outcome = line.status && STATUS_DISPLAY[line.status];
   return (
     <Row gap="m">
       <Column accessible grow gap="xs" testID="line">
@@ -24,6 +30,20 @@ export function ItemLine({item, line}: ItemLineProps) {
             <Text variant="strong">{formatMoney(amount, item.currency)}</Text>
           )}
         </Row>
+        {outcome && (
+          <IconLine
+            icon={outcome.icon}
+            tone={outcome.tone}
+            text={
+              line.comment
+                ? t('line.outcome', {
+                    status: outcome.label,
+                    comment: line.comment,
+                  })
+                : outcome.label
+            }
+          />
+        )}
         {receiptMissing && (
           <IconLine icon="alert" tone="waiting" text={t('detail.noReceipt')} />
         )}

@@ -1,5 +1,5 @@
 import type {ApprovalItem} from '@companion/contract';
-import {formatNumber, Timeline} from '@companion/core';
+import {formatNumber, Timeline, useAppSelector} from '@companion/core';
 import {
   CardList,
   Divider,
@@ -11,8 +11,10 @@ import {
 import {Fragment, memo, useMemo, type PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {t} from '../i18n';
+import {selectQueuedQuestion} from '../state/questionsSlice';
 import {ItemAttachments} from './ItemAttachments';
 import {ItemLine} from './ItemLine';
+import {LeavePanel} from './LeavePanel';
 
 const LINES_IN_A_PANEL = 20;
 
@@ -51,16 +53,37 @@ const Fields = memo(
     ),
 );
 
-const Routing = memo(
-  ({item: {steps, documentStatus}}: {item: ApprovalItem}) =>
-    steps.length > 0 && (
-      <View style={styles.section}>
-        <Panel title={t('detail.trail')}>
-          <Timeline steps={steps} status={documentStatus} />
-        </Panel>
-      </View>
-    ),
-);
+const Routing = memo(({item}: {item: ApprovalItem}) => {
+  const {id, steps, documentStatus, messages} = item;
+  const question = useAppSelector(state => selectQueuedQuestion(state, id));
+  if (steps.length === 0 && !messages?.length && !question) {
+    return null;
+  }
+  return (
+    <View style={styles.section}>
+      <Panel title={t('detail.trail')}>
+        <Timeline
+          steps={steps}
+          status={documentStatus}
+          messages={messages}
+          queued={
+            question && {
+              icon: 'send',
+              tone: 'primary',
+              title: t('ask.timeline.title'),
+              detail: t(
+                question.attempted
+                  ? 'ask.timeline.unconfirmed'
+                  : 'ask.timeline.notSent',
+              ),
+              comment: question.text,
+            }
+          }
+        />
+      </Panel>
+    </View>
+  );
+});
 
 interface ItemSectionsProps {
   item: ApprovalItem;
@@ -93,6 +116,7 @@ export function ItemSections({
       ListHeaderComponent={
         <View style={styles.section}>
           {children}
+          {item.leave && <LeavePanel leave={item.leave} />}
           <Fields item={item} />
           <ItemAttachments item={item} />
         </View>

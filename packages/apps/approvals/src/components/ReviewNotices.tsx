@@ -6,6 +6,8 @@ import {acceptVersions} from '../state/openedVersions';
 import {isAwaiting, isRefused} from '../state/progress';
 import {ClosedNotice} from './ClosedNotice';
 import {GiveUpNotice} from './GiveUpNotice';
+import {PreviousAttemptNotice} from './PreviousAttemptNotice';
+import {QuestionNotice} from './QuestionNotices';
 import {QueuedNotice} from './QueuedNotice';
 import {RefusalNotice} from './RefusalNotice';
 import {VersionChanges} from './VersionChanges';
@@ -68,6 +70,10 @@ export function ReviewNotices({review}: {review: Review}) {
       <EarlierVersionNotice review={review} canDismiss />
       {item?.status === 'withdrawn' && !isSaidAlready && (
         <ClosedNotice item={item} />
+      )}
+      {latest && <QuestionNotice item={latest} />}
+      {item?.previousAttempt && (
+        <PreviousAttemptNotice attempt={item.previousAttempt} />
       )}
     </>
   );

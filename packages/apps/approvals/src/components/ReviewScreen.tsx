@@ -1,17 +1,30 @@
-import type {DecisionAction} from '@companion/contract';
-import {useAppDispatch} from '@companion/core';
-import {HeaderPanel, Screen, useShortWindow} from '@companion/ui';
+import type {ItemAction} from '@companion/contract';
+import {useAppDispatch, useAppSelector} from '@companion/core';
+import {
+  Button,
+  HeaderPanel,
+  hideToast,
+  Screen,
+  useShortWindow,
+} from '@companion/ui';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
+import type {Decision} from '../state/decision';
+import {selectCanAsk} from '../state/questions';
+import {continueAfter, goToNextItem} from '../state/reviewQueue';
+import {AskSheet} from './AskSheet';
 import {ClosedNotice} from './ClosedNotice';
 import {DecisionButtons, showsDecisionButtons} from './DecisionButtons';
 import {DecisionSheet} from './DecisionSheet';
+import {ReviewBar} from './ReviewBar';
 import {showQueuedToast} from './toasts';
 
 interface ReviewScreenProps {
   review: Review;
+  /** In a Review, where a decision leads to the next document and not to the list. */
+  isInQueue?: boolean;
   subtitle?: string;
   actions?: ReactNode;
 }
@@ -19,14 +32,21 @@ interface ReviewScreenProps {
 /** The frame that Approval Detail and the PDF Viewer share, with the way to decide. */
 export function ReviewScreen({
   review,
+  isInQueue,
   subtitle,
   actions,
   children,
 }: PropsWithChildren<ReviewScreenProps>) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const [action, setAction] = useState<DecisionAction>();
+  const [action, setAction] = useState<ItemAction>();
   const {item} = review;
+  const canAsk = useAppSelector(state => item && selectCanAsk(state, item));
+  const openSheet = (chosen: ItemAction) => {
+    hideToast();
+    setAction(chosen);
+  };
+  const closeSheet = () => setAction(undefined);
   // In landscape, a footer would leave too little of the page.
   const isShort = useShortWindow();
   const buttons = showsDecisionButtons(review) && (
@@ -34,7 +54,7 @@ export function ReviewScreen({
       actions={review.actions}
       grow={!isShort}
       disabled={!review.canDecide}
-      onChoose={setAction}
+      onChoose={openSheet}
     />
   );
 
@@ -43,37 +63,67 @@ export function ReviewScreen({
     <ClosedNotice inFooter item={item} />
   );
 
-  const returnToList = () => {
-    setAction(undefined);
+  const onDecided = (decisions: Decision[]) => {
+    closeSheet();
+    if (isInQueue) {
+      dispatch(continueAfter(decisions));
+      return;
+    }
     navigation.dispatch(StackActions.popToTop());
-    if (item && action) {
-      // Once the list is drawn.
-      setTimeout(() => dispatch(showQueuedToast(item, action)));
+    // Once the list is drawn.
+    setTimeout(() => decisions.forEach(one => dispatch(showQueuedToast(one))));
+  };
+  const onAsked = () => {
+    closeSheet();
+    if (isInQueue) {
+      dispatch(goToNextItem());
     }
   };
+  const title = item?.docNumber ?? t('detail.title');
+  const bar = isInQueue && (
+    <ReviewBar docNumber={title} canDecide={Boolean(buttons)} />
+  );
 
   return (
     <Screen footer={closed || (!isShort && buttons)}>
       <HeaderPanel
-        title={item?.docNumber ?? t('detail.title')}
+        title={title}
         subtitle={subtitle}
         onBack={navigation.goBack}
         actions={
           <>
+            {isShort && bar}
+            {canAsk && (
+              <Button
+                look="plain"
+                icon="comment"
+                label={t('ask.action')}
+                onPress={() => openSheet('ask')}
+              />
+            )}
             {isShort && buttons}
             {actions}
           </>
-        }
-      />
+        }>
+        {!isShort && bar}
+      </HeaderPanel>
       {children}
-      {item && action && (
+      {item && action === 'ask' && (
+        <AskSheet
+          item={item}
+          isClosedElsewhere={review.isClosedElsewhere}
+          onQueued={onAsked}
+          onClose={closeSheet}
+        />
+      )}
+      {item && action && action !== 'ask' && (
         <DecisionSheet
           key={action}
           item={item}
           review={review}
           action={action}
-          onQueued={returnToList}
-          onClose={() => setAction(undefined)}
+          onQueued={onDecided}
+          onClose={closeSheet}
         />
       )}
     </Screen>

@@ -1,4 +1,3 @@
-import type {ApprovalItem, DecisionAction} from '@companion/contract';
 import {
   appNavigation,
   connectivity,
@@ -21,6 +20,7 @@ import {
   selectProgress,
   type Progress,
 } from '../state/progress';
+import {isRefusedQuestion} from '../state/questionsSlice';
 import {selectIsReviewing} from '../state/reviewQueue';
 import {selectRefusalText} from './format';
 
@@ -28,13 +28,15 @@ const memory = perSession(() => ({
   nextItemId: undefined as string | undefined,
   /** Results of a queue that has had a failure and is still going out. */
   carried: [] as Decision[],
+  /** The `clientId`s of the refused questions that have had their toast. */
+  toldOf: new Set<string>(),
 }));
 
 const nextItemAction = (id: string | undefined) =>
   id ? {label: t('toast.next'), onPress: () => openItem(id)} : undefined;
 
 export const showQueuedToast =
-  ({id, docNumber}: ApprovalItem, action: DecisionAction): AppThunk =>
+  ({item: {id, docNumber}, action}: Decision): AppThunk =>
   (dispatch, getState) => {
     const nextItemId = dispatch(nextAfter(id));
     dispatch(memory).nextItemId = nextItemId;
@@ -56,7 +58,7 @@ const showResultToast = (): AppThunk => (dispatch, getState) => {
   const state = getState();
   const remembered = dispatch(memory);
   const {unreported} = state.outbox;
-  dispatch(outboxSlice.actions.reported());
+  dispatch(outboxSlice.actions.reported(unreported.map(({itemId}) => itemId)));
   // Each item once, by its last answer.
   const answered = [
     ...new Map(
@@ -118,6 +120,23 @@ const showResultToast = (): AppThunk => (dispatch, getState) => {
   });
 };
 
+const showRefusedQuestionToast = (): AppThunk => (dispatch, getState) => {
+  const {toldOf} = dispatch(memory);
+  const refused = getState()
+    .questions.filter(isRefusedQuestion)
+    .filter(({clientId}) => !toldOf.has(clientId));
+  refused.forEach(({clientId}) => toldOf.add(clientId));
+  const [first] = refused;
+  if (first) {
+    showToast({
+      tone: 'danger',
+      icon: 'alert',
+      message: t('ask.toast.failed', {number: first.docNumber}),
+      action: {label: t('toast.view'), onPress: () => openItem(first.itemId)},
+    });
+  }
+};
+
 /**
  * Tells the user, and their screen reader, how decisions ended, as soon as there are screens.
  * Those sent together share a toast, so no success hides a failure.
@@ -134,6 +153,12 @@ export function DecisionToasts() {
       dispatch(showResultToast());
     }
   }, [dispatch, unreported, mustWait]);
+  const questions = useAppSelector(state => state.questions);
+  useEffect(() => {
+    if (!mustWait) {
+      dispatch(showRefusedQuestionToast());
+    }
+  }, [dispatch, questions, mustWait]);
   // Without the screens, a toast's action would lead nowhere.
   useEffect(() => hideToast, []);
   return null;

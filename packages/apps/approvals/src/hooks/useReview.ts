@@ -1,4 +1,4 @@
-import {itemAllows} from '@companion/contract';
+import {itemAllows, type ApprovalItem} from '@companion/contract';
 import {useAppDispatch, useAppSelector, useResource} from '@companion/core';
 import {useEffect, useState} from 'react';
 import {approvalDetail} from '../api/resources';
@@ -50,7 +50,9 @@ export function useReview(id: string) {
   const isDecisionOutdated =
     isAwaiting(progress) && decision?.version !== latest?.version;
   const unchanged = isDecisionOutdated ? decision?.item : latest;
-  const item = hasChanged ? reviewed : (unchanged ?? reviewed);
+  const item: ApprovalItem | undefined = hasChanged
+    ? reviewed
+    : (unchanged ?? reviewed);
 
   const actions = ACTIONS.filter(action => item && itemAllows(item, action));
   const canDecide = useAppSelector(state =>

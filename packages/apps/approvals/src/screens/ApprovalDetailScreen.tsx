@@ -13,12 +13,22 @@ import {useReview} from '../hooks/useReview';
 import {t} from '../i18n';
 import {selectFetchedAt} from '../state/latestItems';
 
-function ApprovalDetail({id, onViewPdf}: {id: string; onViewPdf(): void}) {
+interface ApprovalDetailProps {
+  id: string;
+  isInQueue?: boolean;
+  onViewPdf(): void;
+}
+
+export function ApprovalDetail({
+  id,
+  isInQueue,
+  onViewPdf,
+}: ApprovalDetailProps) {
   const review = useReview(id);
   const {view, item, progress, isCurrent} = review;
   const fetchedAt = useAppSelector(state => selectFetchedAt(state, id));
   return (
-    <ReviewScreen review={review}>
+    <ReviewScreen review={review} isInQueue={isInQueue}>
       {item ? (
         <ItemSections key={item.version} item={item} onRefresh={view.refresh}>
           {fetchedAt !== undefined && (

@@ -14,9 +14,9 @@ import {ReviewScreen} from '../components/ReviewScreen';
 import {useReview} from '../hooks/useReview';
 import {t} from '../i18n';
 
-export function PdfViewerScreen({route}: ScreenProps<'PdfViewer'>) {
+export function PdfViewer({id, isInQueue}: {id: string; isInQueue?: boolean}) {
   const dispatch = useAppDispatch();
-  const review = useReview(route.params.id);
+  const review = useReview(id);
   const {item, view} = review;
   const file = item && pdfFile(item);
   const facts = item
@@ -26,6 +26,7 @@ export function PdfViewerScreen({route}: ScreenProps<'PdfViewer'>) {
   return (
     <ReviewScreen
       review={review}
+      isInQueue={isInQueue}
       subtitle={facts.filter(Boolean).join(' · ')}
       actions={file && <ShareButton file={file} />}>
       {file ? (
@@ -46,3 +47,7 @@ export function PdfViewerScreen({route}: ScreenProps<'PdfViewer'>) {
     </ReviewScreen>
   );
 }
+
+export const PdfViewerScreen = ({route}: ScreenProps<'PdfViewer'>) => (
+  <PdfViewer id={route.params.id} />
+);

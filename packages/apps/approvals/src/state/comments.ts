@@ -1,4 +1,4 @@
-import type {DecisionAction} from '@companion/contract';
+import type {ItemAction} from '@companion/contract';
 import {
   keysUnder,
   readStored,
@@ -13,6 +13,7 @@ const PREFIX = 'comment/';
 const commentsSchema = z.object({
   approve: z.string().optional(),
   reject: z.string().optional(),
+  ask: z.string().optional(),
 });
 // Format 1 was one text for both actions.
 const storedSchema = z.union([commentsSchema, z.string()]);
@@ -27,14 +28,14 @@ const loadComments =
       : stored;
   };
 
-/** What was typed in an item's Decision Sheet for one action, and not yet confirmed. */
+/** What was typed in an item's sheet for one action, and not yet confirmed. */
 export const loadComment =
-  (id: string, action: DecisionAction): AppThunk<string> =>
+  (id: string, action: ItemAction): AppThunk<string> =>
   dispatch =>
     dispatch(loadComments(id))[action] ?? '';
 
 export const saveComment =
-  (id: string, action: DecisionAction, comment: string): AppThunk =>
+  (id: string, action: ItemAction, comment: string): AppThunk =>
   (dispatch, _, {stores}) => {
     const comments = {...dispatch(loadComments(id)), [action]: comment};
     const hasText = Object.values(comments).some(Boolean);

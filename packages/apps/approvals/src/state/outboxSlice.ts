@@ -87,8 +87,8 @@ export const outboxSlice = createSlice({
     runEnded(outbox, {payload}: PayloadAction<Decision[]>) {
       outbox.unreported = [...outbox.unreported, ...payload];
     },
-    reported(outbox) {
-      outbox.unreported = [];
+    reported(outbox, {payload}: PayloadAction<string[]>) {
+      outbox.unreported = without(outbox.unreported, payload);
     },
   },
 });

@@ -13,6 +13,8 @@ import {isQueued, type Decision} from './decision';
 import {storeDecisions} from './outbox';
 import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
 import {selectCountOf, selectProgress} from './progress';
+import {sendQuestion} from './questions';
+import {isRefusedQuestion, type Question} from './questionsSlice';
 import {sendDecision} from './sendDecision';
 
 const {sendingBegan, sendingEnded, gotStuck, runEnded} = outboxSlice.actions;
@@ -21,12 +23,19 @@ const {sendingBegan, sendingEnded, gotStuck, runEnded} = outboxSlice.actions;
 const MAX_BLOCKED_TRIES = 3;
 const MAX_UNCONFIRMED_CHECKS = 8;
 
-/** The only way that a decision reaches the ERP: one at a time, with the same `clientId` until it is confirmed or refused. */
+// How often a question may fail before its item's decision stops waiting for it.
+const MAX_TRIES_AHEAD_OF_DECISION = 3;
+
+type Outgoing = Decision | Question;
+const isDecision = (outgoing: Outgoing): outgoing is Decision =>
+  'action' in outgoing;
+
+/** The only way that a decision or a question reaches the ERP: one at a time, with the same `clientId` until it is confirmed or refused. */
 export const sender = perSession((dispatch, getState, services) => {
   const {lifetime, isBlocked} = services;
   // One that the ERP keeps choking on goes behind the others, so that it cannot hold them up.
   const failureCounts = new Map<string, number>();
-  const failureCountOf = ({clientId}: Decision) =>
+  const failureCountOf = ({clientId}: Outgoing) =>
     failureCounts.get(clientId) ?? 0;
   // The unconfirmed decisions that have had their turn since the last pause.
   const checked = new Set<string>();
@@ -49,10 +58,28 @@ export const sender = perSession((dispatch, getState, services) => {
       !lifetime.aborted &&
       !isBlocked() &&
       connectivity.current().online;
-    const queue = canSend ? selectDecisions(getState()).filter(isDue) : [];
-    return queue.sort(
+    if (!canSend) {
+      return undefined;
+    }
+    const questions = getState().questions.filter(
+      question => !isRefusedQuestion(question),
+    );
+    // The ERP takes no question on an item that is decided.
+    const followsQuestion = ({itemId}: Decision) =>
+      questions.some(
+        question =>
+          question.itemId === itemId &&
+          failureCountOf(question) < MAX_TRIES_AHEAD_OF_DECISION,
+      );
+    const decisions = selectDecisions(getState()).filter(
+      decision => isDue(decision) && !followsQuestion(decision),
+    );
+    const orderOf = (outgoing: Outgoing) =>
+      isDecision(outgoing) ? outgoing.order : 0;
+    return [...questions, ...decisions].sort(
       (one, other) =>
-        failureCountOf(one) - failureCountOf(other) || one.order - other.order,
+        failureCountOf(one) - failureCountOf(other) ||
+        orderOf(one) - orderOf(other),
     )[0];
   }
 
@@ -73,9 +100,12 @@ export const sender = perSession((dispatch, getState, services) => {
     return claimed;
   }
 
-  /** Resolves to the failure if the decision has to be tried again. */
-  async function send(due: Decision) {
+  /** Resolves to the failure if it has to be tried again. */
+  async function send(due: Outgoing) {
     try {
+      if (!isDecision(due)) {
+        return await dispatch(sendQuestion(due));
+      }
       const decision = await claim(due);
       return (
         decision && (await dispatch(sendDecision(decision, due.attempted)))
@@ -85,20 +115,22 @@ export const sender = perSession((dispatch, getState, services) => {
     }
   }
 
-  function countFailure(decision: Decision, limit: number) {
-    const count = failureCountOf(decision) + 1;
-    failureCounts.set(decision.clientId, count);
+  function countFailure(outgoing: Outgoing, limit: number) {
+    const count = failureCountOf(outgoing) + 1;
+    failureCounts.set(outgoing.clientId, count);
     if (Math.max(count, failuresInARow) >= limit) {
-      dispatch(gotStuck(decision.clientId));
+      dispatch(gotStuck(outgoing.clientId));
     }
   }
 
-  function startBackoff(decision: Decision, failure: Failure) {
+  function startBackoff(outgoing: Outgoing, failure: Failure) {
     failuresInARow++;
     if (failure.kind !== 'offline') {
       countFailure(
-        decision,
-        failure.kind === 'httpError' ? MAX_BLOCKED_TRIES : Infinity,
+        outgoing,
+        failure.kind === 'httpError' || !isDecision(outgoing)
+          ? MAX_BLOCKED_TRIES
+          : Infinity,
       );
     }
     const resume = () => {
@@ -130,24 +162,25 @@ export const sender = perSession((dispatch, getState, services) => {
 
   async function drain() {
     const answered: Decision[] = [];
-    for (let decision = nextToSend(); decision; decision = nextToSend()) {
-      const failure = await send(decision);
-      const after = selectDecision(getState(), decision.itemId);
+    for (let next = nextToSend(); next; next = nextToSend()) {
+      const failure = await send(next);
+      const after = selectDecision(getState(), next.itemId);
       if (
-        after?.clientId === decision.clientId &&
-        after.answer !== decision.answer
+        isDecision(next) &&
+        after?.clientId === next.clientId &&
+        after.answer !== next.answer
       ) {
         answered.push(after);
       }
       dispatch(sendingEnded(failure));
       if (!failure) {
         failuresInARow = 0;
-        if (isUnconfirmed(decision)) {
-          checked.add(decision.clientId);
-          countFailure(decision, MAX_UNCONFIRMED_CHECKS);
+        if (isDecision(next) && isUnconfirmed(next)) {
+          checked.add(next.clientId);
+          countFailure(next, MAX_UNCONFIRMED_CHECKS);
         }
       } else if (!lifetime.aborted) {
-        startBackoff(decision, failure);
+        startBackoff(next, failure);
       }
     }
     scheduleCheck();

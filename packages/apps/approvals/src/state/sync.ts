@@ -18,6 +18,7 @@ import {loadOpenedVersions, removeOpenedVersions} from './openedVersions';
 import {removeSettledDecisions, loadOutbox} from './outbox';
 import {selectDecision, selectDecisions} from './outboxSlice';
 import {selectCountOf} from './progress';
+import {loadQuestions} from './questions';
 import {selectOpenCount} from './selectors';
 import {sender} from './sender';
 
@@ -86,6 +87,7 @@ export const startApprovalsSync =
   (dispatch, getState, {watch, onWake, lifetime, sequence}) => {
     dispatch(loadFilters());
     dispatch(loadOutbox());
+    dispatch(loadQuestions());
     dispatch(loadOpenedVersions());
     const {refresh} = dispatch(pendingLoader);
     const {flush} = dispatch(sender);
@@ -116,6 +118,10 @@ export const startApprovalsSync =
         (count, before) => count > before && setTimeout(flush),
       );
     }
+    watch(
+      state => state.questions.filter(({attempted}) => !attempted).length,
+      (count, before) => count > before && setTimeout(flush),
+    );
     watch(
       state => state.outbox.held,
       (_, before) => before.length > 0 && setTimeout(flush),

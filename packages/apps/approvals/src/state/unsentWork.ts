@@ -1,6 +1,11 @@
 import type {Services, UnsentWork} from '@companion/core';
 import {t} from '../i18n';
 import {isShownAsFailed, storedDecisions, type Decision} from './decision';
+import {
+  isRefusedQuestion,
+  storedQuestions,
+  type Question,
+} from './questionsSlice';
 
 function statusOf(decision: Decision): UnsentWork['status'] | undefined {
   const {syncState, attempted, answer} = decision;
@@ -14,13 +19,32 @@ function statusOf(decision: Decision): UnsentWork['status'] | undefined {
   }
 }
 
-/** The decisions that the ERP has not confirmed, for Sign out and Sign In to name. */
-export function listUnsent(source: Pick<Services, 'stores'>): UnsentWork[] {
-  const statuses = storedDecisions.load(source).records.map(statusOf);
-  return (['notSent', 'unconfirmed', 'refused'] as const).map(status => ({
+function statusOfQuestion(question: Question): UnsentWork['status'] {
+  if (isRefusedQuestion(question)) {
+    return 'refused';
+  }
+  return question.attempted ? 'unconfirmed' : 'notSent';
+}
+
+const countByStatus = (
+  kind: 'decisions' | 'questions',
+  statuses: (UnsentWork['status'] | undefined)[],
+): UnsentWork[] =>
+  (['notSent', 'unconfirmed', 'refused'] as const).map(status => ({
     status,
     count: statuses.filter(other => other === status).length,
-    label: count => t('decisions', {count}),
+    label: count => t(kind, {count}),
     isQueued: status !== 'refused',
   }));
-}
+
+/** The decisions and questions that the ERP has not confirmed, for Sign out and Sign In to name. */
+export const listUnsent = (source: Pick<Services, 'stores'>) => [
+  ...countByStatus(
+    'decisions',
+    storedDecisions.load(source).records.map(statusOf),
+  ),
+  ...countByStatus(
+    'questions',
+    storedQuestions.load(source).records.map(statusOfQuestion),
+  ),
+];

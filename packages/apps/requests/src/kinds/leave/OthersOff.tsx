@@ -1,4 +1,5 @@
 import type {LeaveRange} from '@companion/contract';
+import {formatLeaveRange} from '@companion/core';
 import {
   Button,
   FOOTER_TEXT_SCALE,
@@ -10,7 +11,6 @@ import {
   useAfterPaint,
 } from '@companion/ui';
 import {memo, useState} from 'react';
-import {formatRange} from './formatRange';
 import {t} from './i18n';
 import {formatNames, namesOf, useAbsences} from './useAbsences';
 
@@ -52,7 +52,7 @@ const List = memo(({range}: OthersOffProps) => {
           <Row key={index} accessible wrap spread>
             <Text numberOfLines={2}>{absence.name}</Text>
             <Text variant="small" tone="muted">
-              {formatRange(absence)}
+              {formatLeaveRange(absence)}
             </Text>
           </Row>
         ),

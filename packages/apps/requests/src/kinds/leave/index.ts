@@ -1,9 +1,8 @@
 import {MAX_COMMENT_LENGTH} from '@companion/contract';
-import {today} from '@companion/core';
+import {formatLeaveRange, today} from '@companion/core';
 import {choiceRule, dateRule, problemsIn, textRule} from '../../forms/rules';
 import {defineKind, type Kind} from '../Kind';
 import {formatDays} from './formatDays';
-import {formatRange} from './formatRange';
 import {t} from './i18n';
 import {joinCalendars} from './joinCalendars';
 import {LeaveDetails} from './LeaveDetails';
@@ -90,7 +89,7 @@ export const leave = defineKind({
     figure: durationDays ? formatDays(durationDays) : undefined,
     line:
       range.startDate && range.startDate <= range.endDate
-        ? formatRange(range)
+        ? formatLeaveRange(range)
         : undefined,
   }),
   summariseDraft(values, {peek}) {

@@ -6,10 +6,10 @@ import {
   type BookedLeave,
   type LeaveCharge,
 } from '@companion/contract';
+import {formatLeaveRange} from '@companion/core';
 import {dateWarning} from '../../forms/DateWarning';
 import type {Problems} from '../../forms/rules';
 import {formatDays} from './formatDays';
-import {formatRange} from './formatRange';
 import {t} from './i18n';
 import type {LeaveCalculation} from './leaveCalculation';
 import type {LeaveValues} from './values';
@@ -48,7 +48,7 @@ function warningsOf(
     clash &&
       t('warning.overlap', {
         type: clash.leaveTypeName,
-        dates: formatRange(clash),
+        dates: formatLeaveRange(clash),
       }),
     charge?.problem === 'overBalance' &&
       type?.allowsNegativeBalance &&

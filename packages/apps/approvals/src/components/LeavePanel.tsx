@@ -1,0 +1,82 @@
+import type {LeaveContext} from '@companion/contract';
+import {formatLeaveRange, formatNumber} from '@companion/core';
+import {
+  Button,
+  DetailRow,
+  Divider,
+  IconLine,
+  Panel,
+  Row,
+  Text,
+} from '@companion/ui';
+import {memo, useState} from 'react';
+import {t} from '../i18n';
+
+const MOST_NAMES = 5;
+
+function formatDays(days: number) {
+  // An ERP's floating-point balance can be 13.999999999999998.
+  const count = Number(days.toFixed(6));
+  return t('leave.days', {count, figure: formatNumber(count)});
+}
+
+function OthersOff({absences}: {absences: LeaveContext['othersOff']}) {
+  const [showsAll, setShowsAll] = useState(false);
+  if (!absences) {
+    return <IconLine icon="alert" tone="waiting" text={t('leave.unknown')} />;
+  }
+  if (absences.length === 0) {
+    return <IconLine icon="check" text={t('leave.nobody')} />;
+  }
+  return (
+    <>
+      <Text role="heading" variant="label" tone="muted">
+        {t('leave.others')}
+      </Text>
+      {absences
+        .slice(0, showsAll ? undefined : MOST_NAMES)
+        .map((one, index) => (
+          <Row key={index} accessible wrap spread>
+            <Text numberOfLines={2}>{one.name}</Text>
+            <Text variant="small" tone="muted">
+              {formatLeaveRange(one)}
+            </Text>
+          </Row>
+        ))}
+      {!showsAll && absences.length > MOST_NAMES && (
+        <Button
+          look="plain"
+          icon="down"
+          label={t('leave.all', {total: absences.length})}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+    </>
+  );
+}
+
+/** What an approver weighs a leave against: the requester's balance, and who else is away. */
+export const LeavePanel = memo(({leave}: {leave: LeaveContext}) => {
+  const {leaveTypeName, durationDays, balanceBefore, balanceAfter} = leave;
+  const isOverdrawn = Number(balanceAfter?.toFixed(6)) < 0;
+  return (
+    <Panel title={leaveTypeName}>
+      <DetailRow label={t('leave.dates')} value={formatLeaveRange(leave)} />
+      <DetailRow label={t('leave.length')} value={formatDays(durationDays)} />
+      {typeof balanceBefore === 'number' && (
+        <DetailRow
+          label={t('leave.before')}
+          value={formatDays(balanceBefore)}
+        />
+      )}
+      {typeof balanceAfter === 'number' && (
+        <DetailRow label={t('leave.after')} value={formatDays(balanceAfter)} />
+      )}
+      {isOverdrawn && (
+        <IconLine icon="alert" tone="danger" text={t('leave.overdrawn')} />
+      )}
+      <Divider />
+      <OthersOff absences={leave.othersOff} />
+    </Panel>
+  );
+});

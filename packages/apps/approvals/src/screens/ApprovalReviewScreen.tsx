@@ -1,0 +1,56 @@
+import {
+  useAppDispatch,
+  useAppSelector,
+  type ScreenProps,
+} from '@companion/core';
+import {usePreventRemove} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import {ReviewSummary} from '../components/ReviewSummary';
+import {selectItem} from '../state/latestItems';
+import {reviewQueueSlice} from '../state/reviewQueue';
+import {ApprovalDetail} from './ApprovalDetailScreen';
+import {PdfViewer} from './PdfViewerScreen';
+
+/** Review: one document after another on a single screen, then a summary. */
+export function ApprovalReviewScreen({
+  navigation,
+}: ScreenProps<'ApprovalReview'>) {
+  const dispatch = useAppDispatch();
+  const id = useAppSelector(({reviewQueue}) =>
+    reviewQueue.ids.at(reviewQueue.position),
+  );
+  const hasNoPdf = useAppSelector(state => {
+    const item = id === undefined ? undefined : selectItem(state, id);
+    return item !== undefined && !item.pdfUrl;
+  });
+  // It outlasts a document that has no PDF.
+  const [prefersPdf, setPrefersPdf] = useState(false);
+  const showsPdf = prefersPdf && id !== undefined && !hasNoPdf;
+
+  // Back goes from the PDF to its detail, as it does outside a Review.
+  usePreventRemove(showsPdf, ({data: {action}}) =>
+    ['GO_BACK', 'POP'].includes(action.type)
+      ? setPrefersPdf(false)
+      : navigation.dispatch(action),
+  );
+  useEffect(
+    () => () => {
+      dispatch(reviewQueueSlice.actions.ended());
+    },
+    [dispatch],
+  );
+
+  if (id === undefined) {
+    return <ReviewSummary />;
+  }
+  return showsPdf ? (
+    <PdfViewer key={id} id={id} isInQueue />
+  ) : (
+    <ApprovalDetail
+      key={id}
+      id={id}
+      isInQueue
+      onViewPdf={() => setPrefersPdf(true)}
+    />
+  );
+}
