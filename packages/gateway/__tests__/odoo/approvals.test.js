@@ -9,7 +9,8 @@ import {
   submitExpense,
   weekdayIn,
 } from '@companion/demo-odoo';
-import {idOf, notesOn, PICTURE, refusal, stateOf, withGateway} from './support';
+import {PICTURE, refusal} from '../support/client';
+import {idOf, notesOn, stateOf, withGateway} from './support';
 
 const world = withGateway();
 let approver, buyer, admin, report;

@@ -1,7 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {daysFromNow, weekdayIn} from '@companion/demo-odoo';
 import {ErpRefusal, ErpUnavailable} from '../../src/adapters/errors';
-import {idOf, PICTURE, withOdoo} from './support';
+import {PICTURE} from '../support/client';
+import {idOf, withOdoo} from './support';
 
 const world = withOdoo();
 

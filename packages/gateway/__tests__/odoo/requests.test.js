@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {daysFromNow, fileLeave, weekdayIn} from '@companion/demo-odoo';
-import {idOf, notesOn, PICTURE, refusal, stateOf, withGateway} from './support';
+import {PICTURE, refusal} from '../support/client';
+import {idOf, notesOn, stateOf, withGateway} from './support';
 
 const world = withGateway();
 let approver, admin, person, employee, types;

@@ -130,10 +130,7 @@ export function withGateway() {
   const world = withOdoo();
   const phones = new Map();
   world.phone = login => {
-    phones.set(
-      login,
-      phones.get(login) ?? world.gateway.signIn(login).then(withShortcuts),
-    );
+    phones.set(login, phones.get(login) ?? world.gateway.signIn(login));
     return phones.get(login);
   };
   beforeAll(async () => {
@@ -141,37 +138,3 @@ export function withGateway() {
   });
   return world;
 }
-
-function withShortcuts(client) {
-  const call = (route, id, body) => client.call(route, {params: {id}, body});
-  return {
-    ...client,
-    item: id => call('getApproval', id),
-    request: id => call('getRequest', id),
-    list: async (route, query) => (await client.call(route, {query})).items,
-    decide: ({id, version}, action, comment = '', clientId = randomUUID()) =>
-      call('decide', id, {clientId, action, comment, version}),
-    ask: (id, text, clientId = randomUUID()) =>
-      call('askQuestion', id, {clientId, text}),
-    say: (id, kind, text) =>
-      call('postRequestMessage', id, {clientId: randomUUID(), kind, text}),
-    submit: (kind, payload, more) =>
-      client.call('submitRequest', {
-        body: {localId: randomUUID(), kind, payload, ...more},
-      }),
-    withdraw: id => call('withdrawRequest', id),
-    download: async url =>
-      Buffer.from(await (await client.fetch(url)).arrayBuffer()),
-  };
-}
-
-/** A one-pixel PNG. */
-export const PICTURE = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==',
-  'base64',
-);
-
-export const refusal = (status, reason) => ({
-  status,
-  problem: reason ? {reason} : expect.anything(),
-});
