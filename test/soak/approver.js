@@ -18,24 +18,29 @@ import {
   selectPendingRows,
   selectTabCounts,
 } from '../../packages/apps/approvals/src/state/selectors';
+import {decideBatch} from '../../packages/apps/approvals/src/state/undo';
 import {pick} from './disruptions';
+import {watchToasts} from './toasts';
 
-const rowsIn = state => selectPendingRows(state, 0);
+export const rowsIn = state => selectPendingRows(state, 0);
 // The same few at the phone and at the desktop, so that they collide however long the list is.
-const firstFew = items =>
+export const firstFew = items =>
   [...items].sort((one, other) => one.id.localeCompare(other.id)).slice(0, 6);
+const keyOf = ({itemId, comment}) => `${itemId} ${comment}`;
 const idsOf = items => items.map(({id}) => id).sort();
 
 /** Somebody deciding documents, their colleagues at the desktop, and what must hold for them. */
 export function approver(run) {
   const {office, inApp} = run;
-  /** By comment, which is different for each. */
+  /** By item and comment, which is different for each Confirm. */
   const confirmed = new Map();
   const seenDecided = new Set();
   const seenProgress = new Set();
   /** By item, what the same person did there. */
   const decidedAtDesktop = new Map();
+  const toasts = watchToasts();
   let reading;
+  let lastBatch = [];
 
   /** What the screen says of a decision, which the ERP's ledger must never contradict. */
   function checkClaim(decision, progress, ledger) {
@@ -62,14 +67,14 @@ export function approver(run) {
   run.observers.push(state => {
     const {decisions: ledger} = office.ledger();
     for (const decision of selectDecisions(state)) {
-      const {itemId, comment, syncState} = decision;
+      const {itemId, syncState} = decision;
       const progress = selectProgress(state, itemId);
       if (progress) {
         checkClaim(decision, progress, ledger);
         seenProgress.add(progress);
       }
       if (syncState === 'failed') {
-        confirmed.get(comment).wasShownFailed = true;
+        confirmed.get(keyOf(decision)).wasShownFailed = true;
       } else if (syncState === 'sent') {
         seenDecided.add(itemId);
       }
@@ -89,22 +94,42 @@ export function approver(run) {
       dispatch(approvalDetail.refetchIfStale(reading.id));
     }
   };
-  const confirm = ({dispatch}, action) => {
-    const intent = {
-      itemId: reading.id,
-      version: reading.version,
-      action,
-      comment: `Comment ${confirmed.size}`,
-    };
-    const entry = {intent};
-    confirmed.set(intent.comment, entry);
-    return dispatch(
-      decide([reading], action, intent.comment, () => (entry.isOwed = true)),
+  /** Notes what the user means to do, and returns the comment that goes with it. */
+  function intend(items, action) {
+    const comment = `Comment ${confirmed.size}`;
+    for (const {id: itemId, version} of items) {
+      const intent = {itemId, version, action, comment};
+      confirmed.set(keyOf(intent), {intent});
+    }
+    return comment;
+  }
+  const markOwed = decisions =>
+    decisions.forEach(one => (confirmed.get(keyOf(one)).isOwed = true));
+  const confirm = ({dispatch}, action) =>
+    dispatch(
+      decide([reading], action, intend([reading], action), markOwed),
     ).catch(
       // The sheet stays open and says that the disk is full.
       () => {},
     );
-  };
+
+  async function undo() {
+    const {action} = toasts.shown ?? {};
+    if (action?.label === 'Undo') {
+      await action.onPress();
+      // While it is on screen, only a full disk may stop it.
+      const {message} = toasts.shown;
+      expect(message).toMatch(/Nothing was sent|^Could not undo/);
+      for (const decision of /Nothing was sent/.test(message)
+        ? lastBatch
+        : []) {
+        Object.assign(confirmed.get(keyOf(decision)), {
+          isOwed: false,
+          wasUndone: true,
+        });
+      }
+    }
+  }
 
   const steps = {
     read: [3, inApp(read)],
@@ -129,13 +154,35 @@ export function approver(run) {
         reading = undefined;
       }),
     ],
+    // A Review decides a batch of one.
+    batch: [
+      4,
+      inApp(async ({getState, dispatch}, which, how) => {
+        const items = firstFew(rowsIn(getState())).slice(-1 - (which % 3));
+        const action = pick(['approve', 'reject'], which);
+        const onStored = decisions => {
+          markOwed(decisions);
+          lastBatch = decisions;
+        };
+        await dispatch(
+          decideBatch(items, action, intend(items, action), {onStored}),
+        ).catch(() => {});
+        // Some are undone at once, or at the last moment. The others meet whatever comes next.
+        const undoAfterMs = pick([0, 4900, 5100, undefined, undefined], how);
+        if (undoAfterMs !== undefined) {
+          await run.wait(undoAfterMs);
+          await undo();
+        }
+      }),
+    ],
+    undo: [2, inApp(undo)],
     cancel: [
       1,
       inApp(async ({getState, dispatch}, which) => {
         const decision = pick(selectDecisions(getState()), which);
         if (decision?.syncState === 'queued') {
           await dispatch(cancelDecision(decision.itemId)).catch(() => {});
-          confirmed.get(decision.comment).isOwed = selectDecisions(
+          confirmed.get(keyOf(decision)).isOwed = selectDecisions(
             getState(),
           ).some(({clientId}) => clientId === decision.clientId);
         }
@@ -147,7 +194,7 @@ export function approver(run) {
         const decision = pick(selectDecisions(getState()), which);
         if (decision?.syncState === 'queued') {
           await dispatch(giveUpDecision(decision.itemId)).catch(() => {});
-          confirmed.get(decision.comment).wasGivenUp = !selectDecisions(
+          confirmed.get(keyOf(decision)).wasGivenUp = !selectDecisions(
             getState(),
           ).some(({clientId}) => clientId === decision.clientId);
         }
@@ -198,9 +245,7 @@ export function approver(run) {
     const {decisions} = office.ledger();
     for (const entry of confirmed.values()) {
       const {intent, isOwed, wasShownFailed, wasGivenUp} = entry;
-      const applied = decisions.filter(
-        ({comment}) => comment === intent.comment,
-      );
+      const applied = decisions.filter(one => keyOf(one) === keyOf(intent));
       // Exactly once and on the version reviewed, or shown as failed and not at all.
       const isDue = wasGivenUp ? applied.length > 0 : isOwed && !wasShownFailed;
       expect(applied).toMatchObject(isDue ? [intent] : []);
@@ -210,6 +255,10 @@ export function approver(run) {
       Number(seenProgress.has('unconfirmed')),
     );
     tally('decisions applied', decisions.length);
+    tally(
+      'decisions undone',
+      [...confirmed.values()].filter(({wasUndone}) => wasUndone).length,
+    );
     tally(
       'decisions shown as failed',
       [...confirmed.values()].filter(({wasShownFailed}) => wasShownFailed)

@@ -7,6 +7,7 @@ const DAY = 86_400_000;
 const ROUTES = [
   'decide',
   'decide',
+  'askQuestion',
   'submitRequest',
   'submitRequest',
   'listApprovals',
@@ -76,6 +77,14 @@ export const disruptions = {
   lag: [2, ({office}, odds) => office.lagPending({lagging: odds % 3 > 0})],
   connection: [3, (_, odds) => phone.setConnection({online: odds % 3 > 0})],
   foreground: [2, () => phone.setAppState('active')],
+  leaveAndReturn: [
+    1,
+    async run => {
+      phone.setAppState('background');
+      await run.turns(4);
+      phone.setAppState('active');
+    },
+  ],
   wait: [4, (run, ms) => run.wait(pick([300, 2000, 35_000, 130_000], ms))],
   expireTokens: [1, ({world}) => world.tokens.expire()],
   revokeTokens: [1, ({world}) => world.tokens.revoke()],

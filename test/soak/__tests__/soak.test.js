@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import {approver} from '../approver';
 import {disruptions, pick, recover} from '../disruptions';
+import {questioner} from '../questioner';
 import {requester} from '../requester';
 import {Run} from '../Run';
 import {createWorld} from '../world';
@@ -57,7 +58,7 @@ async function play(options, steps, tally) {
     (random = (random * 48_271) % 2_147_483_647) / 2_147_483_647;
   world.reset(options);
   const run = new Run(world);
-  const people = [approver(run), requester(run)];
+  const people = [approver(run), questioner(run), requester(run)];
   const choices = [disruptions, ...people.map(person => person.steps)]
     .flatMap(Object.entries)
     .flatMap(([name, [weight, act]]) => Array(weight).fill({name, act}));
