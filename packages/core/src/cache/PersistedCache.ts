@@ -7,6 +7,7 @@ import {readStored, tryToStore} from '../storage/json';
 import {
   cacheKeyOf,
   cacheApi,
+  loaders,
   selectCacheEntry,
   type CachedPage,
 } from './cacheApi';
@@ -16,6 +17,9 @@ const MAX_ENTRIES = 300;
 const MAX_PAGES = 2;
 
 const indexSchema = z.array(z.string());
+
+// Modules keep keys of their own in the same store, which are not this cache's to evict.
+const isResourceKey = (key: string) => loaders.has(key.split('/')[0] ?? '');
 
 export const storedPagesSchema = <Value>(value: z.ZodType<Value>) =>
   z
@@ -77,7 +81,7 @@ export class PersistedCache {
   keys() {
     return (this.order ??= new Set(
       readStored(this.store, INDEX, indexSchema) ??
-        this.store.keys().filter(key => key !== INDEX),
+        this.store.keys().filter(isResourceKey),
     ));
   }
 }

@@ -249,3 +249,12 @@ test('with nothing routed there is no poll, and with no approvals no call', asyn
   await refresh();
   expect(await approvalCalls()).toEqual([]);
 });
+
+test('more rows than the cache has entries all open offline', async () => {
+  await open({pending: 330, history: 1, features: ['approvals']});
+  await expectRows(330);
+  await waitFor(() => expect(storedCache().index).toMatch(/approvalHistory/));
+  phone.setConnection({online: false});
+  await app.restart();
+  await expectRows(330);
+});
