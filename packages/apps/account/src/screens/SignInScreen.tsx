@@ -22,6 +22,7 @@ export function SignInScreen() {
   const queued = signedOutData
     .filter(({owner}) => owner === lastOwner)
     .flatMap(({unsent}) => unsent.filter(({isQueued}) => isQueued));
+  const isNoneSent = queued.every(({status}) => status === 'notSent');
   const canSignIn =
     failure?.kind !== 'accountInactive' && failure?.kind !== 'mobileDisabled';
 
@@ -50,7 +51,7 @@ export function SignInScreen() {
         {queued.length > 0 && canSignIn && (
           <Notice
             tone="waiting"
-            message={t('signIn.queued', {
+            message={t(isNoneSent ? 'signIn.queued' : 'signIn.unconfirmed', {
               work: nameWork(queued),
               count: queued.reduce((sum, {count}) => sum + count, 0),
             })}

@@ -212,6 +212,25 @@ test.each([
   expect(queryCard(PO.number)).toBeUndefined();
 });
 
+test('a refused retry is not called "not applied" while its item cannot be looked up', async () => {
+  await open();
+  await onDecide({kind: 'loseReply'});
+  await onDecide({kind: 'status', status: 403, count: 'always'});
+  await openItem(PO.number);
+  await press('Approve');
+  await waitFor(async () =>
+    expect(await app.callsTo('getApproval')).toHaveLength(1),
+  );
+  await app.office.addFault({
+    route: 'getApproval',
+    kind: 'status',
+    status: 502,
+  });
+  await press('Confirm approval');
+  const toast = await screen.findByText(/^PO-10482( approved|:)/);
+  expect(toast).toHaveTextContent('PO-10482 approved');
+});
+
 test('a 204 is settled by fetching the item', async () => {
   await open();
   await onDecide({...NO_CONTENT, afterCommit: true, count: 'always'});

@@ -16,50 +16,73 @@ import {
 } from './decisionResults';
 import {selectItem} from './latestItems';
 
-/** The item as the ERP has it now, or else the latest that any list has shown. */
+// Asking for the item again would get the same answer.
+const LASTING_FAILURES = [
+  'refused',
+  'malformed',
+  'replyTooLarge',
+  'notOffered',
+];
+
+/** The item as the ERP has it now, or else the latest that any list has shown, and why. */
 const lookUp =
-  ({itemId, item}: Decision): AppThunk<Promise<Decision['item']>> =>
+  ({
+    itemId,
+    item,
+  }: Decision): AppThunk<
+    Promise<{item: Decision['item']; failure?: Failure}>
+  > =>
   async (dispatch, getState) => {
-    await dispatch(approvalDetail.refetchIfStale(itemId, {force: true}));
-    return selectItem(getState(), itemId) ?? item;
+    const failure = await dispatch(
+      approvalDetail.refetchIfStale(itemId, {force: true}),
+    );
+    return {item: selectItem(getState(), itemId) ?? item, failure};
   };
 
 /** The ERP accepted it, but its answer does not show the item as decided. */
 const recordUnclearAnswer =
   (decision: Decision): AppThunk<Promise<void>> =>
   async dispatch => {
-    const item = await dispatch(lookUp(decision));
+    const {item} = await dispatch(lookUp(decision));
     if (!dispatch(recordFromItem(decision, item)) && !decision.answer) {
       dispatch(recordAnswer(decision));
     }
   };
 
+/** Resolves to a failure if the outcome cannot be told yet. */
 const recordRefusal =
   (
     decision: Decision,
     failure: Extract<Failure, {kind: 'refused'}>,
     isRepeat: boolean,
-  ): AppThunk<Promise<void>> =>
+  ): AppThunk<Promise<Failure | undefined>> =>
   async (dispatch, getState) => {
     const refusal = refusalOf(failure);
     const given = failure.problem.item && clampItem(failure.problem.item);
-    const item =
-      given ??
-      (isRepeat || refusal.cause === 'alreadyDecided'
+    const found =
+      !given && (isRepeat || refusal.cause === 'alreadyDecided')
         ? await dispatch(lookUp(decision))
-        : undefined);
+        : undefined;
+    const item = given ?? found?.item;
     // This attempt was refused, but an earlier one may have been applied.
+    const isInDoubt = isRepeat && refusal.cause === 'refused';
     if (
-      isRepeat &&
-      refusal.cause === 'refused' &&
+      isInDoubt &&
       item &&
       showsDecision(item, decision, selectEmployee(getState()))
     ) {
       dispatch(recordFromItem(decision, item));
+    } else if (
+      isInDoubt &&
+      found?.failure &&
+      !LASTING_FAILURES.includes(found.failure.kind)
+    ) {
+      return found.failure;
     } else {
       const isNews = given || item?.status !== 'pending';
       dispatch(recordAnswer(decision, isNews ? item : undefined, refusal));
     }
+    return undefined;
   };
 
 /** One attempt, always with the same body. Resolves to the failure if it has to be tried again. */
@@ -92,14 +115,13 @@ export const sendDecision =
       }
       switch (failure.kind) {
         case 'refused':
-          await dispatch(recordRefusal(decision, failure, isRepeat));
-          return undefined;
+          return dispatch(recordRefusal(decision, failure, isRepeat));
         case 'malformed':
         case 'replyTooLarge':
           await dispatch(recordUnclearAnswer(decision));
           return undefined;
         case 'httpError': {
-          const item = await dispatch(lookUp(decision));
+          const {item} = await dispatch(lookUp(decision));
           return dispatch(recordFromItem(decision, item)) ? undefined : failure;
         }
         default:

@@ -107,9 +107,13 @@ export const sender = perSession((dispatch, getState, services) => {
         return await dispatch(sendQuestion(due));
       }
       const decision = await claim(due);
-      return (
-        decision && (await dispatch(sendDecision(decision, due.attempted)))
-      );
+      const failure =
+        decision && (await dispatch(sendDecision(decision, due.attempted)));
+      // The ERP turned its only attempt away, so Sign In can say that it is not sent.
+      if (failure?.kind === 'signedOut' && !due.attempted) {
+        dispatch(storeDecisions([due]));
+      }
+      return failure;
     } catch (error) {
       return failureOf(error);
     }
