@@ -7,6 +7,7 @@ export type {CachedPage} from './cache/cacheApi';
 export {defineResource, type Resource} from './cache/defineResource';
 export {newer, newest} from './cache/newest';
 export {MAX_PAGES_WITHOUT_NEW_ROWS, pagesWithoutNewRows} from './cache/paging';
+export {storedPagesSchema} from './cache/PersistedCache';
 export {rowsOf, uniqueById} from './cache/rowsOf';
 export {shallowEqualResult} from './cache/shallowEqualResult';
 export {markStale, selectStaleSince, type Topic} from './cache/staleness';

@@ -53,7 +53,18 @@ const fs = {
   }),
   cp: call((from, to) => {
     checkDestination(to);
-    writeFile(to, read(from));
+    // Here a store and its checksum file are one entry.
+    const {stores} = state.storage;
+    const store = stores.get(from);
+    if (store) {
+      stores.set(to, {
+        ...store,
+        id: basename(to),
+        entries: new Map(store.entries),
+      });
+    } else if (!stores.has(from.replace(/\.crc$/, ''))) {
+      writeFile(to, read(from));
+    }
   }),
   mv: call((from, to) => {
     checkDestination(to);

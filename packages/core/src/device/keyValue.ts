@@ -5,6 +5,7 @@ import {memoizeAsync} from './async';
 import {secrets} from './secrets';
 import type {
   DeleteKeyValueStore,
+  IsKeyValueStoreDamaged,
   ListKeyValueStores,
   OpenKeyValueStore,
 } from './types';
@@ -71,3 +72,28 @@ export const deleteKeyValueStore: DeleteKeyValueStore = async name => {
   await erase(location + CHECKSUM_SUFFIX);
   await erase(location);
 };
+
+async function readCopy(name: string, ifDamaged: 'recover' | 'discard') {
+  const copy = `${name}-${ifDamaged}`;
+  const {stores} = directories;
+  try {
+    // One that a kill left behind would be in the way.
+    await deleteKeyValueStore(copy);
+    for (const suffix of ['', CHECKSUM_SUFFIX]) {
+      await fs.cp(`${stores}/${name}${suffix}`, `${stores}/${copy}${suffix}`);
+    }
+    const store = await openKeyValueStore(copy, ifDamaged);
+    return JSON.stringify(
+      store
+        .keys()
+        .sort()
+        .map(key => [key, store.get(key)]),
+    );
+  } finally {
+    await deleteKeyValueStore(copy);
+  }
+}
+
+// MMKV reports no damage, but only a damaged file reads differently under its two strategies.
+export const isKeyValueStoreDamaged: IsKeyValueStoreDamaged = async name =>
+  (await readCopy(name, 'recover')) !== (await readCopy(name, 'discard'));

@@ -1,5 +1,6 @@
 import type {
   DeleteKeyValueStore,
+  IsKeyValueStoreDamaged,
   ListKeyValueStores,
   OpenKeyValueStore,
 } from './types';
@@ -31,3 +32,5 @@ export const listKeyValueStores: ListKeyValueStores = async () => {
 
 export const deleteKeyValueStore: DeleteKeyValueStore = async name =>
   (await openKeyValueStore(name)).clear();
+
+export const isKeyValueStoreDamaged: IsKeyValueStoreDamaged = async () => false;

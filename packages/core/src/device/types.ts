@@ -31,6 +31,9 @@ export type OpenKeyValueStore = (
   ifDamaged?: 'recover' | 'discard',
 ) => Promise<KeyValueStore>;
 
+/** Whether opening it with `discard` would lose something. It is slow, and for one use of each name. */
+export type IsKeyValueStoreDamaged = (name: string) => Promise<boolean>;
+
 export type ListKeyValueStores = () => Promise<string[]>;
 
 /** Only for a name that is never opened again: the library would go on writing to the deleted file. */

@@ -23,6 +23,9 @@ const setRevision = (copy: KeyValueStore, revision: number) =>
 const keysOf = (copy: KeyValueStore) =>
   copy.keys().filter(key => key !== REVISION);
 
+export const noteLostRecords = (notes: KeyValueStore) =>
+  tryToStore(notes, HAS_LOST, true);
+
 function apply(copy: KeyValueStore, changes: Change[]) {
   for (const [key, value] of changes) {
     if (value === undefined) {
@@ -138,7 +141,7 @@ export class MirroredStore {
         (writtenAt[key] ?? Infinity) <= revision;
       this.outdated = keysOf(newest).filter(key => !isCurrent(key));
       if (!Object.keys(writtenAt).every(isCurrent)) {
-        tryToStore(this.notes, HAS_LOST, true);
+        noteLostRecords(this.notes);
       }
     }
     const hasNoSecondCopy =

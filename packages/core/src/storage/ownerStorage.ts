@@ -2,11 +2,12 @@ import {v5 as nameBasedUuid, validate as isUuid} from 'uuid';
 import {files} from '../device/files';
 import {
   deleteKeyValueStore,
+  isKeyValueStoreDamaged,
   listKeyValueStores,
   openKeyValueStore,
 } from '../device/keyValue';
 import type {KeyValueStore} from '../device/types';
-import {MirroredStore} from './MirroredStore';
+import {MirroredStore, noteLostRecords} from './MirroredStore';
 
 const OWNERS = '5b0f3f0e-7c1d-4d57-9a53-0d6c2f6b8e11';
 const UUID_LENGTH = OWNERS.length;
@@ -25,11 +26,7 @@ export interface Stores {
 }
 
 /** Earlier versions called the cache "copies". */
-async function migrateCache(owner: string, cache: KeyValueStore) {
-  const oldName = `${owner}-copies`;
-  if (!(await listKeyValueStores()).includes(oldName)) {
-    return;
-  }
+async function migrateCache(oldName: string, cache: KeyValueStore) {
   const old = await openKeyValueStore(oldName);
   const entries = old.keys().map(key => [key, old.get(key) ?? ''] as const);
   // First, to make room. What a kill or a full disk then loses is fetched again.
@@ -43,13 +40,28 @@ async function migrateCache(owner: string, cache: KeyValueStore) {
 }
 
 async function openFiles(owner: string) {
-  const [cache, unsent, backup, notes] = await Promise.all([
+  const [names, cache, notes] = await Promise.all([
+    listKeyValueStores(),
     openKeyValueStore(`${owner}-cache`),
-    openKeyValueStore(`${owner}-unsent`, 'discard'),
-    openKeyValueStore(`${owner}-unsent-backup`, 'discard'),
     openKeyValueStore(`${owner}-notes`),
   ]);
-  await migrateCache(owner, cache);
+  if (names.includes(`${owner}-copies`)) {
+    await migrateCache(`${owner}-copies`, cache);
+  }
+  const unsentName = `${owner}-unsent`;
+  const backupName = `${unsentName}-backup`;
+  // Earlier versions kept no second copy and no index, so nothing else would show damage.
+  if (
+    names.includes(unsentName) &&
+    !names.includes(backupName) &&
+    (await isKeyValueStoreDamaged(unsentName).catch(() => false))
+  ) {
+    noteLostRecords(notes);
+  }
+  const [unsent, backup] = await Promise.all([
+    openKeyValueStore(unsentName, 'discard'),
+    openKeyValueStore(backupName, 'discard'),
+  ]);
   return {cache, unsent, backup, notes};
 }
 

@@ -2,16 +2,19 @@ import {
   approvalItemSchema,
   approvalPageSchema,
   lenient,
+  PAGE_SIZE,
   type ApprovalItem,
 } from '@companion/contract';
 import {
   keysUnder,
   readStored,
+  storedPagesSchema,
   tryToStore,
   type Services,
 } from '@companion/core';
 import * as z from 'zod';
-import type {PendingList, SeenItem} from './pendingList';
+import {clampItems} from '../api/clampItem';
+import {withPage, type PendingList, type SeenItem} from './pendingList';
 
 const INDEX = 'pending/index';
 const ROW = 'pending/row/';
@@ -33,6 +36,10 @@ const rowSchema = z.object({
   askedAt: z.number(),
 });
 
+// 0.1.0 stored the whole list as one cached page.
+const FORMAT_1_KEY = 'pendingApprovals/null';
+const format1Schema = storedPagesSchema(approvalPageSchema);
+
 /** Pending between runs: a key for each row, so that a change writes only itself and the index. */
 export function createPendingStorage({stores, sequence}: Services) {
   const store = stores.cache;
@@ -44,6 +51,7 @@ export function createPendingStorage({stores, sequence}: Services) {
 
   /** Yields the list with more rows each time, starting with those that are seen first. */
   function* read(rowsAtATime: number): Generator<PendingList> {
+    migrateFormat1();
     forgetWritten();
     const index = readStored(store, INDEX, indexSchema);
     if (!index) {
@@ -120,6 +128,23 @@ export function createPendingStorage({stores, sequence}: Services) {
       changesCursor: list.changesCursor,
     };
     return tryToStore(store, INDEX, index);
+  }
+
+  function migrateFormat1() {
+    const page = readStored(store, FORMAT_1_KEY, format1Schema)?.[0];
+    if (!page) {
+      return;
+    }
+    // First, to make room. What a kill or a full disk then loses is fetched again.
+    tryToStore(store, FORMAT_1_KEY, undefined);
+    const {value, unreadable, askedAt, fetchedAt} = page;
+    const {list} = withPage(
+      undefined,
+      undefined,
+      {...clampItems(value), unreadable},
+      {askedAt, fetchedAt},
+    );
+    write(list, [...list.rows.keys()].slice(0, PAGE_SIZE));
   }
 
   return {read, write};
