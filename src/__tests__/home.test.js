@@ -1,5 +1,5 @@
 import {pause} from '@companion/core';
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 import {foreground, openTab, press, setOnline, setUpApp} from '../../test/app';
 
 const app = setUpApp();
@@ -123,9 +123,24 @@ describe('documents that were routed while the app was closed', () => {
     expect(await selectedTab('Approvals, 2')).toBeVisible();
   });
 
-  test('leave a user who has acted where they are', async () => {
-    await openTab('Profile');
-    await openTab('Requests');
+  test.each([
+    [
+      'changed tabs',
+      async () => {
+        await openTab('Profile');
+        await openTab('Requests');
+      },
+    ],
+    [
+      'only touched the screen',
+      () =>
+        fireEvent(
+          screen.getByLabelText('New request'),
+          'startShouldSetResponderCapture',
+        ),
+    ],
+  ])('leave a user who has %s where they are', async (_, interact) => {
+    await interact();
     await letThrough();
     await settledCalls();
     expect(await selectedTab('Requests')).toBeVisible();

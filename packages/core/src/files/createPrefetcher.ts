@@ -2,6 +2,7 @@ import {connectivity} from '../device/connectivity';
 import {failureOf} from '../network/failure';
 import type {AppThunk, RootState} from '../session/store';
 import {pause} from '../time/pause';
+import {singleFlight} from '../utils/singleFlight';
 import {downloads} from './downloads';
 import {bytesIn, CACHE_BYTES} from './eviction';
 import {MAX_DOWNLOAD_BYTES} from './fetchFile';
@@ -40,7 +41,6 @@ export const createPrefetcher =
     const failedBefore = new Set<string>();
     const tried = new Set<string>();
     let wantsAll = false;
-    let round: Promise<void> | undefined;
 
     function mayFetch() {
       const {online, metered} = connectivity.current();
@@ -112,13 +112,13 @@ export const createPrefetcher =
       }
     }
 
-    const prefetch = () =>
-      (round ??= fetchMissing().finally(() => {
-        round = undefined;
+    const prefetch = singleFlight(() =>
+      fetchMissing().finally(() => {
         wantsAll = false;
         tried.clear();
         dispatch(fileCacheSlice.actions.prefetchingChanged(false));
-      }));
+      }),
+    );
 
     // Asking for everything on Wi-Fi is no leave to go on over mobile data.
     const stopWatching = connectivity.subscribe(() => {

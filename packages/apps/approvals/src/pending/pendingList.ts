@@ -139,8 +139,9 @@ export function withChanges(
     closed = new Map([...left].slice(-MAX_CLOSED));
   }
   // The feed has missed something if the rows are not what the ERP counts.
-  const isAdrift = unreadable > 0 || (!hasMore && rows.size !== counts.pending);
-  const isLoaded = !hasMore && !isAdrift;
+  const isOutOfSync =
+    unreadable > 0 || (!hasMore && rows.size !== counts.pending);
+  const isLoaded = !hasMore && !isOutOfSync;
   return {
     ...list,
     ...(isLoaded && stamps),
@@ -150,7 +151,7 @@ export function withChanges(
     countedAt: stamps.askedAt,
     isLoaded,
     missing: 0,
-    changesCursor: isAdrift ? undefined : cursor,
+    changesCursor: isOutOfSync ? undefined : cursor,
   };
 }
 

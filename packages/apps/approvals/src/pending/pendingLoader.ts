@@ -11,6 +11,7 @@ import {
   retryDelay,
   selectHasFeature,
   selectStaleSince,
+  singleFlight,
   type Failure,
 } from '@companion/core';
 import {shallowEqual} from 'react-redux';
@@ -49,7 +50,6 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
   let failures = 0;
   let forcedAt = sequence.start;
   let retry: ReturnType<typeof setTimeout> | undefined;
-  let running: Promise<void> | undefined;
   const pageListeners = createListeners();
 
   async function restore() {
@@ -162,7 +162,8 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
     }
   }
 
-  async function catchUp() {
+  /** Resolves to whether it succeeded. */
+  const fetchWhileBehind = singleFlight(async () => {
     await restored;
     clearTimeout(retry);
     try {
@@ -170,10 +171,18 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
         await fetchNext();
         failures = 0;
       }
+      return true;
     } catch (error) {
       fail(failureOf(error));
+      return false;
     }
-    running = undefined;
+  });
+
+  async function fetchUntilCurrent(): Promise<void> {
+    // It may have gone stale after the last look.
+    if ((await fetchWhileBehind()) && isBehind()) {
+      await fetchUntilCurrent();
+    }
   }
 
   async function refresh({
@@ -188,7 +197,7 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
     if (!byUser && remainingRetryAfter(moreFailure ?? failure)) {
       return;
     }
-    const all = (running ??= catchUp());
+    const all = fetchUntilCurrent();
     await (waitForAll
       ? all
       : new Promise<void>(resolve => {
@@ -198,5 +207,5 @@ export const pendingLoader = perSession((dispatch, getState, services) => {
   }
 
   lifetime.addEventListener('abort', () => clearTimeout(retry));
-  return {refresh, isRunning: () => running !== undefined};
+  return {refresh, isRunning: fetchWhileBehind.isRunning};
 });
