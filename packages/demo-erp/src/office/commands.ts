@@ -85,6 +85,7 @@ const content = z.strictObject({
       supplierName: true,
       actions: true,
       leave: true,
+      previousAttempt: true,
       steps: true,
     })
     .partial().shape,

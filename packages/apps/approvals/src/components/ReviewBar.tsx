@@ -28,7 +28,10 @@ export function ReviewBar({
   const isShort = useShortWindow();
   return (
     <Row gap="m">
-      <Text variant="strong" maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
+      <Text
+        testID="position"
+        variant="strong"
+        maxFontSizeMultiplier={FOOTER_TEXT_SCALE}>
         {position}
       </Text>
       {!isShort && (
