@@ -158,6 +158,7 @@ test('a cancelled leave says what became of it, and can then be copied', async (
   await sees('The leave that it is about');
   await tap('Back');
   await sees('Its cancellation is waiting for approval');
+  await sees('Details');
   expect(screen.queryByLabelText('Cancel leave')).toBeNull();
 
   const [cancellation] = (await app.office.ledger()).requests;
@@ -178,9 +179,13 @@ test('what another ERP can say of a request is shown for what it is', async () =
   await seesNo('Approved');
   await app.office.clearFaults();
 
-  await openAs('employee-eform-pending', () => ({status: 'escalated'}));
+  await openAs('employee-eform-pending', () => ({
+    status: 'escalated',
+    actions: null,
+  }));
   await sees(/^Submitted .+, \d/);
-  await waitFor(() => expect(screen.queryByLabelText('Withdraw')).toBeNull());
+  await sees('Details');
+  expect(screen.queryByLabelText('Withdraw')).toBeNull();
   expect(screen.queryByLabelText('Copy to a new draft')).toBeNull();
   await app.office.clearFaults();
 
@@ -189,6 +194,7 @@ test('what another ERP can say of a request is shown for what it is', async () =
     steps: [...steps, {...steps.at(-1), approverName: 'Li Wei'}],
   }));
   await sees(/^Waiting for Maya Okafor and Li Wei since/);
+  await sees('Details');
   expect(screen.queryByLabelText('Withdraw')).toBeNull();
   expect(screen.queryByLabelText('Remind')).toBeNull();
 });

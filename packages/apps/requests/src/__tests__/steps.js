@@ -70,3 +70,11 @@ export const letter = (to = 'The embassy') => ({
     {key: 'to', typed: to},
   ],
 });
+
+/** Signs in, and opens the form of an eForm that is ready to submit. */
+export async function openLetter(app) {
+  await app.open('Employee');
+  const localId = await makeDraft(app, 'eform', letter());
+  await openDraft('eform', localId);
+  return localId;
+}

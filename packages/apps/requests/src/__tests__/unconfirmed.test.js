@@ -5,9 +5,7 @@ import {
   choose,
   filedRequest,
   fill,
-  letter,
-  makeDraft,
-  openDraft,
+  openLetter,
   openRequest,
   sees,
   seesNo,
@@ -22,15 +20,8 @@ const fault = (kind, more) =>
 const hideList = () =>
   fault('loseRequest', {route: 'listRequests', count: 'always'});
 
-async function openLetter() {
-  await app.open('Employee');
-  const localId = await makeDraft(app, 'eform', letter());
-  await openDraft('eform', localId);
-  return localId;
-}
-
 test('a proxy’s 403 in place of the reply leaves it locked, and sign-out says that it may have arrived', async () => {
-  const localId = await openLetter();
+  const localId = await openLetter(app);
   await hideList();
   await fault('replace', {status: 403, afterCommit: true});
   await tap('Submit');
@@ -77,7 +68,7 @@ test('one that a proxy always turns away can be copied, with its receipt and a w
 });
 
 test('a first attempt that meets a 429, or a session that has ended, is not submitted and stays editable', async () => {
-  const localId = await openLetter();
+  const localId = await openLetter(app);
   await fault('status', {status: 429});
   await tap('Submit');
   await sees(/^Not submitted\./);
