@@ -43,7 +43,8 @@ test('all of it opens offline, and is then sent as it was', async () => {
   await app.launch();
   await screen.findByRole('tab', {name: 'Approvals, 2'});
   await app.restart();
-  await expectOnCard('PO-10482', 'No budget.');
+  await expectOnCard('PO-10482', 'Not applied');
+  await sees('No budget.');
   await expectOnCard('INV-20931', 'Your rejection');
   await expectOnCard('INV-20944', 'Your approval');
   expect(cards()).toHaveLength(4);

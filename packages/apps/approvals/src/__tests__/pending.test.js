@@ -258,3 +258,18 @@ test('more rows than the cache has entries all open offline', async () => {
   await app.restart();
   await expectRows(330);
 });
+
+test('a refresh on a full disk leaves the stored list whole', async () => {
+  await open({pending: 3});
+  await expectRows(3);
+  phone.setFreeSpace(0);
+  await app.office.withdrawDocument({id: PO.id});
+  await app.office.routeDocuments({count: 4});
+  await refresh();
+  await expectRows(6);
+  phone.setConnection({online: false});
+  await app.restart();
+  await screen.findByText(/^Offline\. Last updated/);
+  expect(screen.queryByText(/could not be read/)).toBeNull();
+  expect(shownList().data).toHaveLength(3);
+});

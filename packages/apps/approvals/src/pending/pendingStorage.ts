@@ -94,20 +94,12 @@ export function createPendingStorage({stores, sequence}: Services) {
     } while (unread.length > 0);
   }
 
-  /** The index goes last, so that its cursor is never ahead of the rows. Returns whether all was stored. */
+  /** Rows, then the index, then removals: a kill or a full disk leaves no index with a row missing. Returns whether it was stored. */
   function write(list: PendingList, firstIds: string[]) {
     const {rows, counts, askedAt, fetchedAt, isLoaded, missing} = list;
     if (store.get(INDEX) === undefined) {
       // The cache may have been emptied to make room.
       forgetWritten();
-    }
-    for (const id of written.keys()) {
-      if (!rows.has(id)) {
-        if (!tryToStore(store, ROW + id, undefined)) {
-          return false;
-        }
-        written.delete(id);
-      }
     }
     for (const [id, row] of rows) {
       if (written.get(id) !== row.item) {
@@ -127,7 +119,15 @@ export function createPendingStorage({stores, sequence}: Services) {
       missing,
       changesCursor: list.changesCursor,
     };
-    return tryToStore(store, INDEX, index);
+    if (!tryToStore(store, INDEX, index)) {
+      return false;
+    }
+    for (const id of written.keys()) {
+      if (!rows.has(id) && tryToStore(store, ROW + id, undefined)) {
+        written.delete(id);
+      }
+    }
+    return true;
   }
 
   function migrateFormat1() {

@@ -39,12 +39,12 @@ function subtitleOf(
 export function DurationLine({
   leaveCalculation,
   validation,
-  remark,
+  note,
 }: {
   leaveCalculation: LeaveCalculation;
   validation: LeaveValidation;
   /** What the form has just changed by itself. */
-  remark: string | undefined;
+  note: string | undefined;
 }) {
   const {problem, total} = leaveCalculation.count;
   const {blocker, warnings} = validation;
@@ -75,7 +75,7 @@ export function DurationLine({
           {subtitleOf(leaveCalculation, validation)}
         </Text>
       )}
-      {remark ? <FooterNote tone="neutral" text={remark} /> : null}
+      {note ? <FooterNote tone="neutral" text={note} /> : null}
       <OthersOffLine range={leaveCalculation.range} />
     </Column>
   );
