@@ -39,12 +39,12 @@ function subtitleOf(
 export function DurationLine({
   leaveCalculation,
   validation,
-  note,
+  changeNote,
 }: {
   leaveCalculation: LeaveCalculation;
   validation: LeaveValidation;
   /** What the form has just changed by itself. */
-  note: string | undefined;
+  changeNote: string | undefined;
 }) {
   const {problem, total} = leaveCalculation.count;
   const {blocker, warnings} = validation;
@@ -75,7 +75,7 @@ export function DurationLine({
           {subtitleOf(leaveCalculation, validation)}
         </Text>
       )}
-      {note ? <FooterNote tone="neutral" text={note} /> : null}
+      {changeNote ? <FooterNote tone="neutral" text={changeNote} /> : null}
       <OthersOffLine range={leaveCalculation.range} />
     </Column>
   );

@@ -66,7 +66,7 @@ export function LeaveForm({
         <DurationLine
           leaveCalculation={leaveCalculation}
           validation={validation}
-          note={droppedHalfNote}
+          changeNote={droppedHalfNote}
         />
       }>
       <Panel>
