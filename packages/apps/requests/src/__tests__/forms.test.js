@@ -118,6 +118,8 @@ describe('in the app', () => {
     await startForm('Return to work');
     await fill('Return date', daysAfter(leave.startDate, -1));
     await sees(/^That is before the leave began/);
+    await fill('Return date', '6 Jan 2072');
+    await sees(/^Check the date: 6 Jan 2072/);
     await fill('Return date', leave.startDate);
     await tap('Submit');
     const {id, payload} = await filedRequest(app);

@@ -196,6 +196,8 @@ test('an attachment is checked, outlives the temporary folders, and uploads', as
   await app.office.addFault({kind: 'hold', route: 'uploadFile'});
   await tap('Submit');
   await screen.findByLabelText('Uploading files');
+  await sees('Locked while it is sent');
+  expect(screen.queryByLabelText('Start date')).toBeNull();
   await waitFor(async () => expect((await app.office.state()).held).toBe(1));
   await app.office.release();
   const {payload} = await filedRequest(app);
