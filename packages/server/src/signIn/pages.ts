@@ -11,7 +11,7 @@ svg{width:56px;height:56px}
 h1{margin:20px 0 6px;font-size:26px;line-height:1.2;letter-spacing:-.02em}
 p{margin:0;color:var(--soft)}`;
 
-const LOGO = `<svg viewBox="0 0 56 56" aria-hidden="true"><rect width="56" height="56" rx="14" fill="#6C67FA"/><path d="M19 15v26M37 15v26M19 29c6-7 12 5 18-2" fill="none" stroke="#fff" stroke-width="5" stroke-linecap="round"/></svg>`;
+const LOGO = `<svg viewBox="0 0 56 56" aria-hidden="true"><rect width="56" height="56" rx="14" fill="#6C67FA"/><path d="m16 29 9 9 16-19" fill="none" stroke="#fff" stroke-width="6" stroke-linecap="round" stroke-linejoin="round"/></svg>`;
 
 /** The heading is text. The body is HTML, in which the caller escapes all text. */
 export const page = (

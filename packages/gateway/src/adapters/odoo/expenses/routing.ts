@@ -113,7 +113,7 @@ export function routingOf(
 
   const managers = expense.manager_id ? [toPerson(expense.manager_id)] : [];
   const waiting = {
-    ...waitingStep(1, managers, managers[0]?.id === me, 'An expense approver'),
+    ...waitingStep(1, managers, managers[0]?.id === me, 'Expense Approvers'),
     reachedAt: submittedAt,
   };
   const step = first ? decidedStep(waiting, first, thread) : waiting;

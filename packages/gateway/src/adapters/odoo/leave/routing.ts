@@ -105,7 +105,7 @@ function plannedSteps(leave: LeaveRow, types: ActivityTypes, user: OdooUser) {
       holders.length > 0
         ? holders.some(({id}) => id === user.partnerId)
         : leave.can_validate;
-    return waitingStep(index + 1, holders, isMine, 'A time off officer');
+    return waitingStep(index + 1, holders, isMine, 'Time Off Officers');
   });
 }
 

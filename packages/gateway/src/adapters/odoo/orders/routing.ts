@@ -137,7 +137,7 @@ export function routingOf(
   const {submitted} = round;
   const decision = decisionOf(order, thread, round, me.id);
   const step = {
-    ...waitingStep(1, [], me.isManager, 'A purchase manager'),
+    ...waitingStep(1, [], me.isManager, 'Purchase Administrators'),
     reachedAt: submitted.at,
   };
   const ended = decision?.action === 'reject' ? 'rejected' : 'withdrawn';
