@@ -7,10 +7,10 @@ import {
 } from '@companion/demo-odoo';
 import {idOf, notesOn, stateOf} from './odoo/support';
 import {PICTURE, refusal} from './support/client';
-import {eventually, useProxiedGateway} from './support/useProxiedGateway';
+import {eventually, withProxiedGateway} from './support/proxiedGateway';
 
 const ORDER = 'purchase.order';
-const world = useProxiedGateway();
+const world = withProxiedGateway();
 let approver, employee, buyer;
 
 beforeAll(async () => {
@@ -57,7 +57,7 @@ async function holdAt(when, method) {
 async function killDuring(send, when, method) {
   const held = holdAt(when, method);
   const answer = send().catch(error => error);
-  const release = await held;
+  const release = await Promise.race([held, answer]);
   await world.gateway.restart();
   expect((await answer).message).toBe('fetch failed');
   return release;
@@ -128,7 +128,7 @@ const FILED_ONCE = [
 
 test.each([
   ['at the start', ''],
-  ...around('load', 'create', 'action_submit'),
+  ...around('load', 'web_save', 'action_submit'),
   ['at the call that follows', 'action_submit'],
 ])('a claim is filed once by a gateway killed %s %s', async (when, method) => {
   const localId = randomUUID();

@@ -106,7 +106,7 @@ const settingsSchema = z.object({
   GATEWAY_GROUP: z.string().optional(),
   GATEWAY_POLL_SECONDS: wholeNumber(1, 3600, 20),
   GATEWAY_SETTLE_SECONDS: wholeNumber(1, 3600, 120),
-  GATEWAY_PDFS_AT_ONCE: wholeNumber(1, 16, 2),
+  GATEWAY_PDFS_AT_ONCE: wholeNumber(1, 8, 2),
   GATEWAY_LOG_LEVEL: oneOf('info', 'warn', 'error', 'silent'),
 });
 

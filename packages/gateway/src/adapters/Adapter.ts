@@ -54,7 +54,7 @@ export interface Adapter {
 /** Opaque to the gateway, which stores it encrypted. Never a password. */
 export type Credential = string;
 
-/** The ERP as one employee sees it. It lives for one piece of work, so it may remember what it has read. */
+/** The ERP as one employee sees it. It lives for one piece of work, and reads documents afresh each time. */
 export interface Connection {
   /** `group` is the setting that limits mobile access, in the ERP's own terms. */
   readAccount(group?: string): Promise<Account>;

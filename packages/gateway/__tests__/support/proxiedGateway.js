@@ -1,11 +1,11 @@
 import {setTimeout as sleep} from 'node:timers/promises';
-import {useOdoo} from '../odoo/support';
+import {withOdoo} from '../odoo/support';
 import {startGateway} from './gateway';
 import {startProxy} from './proxy';
 
 /** An Odoo, a proxy in front of it, and a gateway that waits for nothing longer than it must. */
-export function useProxiedGateway(settings) {
-  const world = useOdoo();
+export function withProxiedGateway(settings) {
+  const world = withOdoo();
   beforeAll(async () => {
     world.proxy = await startProxy(world.odoo);
     world.gateway = await startGateway(world.odoo, {
