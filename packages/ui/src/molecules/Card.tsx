@@ -9,14 +9,28 @@ import {themedStyles, usePalette} from '../theme/theme';
 
 const MAX_LINES = 4;
 
+interface CardProps {
+  tone: Tone;
+  onPress(): void;
+  onLongPress?(): void;
+  /** For a list that is worked through, where more rows on screen matter most. */
+  dense?: boolean;
+  /** While its list is selecting, a card is a checkbox. */
+  checked?: boolean;
+}
+
 /** A row of a list: a status stripe, lines of text, and a chevron. It is read out as its text. */
 export function Card({
   tone,
   onPress,
+  onLongPress,
+  dense,
+  checked,
   children,
-}: PropsWithChildren<{tone: Tone; onPress(): void}>) {
+}: PropsWithChildren<CardProps>) {
   const styles = useStyles();
   const borderStartColor = usePalette()[tone].strong;
+  const isCheckbox = checked !== undefined;
   const open = () => {
     // A toast about the list has no place over what opens from it.
     hideToast();
@@ -25,17 +39,25 @@ export function Card({
   return (
     <Touchable
       testID="card"
+      role={isCheckbox ? 'checkbox' : 'button'}
+      aria-checked={checked}
       onPress={open}
-      style={[styles.card, {borderStartColor}]}>
-      <View style={styles.lines}>
+      onLongPress={onLongPress}
+      style={[
+        styles.card,
+        dense && styles.dense,
+        checked && styles.checked,
+        {borderStartColor},
+      ]}>
+      <View style={dense ? styles.denseLines : styles.lines}>
         <MaxLinesContext value={MAX_LINES}>{children}</MaxLinesContext>
       </View>
-      <View style={styles.chevron} />
+      <View style={[styles.chevron, isCheckbox && styles.unseen]} />
     </Touchable>
   );
 }
 
-const useStyles = themedStyles(({surface, shadow, muted}) => ({
+const useStyles = themedStyles(({surface, shadow, muted, primary}) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -49,7 +71,11 @@ const useStyles = themedStyles(({surface, shadow, muted}) => ({
     backgroundColor: surface,
     boxShadow: shadow,
   },
+  dense: {marginTop: space.s, paddingVertical: 7, paddingStart: 10},
+  checked: {backgroundColor: primary.fill},
   lines: {flex: 1, gap: space.xs},
+  denseLines: {flex: 1, gap: 1},
+  unseen: {opacity: 0},
   // Two borders cost a list far less than an icon in every row.
   chevron: {
     width: 8,

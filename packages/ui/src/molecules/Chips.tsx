@@ -23,6 +23,8 @@ interface ChipsProps<Value> {
   options: ChipOption<Value>[];
   selected: Value | undefined;
   onSelect(value: Value): void;
+  /** On the page, and not in a header panel. */
+  onPage?: boolean;
 }
 
 interface ChipProps extends ChipOption<string> {
@@ -73,8 +75,10 @@ export function Chips<Value extends string>({
   options,
   selected,
   onSelect,
+  onPage,
 }: ChipsProps<Value>) {
   const styles = useStyles();
+  const hint = [styles.hint, onPage && styles.onPage];
   const extent = useRef({offset: 0, shown: 0, whole: 0});
   const [hasMoreBefore, setMoreBefore] = useState(false);
   const [hasMoreAfter, setMoreAfter] = useState(false);
@@ -108,12 +112,12 @@ export function Chips<Value extends string>({
         ))}
       </ScrollView>
       {hasMoreBefore && (
-        <View style={[styles.hint, styles.before]}>
+        <View style={[hint, styles.before]}>
           <Icon name="back" size={14} tone="primary" />
         </View>
       )}
       {hasMoreAfter && (
-        <View testID="more-chips" style={[styles.hint, styles.after]}>
+        <View testID="more-chips" style={[hint, styles.after]}>
           <Icon name="forward" size={14} tone="primary" />
         </View>
       )}
@@ -121,7 +125,7 @@ export function Chips<Value extends string>({
   );
 }
 
-const useStyles = themedStyles(({line, surface}) => ({
+const useStyles = themedStyles(({line, surface, page}) => ({
   frame: {flexShrink: 0, marginHorizontal: -space.l},
   // A chip that happens to end at the edge would otherwise look like the last.
   hint: {
@@ -134,6 +138,7 @@ const useStyles = themedStyles(({line, surface}) => ({
     backgroundColor: surface,
     pointerEvents: 'none',
   },
+  onPage: {backgroundColor: page},
   before: {start: 0},
   after: {end: 0},
   row: {flexGrow: 1, gap: space.xs, paddingHorizontal: space.l},

@@ -25,8 +25,10 @@ export const searchResults = defineResource({
   topic: 'approvalHistory',
   features: ['approvals'],
   schema: approvalPageSchema,
-  load: (client, q: string, cursor) =>
-    client.call(routes.listApprovals, {query: {q, cursor}}).then(clampItems),
+  load: (client, search: {q: string; status?: ApprovalTab}, cursor) =>
+    client
+      .call(routes.listApprovals, {query: {...search, cursor}})
+      .then(clampItems),
   maxAgeMs: 0,
   persist: false,
 });

@@ -2,26 +2,26 @@ import type {ApprovalItem} from '@companion/contract';
 import {
   formatDay,
   STATUS_DISPLAY,
+  useAppDispatch,
   useAppSelector,
+  useIsConnected,
   useNow,
   useServices,
 } from '@companion/core';
-import {Badge, Card, IconLine, Row, space, Text} from '@companion/ui';
+import {Badge, Card, Icon, IconLine, space, Text} from '@companion/ui';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {t} from '../i18n';
-import {selectIsReadyOffline} from '../files/offlineFiles';
-import {selectItem} from '../state/latestItems';
+import {shallowEqual} from 'react-redux';
+import {notesOf} from '../list/cardNotes';
+import {selectCardState} from '../list/cardState';
+import {t} from '../list/i18n';
+import {dueSoonOf, figureOf, iconOf, titleOf} from '../list/rowText';
+import {toggleSelected} from '../list/selection';
 import {openItem} from '../state/nextItem';
-import {selectEarlierVersion} from '../state/openedVersions';
-import {selectCanGiveUp} from '../state/outbox';
-import {selectDecision} from '../state/outboxSlice';
-import {isAwaiting, isRefused, selectProgress} from '../state/progress';
-import {decidingStep} from '../state/turns';
+import {isRefused} from '../state/progress';
 import {GiveUpNotice} from './GiveUpNotice';
 import {RefusalNotice} from './RefusalNotice';
 import {displayStatusOf} from './displayStatus';
-import {amountOf, finalOutcomeOf, outcomeOf} from './format';
 
 interface ApprovalCardProps {
   row: ApprovalItem;
@@ -29,105 +29,79 @@ interface ApprovalCardProps {
   showStatus?: boolean;
 }
 
+/** Online it is only an icon, so that rows keep their places as their files arrive. */
+function NotReadyOffline() {
+  const label = t('card.notReadyOffline');
+  return useIsConnected() ? (
+    <View role="img" aria-label={label}>
+      <Icon name="offline" size={14} />
+    </View>
+  ) : (
+    <IconLine icon="offline" text={label} />
+  );
+}
+
 export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
+  const dispatch = useAppDispatch();
   const now = useNow();
   const {employee} = useServices();
-  const latest = useAppSelector(state => selectItem(state, row.id) ?? row);
-  const decision = useAppSelector(state => selectDecision(state, row.id));
-  const progress = useAppSelector(state => selectProgress(state, row.id));
-  const awaiting = isAwaiting(progress) ? decision : undefined;
-  // A decision is shown on the version that it was made on.
-  const item =
-    awaiting && awaiting.version !== latest.version ? awaiting.item : latest;
-  const isStuck = useAppSelector(
-    state => awaiting !== undefined && selectCanGiveUp(state, awaiting),
+  const card = useAppSelector(
+    state => selectCardState(state, row),
+    shallowEqual,
   );
-  const hasChanged = useAppSelector(
-    state => !progress && selectEarlierVersion(state, item) !== undefined,
-  );
-  const isSending = useAppSelector(state => state.outbox.sending === row.id);
-  const isReadyOffline = useAppSelector(
-    state => item.status === 'pending' && selectIsReadyOffline(state, item),
-  );
+  const {item, decision, progress, isStuck, checked} = card;
 
-  const displayStatus = displayStatusOf(item, progress, isSending, now);
-  const status = STATUS_DISPLAY[item.status];
-  const amount = amountOf(item);
-  const newAmount = item === latest ? undefined : amountOf(latest);
-  const outcome = outcomeOf(item, employee, now);
-  const comment = decidingStep(item, employee)?.comment;
-  const finalOutcome = finalOutcomeOf(item);
-  const requester = (
-    <IconLine icon="person" text={item.requesterName} numberOfLines={2} />
-  );
+  const status = displayStatusOf(item, progress, card.isSending, now);
+  const isPlain = status.label === STATUS_DISPLAY[item.status].label;
+  const dueSoon = isPlain ? dueSoonOf(item, now) : undefined;
+  const title = titleOf(item);
+  const figure = figureOf(item);
+  const toggle = () => dispatch(toggleSelected(item));
 
   return (
     <>
-      <Card tone={displayStatus.tone} onPress={() => openItem(item.id)}>
-        <Row wrap spread>
-          <Text variant="strong" numberOfLines={2}>
-            {item.docNumber}
+      <Card
+        dense
+        tone={status.tone}
+        checked={checked}
+        onPress={checked === undefined ? () => openItem(item.id) : toggle}
+        onLongPress={card.isOpen ? toggle : undefined}>
+        <View style={styles.line}>
+          {checked === undefined ? (
+            <Icon name={iconOf(item)} />
+          ) : (
+            <Icon name={checked ? 'checked' : 'unchecked'} tone="primary" />
+          )}
+          <Text variant="strong" numberOfLines={3} style={styles.title}>
+            {title}
           </Text>
-          {amount && (
-            <Text variant="title" tone="primary">
-              {amount}
+          {card.isMissingFiles && <NotReadyOffline />}
+        </View>
+        <View style={styles.line}>
+          <Text variant="small">{item.docNumber}</Text>
+          <Text variant="small" tone="muted" style={styles.spacer}>
+            {title === item.docType ? null : item.docType}
+          </Text>
+          {figure && (
+            <Text variant="strong" tone="primary">
+              {figure}
             </Text>
           )}
-        </Row>
-        <Text variant="small" numberOfLines={2}>
-          {item.subject
-            ? t('typeAndSubject', {type: item.docType, subject: item.subject})
-            : item.docType}
-        </Text>
-        {showStatus || displayStatus.label !== status.label ? (
-          <Row wrap spread>
-            {requester}
-            <Badge {...displayStatus} />
-          </Row>
-        ) : (
-          requester
-        )}
-        <Row wrap spread>
-          <IconLine
-            icon="calendar"
-            text={t('card.routed', {day: formatDay(item.routedAt, now)})}
-          />
-          {awaiting ? (
-            <IconLine
-              icon="send"
-              tone="primary"
-              text={t(`card.queued.${awaiting.action}`)}
-            />
-          ) : item.status === 'pending' ? (
-            isReadyOffline && (
-              <IconLine icon="saved" text={t('card.readyOffline')} />
-            )
-          ) : (
-            outcome && <IconLine {...outcome} />
+        </View>
+        <View style={styles.line}>
+          <Text variant="small" numberOfLines={2}>
+            {item.requesterName}
+          </Text>
+          <Text variant="small" tone="muted" style={styles.spacer}>
+            {t('card.routed', {day: formatDay(item.routedAt, now)})}
+          </Text>
+          {(dueSoon || showStatus || !isPlain) && (
+            <Badge tone={status.tone} label={dueSoon ?? status.label} />
           )}
-        </Row>
-        {awaiting && item !== latest && (
-          <IconLine
-            icon="alert"
-            tone="waiting"
-            text={
-              newAmount && newAmount !== amount
-                ? t('card.changedTo', {amount: newAmount})
-                : t('card.changedSinceDecided')
-            }
-          />
-        )}
-        {hasChanged && (
-          <IconLine
-            icon="alert"
-            tone="waiting"
-            text={t('changed.sinceOpened')}
-          />
-        )}
-        {comment ? (
-          <IconLine icon="comment" text={comment} numberOfLines={2} />
-        ) : null}
-        {finalOutcome && <IconLine {...finalOutcome} />}
+        </View>
+        {notesOf(card, employee, now).map((note, index) => (
+          <IconLine key={index} {...note} numberOfLines={2} />
+        ))}
       </Card>
       {decision && (isStuck || isRefused(progress)) && (
         <View style={styles.failure}>
@@ -149,5 +123,13 @@ export const renderCard = ({item}: {item: ApprovalItem}) => (
 export const idOf = ({id}: ApprovalItem) => id;
 
 const styles = StyleSheet.create({
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 6,
+  },
+  title: {flexGrow: 1, flexBasis: '70%'},
+  spacer: {flexGrow: 1},
   failure: {marginHorizontal: space.m, marginTop: space.xs},
 });

@@ -4,7 +4,12 @@ import {
   textLength,
   type ApprovalTab,
 } from '@companion/contract';
-import {formatNumber, STATUS_DISPLAY, useAppSelector} from '@companion/core';
+import {
+  formatNumber,
+  STATUS_DISPLAY,
+  useAppSelector,
+  useFeature,
+} from '@companion/core';
 import {
   Chips,
   SearchField,
@@ -15,34 +20,40 @@ import {
 import {memo, useCallback, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useDebouncedCallback} from 'use-debounce';
-import {t} from '../i18n';
+import {t} from '../list/i18n';
 import {selectTabCounts} from '../state/selectors';
 
 const SEARCH_DELAY_MS = 300;
 const TABS = ['pending', 'approved', 'rejected'] as const;
 
-interface ApprovalFiltersProps {
-  /** Undefined while a search covers all three. */
-  tab: ApprovalTab | undefined;
-  onTab(tab: ApprovalTab): void;
-  onSearch(query: string | undefined): void;
+export interface Search {
+  query: string;
+  /** Undefined while it covers all three. */
+  tab?: ApprovalTab;
 }
 
+interface ApprovalFiltersProps {
+  tab: ApprovalTab;
+  search: Search | undefined;
+  onTab(tab: ApprovalTab): void;
+  onSearch(search: Search | undefined): void;
+}
+
+const tabOption = (value: ApprovalTab) => ({
+  value,
+  label: STATUS_DISPLAY[value].label,
+  tone: STATUS_DISPLAY[value].tone,
+});
+
 const StatusChips = memo(
-  ({tab, onTab}: Omit<ApprovalFiltersProps, 'onSearch'>) => {
+  ({tab, onTab}: {tab?: ApprovalTab; onTab(tab: ApprovalTab): void}) => {
     const counts = useAppSelector(selectTabCounts);
-    const countOf = (value: ApprovalTab) => {
-      const count = counts?.[value];
-      return count === undefined ? undefined : formatNumber(count);
-    };
     return (
       <Chips
         label={t('tabs')}
         options={TABS.map(value => ({
-          value,
-          label: STATUS_DISPLAY[value].label,
-          tone: STATUS_DISPLAY[value].tone,
-          count: countOf(value),
+          ...tabOption(value),
+          count: counts && formatNumber(counts[value]),
         }))}
         selected={tab}
         onSelect={onTab}
@@ -51,11 +62,38 @@ const StatusChips = memo(
   },
 );
 
+/** These have no counts, which would read as numbers of matches. */
+const SearchChips = memo(
+  ({search, onSearch}: {search: Search; onSearch(search: Search): void}) => (
+    <Chips<ApprovalTab | 'all'>
+      label={t('tabs')}
+      options={[
+        {value: 'all', label: t('search.allTabs')},
+        ...TABS.map(tabOption),
+      ]}
+      selected={search.tab ?? 'all'}
+      onSelect={tab =>
+        onSearch({...search, tab: tab === 'all' ? undefined : tab})
+      }
+    />
+  ),
+);
+
 /** The typed text lives here, so that a keystroke draws nothing but the field. */
-export function ApprovalFilters({tab, onTab, onSearch}: ApprovalFiltersProps) {
+export function ApprovalFilters({
+  tab,
+  search,
+  onTab,
+  onSearch,
+}: ApprovalFiltersProps) {
   const isShort = useShortWindow();
+  const isLarge = useLargeText();
+  const isWide = useFeature('wideSearch');
   const [text, setText] = useState('');
-  const searchSoon = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
+  const searchSoon = useDebouncedCallback(
+    (query: string) => onSearch({...search, query}),
+    SEARCH_DELAY_MS,
+  );
 
   const type = useCallback(
     (typed: string) => {
@@ -78,27 +116,32 @@ export function ApprovalFilters({tab, onTab, onSearch}: ApprovalFiltersProps) {
   );
 
   return (
-    <View style={isShort ? styles.beside : styles.stacked}>
+    <View style={isShort && styles.beside}>
       <View style={isShort && styles.half}>
         <SearchField
           label={t('search.label')}
-          placeholder={t(
-            useLargeText() ? 'search.short' : 'search.placeholder',
-          )}
+          placeholder={
+            isLarge
+              ? t('search.short')
+              : t(`search.placeholder.${isWide ? 'wide' : 'basic'}`)
+          }
           maxLength={MAX_SEARCH_LENGTH}
           value={text}
           onChangeText={type}
         />
       </View>
       <View style={isShort && styles.half}>
-        <StatusChips tab={tab} onTab={choose} />
+        {search && isWide ? (
+          <SearchChips search={search} onSearch={onSearch} />
+        ) : (
+          <StatusChips tab={search ? undefined : tab} onTab={choose} />
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  stacked: {gap: space.xs},
   beside: {flexDirection: 'row', alignItems: 'center', gap: space.l},
   half: {flex: 1},
 });

@@ -1,22 +1,33 @@
-import {searchFor, type ApprovalItem} from '@companion/contract';
+import {
+  basicSearchTexts,
+  matchesSearch,
+  searchFor,
+  type ApprovalItem,
+} from '@companion/contract';
 import {
   describeFailure,
   formatNumber,
   ResourceList,
   rowsOf,
+  STATUS_DISPLAY,
   uniqueById,
   useAppDispatch,
+  useFeature,
   useResource,
   type AppThunk,
 } from '@companion/core';
 import {Notice, EmptyState, Text, useAnnouncement} from '@companion/ui';
-import {memo, useMemo} from 'react';
+import {memo, useEffect, useMemo} from 'react';
 import {approvalDetail, searchResults} from '../api/resources';
-import {t} from '../i18n';
+import {t} from '../list/i18n';
+import {listSlice} from '../list/listSlice';
 import {selectItem, selectSeenElsewhere} from '../state/latestItems';
 import {selectDecision} from '../state/outboxSlice';
 import {selectIsPendingWhole, selectPendingItems} from '../state/selectors';
 import {ApprovalCard, idOf} from './ApprovalCard';
+import type {Search} from './ApprovalFilters';
+
+const {matchesShown} = listSlice.actions;
 
 const renderMatch = ({item}: {item: ApprovalItem}) => (
   <ApprovalCard row={item} showStatus />
@@ -24,7 +35,10 @@ const renderMatch = ({item}: {item: ApprovalItem}) => (
 
 /** Matches among what is in memory, and if asked among everything in storage too. */
 const searchCache =
-  (query: string, inStorage: boolean): AppThunk<ApprovalItem[]> =>
+  (
+    isMatch: (item: ApprovalItem) => boolean,
+    inStorage: boolean,
+  ): AppThunk<ApprovalItem[]> =>
   (dispatch, getState) => {
     const state = getState();
     const pending = selectPendingItems(state);
@@ -49,25 +63,52 @@ const searchCache =
       !selectDecision(state, id);
     return uniqueById(items)
       .filter(({id, status}) => status !== 'pending' || !hasLeft(id))
-      .filter(searchFor(query))
+      .filter(isMatch)
       .sort(
         (one, other) => Date.parse(other.routedAt) - Date.parse(one.routedAt),
       );
   };
 
+function matcherFor({query, tab}: Search, isWide: boolean) {
+  const hasWords = matchesSearch(query);
+  const isMatch = isWide
+    ? searchFor(query)
+    : (item: ApprovalItem) => hasWords(basicSearchTexts(item));
+  return (item: ApprovalItem) => (!tab || item.status === tab) && isMatch(item);
+}
+
 /** The phone's own matches show at once, and the ERP's replace them. */
-export const SearchPane = memo(({query}: {query: string}) => {
+export const SearchPane = memo(({query, tab: asked}: Search) => {
   const dispatch = useAppDispatch();
-  const view = useResource(searchResults, query);
+  const isWide = useFeature('wideSearch');
+  const tab = isWide ? asked : undefined;
+  const view = useResource(searchResults, {q: query, status: tab});
   const {pages, value, failure, refresh} = view;
   const isCacheOnly = !pages && failure !== undefined;
   const rows = useMemo(
-    () => (pages ? rowsOf(pages) : dispatch(searchCache(query, isCacheOnly))),
-    [dispatch, pages, query, isCacheOnly],
+    () =>
+      pages
+        ? rowsOf(pages)
+        : dispatch(
+            // While the ERP is being asked, show nothing that its reply would take away.
+            searchCache(
+              matcherFor({query, tab}, isWide || isCacheOnly),
+              isCacheOnly,
+            ),
+          ),
+    [dispatch, pages, query, tab, isWide, isCacheOnly],
   );
+  useEffect(() => {
+    dispatch(matchesShown(rows.map(idOf)));
+    return () => {
+      dispatch(matchesShown(undefined));
+    };
+  }, [dispatch, rows]);
+  const names = {query, tab: tab ? STATUS_DISPLAY[tab].label : ''};
   const summary =
     value &&
-    t('search.count', {
+    t(tab ? 'search.countIn' : 'search.count', {
+      ...names,
       count: value.total,
       total: formatNumber(value.total),
     });
@@ -84,8 +125,8 @@ export const SearchPane = memo(({query}: {query: string}) => {
         <EmptyState
           icon="search"
           tone="neutral"
-          title={t('search.none', {query})}
-          message={t('search.noneHint')}
+          title={t(tab ? 'search.noneIn' : 'search.none', names)}
+          message={t(`search.noneHint.${isWide ? 'wide' : 'basic'}`)}
         />
       }
       notices={
@@ -99,12 +140,13 @@ export const SearchPane = memo(({query}: {query: string}) => {
                 ? t('search.offline')
                 : t('search.failed', {reason: describeFailure(failure)})
             }
-            action={{label: t('retry'), onPress: refresh}}
+            action={{label: t('search.retry'), onPress: refresh}}
           />
         ) : (
           rows.length > 0 && (
             <Text variant="label" tone="muted">
-              {summary ?? t('search.searching')}
+              {summary ??
+                t(tab ? 'search.searchingIn' : 'search.searching', names)}
             </Text>
           )
         )

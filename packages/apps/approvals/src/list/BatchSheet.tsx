@@ -1,0 +1,93 @@
+import {commentProblem, type DecisionAction} from '@companion/contract';
+import {
+  describeFailure,
+  formatNumber,
+  useAppDispatch,
+  useAppSelector,
+  useAsyncAction,
+} from '@companion/core';
+import {Button, Notice, Sheet} from '@companion/ui';
+import {useMemo} from 'react';
+import {shallowEqual} from 'react-redux';
+import {CommentField} from '../components/CommentField';
+import {ACTION_DISPLAY} from '../components/DecisionButtons';
+import {decide} from '../state/outbox';
+import {BatchItems, BatchTotals, LeftOutNotice} from './BatchSummary';
+import {t} from './i18n';
+import {endSelection, selectLeftOutReason} from './selection';
+
+interface BatchSheetProps {
+  action: DecisionAction;
+  comment: string;
+  onComment(text: string): void;
+  onClose(): void;
+}
+
+/** Follows the store, so an item that changes while the sheet is open is left out too. */
+function useBatch(action: DecisionAction) {
+  const selection = useAppSelector(state => state.selection);
+  const selected = useMemo(() => [...(selection?.values() ?? [])], [selection]);
+  const reasons = useAppSelector(
+    state => selected.map(item => selectLeftOutReason(state, item, action)),
+    shallowEqual,
+  );
+  return useMemo(
+    () => ({
+      items: selected.filter((_, index) => !reasons[index]),
+      leftOut: selected.flatMap((item, index) => {
+        const reason = reasons[index];
+        return reason ? {item, reason} : [];
+      }),
+    }),
+    [selected, reasons],
+  );
+}
+
+export function BatchSheet({
+  action,
+  comment,
+  onComment,
+  onClose,
+}: BatchSheetProps) {
+  const dispatch = useAppDispatch();
+  const {failure, run} = useAsyncAction();
+  const {items, leftOut} = useBatch(action);
+  const hasItems = items.length > 0;
+  const size = {count: items.length, total: formatNumber(items.length)};
+  const confirm = () =>
+    run(() =>
+      dispatch(decide(items, action, comment, () => dispatch(endSelection()))),
+    );
+
+  return (
+    <Sheet
+      title={
+        hasItems ? t(`batch.title.${action}`, size) : t(`batch.none.${action}`)
+      }
+      onClose={onClose}
+      footer={
+        hasItems && (
+          <Button
+            {...ACTION_DISPLAY[action]}
+            label={t(`batch.confirm.${action}`, size)}
+            disabled={commentProblem(action, comment) !== undefined}
+            onPress={confirm}
+          />
+        )
+      }>
+      {failure && (
+        <Notice announced tone="danger" message={describeFailure(failure)} />
+      )}
+      {leftOut.length > 0 && (
+        <LeftOutNotice leftOut={leftOut} action={action} />
+      )}
+      {hasItems && (
+        <>
+          <BatchTotals items={items} />
+          <CommentField action={action} value={comment} onChange={onComment} />
+          <BatchItems items={items} />
+        </>
+      )}
+    </Sheet>
+  );
+}

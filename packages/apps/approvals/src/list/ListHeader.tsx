@@ -1,0 +1,97 @@
+import {
+  formatNumber,
+  useAppDispatch,
+  useAppSelector,
+  useNow,
+} from '@companion/core';
+import {
+  HeaderPanel,
+  hideToast,
+  IconButton,
+  ToolbarButton,
+  useAnnouncement,
+} from '@companion/ui';
+import type {PropsWithChildren} from 'react';
+import {t as tModule} from '../i18n';
+import {openFirstUndecided} from '../state/nextItem';
+import {t} from './i18n';
+import {
+  endSelection,
+  selectAllShown,
+  selectIsSelecting,
+  selectNone,
+  selectSelectedCount,
+} from './selection';
+import {selectShownOpenIds} from './shownRows';
+
+function ListActions() {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const hasOpen = useAppSelector(
+    state => selectShownOpenIds(state, now).length > 0,
+  );
+  const select = () => {
+    hideToast();
+    dispatch(selectNone());
+  };
+  return (
+    hasOpen && (
+      <>
+        <ToolbarButton label={t('select.start')} onPress={select} />
+        <ToolbarButton
+          solid
+          label={t('review')}
+          onPress={() => dispatch(openFirstUndecided())}
+        />
+      </>
+    )
+  );
+}
+
+function SelectionActions() {
+  const dispatch = useAppDispatch();
+  const now = useNow();
+  const hasAll = useAppSelector(
+    state =>
+      selectSelectedCount(state) > 0 &&
+      selectShownOpenIds(state, now).every(id => state.selection?.has(id)),
+  );
+  return (
+    <>
+      <ToolbarButton
+        label={t(hasAll ? 'select.none' : 'select.all')}
+        onPress={() =>
+          hasAll ? dispatch(selectNone()) : dispatch(selectAllShown())
+        }
+      />
+      <IconButton
+        icon="close"
+        tone="neutral"
+        label={t('select.end')}
+        onPress={() => dispatch(endSelection())}
+      />
+    </>
+  );
+}
+
+/** The title and what can be done with the whole list. While selecting, the count takes the title's place. */
+export function ListHeader({
+  isHistory,
+  children,
+}: PropsWithChildren<{isHistory: boolean}>) {
+  const isSelecting = useAppSelector(selectIsSelecting);
+  const count = useAppSelector(selectSelectedCount);
+  const selected = isSelecting
+    ? t('select.count', {total: formatNumber(count)})
+    : undefined;
+  useAnnouncement(selected);
+  return (
+    <HeaderPanel
+      title={selected ?? tModule('title')}
+      actions={
+        isSelecting ? <SelectionActions /> : !isHistory && <ListActions />
+      }>
+      {children}
+    </HeaderPanel>
+  );
+}
