@@ -216,7 +216,7 @@ export function approver(run) {
             [
               () => dispatch(pendingLoader).refresh({force: true}),
               historyList.refetchIfStale('approved'),
-              searchResults.refetchIfStale('po'),
+              searchResults.refetchIfStale({q: 'po'}),
             ],
             which,
           ),

@@ -24,6 +24,7 @@ export {SearchField} from './molecules/SearchField';
 export {Select} from './molecules/Select';
 export {TextField, type TextFieldProps} from './molecules/TextField';
 export {Toggle} from './molecules/Toggle';
+export {ToolbarButton} from './molecules/ToolbarButton';
 export {CardList, type CardListProps} from './organisms/CardList';
 export {ConfirmSheet} from './organisms/ConfirmSheet';
 export {HeaderPanel} from './organisms/HeaderPanel';
@@ -34,6 +35,7 @@ export {ScreenFocusContext, Sheet} from './organisms/Sheet';
 export {Tab, TabBar} from './organisms/TabBar';
 export {hideToast, showToast, Toasts} from './organisms/Toasts';
 export {announce} from './platform/announce';
+export {useBackButton} from './platform/useBackButton';
 export {isScreenReaderOn} from './platform/screenReader';
 
 export {TapScope} from './tapGuard';

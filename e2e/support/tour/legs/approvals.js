@@ -22,7 +22,7 @@ async function approvalLists({page, office, see}) {
   await see('approvals-failed');
   await office.clearFaults();
   await press(page, 'Retry');
-  await until(page, 'Ready offline');
+  await until(page, 'All 12 ready offline');
   await see('approvals');
   await chip(page, 'Approved').click();
   await until(page, 'Later rejected');

@@ -142,7 +142,7 @@ const useStyles = themedStyles(({line, surface, page}) => ({
   before: {start: 0},
   after: {end: 0},
   row: {flexGrow: 1, gap: space.xs, paddingHorizontal: space.l},
-  target: {flexGrow: 1, justifyContent: 'center'},
+  target: {flexGrow: 1, justifyContent: 'center', paddingVertical: space.xs},
   chip: {
     paddingHorizontal: space.s,
     paddingVertical: 7,

@@ -50,7 +50,7 @@ const useStyles = themedStyles(({solid}) => ({
     padding: space.s,
   },
   solid: {
-    marginEnd: space.m,
+    marginEnd: space.s,
     paddingHorizontal: space.m,
     borderRadius: radius.control,
     backgroundColor: solid,

@@ -22,7 +22,7 @@ import forward from '@iconify-icons/bi/chevron-right';
 import image from '@iconify-icons/bi/image-fill';
 import inbox from '@iconify-icons/bi/inbox-fill';
 import info from '@iconify-icons/bi/info-circle-fill';
-import invoice from '@iconify-icons/bi/bank2';
+import invoice from '@iconify-icons/bi/file-earmark-ruled-fill';
 import leave from '@iconify-icons/bi/suitcase-fill';
 import lock from '@iconify-icons/bi/lock-fill';
 import minus from '@iconify-icons/bi/dash-lg';

@@ -8,7 +8,14 @@ import {
   type,
 } from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
-import {expectHeld, expectOnCard, INVOICE, openItem, PO} from './steps';
+import {
+  expectHeld,
+  expectOnCard,
+  expectReadyOffline,
+  INVOICE,
+  openItem,
+  PO,
+} from './steps';
 
 const app = setUpApp();
 
@@ -163,7 +170,7 @@ test('PDFs are fetched ahead only when unmetered, one at a time, and after the o
   await screen.findByText('Page 1 of 2');
   await press('Back');
   await press('Back');
-  await expectOnCard(INVOICE.number, 'Ready offline');
+  await expectReadyOffline(INVOICE.number);
   const order = (await app.callsTo('pdf')).map(({url}) =>
     [INVOICE.id, PO.id].find(id => url.includes(id)),
   );
@@ -183,7 +190,7 @@ describe('fetching ahead', () => {
   test('goes on past a file that breaks off', async () => {
     await app.office.addFault({route: 'pdf', kind: 'cutOff'});
     await app.open();
-    await expectOnCard(PO.number, 'Ready offline');
+    await expectReadyOffline(PO.number);
   });
 
   test('keeps to Retry-After, though a PDF that is asked for opens', async () => {
@@ -199,7 +206,7 @@ describe('fetching ahead', () => {
   test('goes on by itself when Retry-After has passed', async () => {
     await askToWait(1);
     await app.open();
-    await expectOnCard(PO.number, 'Ready offline');
+    await expectReadyOffline(PO.number);
   });
 
   test.each([{kind: 'truncate'}, {kind: 'status', status: 404}])(
@@ -219,7 +226,7 @@ describe('fetching ahead', () => {
       // Each takes a round of fetching ahead.
       for (const docNumber of ['DOC-2', 'DOC-3']) {
         await app.office.routeDocument({docNumber});
-        await expectOnCard(docNumber, 'Ready offline');
+        await expectReadyOffline(docNumber);
       }
       expect(await downloads()).toHaveLength(2);
       await viewPdf();

@@ -19,6 +19,12 @@ export const findCard = text =>
   });
 export const expectOnCard = (number, text) =>
   waitFor(() => within(queryCard(number)).getByText(text));
+export const expectReadyOffline = number =>
+  waitFor(() =>
+    expect(
+      within(queryCard(number)).queryAllByLabelText('Not ready offline').length,
+    ).toBe(0),
+  );
 export const expectNoCard = number =>
   waitFor(() => expect(Boolean(queryCard(number))).toBe(false));
 

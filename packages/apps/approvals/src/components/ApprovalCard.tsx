@@ -75,7 +75,6 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
           <Text variant="strong" numberOfLines={3} style={styles.title}>
             {title}
           </Text>
-          {card.isMissingFiles && <NotReadyOffline />}
         </View>
         <View style={styles.line}>
           <Text variant="small">{item.docNumber}</Text>
@@ -95,6 +94,7 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
           <Text variant="small" tone="muted" style={styles.spacer}>
             {t('card.routed', {day: formatDay(item.routedAt, now)})}
           </Text>
+          {card.isMissingFiles && <NotReadyOffline />}
           {(dueSoon || showStatus || !isPlain) && (
             <Badge tone={status.tone} label={dueSoon ?? status.label} />
           )}
@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: 6,
   },
-  title: {flexGrow: 1, flexBasis: '70%'},
-  spacer: {flexGrow: 1},
+  title: {flex: 1},
+  spacer: {flexGrow: 1, marginStart: 3},
   failure: {marginHorizontal: space.m, marginTop: space.xs},
 });

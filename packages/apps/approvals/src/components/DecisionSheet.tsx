@@ -1,26 +1,15 @@
 import {
   commentProblem,
-  MAX_COMMENT_LENGTH,
-  textLength,
   type ApprovalItem,
   type DecisionAction,
 } from '@companion/contract';
 import {
   describeFailure,
-  formatNumber,
   useAppDispatch,
   useAppSelector,
   useAsyncAction,
 } from '@companion/core';
-import {
-  Button,
-  Column,
-  Notice,
-  Row,
-  Sheet,
-  Text,
-  TextField,
-} from '@companion/ui';
+import {Button, Column, Notice, Sheet, Text} from '@companion/ui';
 import {useCommentDraft} from '../hooks/useCommentDraft';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
@@ -28,6 +17,7 @@ import type {Decision} from '../state/decision';
 import {decide} from '../state/outbox';
 import {selectCanDecide} from '../state/selectors';
 import {ClosedNotice} from './ClosedNotice';
+import {CommentField} from './CommentField';
 import {ACTION_DISPLAY} from './DecisionButtons';
 import {ChangedNotice, EarlierVersionNotice} from './ReviewNotices';
 import {amountOf} from './format';
@@ -56,7 +46,6 @@ export function DecisionSheet({
   const {failure, run} = useAsyncAction();
   const [comment, setComment] = useCommentDraft(item.id, action);
   const problem = commentProblem(action, comment);
-  const length = textLength(comment);
 
   const confirm = () =>
     run(() => dispatch(decide([item], action, comment, onQueued)));
@@ -93,32 +82,7 @@ export function DecisionSheet({
           {t('sheet.from', {type: item.docType, name: item.requesterName})}
         </Text>
       </Column>
-      <Column gap="xs">
-        <TextField
-          multiline
-          label={t('sheet.comment')}
-          value={comment}
-          onChangeText={setComment}
-          autoFocus={action === 'reject'}
-          error={
-            problem === 'tooLong'
-              ? t('sheet.tooLong', {
-                  limit: formatNumber(MAX_COMMENT_LENGTH),
-                })
-              : undefined
-          }
-        />
-        <Row wrap spread>
-          <Text variant="small" tone="muted">
-            {t(`sheet.hint.${action}`)}
-          </Text>
-          <Text
-            variant="small"
-            tone={problem === 'tooLong' ? 'danger' : 'muted'}>
-            {t('sheet.count', {length, limit: MAX_COMMENT_LENGTH})}
-          </Text>
-        </Row>
-      </Column>
+      <CommentField action={action} value={comment} onChange={setComment} />
     </Sheet>
   );
 }

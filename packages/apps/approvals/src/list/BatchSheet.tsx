@@ -7,19 +7,16 @@ import {
   useAsyncAction,
 } from '@companion/core';
 import {Button, Notice, Sheet} from '@companion/ui';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {CommentField} from '../components/CommentField';
 import {ACTION_DISPLAY} from '../components/DecisionButtons';
-import {decide} from '../state/outbox';
 import {BatchItems, BatchTotals, LeftOutNotice} from './BatchSummary';
 import {t} from './i18n';
-import {endSelection, selectLeftOutReason} from './selection';
+import {batchComments, decideSelected, selectLeftOutReason} from './selection';
 
 interface BatchSheetProps {
   action: DecisionAction;
-  comment: string;
-  onComment(text: string): void;
   onClose(): void;
 }
 
@@ -43,21 +40,20 @@ function useBatch(action: DecisionAction) {
   );
 }
 
-export function BatchSheet({
-  action,
-  comment,
-  onComment,
-  onClose,
-}: BatchSheetProps) {
+export function BatchSheet({action, onClose}: BatchSheetProps) {
   const dispatch = useAppDispatch();
   const {failure, run} = useAsyncAction();
   const {items, leftOut} = useBatch(action);
+  const comments = dispatch(batchComments);
+  const [comment, setComment] = useState(comments.get(action) ?? '');
+  const type = (text: string) => {
+    setComment(text);
+    comments.set(action, text);
+  };
   const hasItems = items.length > 0;
   const size = {count: items.length, total: formatNumber(items.length)};
   const confirm = () =>
-    run(() =>
-      dispatch(decide(items, action, comment, () => dispatch(endSelection()))),
-    );
+    run(() => dispatch(decideSelected(items, action, comment)));
 
   return (
     <Sheet
@@ -84,7 +80,7 @@ export function BatchSheet({
       {hasItems && (
         <>
           <BatchTotals items={items} />
-          <CommentField action={action} value={comment} onChange={onComment} />
+          <CommentField action={action} value={comment} onChange={type} />
           <BatchItems items={items} />
         </>
       )}

@@ -10,10 +10,11 @@ import {
   IconButton,
   ToolbarButton,
   useAnnouncement,
+  useLargeText,
 } from '@companion/ui';
 import type {PropsWithChildren} from 'react';
 import {t as tModule} from '../i18n';
-import {openFirstUndecided} from '../state/nextItem';
+import {startReview} from '../state/reviewQueue';
 import {t} from './i18n';
 import {
   endSelection,
@@ -27,21 +28,29 @@ import {selectShownOpenIds} from './shownRows';
 function ListActions() {
   const dispatch = useAppDispatch();
   const now = useNow();
-  const hasOpen = useAppSelector(
-    state => selectShownOpenIds(state, now).length > 0,
-  );
+  const ids = useAppSelector(state => selectShownOpenIds(state, now));
+  // Two large labels would leave the title no room.
+  const isLarge = useLargeText();
   const select = () => {
     hideToast();
     dispatch(selectNone());
   };
   return (
-    hasOpen && (
+    ids.length > 0 && (
       <>
-        <ToolbarButton label={t('select.start')} onPress={select} />
+        {isLarge ? (
+          <IconButton
+            icon="checked"
+            label={t('select.start')}
+            onPress={select}
+          />
+        ) : (
+          <ToolbarButton label={t('select.start')} onPress={select} />
+        )}
         <ToolbarButton
           solid
           label={t('review')}
-          onPress={() => dispatch(openFirstUndecided())}
+          onPress={() => dispatch(startReview(ids))}
         />
       </>
     )

@@ -12,8 +12,6 @@ export function SelectionFooter() {
   const dispatch = useAppDispatch();
   const isEmpty = useAppSelector(state => selectSelectedCount(state) === 0);
   const [action, setAction] = useState<DecisionAction>();
-  // Kept here, so that closing the sheet to change the selection loses nothing.
-  const [comments, setComments] = useState({approve: '', reject: ''});
   useBackButton(useCallback(() => dispatch(endSelection()), [dispatch]));
 
   return (
@@ -25,12 +23,7 @@ export function SelectionFooter() {
         onChoose={setAction}
       />
       {action && (
-        <BatchSheet
-          action={action}
-          comment={comments[action]}
-          onComment={text => setComments({...comments, [action]: text})}
-          onClose={() => setAction(undefined)}
-        />
+        <BatchSheet action={action} onClose={() => setAction(undefined)} />
       )}
     </>
   );

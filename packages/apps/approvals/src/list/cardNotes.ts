@@ -1,4 +1,4 @@
-import {formatDateRange} from '@companion/core';
+import {formatLeaveRange} from '@companion/core';
 import type {IconName, Tone} from '@companion/ui';
 import {amountOf, finalOutcomeOf, outcomeOf} from '../components/format';
 import {decidingStep, type Approver} from '../state/turns';
@@ -35,7 +35,7 @@ export function notesOf(card: CardState, user: Approver, now: number) {
   const notes: (Note | false | '' | null | undefined)[] = [
     leave && {
       icon: 'calendar',
-      text: formatDateRange(leave.startDate, leave.endDate),
+      text: formatLeaveRange(leave),
     },
     isPending &&
       item.previousAttempt && {icon: 'withdraw', text: t('card.resubmitted')},

@@ -1,4 +1,4 @@
-import {openQuestion, type ApprovalItem} from '@companion/contract';
+import type {ApprovalItem} from '@companion/contract';
 import type {RootState} from '@companion/core';
 import {selectIsReadyOffline} from '../files/offlineFiles';
 import {selectItem} from '../state/latestItems';
@@ -6,6 +6,7 @@ import {selectEarlierVersion} from '../state/openedVersions';
 import {selectCanGiveUp} from '../state/outbox';
 import {selectDecision} from '../state/outboxSlice';
 import {isAwaiting, selectProgress} from '../state/progress';
+import {selectIsWaitingForAnswer} from '../state/questionsSlice';
 import {selectOpenIds} from '../state/selectors';
 
 /** All that a card needs from the store, so that it subscribes once. Compare it shallowly. */
@@ -17,10 +18,11 @@ export function selectCardState(state: RootState, row: ApprovalItem) {
   const awaiting = isAwaiting(progress) ? decision : undefined;
   const isOpen = selectOpenIds(state).has(id);
   const selected = state.selection?.get(id);
+  // A decision is shown on the version that it was made on.
+  const item: ApprovalItem =
+    awaiting && awaiting.version !== latest.version ? awaiting.item : latest;
   return {
-    // A decision is shown on the version that it was made on.
-    item:
-      awaiting && awaiting.version !== latest.version ? awaiting.item : latest,
+    item,
     latest,
     decision,
     progress,
@@ -29,7 +31,7 @@ export function selectCardState(state: RootState, row: ApprovalItem) {
     isStuck: awaiting !== undefined && selectCanGiveUp(state, awaiting),
     isSending: state.outbox.sending === id,
     isMissingFiles: isOpen && !selectIsReadyOffline(state, latest),
-    waitsForAnswer: isOpen && openQuestion(latest.messages) !== undefined,
+    waitsForAnswer: isOpen && selectIsWaitingForAnswer(state, id),
     changedSinceOpened:
       !progress && selectEarlierVersion(state, latest) !== undefined,
     changedSinceSelected:

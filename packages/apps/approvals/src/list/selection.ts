@@ -3,11 +3,17 @@ import {
   type ApprovalItem,
   type DecisionAction,
 } from '@companion/contract';
-import {erpClock, type AppThunk, type RootState} from '@companion/core';
+import {
+  erpClock,
+  perSession,
+  type AppThunk,
+  type RootState,
+} from '@companion/core';
 import {createAction, type UnknownAction} from '@reduxjs/toolkit';
 import {selectItem} from '../state/latestItems';
 import {selectEarlierVersion} from '../state/openedVersions';
 import {selectCanDecide, selectOpenIds} from '../state/selectors';
+import {decideBatch} from '../state/undo';
 import {selectShownOpenIds} from './shownRows';
 
 /** Each item as it was on screen when it was selected. Null outside selection mode. */
@@ -33,7 +39,16 @@ export const selectSelectedCount = (state: RootState) =>
   state.selection?.size ?? 0;
 
 export const selectNone = () => selectionChanged(new Map());
-export const endSelection = () => selectionChanged(null);
+
+/** Typed for this selection. Outside the store, so that a keystroke wakes no row. */
+export const batchComments = perSession(
+  () => new Map<DecisionAction, string>(),
+);
+
+export const endSelection = (): AppThunk => dispatch => {
+  dispatch(batchComments).clear();
+  dispatch(selectionChanged(null));
+};
 
 export const toggleSelected =
   (item: ApprovalItem): AppThunk =>
@@ -57,6 +72,28 @@ export const selectAllShown = (): AppThunk => (dispatch, getState) => {
   }
   dispatch(selectionChanged(selection));
 };
+
+/** Undo brings the selection and its comment back, unless another has been started. */
+export const decideSelected =
+  (
+    items: ApprovalItem[],
+    action: DecisionAction,
+    comment: string,
+  ): AppThunk<Promise<void>> =>
+  (dispatch, getState) => {
+    const {selection} = getState();
+    return dispatch(
+      decideBatch(items, action, comment, {
+        onStored: () => dispatch(endSelection()),
+        onUndone() {
+          if (selectSelectedCount(getState()) === 0) {
+            dispatch(batchComments).set(action, comment);
+            dispatch(selectionChanged(selection));
+          }
+        },
+      }),
+    );
+  };
 
 export type LeftOutReason =
   'closed' | 'changedSinceSelected' | 'changedSinceOpened' | 'notAllowed';
