@@ -25,7 +25,12 @@ test('forty are approved in four taps', async ({page, office}) => {
     window.taps = 0;
     addEventListener('pointerup', () => window.taps++, true);
   });
-  for (const name of ['Select', 'Select all', 'Approve', 'Confirm 40 approvals']) {
+  for (const name of [
+    'Select',
+    'Select all',
+    'Approve',
+    'Confirm 40 approvals',
+  ]) {
     await button(page, name).click();
   }
   await expect(page.getByText('Nothing waiting for you.')).toBeVisible({
