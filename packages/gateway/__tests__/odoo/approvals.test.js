@@ -323,7 +323,7 @@ test('a manager who is no Team Approver is offered only what Odoo lets them do',
 
   expect(item.actions).toEqual(['approve', 'ask']);
   await expect(phone.decide(item, 'reject', 'No')).rejects.toMatchObject(
-    refusal(422),
+    refusal(403, 'notAllowed'),
   );
   await phone.ask(item.id, 'Which bus?');
   expect((await phone.decide(item, 'approve', 'Fine')).steps[0].comment).toBe(

@@ -26,13 +26,10 @@ function allMessages(expenses: ExpenseDocument[]) {
   ];
 }
 
-/** For an app that does not show each line's outcome. They are nobody's words, so no name goes with them. */
-function partlyApproved(expenses: ExpenseDocument[]) {
+/** For an app that does not show each line's outcome. */
+function describePartialApproval(expenses: ExpenseDocument[]) {
   const count = expenses.filter(({status}) => status === 'approved').length;
-  return {
-    decidedBy: undefined,
-    decisionComment: `Only ${count} of its ${expenses.length} lines ${count === 1 ? 'was' : 'were'} approved.`,
-  };
+  return `Only ${count} of its ${expenses.length} lines ${count === 1 ? 'was' : 'were'} approved.`;
 }
 
 /** The expenses of one claim as one request. Its timeline is that of the line that ended last. */
@@ -54,7 +51,10 @@ export function toClaimRequest(
     id,
     kind: 'expense' as const,
     reference: expenses.map(({content}) => content.docNumber).join(', '),
-    ...(isMixed && request.status === 'approved' && partlyApproved(expenses)),
+    decisionComment:
+      isMixed && request.status === 'approved'
+        ? describePartialApproval(expenses)
+        : request.decisionComment,
     approvalIds: expenses.map(expense => expense.id),
     actions: [
       ...(expenses.every(({status}) => status === 'pending')
