@@ -6,6 +6,7 @@ test('five whole rows fit under the filters, Review and the offline line', async
   expect(page.viewportSize()).toEqual({width: 390, height: 844});
   await signIn(page);
   for (const above of [
+    page.getByPlaceholder('Number, name, subject or supplier'),
     chip(page, 'All types'),
     button(page, 'Review'),
     page.getByText('All 12 ready offline'),
