@@ -11,6 +11,7 @@ import {t} from '../i18n';
 import {discardQuestion} from '../state/questions';
 import {
   isRefusedQuestion,
+  selectFailedQuestions,
   selectQuestion,
   selectQueuedQuestion,
   type Question,
@@ -31,7 +32,7 @@ function UnsentQuestion({question}: {question: Question}) {
   const [message, label] = isRefused
     ? [t('ask.failed', {number, reason: refusal ?? ''}), t('refusal.dismiss')]
     : isStuck
-      ? [t('ask.stuck'), t('ask.giveUp')]
+      ? [t('ask.stuck', {number}), t('ask.giveUp')]
       : [t('ask.queued'), attempted ? undefined : t('ask.cancel')];
   const onPress = () => run(() => dispatch(discardQuestion(question)));
   return (
@@ -53,11 +54,11 @@ function UnsentQuestion({question}: {question: Question}) {
   );
 }
 
-/** For a list, since the item of a refused question has often left it. */
-export function RefusedQuestions() {
-  return useAppSelector(state => state.questions)
-    .filter(isRefusedQuestion)
-    .map(one => <UnsentQuestion key={one.clientId} question={one} />);
+/** For a list, since the item of such a question has often left it. */
+export function FailedQuestions() {
+  return useAppSelector(selectFailedQuestions).map(one => (
+    <UnsentQuestion key={one.clientId} question={one} />
+  ));
 }
 
 /** The last word between approver and requester, while it bears on the decision. The routing has the whole thread. */

@@ -4,6 +4,8 @@ import {
   Button,
   HeaderPanel,
   hideToast,
+  IconButton,
+  useLargeText,
   Screen,
   useShortWindow,
 } from '@companion/ui';
@@ -27,6 +29,16 @@ interface ReviewScreenProps {
   isInQueue?: boolean;
   subtitle?: string;
   actions?: ReactNode;
+}
+
+function AskButton({onPress}: {onPress(): void}) {
+  const props = {icon: 'comment', label: t('ask.action'), onPress} as const;
+  // A large label would crowd out the document's number and amount.
+  return useLargeText() ? (
+    <IconButton {...props} />
+  ) : (
+    <Button look="plain" {...props} />
+  );
 }
 
 /** The frame that Approval Detail and the PDF Viewer share, with the way to decide. */
@@ -93,14 +105,7 @@ export function ReviewScreen({
         actions={
           <>
             {isShort && bar}
-            {canAsk && (
-              <Button
-                look="plain"
-                icon="comment"
-                label={t('ask.action')}
-                onPress={() => openSheet('ask')}
-              />
-            )}
+            {canAsk && <AskButton onPress={() => openSheet('ask')} />}
             {isShort && buttons}
             {actions}
           </>

@@ -21,7 +21,7 @@ import {openItem} from '../state/nextItem';
 import {outboxSlice} from '../state/outboxSlice';
 import {selectReviewOutcomes, type ReviewOutcome} from '../state/reviewSummary';
 import {selectRefusalText} from './format';
-import {RefusedQuestions} from './QuestionNotices';
+import {FailedQuestions} from './QuestionNotices';
 
 const OUTCOMES: [ReviewOutcome, IconName, Tone][] = [
   ['failed', 'alert', 'danger'],
@@ -98,7 +98,7 @@ export function ReviewSummary() {
               <FailedDecision key={decision.itemId} decision={decision} />
             ),
         )}
-        <RefusedQuestions />
+        <FailedQuestions />
       </Page>
     </Screen>
   );

@@ -10,10 +10,10 @@ import {t} from '../i18n';
 import {openFirstUndecided} from '../state/nextItem';
 import {discardUnreadable} from '../state/outbox';
 import {selectCountOf} from '../state/progress';
-import {isRefusedQuestion} from '../state/questionsSlice';
+import {selectFailedQuestions} from '../state/questionsSlice';
 import {selectOpenCount} from '../state/selectors';
 import {sender} from '../state/sender';
-import {RefusedQuestions} from './QuestionNotices';
+import {FailedQuestions} from './QuestionNotices';
 
 /** What goes above the Pending list while the outbox needs explaining. Undefined otherwise. */
 export function useOutboxNotices() {
@@ -32,16 +32,16 @@ export function useOutboxNotices() {
   const hasOpen = useAppSelector(state => selectOpenCount(state) > 0);
   // Queued rows keep their places, so a long run of them pushes the open ones out of sight.
   const isBacklog = offlineCount > 1;
-  const hasRefusedQuestion = useAppSelector(state =>
-    state.questions.some(isRefusedQuestion),
+  const hasFailedQuestion = useAppSelector(
+    state => selectFailedQuestions(state).length > 0,
   );
-  if (!sendError && !isBacklog && unreadable === 0 && !hasRefusedQuestion) {
+  if (!sendError && !isBacklog && unreadable === 0 && !hasFailedQuestion) {
     return undefined;
   }
 
   return (
     <>
-      <RefusedQuestions />
+      <FailedQuestions />
       {sendError && (
         <Notice
           icon="send"

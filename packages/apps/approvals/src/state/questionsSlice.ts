@@ -1,6 +1,10 @@
 import {openQuestion, type ApprovalItem} from '@companion/contract';
 import {defineUnsentRecords, type RootState} from '@companion/core';
-import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createSelector,
+  createSlice,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import * as z from 'zod';
 import {selectItem} from './latestItems';
 
@@ -49,6 +53,18 @@ export const showsQuestion = (item: ApprovalItem, {clientId}: Question) =>
 
 export const selectQuestion = (state: RootState, id: string) =>
   state.questions.find(({itemId}) => itemId === id);
+
+/** Refused, or tried so often that the user may give up. */
+export const selectFailedQuestions = createSelector(
+  [
+    (state: RootState) => state.questions,
+    (state: RootState) => state.outbox.stuck,
+  ],
+  (questions, stuck) =>
+    questions.filter(
+      one => isRefusedQuestion(one) || stuck.includes(one.clientId),
+    ),
+);
 
 /** On its way, and not yet among the item's own messages. */
 export function selectQueuedQuestion(state: RootState, id: string) {
