@@ -22,10 +22,11 @@ const nameOf = async code =>
 const problemOn = ({html}) => /role="alert">([^<]*)/.exec(html)?.[1];
 const callsTo = path =>
   world.proxy.calls.filter(url => url.startsWith(path)).length;
-const sessionsOf = userId =>
-  world.gateway.query('select id from sessions where account_id = $1', [
-    userId,
-  ]);
+const sessionsOf = login =>
+  world.gateway.query(
+    `select sessions.id from sessions join accounts on accounts.id = account_id where profile ->> 'displayName' = $1`,
+    [login],
+  );
 
 test('a wrong password is said to be wrong, and what was typed stays text', async () => {
   const submit = await openPage();
@@ -66,7 +67,7 @@ test('two-factor sign-in asks for the code, and takes it as an app shows it', as
   const submit = await openPage();
   const {html} = await submit({login, password: PASSWORD});
   const [, ticket] = /name="ticket" value="([^"]+)"/.exec(html);
-  expect(await sessionsOf(userId)).toEqual([]);
+  expect(await sessionsOf(login)).toEqual([]);
 
   const code = oneTimeCode(secret, 1);
   const elsewhere = await (await openPage())({step: 'code', ticket, code});
@@ -130,12 +131,13 @@ test('one person’s wrong passwords stop at the gateway, before Odoo locks out 
 });
 
 test('signing out erases the credential and ends the session in Odoo', async () => {
-  const {login, userId} = await world.hire({days: 0});
+  const {login} = await world.hire({days: 0});
   const phone = await world.gateway.signIn(login);
+  expect(await sessionsOf(login)).toHaveLength(1);
   const before = callsTo('/web/session/destroy');
   expect((await phone.signOut()).status).toBe(200);
 
-  expect(await sessionsOf(userId)).toEqual([]);
+  expect(await sessionsOf(login)).toEqual([]);
   await expect(phone.call('getProfile')).rejects.toMatchObject(refusal(401));
   expect((await phone.refresh()).error).toBe('invalid_grant');
   await eventually(() =>
@@ -173,7 +175,7 @@ test('someone archived in Odoo is signed out at their next call or refresh', asy
     refusal(401),
   );
   expect((await refreshing.refresh()).error).toBe('invalid_grant');
-  expect(await sessionsOf(userId)).toEqual([]);
+  expect(await sessionsOf(login)).toEqual([]);
 });
 
 test('an Odoo session that ends in the middle of a decision leads to Sign In, and the decision is then finished', async () => {
@@ -207,15 +209,16 @@ test('an Odoo session that ends in the middle of a decision leads to Sign In, an
 
 test('old sessions, tokens and files are cleared, and a file that a request uses is not', async () => {
   const {gateway} = world;
-  const {login, userId} = await world.hire({days: 0});
+  const {login} = await world.hire({days: 0});
   const phone = await gateway.signIn(login);
+  const [session] = await sessionsOf(login);
   const file = {name: 'a.txt', type: 'text/plain', bytes: 'text'};
   await Promise.all(
     ['recent', 'old', 'used'].map(id => phone.upload(id, file)),
   );
   await gateway.query(`
     update uploads set created_at = now() - interval '91 days', is_used = id = 'used' where id <> 'recent';
-    update sessions set created_at = now() - interval '31 days' where account_id = '${userId}'`);
+    update sessions set created_at = now() - interval '31 days' where id = '${session.id}'`);
   await gateway.restart();
 
   await eventually(async () =>
@@ -224,7 +227,7 @@ test('old sessions, tokens and files are cleared, and a file that a request uses
       {id: 'used'},
     ]),
   );
-  expect(await sessionsOf(userId)).toEqual([]);
+  expect(await sessionsOf(login)).toEqual([]);
   expect((await phone.refresh()).error).toBe('invalid_grant');
   expect(gateway.log()).not.toContain('failed');
 });

@@ -8,7 +8,7 @@ import {approvalList, asItem} from '../lists/approvalList';
 import {changeTagsOf, listChanges} from '../lists/changes';
 import {listApprovals} from '../lists/listApprovals';
 import {listRequests} from '../lists/listRequests';
-import {readFresh} from '../lists/refresh';
+import {latestCopy, readFresh} from '../lists/refresh';
 import {asRequest, requestList} from '../lists/requestList';
 import {offered} from '../offered';
 import {checkAccount} from '../signIn/sessions';
@@ -50,20 +50,23 @@ export const handlers: Required<Handlers<Caller>> = {
   },
   async askQuestion(call, {params, body}) {
     const intent = intentOn(params.id, body.clientId, body);
-    return asItem(call, await runOnce(call, question, intent));
+    const item = await runOnce(call, question, intent);
+    return asItem(call, await latestCopy(call, approvalList, item));
   },
 
   listRequests: (call, {query}) => listRequests(call, call.hiddenKinds, query),
   getRequest: (call, {params}) => readFresh(call, requestList, params.id),
   async submitRequest(call, {body}) {
     const intent = submissionIntent(call, body);
-    return asRequest(call, await runOnce(call, submission, intent));
+    const request = await runOnce(call, submission, intent);
+    return asRequest(call, await latestCopy(call, requestList, request));
   },
   withdrawRequest: async (call, {params}) =>
     runOnce(call, withdrawal, await withdrawalIntent(call, params.id)),
   async postRequestMessage(call, {params, body}) {
     const intent = intentOn(params.id, body.clientId, body);
-    return asRequest(call, await runOnce(call, requesterMessage, intent));
+    const request = await runOnce(call, requesterMessage, intent);
+    return asRequest(call, await latestCopy(call, requestList, request));
   },
   uploadFile: async (call, {params}) => ({
     uri: await saveUpload(call, params.id, await readUpload(call.request)),

@@ -2,10 +2,11 @@ import type {FastifyReply} from 'fastify';
 import {sql} from 'kysely';
 import {PAGE_SIZE} from '@companion/contract';
 import {longPoll, readCursor, writeCursor} from '@companion/server';
+import type {ListName} from '../adapters/Adapter';
 import {ago, now} from '../database/time';
 import type {Caller} from '../Gateway';
 import {approvalList} from './approvalList';
-import {idIsIn, rowsIn, updateAccount} from './documents';
+import {updateAccount} from './documents';
 import {checkVisible} from './refresh';
 import {requestList} from './requestList';
 import {poll} from './sync';
@@ -16,41 +17,47 @@ interface Wanted {
 }
 
 /** Forgetting a document that the employee may no longer see deletes its alerts. */
-async function lostAny(caller: Caller, ids: string[]) {
-  const checks = [approvalList, requestList].map(async list => {
-    const rows = await rowsIn(caller, list.name)
-      .select(['id', 'isLastCopy'])
-      .where(idIsIn(ids))
-      .where('status', '!=', 'removed')
-      .execute();
-    return (await checkVisible(caller, list, rows)).lostIds;
-  });
-  return (await Promise.all(checks)).flat().length > 0;
+async function lostAny(
+  caller: Caller,
+  documents: Array<{list: ListName; id: string; isLastCopy: boolean}>,
+) {
+  const checks = await Promise.all(
+    [approvalList, requestList].map(list =>
+      checkVisible(
+        caller,
+        list,
+        documents.filter(one => one.list === list.name),
+      ),
+    ),
+  );
+  return checks.some(({lostIds}) => lostIds.length > 0);
 }
 
 async function readAlerts(caller: Caller, {hiddenKinds, after}: Wanted) {
   const [position] = after ? readCursor(after, /^(\d{1,15})$/) : [0];
   const query = caller.db
     .selectFrom('alerts')
-    .select(['position', 'id', 'documentId', 'content', 'createdAt'])
-    .where('accountId', '=', caller.account.id)
+    .innerJoin('documents', join =>
+      join
+        .onRef('documents.accountId', '=', 'alerts.accountId')
+        .onRef('documents.list', '=', 'alerts.list')
+        .onRef('documents.id', '=', 'documentId')
+        .on('status', '!=', 'removed'),
+    )
+    .select(['position', 'alerts.id as alertId', 'alerts.content', 'createdAt'])
+    .select(['documents.list', 'documents.id', 'isLastCopy'])
+    .where('alerts.accountId', '=', caller.account.id)
     .where('position', '>', Number(position))
     .where(sql<boolean>`not kinds && ${hiddenKinds}`)
     .orderBy('position', after ? 'asc' : 'desc')
     .limit(PAGE_SIZE);
   let rows = await query.execute();
-  while (
-    rows.length > 0 &&
-    (await lostAny(
-      caller,
-      rows.map(row => row.documentId),
-    ))
-  ) {
+  while (await lostAny(caller, rows)) {
     rows = await query.execute();
   }
   rows.sort((one, other) => one.position - other.position);
   return {
-    items: rows.map(({id, content, createdAt}) => ({
+    items: rows.map(({alertId: id, content, createdAt}) => ({
       ...content,
       id,
       createdAt: createdAt.toISOString(),

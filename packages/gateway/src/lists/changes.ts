@@ -12,6 +12,12 @@ import {sync} from './sync';
 /** How long the index remembers that a row was removed. */
 export const CHANGES_KEPT_DAYS = 30;
 
+/** Past this many changes, reading the lists afresh is quicker. */
+const MAX_CHANGES = 500;
+
+const expired = () =>
+  new Refusal(410, REASONS.cursorExpired, 'Read the lists afresh.');
+
 export async function changesCursorOf(caller: Caller) {
   const {epoch} = await indexStateOf(caller);
   const revision = await latestRevision(caller, 'approvals');
@@ -27,13 +33,16 @@ export async function listChanges(caller: Caller, since: string) {
     epoch !== (await indexStateOf(caller)).epoch ||
     Date.now() - Number(issuedAt) > CHANGES_KEPT_DAYS * DAY * 1000
   ) {
-    throw new Refusal(410, REASONS.cursorExpired, 'Read the lists afresh.');
+    throw expired();
   }
   await sync(caller, 'approvals');
   const query = approvalRows(caller)
     .where('revision', '>', Number(revision))
     .orderBy('revision')
     .limit(PAGE_SIZE + 1);
+  if (await query.offset(MAX_CHANGES).executeTakeFirst()) {
+    throw expired();
+  }
   const found = await checkedRows(caller, () => query.execute());
   const rows = found.slice(0, PAGE_SIZE);
   const hasMore = found.length > rows.length;
@@ -60,8 +69,8 @@ export async function listChanges(caller: Caller, since: string) {
 export async function changeTagsOf(
   caller: Caller,
 ): Promise<ChangeTags | undefined> {
-  const {epoch, historyListedAt} = await indexStateOf(caller);
-  if (!historyListedAt) {
+  const {epoch, changesCursor} = await indexStateOf(caller);
+  if (!changesCursor) {
     return undefined;
   }
   await sync(caller, 'approvals', 'requests');

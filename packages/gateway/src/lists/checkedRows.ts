@@ -6,6 +6,7 @@ import {tryAgainIn} from '../tryAgain';
 import {approvalList} from './approvalList';
 import {rowsIn} from './documents';
 import {checkVisible, refresh} from './refresh';
+import {readTheRestLater} from './relist';
 import {syncWithHistory} from './sync';
 
 const MAX_PASSES = 8;
@@ -68,6 +69,7 @@ export async function checkedRows<Found extends Row>(
       await syncWithHistory(caller);
     }
   }
+  readTheRestLater(caller);
   throw stillIndexing();
 }
 

@@ -60,7 +60,9 @@ async function search(caller: Caller, q: string, {status, cursor}: Query) {
     .where('status', status ? '=' : '!=', status ?? 'removed');
   // All the hits are checked, and not one page of them, since their number tells something too.
   const hits = await checkedRows(caller, async () =>
-    (await candidates.execute()).filter(matches),
+    (await candidates.execute()).filter(
+      row => row.needsReading || matches(row),
+    ),
   );
   const page = pageOf(
     hits,

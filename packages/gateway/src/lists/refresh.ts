@@ -159,6 +159,16 @@ export async function readFresh<Document extends Content>(
   return found(document, 'document');
 }
 
+/** For the answer to a repeated write: an older copy than the index's would outlive its change tag in the app. */
+export async function latestCopy<Document extends Content>(
+  caller: Caller,
+  list: List<Document>,
+  first: Document,
+) {
+  const [row] = await readRows(caller, list, [first.id]);
+  return (row?.content as Document | null | undefined) ?? first;
+}
+
 /** Asks the ERP whether the employee may still see these rows, and reads again those that they may not. */
 export async function checkVisible(
   caller: Caller,

@@ -8,7 +8,7 @@ import {decide} from './decide';
 import {listDecided} from './decided';
 import {filterVisibleDocuments} from './documents/readDocuments';
 import {readExpenseOptions} from './expenses/fileClaim';
-import type {OdooServer} from './http';
+import {AccessError, type OdooServer} from './http';
 import {readAbsences} from './leave/absences';
 import {readCalendar} from './leave/calendar';
 import {readBookedLeave} from './leave/fileLeave';
@@ -47,38 +47,56 @@ export function connect(
   };
   // A thorough look for changes reads what the list of pending items, which follows it, needs too.
   let undecided: Promise<Undecided[]> | undefined;
+
+  async function updateAccount(group?: string) {
+    const {user, account} = await readAccount(
+      session.odoo,
+      session.user.id,
+      group,
+    );
+    if (JSON.stringify(user) !== JSON.stringify(session.user)) {
+      session.user = user;
+      await renew();
+    }
+    return account;
+  }
+
+  /** The credential remembers what the user may read. A refusal can mean that they have lost some of it. */
+  const reading =
+    <Args extends unknown[], Result>(
+      read: (...args: Args) => Promise<Result>,
+    ) =>
+    (...args: Args) =>
+      read(...args).catch(async error => {
+        if (!(error instanceof AccessError)) {
+          throw error;
+        }
+        await updateAccount();
+        return read(...args);
+      });
+
   return {
-    async readAccount(group) {
-      const {user, account} = await readAccount(
-        session.odoo,
-        session.user.id,
-        group,
-      );
-      if (JSON.stringify(user) !== JSON.stringify(session.user)) {
-        session.user = user;
-        await renew();
-      }
-      return account;
-    },
+    readAccount: updateAccount,
     signOut: () => session.odoo.signOut(),
-    listChanges(cursor, {thorough}) {
+    listChanges: reading((cursor, {thorough}) => {
       undecided = cursor && thorough ? listUndecided(session) : undefined;
       return listChanges(session, cursor, undecided);
-    },
-    async listPending() {
+    }),
+    listPending: reading(async () => {
       const documents = undecided ?? listUndecided(session);
       undecided = undefined;
       return pendingAmong(await documents);
-    },
-    listDecided: () => listDecided(session),
-    listRequestIds: () => listRequestIds(session),
-    filterVisible: (list, ids) =>
+    }),
+    listDecided: reading(() => listDecided(session)),
+    listRequestIds: reading(() => listRequestIds(session)),
+    filterVisible: reading((list, ids) =>
       (list === 'approvals' ? filterVisibleDocuments : filterVisibleRequests)(
         session,
         ids,
       ),
-    readApprovals: ids => readApprovals(session, ids),
-    readRequests: ids => readRequests(session, ids),
+    ),
+    readApprovals: reading(ids => readApprovals(session, ids)),
+    readRequests: reading(ids => readRequests(session, ids)),
     renderPdf: async id => renderPdf(session, id),
     readAttachment: id => readAttachment(session, id),
     decide: ({id}, action, comment) => decide(session, id, action, comment),
