@@ -104,7 +104,7 @@ export const requestList: List<FiledRequest & RequestParts> = {
     ),
 
   alertsOf(request, earlier, isRecent) {
-    const {status, decidedAt, decidedBy, kind: requestKind} = request;
+    const {status, decidedAt, steps, kind: requestKind} = request;
     if (status === 'pending') {
       return newMessagesIn(request, earlier, isRecent)
         .filter(({kind}) => kind === 'question')
@@ -116,7 +116,9 @@ export const requestList: List<FiledRequest & RequestParts> = {
     }
     const isNew = earlier ? earlier.status !== status : isRecent(decidedAt);
     const event = `${status} ${decidedAt}`;
-    return isNew && decidedBy && status !== 'withdrawn'
+    // What needs no approval is no news to whoever filed it.
+    const hadApprover = steps.some(step => step.decidedAt);
+    return isNew && hadApprover && status !== 'withdrawn'
       ? [{event, content: decidedAlert(request), requestKind}]
       : [];
   },

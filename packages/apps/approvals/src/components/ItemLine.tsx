@@ -21,11 +21,15 @@ export function ItemLine({item, line}: ItemLineProps) {
   return (
     <Row gap="m">
       <Column accessible grow gap="xs" testID="line">
-        <Text>{description}</Text>
+        {detail ? <Text>{description}</Text> : null}
         <Row wrap spread>
-          <Text variant="small" tone="muted">
-            {detail}
-          </Text>
+          {detail ? (
+            <Text variant="small" tone="muted">
+              {detail}
+            </Text>
+          ) : (
+            <Text>{description}</Text>
+          )}
           {amount && (
             <Text variant="strong">{formatMoney(amount, item.currency)}</Text>
           )}

@@ -87,6 +87,7 @@ function contentOf(order: OrderRow): OdooDocument['content'] {
     line => !line.display_type,
   );
   const more = others.length ? ` and ${others.length} more` : '';
+  const goods = first ? `: ${first.name.split('\n')[0]}${more}` : '';
   const taxes = order.amount_tax
     ? [{description: 'Taxes', amount: toDecimal(order.amount_tax, currency)}]
     : [];
@@ -94,7 +95,7 @@ function contentOf(order: OrderRow): OdooDocument['content'] {
     docType: 'Purchase order',
     category: 'purchase',
     docNumber: order.name,
-    subject: first && `${first.name.split('\n')[0]}${more}`,
+    subject: `${order.partner_id.display_name}${goods}`,
     supplierName: order.partner_id.display_name,
     amount: toDecimal(order.amount_total, currency),
     currency: currency.name,
