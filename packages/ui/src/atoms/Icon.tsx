@@ -1,5 +1,5 @@
 import {memo, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, type ViewStyle} from 'react-native';
 import Svg, {parse} from 'react-native-svg';
 import {icons, type IconName} from '../theme/icons';
 import type {Tone} from '../theme/palettes';
@@ -14,10 +14,11 @@ interface IconProps {
   size?: number;
   tone?: Tone;
   color?: string;
+  style?: ViewStyle;
 }
 
 /** Decoration only: the text or control beside it carries the meaning. */
-export const Icon = memo(({name, size = 16, tone, color}: IconProps) => {
+export const Icon = memo(({name, size = 16, tone, color, style}: IconProps) => {
   const palette = usePalette();
   return (
     <Svg
@@ -25,7 +26,7 @@ export const Icon = memo(({name, size = 16, tone, color}: IconProps) => {
       viewBox="0 0 16 16"
       width={size}
       height={size}
-      style={styles.icon}
+      style={[styles.icon, style]}
       color={color ?? (tone ? palette[tone].text : palette.muted)}>
       {shapesOf(name)}
     </Svg>

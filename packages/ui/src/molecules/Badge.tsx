@@ -1,26 +1,21 @@
-import {StyleSheet} from 'react-native';
 import {Text} from '../atoms/Text';
 import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
-import {usePalette} from '../theme/theme';
+import {toneStyles} from '../theme/toneStyles';
 
 export function Badge({label, tone}: {label: string; tone: Tone}) {
-  const {fill, strong} = usePalette()[tone];
   return (
-    <Text
-      variant="label"
-      tone={tone}
-      style={[styles.badge, {backgroundColor: fill, borderColor: strong}]}>
+    <Text variant="label" tone={tone} style={useStyles()[tone]}>
       {label}
     </Text>
   );
 }
 
-const styles = StyleSheet.create({
-  badge: {
-    borderWidth: 2,
-    borderRadius: radius.control,
-    paddingHorizontal: space.s,
-    overflow: 'hidden',
-  },
-});
+const useStyles = toneStyles(({fill, strong}) => ({
+  borderWidth: 2,
+  borderRadius: radius.control,
+  borderColor: strong,
+  paddingHorizontal: space.s,
+  overflow: 'hidden',
+  backgroundColor: fill,
+}));

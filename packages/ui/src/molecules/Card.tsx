@@ -5,7 +5,8 @@ import {Touchable} from '../atoms/Touchable';
 import {hideToast} from '../organisms/Toasts';
 import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
-import {themedStyles, usePalette} from '../theme/theme';
+import {themedStyles} from '../theme/theme';
+import {toneStyles} from '../theme/toneStyles';
 
 const MAX_LINES = 4;
 
@@ -29,7 +30,7 @@ export function Card({
   children,
 }: PropsWithChildren<CardProps>) {
   const styles = useStyles();
-  const borderStartColor = usePalette()[tone].strong;
+  const stripe = useStripes()[tone];
   const isCheckbox = checked !== undefined;
   const open = () => {
     // A toast about the list has no place over what opens from it.
@@ -47,41 +48,37 @@ export function Card({
         styles.card,
         dense && styles.dense,
         checked && styles.checked,
-        {borderStartColor},
+        stripe,
       ]}>
-      <View style={dense ? styles.denseLines : styles.lines}>
-        <MaxLinesContext value={MAX_LINES}>{children}</MaxLinesContext>
-      </View>
-      <View style={[styles.chevron, isCheckbox && styles.unseen]} />
+      <MaxLinesContext value={MAX_LINES}>{children}</MaxLinesContext>
+      {!isCheckbox && <View style={styles.chevron} />}
     </Touchable>
   );
 }
 
+const useStripes = toneStyles(({strong}) => ({borderStartColor: strong}));
+
 const useStyles = themedStyles(({surface, shadow, muted, primary}) => ({
   card: {
-    flexDirection: 'row',
-    alignItems: 'center',
+    justifyContent: 'center',
     gap: space.xs,
     marginHorizontal: space.m,
     marginTop: 10,
     padding: space.m,
-    paddingEnd: space.s,
+    paddingEnd: 26,
     borderRadius: radius.card,
     borderStartWidth: 7,
     backgroundColor: surface,
     boxShadow: shadow,
   },
-  dense: {marginTop: space.s, paddingVertical: 7, paddingStart: 10},
+  dense: {gap: 1, marginTop: space.s, paddingVertical: 7, paddingStart: 10},
   checked: {backgroundColor: primary.fill},
-  lines: {flex: 1, gap: space.xs},
-  denseLines: {flex: 1, gap: 1},
-  unseen: {opacity: 0},
   // Two borders cost a list far less than an icon in every row.
   chevron: {
+    position: 'absolute',
+    end: 13,
     width: 8,
     height: 8,
-    marginStart: 1,
-    marginEnd: 5,
     borderTopWidth: 1.5,
     borderEndWidth: 1.5,
     borderColor: muted,

@@ -66,16 +66,18 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
         checked={checked}
         onPress={checked === undefined ? () => openItem(item.id) : toggle}
         onLongPress={card.isOpen ? toggle : undefined}>
-        <View style={styles.line}>
-          {checked === undefined ? (
-            <Icon name={iconOf(item)} />
-          ) : (
-            <Icon name={checked ? 'checked' : 'unchecked'} tone="primary" />
-          )}
-          <Text variant="strong" numberOfLines={3} style={styles.title}>
-            {title}
-          </Text>
-        </View>
+        {checked === undefined ? (
+          <Icon name={iconOf(item)} style={styles.icon} />
+        ) : (
+          <Icon
+            name={checked ? 'checked' : 'unchecked'}
+            tone="primary"
+            style={styles.icon}
+          />
+        )}
+        <Text variant="strong" numberOfLines={3} style={styles.title}>
+          {title}
+        </Text>
         <View style={styles.line}>
           <Text variant="small">{item.docNumber}</Text>
           <Text variant="small" tone="muted" style={styles.spacer}>
@@ -88,11 +90,11 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
           )}
         </View>
         <View style={styles.line}>
-          <Text variant="small" numberOfLines={2}>
-            {item.requesterName}
-          </Text>
           <Text variant="small" tone="muted" style={styles.spacer}>
-            {t('card.routed', {day: formatDay(item.routedAt, now)})}
+            {t('card.routed', {
+              name: item.requesterName,
+              day: formatDay(item.routedAt, now),
+            })}
           </Text>
           {card.isMissingFiles && <NotReadyOffline />}
           {(dueSoon || showStatus || !isPlain) && (
@@ -127,9 +129,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: 6,
+    columnGap: space.s,
   },
-  title: {flex: 1},
-  spacer: {flexGrow: 1, marginStart: 3},
+  // Placed, since a row around it would cost every card another view.
+  icon: {position: 'absolute', top: 10, start: 10},
+  title: {marginStart: 22},
+  spacer: {flexGrow: 1},
   failure: {marginHorizontal: space.m, marginTop: space.xs},
 });
