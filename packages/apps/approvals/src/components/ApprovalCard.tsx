@@ -33,7 +33,7 @@ interface ApprovalCardProps {
 function NotReadyOffline() {
   const label = t('card.notReadyOffline');
   return useIsConnected() ? (
-    <View role="img" aria-label={label}>
+    <View role="img" aria-label={label} style={styles.corner}>
       <Icon name="offline" size={14} />
     </View>
   ) : (
@@ -96,7 +96,6 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
               day: formatDay(item.routedAt, now),
             })}
           </Text>
-          {card.isMissingFiles && <NotReadyOffline />}
           {(dueSoon || showStatus || !isPlain) && (
             <Badge tone={status.tone} label={dueSoon ?? status.label} />
           )}
@@ -104,6 +103,7 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
         {notesOf(card, employee, now).map((note, index) => (
           <IconLine key={index} {...note} numberOfLines={2} />
         ))}
+        {card.isMissingFiles && <NotReadyOffline />}
       </Card>
       {decision && (isStuck || isRefused(progress)) && (
         <View style={styles.failure}>
@@ -133,6 +133,7 @@ const styles = StyleSheet.create({
   },
   // Placed, since a row around it would cost every card another view.
   icon: {position: 'absolute', top: 10, start: 10},
+  corner: {position: 'absolute', top: 11, end: 9},
   title: {marginStart: 22},
   spacer: {flexGrow: 1},
   failure: {marginHorizontal: space.m, marginTop: space.xs},
