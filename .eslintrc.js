@@ -30,6 +30,7 @@ const nativeLibraries = ban(
   'react-native-blob-util',
   'react-native-image-picker',
   'react-native-keychain',
+  'react-native-localize',
   'react-native-mmkv',
   'react-native-pdf',
   'react-native-share',

@@ -106,7 +106,7 @@ export function requester(run) {
           bytes: [1, 2, 3],
         });
         const attach = async () =>
-          workspace.dispatch(storeFile(localId, await pickers.document()));
+          workspace.dispatch(storeFile(localId, await pickers.document(2000)));
         await save(
           workspace,
           localId,

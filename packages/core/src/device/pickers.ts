@@ -9,7 +9,7 @@ import {
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
 import {discard, fs, locationOf} from './disk';
 import {PickerError} from './PickerError';
-import {shrinkPhoto} from './shrinkPhoto';
+import {isOversizedImage, shrinkPhoto} from './shrinkPhoto';
 import type {Pickers} from './types';
 
 const REASONS = {
@@ -36,8 +36,39 @@ async function chooseDocument() {
   }
 }
 
+/** Deletes the original, and every attempt but the last. */
+async function toJpeg(uri: string, name: string | undefined, maxBytes: number) {
+  const temporary = [uri];
+  try {
+    const photo = await shrinkPhoto(
+      name,
+      maxBytes,
+      async (longSide, quality) => {
+        const jpeg = await ImageResizer.createResizedImage(
+          uri,
+          longSide,
+          longSide,
+          'JPEG',
+          quality,
+          0,
+          null,
+          false,
+          {onlyScaleDown: true},
+        );
+        temporary.push(jpeg.uri);
+        return jpeg;
+      },
+    );
+    temporary.pop();
+    return photo;
+  } finally {
+    const copies = temporary.filter(copy => copy.startsWith('file:'));
+    await Promise.all(copies.map(locationOf).map(discard));
+  }
+}
+
 export const pickers: Pickers = {
-  async document() {
+  async document(maxImageBytes) {
     const chosen = await chooseDocument();
     if (!chosen) {
       return undefined;
@@ -50,13 +81,16 @@ export const pickers: Pickers = {
     if (copy.status !== 'success') {
       throw new PickerError('unreadable', copy.copyError);
     }
-    return {
+    const file = {
       uri: copy.localUri,
       name: chosen.name ?? 'attachment',
       type: chosen.type ?? 'application/octet-stream',
       // Providers may not know the size, or give a stale one.
       size: (await fs.stat(locationOf(copy.localUri))).size,
     };
+    return isOversizedImage(file, maxImageBytes)
+      ? toJpeg(file.uri, file.name, maxImageBytes)
+      : file;
   },
 
   async photo(source, maxBytes) {
@@ -71,33 +105,7 @@ export const pickers: Pickers = {
     if (!uri) {
       return undefined;
     }
-    const temporary = [uri];
-    try {
-      // Always encoded again: the picker can label HEIC as JPEG, and the original holds its location.
-      const photo = await shrinkPhoto(
-        source === 'camera' ? undefined : fileName,
-        maxBytes,
-        async (longSide, quality) => {
-          const jpeg = await ImageResizer.createResizedImage(
-            uri,
-            longSide,
-            longSide,
-            'JPEG',
-            quality,
-            0,
-            null,
-            false,
-            {onlyScaleDown: true},
-          );
-          temporary.push(jpeg.uri);
-          return jpeg;
-        },
-      );
-      temporary.pop();
-      return photo;
-    } finally {
-      const copies = temporary.filter(copy => copy.startsWith('file:'));
-      await Promise.all(copies.map(locationOf).map(discard));
-    }
+    // Always encoded again: the picker can label HEIC as JPEG, and the original holds its location.
+    return toJpeg(uri, source === 'camera' ? undefined : fileName, maxBytes);
   },
 };

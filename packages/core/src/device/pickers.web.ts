@@ -1,5 +1,5 @@
 import {holdPicked} from './files.web';
-import {shrinkPhoto} from './shrinkPhoto';
+import {isOversizedImage, shrinkPhoto} from './shrinkPhoto';
 import {element} from './systemUi.web';
 import type {Pickers} from './types';
 
@@ -31,9 +31,17 @@ async function encodeJpeg(file: File, longSide: number, quality: number) {
   return {uri: holdPicked(jpeg), size: jpeg.size};
 }
 
+const toJpeg = (file: File, maxBytes: number) =>
+  shrinkPhoto(file.name, maxBytes, (longSide, quality) =>
+    encodeJpeg(file, longSide, quality),
+  );
+
 export const pickers: Pickers = {
-  async document() {
+  async document(maxImageBytes) {
     const file = await chooseFile({accept: 'application/pdf,image/*'});
+    if (file && isOversizedImage(file, maxImageBytes)) {
+      return toJpeg(file, maxImageBytes);
+    }
     return (
       file && {
         uri: holdPicked(file),
@@ -48,11 +56,6 @@ export const pickers: Pickers = {
       accept: 'image/*',
       ...(source === 'camera' && {capture: 'environment'}),
     });
-    return (
-      file &&
-      shrinkPhoto(file.name, maxBytes, (longSide, quality) =>
-        encodeJpeg(file, longSide, quality),
-      )
-    );
+    return file && toJpeg(file, maxBytes);
   },
 };

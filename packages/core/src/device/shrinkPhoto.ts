@@ -28,3 +28,8 @@ export async function shrinkPhoto(
   }
   throw new PickerError('unreadable', `It does not fit in ${maxBytes} bytes.`);
 }
+
+export const isOversizedImage = (
+  {type, size}: Pick<PickedFile, 'type' | 'size'>,
+  maxBytes: number,
+) => /^image\//i.test(type) && size > maxBytes;

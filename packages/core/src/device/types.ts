@@ -87,8 +87,8 @@ export interface Files {
 
 /** Each resolves to undefined when the user cancels, and rejects with a `PickerError`. */
 export interface Pickers {
-  /** A PDF or an image. */
-  document(): Promise<PickedFile | undefined>;
+  /** A PDF or an image, as it is. An image over `maxImageBytes` becomes a JPEG that fits. */
+  document(maxImageBytes: number): Promise<PickedFile | undefined>;
   /** A JPEG of at most `maxBytes`. */
   photo(
     source: 'camera' | 'library',

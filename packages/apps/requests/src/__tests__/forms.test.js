@@ -253,6 +253,15 @@ describe('in the app', () => {
     phone.setNextPhoto({name: 'till.jpg', bytes: Buffer.alloc(9_000_000, 1)});
     await tap('Photos, line 2');
     await sees('till.jpg');
+    // An image that is found among the files is compressed too.
+    await tap('Remove till.jpg');
+    phone.setNextDocument({
+      name: 'scan.png',
+      type: 'image/png',
+      bytes: Buffer.alloc(3_000_000, 1),
+    });
+    await tap('PDF, line 2');
+    await sees('scan.jpg');
     await tap('Submit');
     await sees('Category, line 2: Choose one.');
     await choose('Category, line 2', 'Other');

@@ -43,7 +43,7 @@ interface FileFieldProps {
   file: DraftFile | undefined;
   /** Adds a button for the phone's files to those for the camera and the photos. */
   documentLabel?: string;
-  /** For an image among the files, which is sent as it is. */
+  /** A larger image among the files is compressed to this. */
   maxImageBytes?: number;
   /** Says which field a button belongs to, where there are several. */
   fullLabelOf?(label: string): string;
@@ -53,16 +53,19 @@ interface FileFieldProps {
 
 const PDF_OR_IMAGE = /^(application\/pdf$|image\/)/i;
 
-function problemWith({type, size}: PickedFile, maxImageBytes: number) {
+function problemWith({type, size}: PickedFile) {
   if (!PDF_OR_IMAGE.test(type)) {
     return t('file.wrongType');
   }
   if (size === 0) {
     return t('file.unreadable');
   }
-  const limit = /^image/i.test(type) ? maxImageBytes : MAX_ATTACHMENT_BYTES;
-  return size > limit
-    ? describeFailure({kind: 'tooLarge', bytes: size, limit})
+  return size > MAX_ATTACHMENT_BYTES
+    ? describeFailure({
+        kind: 'tooLarge',
+        bytes: size,
+        limit: MAX_ATTACHMENT_BYTES,
+      })
     : undefined;
 }
 
@@ -84,13 +87,17 @@ export function FileField({
   const sources: FileSource[] = documentLabel
     ? [
         ...PHOTO_SOURCES,
-        {icon: 'attach', label: documentLabel, pick: () => pickers.document()},
+        {
+          icon: 'attach',
+          label: documentLabel,
+          pick: () => pickers.document(maxImageBytes),
+        },
       ]
     : PHOTO_SOURCES;
 
   async function pickFrom(source: FileSource) {
     const picked = await source.pick();
-    const problem = picked && problemWith(picked, maxImageBytes);
+    const problem = picked && problemWith(picked);
     setError(problem);
     return problem ? undefined : picked;
   }

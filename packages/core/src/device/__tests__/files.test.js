@@ -96,7 +96,7 @@ describe('pickers', () => {
   test('a kept document uploads its bytes after temporary files are purged', async () => {
     const {files, pickers} = startApp();
     phone.setNextDocument({name: 'sick note.pdf', bytes: 'signed'});
-    const picked = await pickers.document();
+    const picked = await pickers.document(2000);
     expect(picked).toMatchObject({name: 'sick note.pdf', size: 6});
     await files.keep(picked, 'draft/1');
     expect(Object.keys(phone.files())).toHaveLength(1);
@@ -123,7 +123,7 @@ describe('pickers', () => {
 
   test('cancelling is no error', async () => {
     const {pickers} = startApp();
-    expect(await pickers.document()).toBeUndefined();
+    expect(await pickers.document(2000)).toBeUndefined();
     expect(await pickers.photo('camera', 2000)).toBeUndefined();
   });
 
@@ -143,7 +143,7 @@ describe('pickers', () => {
   test('a document that cannot be copied is an error', async () => {
     phone.setNextDocument({bytes: 'signed'});
     phone.setFreeSpace(0);
-    await expect(startApp().pickers.document()).rejects.toMatchObject({
+    await expect(startApp().pickers.document(2000)).rejects.toMatchObject({
       reason: 'unreadable',
     });
   });
