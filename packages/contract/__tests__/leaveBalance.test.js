@@ -66,6 +66,56 @@ describe('chargeLeave', () => {
     );
   });
 
+  test.each([
+    ['all five', '2027-12-27', 5, 16],
+    ['two of them', '2027-12-30', 2, 19],
+    ['none', '2028-01-01', 0, 21],
+  ])(
+    'a leave that uses %s in December is not carried those days too',
+    (_, start, notCarried, before) => {
+      const lapsing = [{days: 5, lastDay: '2028-06-30'}];
+      const type = annual({
+        balanceDays: 5,
+        laterBalances: [
+          {
+            from: '2028-01-01',
+            balanceDays: 21,
+            pendingDays: 0,
+            carriedDays: 5,
+            lapsing,
+          },
+        ],
+      });
+      // Twenty days of it are in January.
+      const {periods, problem} = charge(type, leave(start, '2028-01-28'));
+      expect(periods.at(-1)).toMatchObject({
+        notCarried,
+        before,
+        after: before - 20,
+      });
+      expect(periods.at(-1).lapsing[0]?.used ?? 0).toBe(5 - notCarried);
+      expect(problem).toBe(notCarried > 0 ? 'overBalance' : undefined);
+    },
+  );
+
+  test('a balance that grows by the month pays for no more than it reaches', () => {
+    const month = (from, carriedDays) => ({
+      from,
+      carriedDays,
+      balanceDays: carriedDays + 20,
+      pendingDays: 0,
+    });
+    const accruing = annual({
+      balanceDays: 2,
+      laterBalances: [month('2027-02-01', 2), month('2027-03-01', 22)],
+    });
+    expect(
+      charge(accruing, leave('2027-01-28', '2027-03-26')).periods.map(
+        ({after}) => after,
+      ),
+    ).toEqual([0, 0, 0]);
+  });
+
   test('a leave that costs nothing still shows a balance, and is never over it', () => {
     const overdrawn = annual({balanceDays: -1});
     const untouched = {

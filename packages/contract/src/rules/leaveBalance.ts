@@ -29,6 +29,8 @@ export interface PeriodCharge extends BalanceChange {
   from?: string;
   charged: number;
   pending: number;
+  /** Days that would have been carried into it, had this leave not used them first. */
+  notCarried: number;
   /** The same, once pending leave has had its days. */
   lessPending: BalanceChange;
 }
@@ -40,7 +42,8 @@ export interface LeaveCharge {
 }
 
 type Balances = Balance & Pick<LeaveType, 'laterBalances'>;
-type Period = Balance & {from?: string};
+type Period = Balance & {from?: string; carriedDays?: number | null};
+type Part = NonNullable<Balance['lapsing']>[number];
 type Days = readonly Pick<LeaveDay, 'date' | 'cost'>[];
 
 /** To six decimals: an accrued balance of 14 can arrive as 13.999999999999998. */
@@ -48,9 +51,12 @@ export const roundDays = (days: number) => Math.round(days * 1e6) / 1e6 + 0;
 
 const costOf = (days: Days) => days.reduce((sum, {cost}) => sum + cost, 0);
 
+const bySoonest = (one: Part, other: Part) =>
+  one.lastDay < other.lastDay ? -1 : 1;
+
 function drawOn(
   balanceDays: number | null,
-  parts: {days: number; lastDay: string}[],
+  parts: Part[],
   days: Days,
 ): BalanceChange {
   if (balanceDays === null) {
@@ -62,7 +68,7 @@ function drawOn(
   const lapsing = parts
     .map(({lastDay, days: count}) => ({lastDay, days: roundDays(count)}))
     .filter(part => part.days > 0)
-    .sort((one, other) => (one.lastDay < other.lastDay ? -1 : 1))
+    .sort(bySoonest)
     .map(part => {
       const inTime = costOf(days.filter(({date}) => date <= part.lastDay));
       const used = roundDays(Math.min(part.days, inTime - paid));
@@ -75,13 +81,35 @@ function drawOn(
   return {before: roundDays(before), after, lapsing};
 }
 
-function chargePeriod(period: Period, days: Days): PeriodCharge {
-  const {from, balanceDays, pendingDays} = period;
-  const parts = period.lapsing ?? [];
+/** Carried days are the oldest, so they come off those that lapse soonest. */
+function withoutDays(parts: Part[], count: number) {
+  let left = count;
+  return [...parts].sort(bySoonest).map(part => {
+    const taken = Math.min(part.days, left);
+    left -= taken;
+    return {...part, days: part.days - taken};
+  });
+}
+
+/** `leftBefore` is what the same leave has left of the period before, if it was there. */
+function chargePeriod(
+  period: Period,
+  days: Days,
+  leftBefore?: number | null,
+): PeriodCharge {
+  const {from, pendingDays} = period;
+  const carried = period.carriedDays ?? 0;
+  const notCarried = roundDays(
+    Math.max(0, carried - Math.max(0, leftBefore ?? carried)),
+  );
+  const balanceDays =
+    period.balanceDays === null ? null : period.balanceDays - notCarried;
+  const parts = withoutDays(period.lapsing ?? [], notCarried);
   return {
     from,
     charged: costOf(days),
     pending: roundDays(pendingDays),
+    notCarried,
     ...drawOn(balanceDays, parts, days),
     lessPending: drawOn(
       balanceDays === null ? null : balanceDays - pendingDays,
@@ -108,13 +136,19 @@ export const balanceOn = (type: Balances, date: string) =>
 /** Charges days, given in date order, each to its period, and there to the days that lapse soonest. */
 export function chargeLeave(type: Balances, days: Days): LeaveCharge {
   const daysByPeriod = new Map<Period, Days[number][]>();
-  for (const day of days.filter(({cost}) => cost > 0)) {
+  for (const day of days) {
     const period = periodOn(type, day.date);
     const charged = daysByPeriod.get(period) ?? [];
-    charged.push(day);
+    if (day.cost > 0) {
+      charged.push(day);
+    }
     daysByPeriod.set(period, charged);
   }
-  const periods = Array.from(daysByPeriod, entry => chargePeriod(...entry));
+  const crossed: PeriodCharge[] = [];
+  for (const [period, charged] of daysByPeriod) {
+    crossed.push(chargePeriod(period, charged, crossed.at(-1)?.after));
+  }
+  const periods = crossed.filter(({charged}) => charged > 0);
   const isOver = ({after}: BalanceChange) => after !== null && after < 0;
   return {
     periods: periods.length ? periods : [balanceOn(type, days[0]?.date ?? '')],

@@ -41,7 +41,19 @@ export const leaveTypeSchema = z.object({
     .describe('A day of which only half is worked costs a whole day.'),
   ...balanceShape,
   laterBalances: z
-    .array(z.object({from: calendarDate, ...balanceShape}))
+    .array(
+      z.object({
+        from: calendarDate,
+        ...balanceShape,
+        carriedDays: z
+          .number()
+          .nonnegative()
+          .nullish()
+          .describe(
+            'How many of its `balanceDays` are what is left of the period before. A leave across both cannot use them twice.',
+          ),
+      }),
+    )
     .nullish()
     .describe(
       'Later leave periods. A day is charged to the last period that starts on or before it, or else to the balance above.',

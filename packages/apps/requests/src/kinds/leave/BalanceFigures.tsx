@@ -52,7 +52,7 @@ const lapseLinesOf = (parts: LapsingDays[]) =>
 /** One leave period's balance before and after, net of pending leave. */
 export function BalanceFigures(period: PeriodCharge) {
   const styles = useStyles();
-  const {from, charged, pending} = period;
+  const {from, charged, pending, notCarried} = period;
   const {before, after, lapsing} = period.lessPending;
   if (before === null || after === null) {
     return <IconLine icon="info" text={t('balance.unlimited')} />;
@@ -74,6 +74,12 @@ export function BalanceFigures(period: PeriodCharge) {
           tone={after < 0 ? overTone : 'success'}
         />
       </Row>
+      {notCarried > 0 && (
+        <IconLine
+          icon="info"
+          text={t('balance.notCarried', dayCount(notCarried))}
+        />
+      )}
       {pending > 0 && (
         <IconLine
           icon="waiting"

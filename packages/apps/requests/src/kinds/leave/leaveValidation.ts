@@ -19,8 +19,11 @@ function shortfallOf({periods}: LeaveCharge) {
   return {
     over: formatDays(-(period?.after ?? 0)),
     balance: formatDays(period?.before ?? 0),
-    // The balance on My Requests is larger, since it has the days that lapse before these dates.
-    context: period?.lapsing.some(({missed}) => missed > 0) ? 'lapsed' : '',
+    // The balance on My Requests is larger, since it has the days that lapse or are used before these dates.
+    context:
+      period?.notCarried || period?.lapsing.some(({missed}) => missed > 0)
+        ? 'reduced'
+        : '',
   };
 }
 

@@ -3,7 +3,13 @@ import {DateTime} from 'luxon';
 import {fields} from '../Client';
 import type {Session} from '../user';
 import {todayIn, unique} from '../values';
-import {type Allocation, balanceFrom, readAllocations} from './allocations';
+import {
+  type Allocation,
+  balanceFrom,
+  daysLeft,
+  readAllocations,
+  validBetween,
+} from './allocations';
 import {calendarOn, hasEvenHalves} from './workingHours';
 
 interface TypeRow {
@@ -60,6 +66,14 @@ function balancesOf(
     ...allocations.map(each => each.date_from),
     ...(accrues ? forecasts.keys() : []),
   ];
+  const later = unique(starts)
+    .filter(from => from > today)
+    .sort();
+  const standingOn = (day: string) => {
+    const [, latest = all] =
+      [...forecasts].findLast(([date]) => date <= day) ?? [];
+    return validBetween(ofType(latest), day, day);
+  };
   // Unlike the allocations, the type's own figures go below zero.
   const balanceDays = roundDays(type.max_leaves - type.leaves_taken);
   return {
@@ -68,14 +82,18 @@ function balancesOf(
       Math.max(0, balanceDays - type.virtual_remaining_leaves),
     ),
     lapsing: balanceFrom(allocations, today).lapsing,
-    laterBalances: unique(starts)
-      .filter(from => from > today)
-      .sort()
-      .map(from => {
-        const [, latest = all] =
-          [...forecasts].findLast(([date]) => date <= from) ?? [];
-        return {from, ...balanceFrom(ofType(latest), from)};
-      }),
+    laterBalances: later.map((from, index) => {
+      const lasting = validBetween(
+        standingOn(later[index - 1] ?? today),
+        from,
+        from,
+      );
+      return {
+        from,
+        ...balanceFrom(standingOn(from), from),
+        carriedDays: Math.max(0, daysLeft(lasting)),
+      };
+    }),
   };
 }
 
