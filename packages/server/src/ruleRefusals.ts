@@ -21,6 +21,7 @@ const SENTENCES: Record<string, string> = {
   alreadyCancelled: 'That leave already has a cancellation.',
   leaveHasBegun: 'That leave has already begun.',
   notRejected: 'Only a rejected request of your own can be resubmitted.',
+  alreadyResubmitted: 'That request has already been fixed and resubmitted.',
   kindNotOffered: 'That kind of request is not offered.',
   fileTypeNotAllowed: 'A receipt must be a picture.',
   unknownTemplate: 'That form is no longer offered.',

@@ -1,6 +1,7 @@
 // Each `accept…` gives the payload with the ERP's own labels and figures, or throws a 422.
 import {
   type BookedLeave,
+  canResubmit,
   chargeLeave,
   countLeave,
   type EFormPayload,
@@ -134,8 +135,10 @@ export function acceptClaim(claim: ExpensePayload, options: ExpenseOptions) {
 
 /** The request that a resubmission replaces. */
 export function acceptPrevious(previous: FiledRequest | undefined) {
-  if (previous?.status !== 'rejected') {
-    throw refusalOf('notRejected');
+  if (!previous || !canResubmit(previous)) {
+    throw refusalOf(
+      previous?.nextRequestId ? 'alreadyResubmitted' : 'notRejected',
+    );
   }
   return previous;
 }

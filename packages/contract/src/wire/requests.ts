@@ -73,7 +73,7 @@ const submission = z.object({
   previousRequestId: id
     .nullish()
     .describe(
-      'With `resubmission`: the rejected request that this one replaces.',
+      'With `resubmission`: the rejected request, or the claim with rejected lines, that this one replaces.',
     ),
 });
 

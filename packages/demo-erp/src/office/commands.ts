@@ -138,7 +138,11 @@ export const commands = {
   lagPending: z.strictObject({lagging: z.boolean()}),
 
   request: z.strictObject({id: z.string()}),
-  decideRequest: verdict.extend({steps: z.enum(['one', 'all']).default('all')}),
+  decideRequest: verdict.extend({
+    steps: z.enum(['one', 'all']).default('all'),
+    /** Of a claim that is otherwise approved, numbered from 1. They get the comment. */
+    rejectLines: z.array(z.int().positive()).optional(),
+  }),
   askRequester: message,
 
   editLeaveType: z.strictObject({

@@ -66,8 +66,15 @@ function handlersFor(erp: Erp, origin: string): Handlers {
     },
 
     request: ({id}) => findRequest(world, id).request,
-    decideRequest({id, action, comment, steps}) {
+    decideRequest({id, action, comment, steps, rejectLines}) {
       const {account, request} = findRequest(world, id);
+      if (rejectLines && request.kind === 'expense') {
+        request.payload.lines = request.payload.lines.map((line, index) =>
+          rejectLines.includes(index + 1)
+            ? {...line, status: 'rejected', comment}
+            : {...line, status: 'approved'},
+        );
+      }
       const workflow = workflowOfRequest(world, account, request);
       do {
         decideStep(world, workflow, {status: statusAfter(action), comment});

@@ -1,4 +1,6 @@
+import {routes} from '@companion/contract';
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {randomUUID} from 'node:crypto';
 import {
   foreground,
   openTab,
@@ -17,6 +19,7 @@ import {
   seesNo,
   tap,
   tapText,
+  workspaceOf,
 } from './steps';
 
 const app = setUpApp();
@@ -199,36 +202,39 @@ test('what another ERP can say of a request is shown for what it is', async () =
   expect(screen.queryByLabelText('Remind')).toBeNull();
 });
 
-test('a claim whose lines ended differently is never plainly approved, and only its rejected lines are fixed', async () => {
+test('a claim whose lines ended differently is never plainly approved, and its rejected lines are fixed once', async () => {
+  await app.office.decideRequest({
+    id: PENDING,
+    rejectLines: [3],
+    comment: 'Over the limit.',
+  });
   await app.open('Employee');
-  await openAs('employee-expense-approved', ({payload}) => ({
-    payload: {
-      ...payload,
-      total: '50.00',
-      lines: [
-        {...payload.lines[0], amount: '20.00', status: 'approved'},
-        {
-          ...payload.lines[1],
-          amount: '30.00',
-          status: 'rejected',
-          comment: 'Over the limit.',
-        },
-      ],
-    },
-  }));
+  await openRequest(PENDING);
   await sees('Partly approved');
-  await sees('EUR 20.00 of EUR 50.00 approved');
+  await sees('EUR 215.40 of EUR 254.15 approved');
   await sees('Over the limit.');
   await seesNo('Request approved');
 
   await tap('Fix and resubmit');
   expect(await screen.findByLabelText('Amount, line 1')).toHaveDisplayValue(
-    '30.00',
+    '38.75',
   );
   expect(screen.queryByLabelText('Amount, line 2')).toBeNull();
   await sees('Over the limit.');
   await tap('Submit');
-  await sees('Request submitted');
+  await tapText('The earlier request');
+  await sees('The new request');
+  expect(screen.queryByLabelText('Fix and resubmit')).toBeNull();
+
+  // As from another phone, which still has the claim as it was.
+  const [{id}] = (await app.office.ledger()).requests;
+  const {kind, payload} = await app.office.request({id});
+  const again = workspaceOf(app).services.client.call(routes.submitRequest, {
+    body: {localId: randomUUID(), kind, payload, previousRequestId: PENDING},
+  });
+  await expect(again).rejects.toMatchObject({
+    failure: {problem: {reason: 'alreadyResubmitted'}},
+  });
 });
 
 test('a withdrawal that met a 503 is not said to have come too late', async () => {

@@ -1,9 +1,8 @@
-import {isCancelled, type FiledRequest} from '@companion/contract';
+import {canResubmit, isCancelled, type FiledRequest} from '@companion/contract';
 import {useAppDispatch, useAppSelector} from '@companion/core';
 import {hideToast} from '@companion/ui';
 import {t} from '../i18n';
 import {selectNewKinds} from '../kinds';
-import {hasRejectedLines} from '../kinds/expense/outcome';
 import {copyRequest, fixRequest} from '../state/copies';
 import {useStackNavigation} from './useStackNavigation';
 
@@ -18,14 +17,10 @@ const FOLLOW_UPS = {
 } as const;
 
 function followUpOf(request: FiledRequest) {
-  const {status, nextRequestId} = request;
-  if (
-    status === 'rejected' ||
-    (status === 'approved' && hasRejectedLines(request))
-  ) {
-    return nextRequestId ? undefined : FOLLOW_UPS.fix;
+  if (canResubmit(request)) {
+    return FOLLOW_UPS.fix;
   }
-  return status === 'withdrawn' ||
+  return request.status === 'withdrawn' ||
     (request.kind === 'leave' && isCancelled(request))
     ? FOLLOW_UPS.copy
     : undefined;

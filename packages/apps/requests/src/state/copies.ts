@@ -40,7 +40,6 @@ export const fixRequest =
     ].filter(Boolean);
     const rejection = {
       requestId: id,
-      isPartial: status !== 'rejected',
       decidedBy: (status === 'rejected' && decidedBy) || undefined,
       comment: [...new Set(comments)].join('\n') || undefined,
     };

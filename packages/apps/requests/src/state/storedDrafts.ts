@@ -23,8 +23,6 @@ const draftSchema = z.object({
   rejection: z
     .object({
       requestId: z.string(),
-      /** Only some lines were rejected, so the ERP does not count it as a rejected request. */
-      isPartial: z.boolean(),
       decidedBy: z.string().optional(),
       comment: z.string().optional(),
     })

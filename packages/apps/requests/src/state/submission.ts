@@ -87,9 +87,7 @@ const lock =
       payloadOf(draft, await dispatch(uploadFiles(draft))),
     );
     const isSecondTry =
-      rejection &&
-      !rejection.isPartial &&
-      selectHasFeature(getState(), 'resubmission');
+      rejection && selectHasFeature(getState(), 'resubmission');
     const unconfirmed = submissionSchema.parse({
       localId,
       kind: kind.name,

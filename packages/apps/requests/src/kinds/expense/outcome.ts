@@ -12,6 +12,3 @@ export function partialApprovalOf({kind, payload}: FiledRequest) {
     ? {amount: sumAmounts(approved.map(({amount}) => amount)), total, currency}
     : undefined;
 }
-
-export const hasRejectedLines = ({kind, payload}: FiledRequest) =>
-  kind === 'expense' && payload.lines.some(({status}) => status === 'rejected');

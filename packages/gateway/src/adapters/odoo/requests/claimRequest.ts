@@ -45,7 +45,7 @@ export function toClaimRequest(
   );
   const request = requestOf(leading);
   const isMixed = unique(expenses.map(({status}) => status)).length > 1;
-  const {previousRequestId, nextRequestId} = requestOf(first);
+  const replaced = expenses.find(({status}) => status === 'rejected') ?? first;
   return {
     ...request,
     id,
@@ -64,8 +64,8 @@ export function toClaimRequest(
     ],
     attachments: expenses.flatMap(expense => expense.attachments),
     messages: allMessages(expenses),
-    previousRequestId,
-    nextRequestId,
+    previousRequestId: requestOf(first).previousRequestId,
+    nextRequestId: requestOf(replaced).nextRequestId,
     payload: {
       title: first.claim?.title || first.line.description,
       currency: first.currency,

@@ -19,14 +19,17 @@ export async function linkAttempts(
     return;
   }
   for (const document of next.documents) {
-    const text = `This replaces ${previous.request.reference}, which was rejected.`;
+    const text = `This replaces what was rejected in ${previous.request.reference}.`;
     await postNote(session, document, {
       kind: 'replaces',
       key: previousId,
       text,
     });
   }
-  for (const document of previous.documents) {
+  // The lines of a claim that were approved still stand.
+  for (const document of previous.documents.filter(
+    ({status}) => status === 'rejected',
+  )) {
     const text = `This was replaced by ${next.request.reference}.`;
     await postNote(session, document, {kind: 'replacedBy', key: nextId, text});
   }
