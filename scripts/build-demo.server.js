@@ -1,10 +1,10 @@
 const {join} = require('node:path');
 const {buildSync} = require('esbuild');
 
-/** Bundles a server's package into one file that plain Node starts quickly. */
-exports.bundleServer = (outfile, name = 'demo-erp') =>
+/** Bundles a server into one file that plain Node starts quickly. */
+exports.bundleServer = (outfile, entry = 'packages/demo-erp/src/main.ts') =>
   buildSync({
-    entryPoints: [join(__dirname, `../packages/${name}/src/main.ts`)],
+    entryPoints: [join(__dirname, '..', entry)],
     outfile,
     bundle: true,
     platform: 'node',

@@ -22,7 +22,7 @@ const tokensFor = async (origin, account) =>
   exchangeCode(origin, await logIn(origin, account));
 
 /** A bundle of the present sources, of its own so that parallel runs do not collide. */
-function bundleServer(name) {
+function bundleServer(entry) {
   const file = join(ROOT, 'node_modules/.cache/demo', `${randomUUID()}.cjs`);
   // In a process of its own, because esbuild does not run inside Jest's sandbox.
   execFileSync(process.execPath, [
@@ -30,12 +30,12 @@ function bundleServer(name) {
     'require(process.argv[1]).bundleServer(...process.argv.slice(2))',
     join(ROOT, 'scripts/build-demo.server.js'),
     file,
-    name,
+    entry,
   ]);
   return file;
 }
 
-const bundleDemoErp = () => bundleServer('demo-erp');
+const bundleDemoErp = () => bundleServer('packages/demo-erp/src/main.ts');
 
 /**
  * Starts the demo ERP in a child process on a free port. Options are those of the command

@@ -9,15 +9,15 @@ const {bundleServer} = require('../../../../test/demoErp');
 const {exchangeCode, openLoginPage} = require('../../../../test/oauth');
 const {createClient} = require('./client');
 
-let bundle;
+const bundles = new Map();
 
-/** The `companion-gateway` command, built from the present sources. */
-function gatewayCommand() {
-  if (!bundle) {
-    bundle = bundleServer('gateway');
-    process.once('exit', () => rmSync(bundle, {force: true}));
+/** A program built from the present sources: `companion-gateway`, unless another is named. */
+function gatewayCommand(entry = 'packages/gateway/src/main.ts') {
+  if (!bundles.has(entry)) {
+    bundles.set(entry, bundleServer(entry));
+    process.once('exit', () => rmSync(bundles.get(entry), {force: true}));
   }
-  return bundle;
+  return bundles.get(entry);
 }
 
 /** Runs a server until its output says that it listens. */
