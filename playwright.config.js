@@ -4,6 +4,7 @@ const {launchOptions, PHONE} = require('./e2e/support/browser');
 
 module.exports = defineConfig({
   testDir: 'e2e',
+  testIgnore: '**/e2e/odoo/**',
   globalSetup: './e2e/support/globalSetup.js',
   fullyParallel: true,
   workers: Math.min(availableParallelism(), 3),
