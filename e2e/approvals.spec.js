@@ -119,7 +119,7 @@ test('history loads as it is scrolled, and keeps its place', async ({
     await expect(farRow).toBeAttached({timeout: 100});
   }).toPass({intervals: [20]});
 
-  const row = card(page, (await farRow.innerText()).split('\n')[0]);
+  const row = card(page, await farRow.getByText(/-9991\d/).innerText());
   await row.click();
   await button(page, 'Back').click();
   await expect(row).toBeInViewport();
@@ -132,9 +132,9 @@ test('pulling the list down refreshes it', async ({page, office}) => {
   await signIn(page);
   await expect(chip(page, 'Pending 12')).toBeVisible();
   await office.decideElsewhere({id: 'po-10482'});
-  await page.mouse.move(5, 220);
+  await page.mouse.move(5, 300);
   await page.mouse.down();
-  await page.mouse.move(5, 400);
+  await page.mouse.move(5, 480);
   await page.mouse.up();
   await expect(chip(page, 'Pending 11')).toBeVisible();
   await expect(card(page, 'PO-10482')).toHaveCount(0);

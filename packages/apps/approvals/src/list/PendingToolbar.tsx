@@ -1,21 +1,36 @@
-import {space, useLargeText} from '@companion/ui';
+import {space, useLargeText, useShortWindow} from '@companion/ui';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {OfflineLine} from './OfflineLine';
 import {SortButton} from './SortButton';
 import {TypeChips} from './TypeChips';
 
-export const PendingToolbar = memo(({inList}: {inList?: boolean}) => (
-  <View style={[styles.toolbar, inList && styles.inList]}>
-    <TypeChips />
-    <View style={[styles.line, useLargeText() && styles.stacked]}>
-      <View style={[styles.offline, useLargeText() && styles.stacked]}>
-        <OfflineLine />
+export const PendingToolbar = memo(({inList}: {inList?: boolean}) => {
+  const isLarge = useLargeText();
+  const isOneLine = useShortWindow() && !isLarge;
+  return (
+    <View
+      style={[
+        styles.toolbar,
+        inList && styles.inList,
+        isOneLine && styles.oneLine,
+      ]}>
+      <View style={isOneLine && styles.chips}>
+        <TypeChips />
       </View>
-      <SortButton />
+      <View
+        style={[
+          styles.line,
+          isLarge ? styles.wrap : !isOneLine && styles.tucked,
+        ]}>
+        <View style={[styles.offline, isLarge && styles.wrap]}>
+          <OfflineLine />
+        </View>
+        <SortButton />
+      </View>
     </View>
-  </View>
-));
+  );
+});
 
 const styles = StyleSheet.create({
   // The buttons' targets reach into the blank space above the first card.
@@ -29,13 +44,20 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.l,
   },
   inList: {paddingHorizontal: space.xs},
+  oneLine: {
+    flexDirection: 'row',
+    gap: space.xl,
+    marginTop: -space.s,
+    marginBottom: -space.xs,
+  },
+  chips: {flex: 1},
   line: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    marginTop: -6,
     marginEnd: -space.s,
   },
+  tucked: {marginTop: -6},
   offline: {flexShrink: 1, flexDirection: 'row', alignItems: 'center'},
-  stacked: {flexWrap: 'wrap', marginTop: 0},
+  wrap: {flexWrap: 'wrap'},
 });
