@@ -118,7 +118,7 @@ export function ItemSections({
           {children}
           {item.leave && <LeavePanel leave={item.leave} />}
           <Fields item={item} />
-          <ItemAttachments item={item} />
+          {isPainted && <ItemAttachments item={item} />}
         </View>
       }
       ListFooterComponent={isPainted ? <Routing item={item} /> : undefined}
