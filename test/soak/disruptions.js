@@ -18,7 +18,7 @@ const ROUTES = [
   'token',
   'any',
 ];
-const FAULTS = [
+export const FAULTS = [
   {kind: 'loseRequest'},
   {kind: 'loseReply'},
   {kind: 'loseReply'},

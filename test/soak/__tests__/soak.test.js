@@ -4,6 +4,7 @@ import {approver} from '../approver';
 import {disruptions, pick, recover} from '../disruptions';
 import {questioner} from '../questioner';
 import {requester} from '../requester';
+import {respondent} from '../respondent';
 import {Run} from '../Run';
 import {createWorld} from '../world';
 
@@ -58,7 +59,12 @@ async function play(options, steps, tally) {
     (random = (random * 48_271) % 2_147_483_647) / 2_147_483_647;
   world.reset(options);
   const run = new Run(world);
-  const people = [approver(run), questioner(run), requester(run)];
+  const people = [
+    approver(run),
+    questioner(run),
+    requester(run),
+    respondent(run),
+  ];
   const choices = [disruptions, ...people.map(person => person.steps)]
     .flatMap(Object.entries)
     .flatMap(([name, [weight, act]]) => Array(weight).fill({name, act}));
