@@ -161,6 +161,7 @@ test('a balance that accrues is given for each coming month', async () => {
 
   expect(balanceDays).toBe(0);
   expect(laterBalances).toHaveLength(12);
+  expect(laterBalances[5].carriedDays).toBe(laterBalances[4].balanceDays);
   expect(
     laterBalances[5].balanceDays - laterBalances[1].balanceDays,
   ).toBeCloseTo(8, 1);

@@ -281,7 +281,7 @@ test('with days that lapse and days that start later, the phone blocks what Odoo
       {days: 4, lastDay: weekdayIn(6, 3)},
       {days: 7, lastDay: weekdayIn(14, 7)},
     ],
-    laterBalances: [{from: weekdayIn(15, 1), balanceDays: 9}],
+    laterBalances: [{from: weekdayIn(15, 1), balanceDays: 9, carriedDays: 0}],
   });
   const verdicts = [];
   for (const {range} of ranges(

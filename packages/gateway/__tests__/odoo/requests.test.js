@@ -358,6 +358,14 @@ test('a claim is an expense for each line, and shows each one’s outcome', asyn
       ],
     },
   });
+
+  const fix = () =>
+    employee.submit('expense', claim({amount: '4.00'}), {
+      previousRequestId: filed.id,
+    });
+  const {id} = await fix();
+  expect((await employee.request(filed.id)).nextRequestId).toBe(id);
+  await expect(fix()).rejects.toMatchObject(refusal(422));
 });
 
 test('withdrawing a claim takes all of its lines back', async () => {

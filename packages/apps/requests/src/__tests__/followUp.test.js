@@ -11,9 +11,11 @@ import {
 import {phone} from '../../../../../test/native/phone';
 import {
   field,
+  filedRequest,
   fill,
   letter,
   makeDraft,
+  openDraft,
   openRequest,
   sees,
   seesNo,
@@ -171,6 +173,30 @@ test('a cancelled leave says what became of it, and can then be copied', async (
   await sees('Cancelled');
   await tap('Copy to a new draft');
   await screen.findByLabelText('Start date');
+});
+
+test('a leave that is cancelled at once says so first, and its days are free again', async () => {
+  const {monday} = (await app.office.state()).holidayWeek;
+  await app.open('Employee');
+  const values = {
+    leaveTypeId: 'personal',
+    start: monday,
+    startHalf: false,
+    end: monday,
+    endHalf: false,
+    reason: '',
+  };
+  await openDraft('leave', await makeDraft(app, 'leave', values));
+  await tap('Submit');
+  await app.office.decideRequest({id: (await filedRequest(app)).id});
+  await foreground();
+  await tap('Cancel leave');
+  await sees('It takes effect at once, with no approval.');
+  await tap('Submit');
+  await tapText('The leave that it is about');
+  await sees(/^Leave cancelled today/);
+  await tap('Copy to a new draft');
+  await sees('2 days free to book · 1 after this');
 });
 
 test('what another ERP can say of a request is shown for what it is', async () => {
