@@ -79,11 +79,12 @@ export function scheduledHalves(
 }
 
 function countDay(
+  date: string,
   scheduled: Halves,
   taken: Halves,
   holiday: Holiday | undefined,
   {countsHolidays, countsRestDays, countsHalfDaysInFull}: LeaveCalendar,
-): Omit<LeaveDay, 'date'> {
+): LeaveDay {
   const freeHoliday = countsHolidays ? undefined : holiday;
   const holidayName = freeHoliday?.name;
   const morning = scheduled.morning || countsRestDays;
@@ -92,24 +93,24 @@ function countDay(
     !taken[half] ? 0 : countsHalfDaysInFull ? 1 : 0.5;
 
   if (freeHoliday && (!freeHoliday.afternoonOnly || (afternoon && !morning))) {
-    return {cost: 0, reason: 'holiday', holidayName};
+    return {date, cost: 0, reason: 'holiday', holidayName};
   }
   if (!morning && !afternoon) {
-    return {cost: 0, reason: 'restDay'};
+    return {date, cost: 0, reason: 'restDay'};
   }
   if (!morning || !afternoon) {
     const half = morning ? 'morning' : 'afternoon';
-    return {cost: costOfOnly(half), reason: `${half}Only`};
+    return {date, cost: costOfOnly(half), reason: `${half}Only`};
   }
   if (freeHoliday) {
     const cost = costOfOnly('morning');
-    return {cost, reason: 'afternoonHoliday', holidayName};
+    return {date, cost, reason: 'afternoonHoliday', holidayName};
   }
   if (!taken.morning || !taken.afternoon) {
-    return {cost: 0.5, reason: 'half'};
+    return {date, cost: 0.5, reason: 'half'};
   }
   const isWorked = scheduled.morning && scheduled.afternoon && !holiday;
-  return {cost: 1, reason: isWorked ? 'working' : 'calendarDay'};
+  return {date, cost: 1, reason: isWorked ? 'working' : 'calendarDay'};
 }
 
 export function countLeave(leave: LeaveRange & LeaveCalendar): LeaveCount {
@@ -128,7 +129,7 @@ export function countLeave(leave: LeaveRange & LeaveCalendar): LeaveCount {
       afternoon: index < dates.length - 1 || !leave.endHalf,
     };
     const scheduled = scheduledHalves(date, leave, weekday);
-    return {date, ...countDay(scheduled, taken, holidays.get(date), leave)};
+    return countDay(date, scheduled, taken, holidays.get(date), leave);
   });
   return {total: days.reduce((sum, day) => sum + day.cost, 0), days};
 }

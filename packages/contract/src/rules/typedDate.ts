@@ -128,6 +128,10 @@ function dateIn(words: string, hints?: DateHints): DateReading {
 
 /** A typed date as `YYYY-MM-DD`. Without hints it never guesses between day and month, or a year. */
 export function readDate(text: string, hints?: DateHints): DateReading {
+  // As drafts hold it, and so as every render of a form reads it.
+  if (isCalendarDate(text)) {
+    return dateOf(text.split('-'));
+  }
   const plain = plainTyping(text);
   if (plain === '') {
     return {problem: 'required'};

@@ -4,14 +4,19 @@ import {t} from '../i18n';
 import {getRegion} from '../region/region';
 import {erpClock} from './erpClock';
 
-const CALENDAR_DATE = 'YYYY-MM-DD';
 const NEAR_DAYS = ['time.yesterday', 'time.today', 'time.tomorrow'] as const;
 const MINUTE = 60_000;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
+const dayNumber = (time: Date) =>
+  Math.floor((time.getTime() - time.getTimezoneOffset() * MINUTE) / DAY);
+
 /** Today where the phone is, as a calendar date. */
-export const today = () => moment(erpClock.now()).format(CALENDAR_DATE);
+export const today = () =>
+  new Date(dayNumber(new Date(erpClock.now())) * DAY)
+    .toISOString()
+    .slice(0, 10);
 
 /** A calendar date is read as UTC, so that no time zone can move it. */
 export const formatDate = (date: string, pattern = 'D MMM YYYY') =>
@@ -38,9 +43,6 @@ export function formatLeaveRange(range: LeaveRange) {
     ? t(startsAtNoon(range) ? 'time.fromNoon' : 'time.untilNoon', {date})
     : date;
 }
-
-const dayNumber = (time: Date) =>
-  Math.floor((time.getTime() - time.getTimezoneOffset() * MINUTE) / DAY);
 
 /** The day of an instant: "today", "4 Jan" or "28 Dec 2026". */
 export function formatDay(instant: string | number, now: number) {

@@ -2,7 +2,10 @@ import {readDate, type DateTense} from '@companion/contract';
 import {formatDate, today} from '@companion/core';
 import {IconButton, Sheet, TextField, type TextFieldProps} from '@companion/ui';
 import {useState} from 'react';
-import {MonthCalendar} from '../components/calendar/MonthCalendar';
+import {
+  CalendarRange,
+  MonthCalendar,
+} from '../components/calendar/MonthCalendar';
 import {monthOf} from '../components/calendar/months';
 import {t} from '../i18n';
 import {readTypedDate} from './rules';
@@ -14,25 +17,23 @@ type DateFieldProps = TextFieldProps &
     tense?: DateTense;
   };
 
-function writeDate(value: string) {
-  const {date} = readDate(value);
-  return date && formatDate(date);
-}
-
 /** A date that is typed in any usual notation. Its value is `YYYY-MM-DD` once it can be read. */
 export function TypedDateField({tense, ...props}: DateFieldProps) {
+  const {date} = readDate(props.value);
+  const written = date && formatDate(date);
   const typed = useTypedText(props, {
     read: text => readTypedDate(text, tense).date,
-    write: writeDate,
+    write: () => written,
   });
-  const {date} = readDate(props.value);
-  const isRewritten = date && typed.value !== formatDate(date);
+  const isRewritten = date && typed.value !== written;
   return (
     <TextField
       autoCorrect={false}
       autoCapitalize="none"
       enterKeyHint="done"
-      placeholder={t('date.example', {date: formatDate(today())})}
+      placeholder={
+        typed.value ? undefined : t('date.example', {date: formatDate(today())})
+      }
       {...props}
       {...typed}
       hint={
@@ -58,13 +59,9 @@ function DaySheet({
   const [month, setMonth] = useState(monthOf(date ?? today()));
   return (
     <Sheet title={title} onClose={onClose}>
-      <MonthCalendar
-        month={month}
-        onMonthChange={setMonth}
-        first={date}
-        last={date}
-        onPick={onPick}
-      />
+      <CalendarRange first={date} last={date}>
+        <MonthCalendar month={month} onMonthChange={setMonth} onPick={onPick} />
+      </CalendarRange>
     </Sheet>
   );
 }

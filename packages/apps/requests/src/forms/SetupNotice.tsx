@@ -1,5 +1,5 @@
 import {ResourceNotice, type ResourceView} from '@companion/core';
-import {createContext, useContext} from 'react';
+import {createContext, memo, useContext} from 'react';
 
 /** What the open form is drawn from: its kind's `setup`. */
 export const SetupContext = createContext<ResourceView<object> | undefined>(
@@ -7,10 +7,12 @@ export const SetupContext = createContext<ResourceView<object> | undefined>(
 );
 
 /** Says when the form's choices are out of date, or some could not be read. */
-export function SetupNotice({also = []}: {also?: ResourceView<unknown>[]}) {
-  const setup = useContext(SetupContext);
-  return <ResourceNotice views={setup ? [setup, ...also] : also} />;
-}
+export const SetupNotice = memo(
+  ({also = []}: {also?: ResourceView<unknown>[]}) => {
+    const setup = useContext(SetupContext);
+    return <ResourceNotice views={setup ? [setup, ...also] : also} />;
+  },
+);
 
 /** Whether an empty list of choices really means that there are none. */
 export const useIsSetupWhole = () => !useContext(SetupContext)?.unreadable;

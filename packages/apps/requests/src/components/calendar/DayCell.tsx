@@ -77,14 +77,14 @@ const DayFace = memo(
   },
 );
 
-function CornerCount({count}: {count: number}) {
+const CornerCount = memo(({count}: {count: number}) => {
   const styles = useStyles();
   return (
     <View aria-hidden style={[styles.corner, useLargeText() && styles.raised]}>
       <OthersCount count={count} />
     </View>
   );
-}
+});
 
 export const DayCell = memo(
   ({date, isToday, place, notesOn, onPick}: DayCellProps) => {

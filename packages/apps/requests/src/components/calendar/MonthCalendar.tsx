@@ -8,7 +8,13 @@ import {
   useAfterPaint,
 } from '@companion/ui';
 import moment from 'moment';
-import {createContext, memo, useContext, useMemo} from 'react';
+import {
+  createContext,
+  memo,
+  useContext,
+  useMemo,
+  type PropsWithChildren,
+} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {DateData} from 'react-native-calendars';
 // The package's index would bring its agenda and timeline into the bundle.
@@ -32,6 +38,11 @@ interface Range {
 }
 
 interface Selection extends Range {
+  /** The range as it was a frame ago. */
+  settled: Range;
+}
+
+interface Days {
   /** Keep these two the same between renders, or every day is drawn again. */
   notesOn?(date: string): DayNotes;
   onPick(date: string): void;
@@ -42,21 +53,15 @@ interface Paging {
   onMonthChange(month: string): void;
 }
 
-interface Shown extends Selection {
-  today: string;
-  /** The range as it was a frame ago. */
-  settled: Range;
-}
-
-const SelectionContext = createContext<Shown>({
+const SelectionContext = createContext<Selection>({settled: {}});
+const DaysContext = createContext<Days & {today: string}>({
   today: '',
-  settled: {},
   onPick() {},
 });
 
 function placeOf(
   date: string,
-  {first, last = first, settled}: Shown,
+  {first, last = first, settled}: Selection,
 ): Place | undefined {
   if (first && date === first) {
     return first === last ? 'only' : 'first';
@@ -74,15 +79,15 @@ function placeOf(
 
 // The range comes by context, not by `markedDates`, so a tap draws only the days that it changes.
 function SelectableDay({date: day}: {date?: DateData}) {
-  const selection = useContext(SelectionContext);
+  const days = useContext(DaysContext);
   const date = day?.dateString ?? '';
   return (
     <DayCell
       date={date}
-      isToday={date === selection.today}
-      place={placeOf(date, selection)}
-      notesOn={selection.notesOn}
-      onPick={selection.onPick}
+      isToday={date === days.today}
+      place={placeOf(date, useContext(SelectionContext))}
+      notesOn={days.notesOn}
+      onPick={days.onPick}
     />
   );
 }
@@ -164,22 +169,34 @@ const Month = memo(({month, onMonthChange}: Paging) => {
 export function MonthCalendar({
   month,
   onMonthChange,
-  first,
-  last,
   notesOn,
   onPick,
-}: Selection & Paging) {
+}: Days & Paging) {
+  const date = today();
+  const days = useMemo(
+    () => ({notesOn, onPick, today: date}),
+    [notesOn, onPick, date],
+  );
+  return (
+    <DaysContext value={days}>
+      <Month month={month} onMonthChange={onMonthChange} />
+    </DaysContext>
+  );
+}
+
+/** What is selected in the calendar inside it. A new range draws nothing between this and the days. */
+export function CalendarRange({
+  first,
+  last,
+  children,
+}: PropsWithChildren<Range>) {
   // The ends and the band answer a tap. The days between, which could be a whole month, follow.
   const settled = useAfterPaint(useMemo(() => ({first, last}), [first, last]));
   const selection = useMemo(
-    () => ({first, last, settled, notesOn, onPick, today: today()}),
-    [first, last, settled, notesOn, onPick],
+    () => ({first, last, settled}),
+    [first, last, settled],
   );
-  return (
-    <SelectionContext value={selection}>
-      <Month month={month} onMonthChange={onMonthChange} />
-    </SelectionContext>
-  );
+  return <SelectionContext value={selection}>{children}</SelectionContext>;
 }
 
 const styles = StyleSheet.create({

@@ -3,7 +3,10 @@ import {today, useResource} from '@companion/core';
 import {Text} from '@companion/ui';
 import {memo, useCallback, useMemo, useState} from 'react';
 import {View} from 'react-native';
-import {MonthCalendar} from '../../components/calendar/MonthCalendar';
+import {
+  CalendarRange,
+  MonthCalendar,
+} from '../../components/calendar/MonthCalendar';
 import {datesOf, monthOf} from '../../components/calendar/months';
 import {CalendarLegend} from './CalendarLegend';
 import {notesOf, restOn} from './dayNotes';
@@ -15,26 +18,24 @@ import {useAbsences} from './useAbsences';
 
 const NOBODY: Absence[] = [];
 
-interface LeaveCalendarProps extends Dates {
+interface LeaveCalendarProps {
   type: LeaveType | undefined;
   booked: BookedLeave[];
   onPick(date: string): void;
 }
 
 /** A month with the employee's schedule, holidays and own leave, and how many others are off. */
-export const LeaveCalendar = memo(
-  ({startDate, endDate, type, booked, onPick}: LeaveCalendarProps) => {
-    const [month, setMonth] = useState(() => monthOf(startDate || today()));
-    // It turns to a date that is typed. One that is tapped is in view already.
-    const [seen, setSeen] = useState({startDate, endDate});
-    if (seen.startDate !== startDate || seen.endDate !== endDate) {
-      setSeen({startDate, endDate});
-      const changed = seen.startDate === startDate ? endDate : startDate;
-      if (changed) {
-        setMonth(monthOf(changed));
-      }
-    }
-
+const MonthWithNotes = memo(
+  ({
+    month,
+    onMonthChange,
+    type,
+    booked,
+    onPick,
+  }: LeaveCalendarProps & {
+    month: string;
+    onMonthChange(month: string): void;
+  }) => {
     const [thisYear, shownYear] = [yearOf(today()), yearOf(month)];
     const current = useResource(yearCalendar, thisYear).value;
     const shown = useResource(yearCalendar, shownYear).value;
@@ -77,9 +78,7 @@ export const LeaveCalendar = memo(
       <View>
         <MonthCalendar
           month={month}
-          onMonthChange={setMonth}
-          first={startDate}
-          last={endDate < startDate ? undefined : endDate}
+          onMonthChange={onMonthChange}
           notesOn={notesOn}
           onPick={onPick}
         />
@@ -90,6 +89,29 @@ export const LeaveCalendar = memo(
           </Text>
         )}
       </View>
+    );
+  },
+);
+
+export const LeaveCalendar = memo(
+  ({startDate, endDate, ...props}: LeaveCalendarProps & Dates) => {
+    const [month, setMonth] = useState(() => monthOf(startDate || today()));
+    // It turns to a date that is typed. One that is tapped is in view already.
+    const [seen, setSeen] = useState({startDate, endDate});
+    if (seen.startDate !== startDate || seen.endDate !== endDate) {
+      setSeen({startDate, endDate});
+      const changed = seen.startDate === startDate ? endDate : startDate;
+      if (changed) {
+        setMonth(monthOf(changed));
+      }
+    }
+
+    return (
+      <CalendarRange
+        first={startDate}
+        last={endDate < startDate ? undefined : endDate}>
+        <MonthWithNotes {...props} month={month} onMonthChange={setMonth} />
+      </CalendarRange>
     );
   },
 );

@@ -1,12 +1,12 @@
 import type {BookedLeave} from '@companion/contract';
 import {useAppDispatch, useResource} from '@companion/core';
-import {Notice, Panel, Row} from '@companion/ui';
-import {useCallback, useEffect} from 'react';
+import {Notice, Panel, Row, useAfterPaint} from '@companion/ui';
+import {useCallback, useEffect, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {bookedLeave} from '../../api/bookedLeave';
 import {FormFrame} from '../../forms/FormFrame';
 import type {FormProps} from '../Kind';
-import {validateLeave} from './leaveValidation';
+import {validateLeave, type LeaveValidation} from './leaveValidation';
 import {DurationBreakdown} from './DurationBreakdown';
 import {DurationLine} from './DurationLine';
 import {ReasonAndAttachmentFields} from './ReasonAndAttachmentFields';
@@ -33,6 +33,16 @@ function withTappedDay(values: LeaveValues, date: string): LeaveValues {
     : {...values, start: date, end: date, startHalf: false, endHalf: false};
 }
 
+/** Those that the footer has no room for. They are drawn with the explanation that they head. */
+function OtherWarnings({validation}: {validation: LeaveValidation}) {
+  const {blocker, warnings} = useAfterPaint(validation);
+  return warnings
+    .slice(blocker ? 0 : 1)
+    .map(warning => (
+      <Notice key={warning} announced tone="waiting" message={warning} />
+    ));
+}
+
 export function LeaveForm({
   form,
   setup: {items: types, unavailable},
@@ -47,7 +57,14 @@ export function LeaveForm({
     void dispatch(refreshCalendars());
   }, [refresh, dispatch]);
 
-  const {leaveCalculation, calendarViews} = useLeaveCalculation(values, type);
+  const {leaveCalculation, firstView, lastView} = useLeaveCalculation(
+    values,
+    type,
+  );
+  const views = useMemo(
+    () => [bookedView, firstView, lastView],
+    [bookedView, firstView, lastView],
+  );
   const {range, count} = leaveCalculation;
   const {startDate, endDate} = range;
   const validation = validateLeave(leaveCalculation, values, problems, booked);
@@ -60,7 +77,7 @@ export function LeaveForm({
   return (
     <FormFrame
       form={form}
-      views={[bookedView, ...calendarViews]}
+      views={views}
       isBlocked={validation.isBlocked}
       footerSummary={
         <DurationLine
@@ -103,9 +120,7 @@ export function LeaveForm({
           ))}
         </Row>
       </Panel>
-      {validation.warnings.slice(validation.blocker ? 0 : 1).map(warning => (
-        <Notice key={warning} announced tone="waiting" message={warning} />
-      ))}
+      <OtherWarnings validation={validation} />
       <DurationBreakdown leaveCalculation={leaveCalculation} />
       <OthersOff range={range} />
       <ReasonAndAttachmentFields

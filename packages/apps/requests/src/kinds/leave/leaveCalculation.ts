@@ -23,10 +23,10 @@ export const readDates = (start: string, end: string): Dates => ({
 
 /** The first, a middle and the last year of a range, which is all that the longest leave can touch. */
 export function yearsOf(dates: Dates) {
-  const thisYear = yearOf(today());
-  const [first, last] = leaveRangeProblem(dates)
-    ? [thisYear, thisYear]
-    : [yearOf(dates.startDate), yearOf(dates.endDate)];
+  const {startDate, endDate} = leaveRangeProblem(dates)
+    ? {startDate: today(), endDate: today()}
+    : dates;
+  const [first, last] = [yearOf(startDate), yearOf(endDate)];
   return [first, Math.min(first + 1, last), last] as const;
 }
 

@@ -20,8 +20,9 @@ export function useLeaveCalculation(
   const dates = useMemo(() => readDates(start, end), [start, end]);
   const years = useMemo(() => yearsOf(dates), [dates]);
   // This year lends its week to one that is missing, and the day back at work may be in the next.
-  const [thisYear] = useYear(yearOf(today()));
-  const [nextYear] = useYear(yearOf(today()) + 1);
+  const year = yearOf(today());
+  const [thisYear] = useYear(year);
+  const [nextYear] = useYear(year + 1);
   const [first, firstView] = useYear(years[0]);
   const [middle] = useYear(years[1]);
   const [last, lastView] = useYear(years[2]);
@@ -33,5 +34,5 @@ export function useLeaveCalculation(
     () => calculateLeave(dates, {startHalf, endHalf}, type, calendar),
     [dates, startHalf, endHalf, type, calendar],
   );
-  return {leaveCalculation, calendarViews: [firstView, lastView]};
+  return {leaveCalculation, firstView, lastView};
 }
