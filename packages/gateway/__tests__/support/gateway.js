@@ -9,10 +9,12 @@ const {bundleServer} = require('../../../../test/demoErp');
 const {exchangeCode, openLoginPage} = require('../../../../test/oauth');
 const {createClient} = require('./client');
 
-const bundles = new Map();
+const MAIN = 'packages/gateway/src/main.ts';
+const {GATEWAY_BUNDLE} = process.env;
+const bundles = new Map(GATEWAY_BUNDLE ? [[MAIN, GATEWAY_BUNDLE]] : []);
 
 /** A program built from the present sources: `companion-gateway`, unless another is named. */
-function gatewayCommand(entry = 'packages/gateway/src/main.ts') {
+function gatewayCommand(entry = MAIN) {
   if (!bundles.has(entry)) {
     bundles.set(entry, bundleServer(entry));
     process.once('exit', () => rmSync(bundles.get(entry), {force: true}));
