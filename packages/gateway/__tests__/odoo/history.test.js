@@ -52,11 +52,11 @@ async function press(model, id, presses, owner) {
 }
 
 test.each([
-  [[], 'pending/pending: A waiting'],
+  [[], 'pending/pending: Purchase waiting'],
   [['approver button_approve'], 'approved/approved: Amara approved'],
   [['approver button_cancel'], 'rejected/rejected: Amara rejected'],
   [['admin button_cancel'], 'rejected/rejected: Administrator rejected'],
-  [['buyer button_cancel'], 'withdrawn/withdrawn: A waiting'],
+  [['buyer button_cancel'], 'withdrawn/withdrawn: Purchase waiting'],
   [
     ['approver button_approve', 'buyer button_cancel'],
     'approved/withdrawn: Amara approved',
@@ -67,7 +67,7 @@ test.each([
   ],
   [
     ['approver button_cancel', 'buyer button_draft', 'buyer button_confirm'],
-    'pending/pending: A waiting',
+    'pending/pending: Purchase waiting',
   ],
 ])('an order after %j is %s', async (presses, expected) => {
   const [id] = await createOrders(desktops.buyer);

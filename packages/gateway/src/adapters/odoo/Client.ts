@@ -1,6 +1,7 @@
 import {ErpRefusal, ErpUnavailable, SessionEnded} from '../errors';
 import {
   json2Result,
+  OdooException,
   type OdooReply,
   type OdooServer,
   postJson,
@@ -11,6 +12,7 @@ import {
 
 export type Secret = {sessionId: string} | {apiKey: string};
 export type Values = Record<string, unknown>;
+type Arguments = Values & {ids?: number[]; context?: Values};
 export type Domain = unknown[];
 
 /** Odoo's way to name the fields to read, with those of related records nested. */
@@ -26,10 +28,21 @@ export const fields = (
   ),
 });
 
+/** Pasted text can hold characters that Odoo's HTML and its database cannot. */
+const storable = (_: string, value: unknown) =>
+  typeof value === 'string'
+    ? value
+        .replace(/[\v\f]/g, '\n')
+        .replace(/(?![\t\n\r])[\p{Cc}\p{Cs}\ufffe\uffff]/gu, '')
+    : value;
+
 /** Calls Odoo as one user, through their session or their API key. */
 export class Client {
   /** Odoo's own time, as of its last reply. */
   clock = new Date();
+
+  /** The language of names and refusals. Odoo's own is English, whatever the user's. */
+  language?: string;
 
   constructor(
     readonly server: OdooServer,
@@ -65,8 +78,9 @@ export class Client {
   async call<Result>(
     model: string,
     method: string,
-    {ids, ...kwargs}: Values & {ids?: number[]} = {},
+    {ids, context, ...rest}: Arguments = {},
   ) {
+    const kwargs = {...rest, context: {lang: this.language, ...context}};
     const hasKey = 'apiKey' in this.secret;
     const reply = await postJson(
       this.server,
@@ -75,6 +89,7 @@ export class Client {
         ? {ids, ...kwargs}
         : {params: {model, method, args: ids ? [ids] : [], kwargs}},
       this.headers,
+      storable,
     );
     const result = hasKey
       ? json2Result<Result>(reply)
@@ -83,12 +98,21 @@ export class Client {
     return result;
   }
 
+  /** A call that writes. Odoo undoes one that crashes, so that is a refusal, and no reason to try for ever. */
+  async write<Result>(model: string, method: string, given: Arguments) {
+    return this.call<Result>(model, method, given).catch(error => {
+      throw error instanceof OdooException
+        ? new ErpRefusal(`Odoo failed with ${error.type}. Try it in Odoo.`)
+        : error;
+    });
+  }
+
   /** A search, unlike a read, leaves out what is gone or forbidden instead of failing. */
   async search<Row>(
     model: string,
     domain: Domain,
     specification: Specification,
-    options: Values = {},
+    options: Arguments = {},
   ) {
     const {records} = await this.call<{records: Array<Row & {id: number}>}>(
       model,
@@ -112,7 +136,7 @@ export class Client {
     vals: Values,
     specification: Specification = {},
   ) {
-    const [row] = await this.call<[Row & {id: number}]>(model, 'web_save', {
+    const [row] = await this.write<[Row & {id: number}]>(model, 'web_save', {
       ids: [],
       vals,
       specification,
@@ -123,7 +147,7 @@ export class Client {
   /** Fills in one of Odoo's dialogs and presses a button of it. */
   async runWizard(model: string, values: Values, button: string) {
     const {id} = await this.create(model, values);
-    await this.call(model, button, {ids: [id]});
+    await this.write(model, button, {ids: [id]});
   }
 
   /** Needs a session: an API key does not open reports. */

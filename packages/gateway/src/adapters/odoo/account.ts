@@ -10,6 +10,7 @@ interface UserRow {
   name: string;
   login: string;
   tz: Optional<string>;
+  lang: Optional<string>;
   share: boolean;
   partner_id: [number, string];
   company_id: [number, string];
@@ -23,12 +24,15 @@ const FEATURES: Record<DocumentKind, Feature[]> = {
   expense: ['expense', 'pdfReceipts', 'resubmission'],
 };
 
+// A group has one name for everyone, and the language that the user had may be gone.
+const ENGLISH = {lang: 'en_US'};
+
 async function readGroups(odoo: Client, userId: number) {
   const groups = await odoo.search<{name: string; full_name: string}>(
     'res.groups',
     [['all_user_ids', 'in', [userId]]],
     fields('name full_name'),
-    {order: 'id'},
+    {order: 'id', context: ENGLISH},
   );
   /** Takes an external id, or a name as Odoo's settings show it. */
   const isIn = async (wanted: string) => {
@@ -62,10 +66,12 @@ export async function readAccount(
     leaveModule || expenseModule ? ['employee_id', 'barcode'] : [];
   const [row] = await odoo.call<[UserRow]>('res.users', 'read', {
     ids: [userId],
+    context: ENGLISH,
     fields: [
       'name',
       'login',
       'tz',
+      'lang',
       'share',
       'partner_id',
       'company_id',
@@ -87,6 +93,7 @@ export async function readAccount(
     employeeId: row.employee_id ? row.employee_id[0] : undefined,
     companyId: row.company_id[0],
     timeZone: row.tz || 'UTC',
+    language: row.lang || ENGLISH.lang,
     kinds: (['order', 'leave', 'expense'] as const).filter(
       kind => usable[kind],
     ),

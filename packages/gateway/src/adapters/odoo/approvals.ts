@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 import {currentStep} from '@companion/contract';
 import type {ErpApproval, Reading} from '../Adapter';
 import {type OdooDocument, publicSteps} from './documents/document';
-import {filterWithdrawn, readDocuments} from './documents/readDocuments';
+import {explainMissing, readDocuments} from './documents/readDocuments';
 import {leaveSummary, readLeaveContexts} from './leave/context';
 import {readPreviousAttempts} from './requests/resubmission';
 import {hasPdf} from './pdf';
@@ -104,5 +104,6 @@ export async function readApprovals(
     }),
   );
   const missing = ids.filter(id => !all.some(document => document.id === id));
-  return {found, withdrawnIds: await filterWithdrawn(session, missing)};
+  const {visible: drafts, deleted} = await explainMissing(session, missing);
+  return {found, withdrawnIds: [...drafts, ...deleted]};
 }

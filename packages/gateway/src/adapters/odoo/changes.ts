@@ -1,5 +1,6 @@
 import {fields} from './Client';
 import {documentId, recordIdsOf} from './documents/document';
+import {readKind} from './documents/readDocuments';
 import {findExpenseRequests} from './expenses/claims';
 import type {Undecided} from './pending';
 import {cancellationId} from './requests/leaveRequests';
@@ -94,6 +95,7 @@ async function readEdits(
 ) {
   const {odoo, user} = session;
   const ids = undecided.map(({id}) => id);
+
   const files = await odoo.search<{
     res_model: string;
     res_id: number;
@@ -136,6 +138,26 @@ async function firstCursor(session: Session): Promise<Cursor> {
   return {messages, edits: {since: ago(session, 2000), seen: []}, floor: 0};
 }
 
+async function ownRequestsAmong(session: Session, ids: string[]) {
+  const [leaves, expenses] = await Promise.all([
+    readKind(
+      session,
+      'leave',
+      recordIdsOf('leave', ids),
+      ({odoo, user}, recordIds) =>
+        odoo.searchIds(MODELS.leave, [
+          ['id', 'in', recordIds],
+          ['employee_id', '=', user.employeeId ?? 0],
+        ]),
+    ),
+    findExpenseRequests(session, ids),
+  ]);
+  return [
+    ...leaves.flatMap(id => [documentId('leave', id), cancellationId(id)]),
+    ...expenses.keys(),
+  ];
+}
+
 /** With `undecided`, it also looks for edits. */
 export async function listChanges(
   session: Session,
@@ -155,7 +177,7 @@ export async function listChanges(
     undecided?.then(documents => readEdits(session, cursor.edits, documents)),
   ]);
   const ids = unique([...messages.ids, ...(edits?.ids ?? [])]);
-  const expenses = recordIdsOf('expense', ids);
+
   const next: Cursor = {
     messages: messages.window,
     edits: edits?.window ?? cursor.edits,
@@ -163,15 +185,7 @@ export async function listChanges(
   };
   return {
     approvalIds: ids,
-    requestIds: [
-      ...recordIdsOf('leave', ids).flatMap(id => [
-        documentId('leave', id),
-        cancellationId(id),
-      ]),
-      ...(expenses.length > 0
-        ? await findExpenseRequests(session, [['id', 'in', expenses]])
-        : []),
-    ],
+    requestIds: await ownRequestsAmong(session, ids),
     cursor: JSON.stringify(next),
   };
 }

@@ -45,6 +45,7 @@ export function connect(
     odoo: new Client(server, stored.secret, renew),
     user: stored.user,
   };
+  session.odoo.language = stored.user.language;
   // A thorough look for changes reads what the list of pending items, which follows it, needs too.
   let undecided: Promise<Undecided[]> | undefined;
 

@@ -27,13 +27,17 @@ export async function createOnce(
   key: string,
   rows: ImportRow[],
 ) {
-  const {ids, messages} = await session.odoo.call<ImportResult>(model, 'load', {
-    fields: ['id', ...Object.keys(rows[0] ?? {})],
-    data: rows.map((row, index) => [
-      externalId(session, key, index),
-      ...Object.values(row).map(String),
-    ]),
-  });
+  const {ids, messages} = await session.odoo.write<ImportResult>(
+    model,
+    'load',
+    {
+      fields: ['id', ...Object.keys(rows[0] ?? {})],
+      data: rows.map((row, index) => [
+        externalId(session, key, index),
+        ...Object.values(row).map(String),
+      ]),
+    },
+  );
   if (ids) {
     return ids;
   }

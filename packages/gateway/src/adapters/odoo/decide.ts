@@ -8,10 +8,10 @@ type Act = (odoo: Client, ids: number[], comment: string) => Promise<unknown>;
 const press =
   (kind: DocumentKind, button: string): Act =>
   (odoo, ids) =>
-    odoo.call(MODELS[kind], button, {ids});
+    odoo.write(MODELS[kind], button, {ids});
 
 const approveExpense: Act = async (odoo, ids) => {
-  const dialog = await odoo.call<{res_model?: string} | null>(
+  const dialog = await odoo.write<{res_model?: string} | null>(
     MODELS.expense,
     'action_approve',
     {ids},

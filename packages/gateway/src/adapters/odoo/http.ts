@@ -44,11 +44,12 @@ export const postJson = (
   path: string,
   body: unknown,
   headers: Record<string, string>,
+  replacer?: (key: string, value: unknown) => unknown,
 ) =>
   send(server, path, {
     method: 'POST',
     headers: {...headers, 'Content-Type': 'application/json'},
-    body: JSON.stringify(body),
+    body: JSON.stringify(body, replacer),
   });
 
 export const sessionCookie = (sessionId: string) => ({

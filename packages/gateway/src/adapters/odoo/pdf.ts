@@ -40,7 +40,7 @@ async function renderThroughDraftEmail(session: Session, recordId: number) {
     );
   }
   const pdf = await readAttachment(session, attachmentIdOf(report));
-  await odoo.call('ir.attachment', 'unlink', {ids: [report.id]});
+  await odoo.write('ir.attachment', 'unlink', {ids: [report.id]});
   return pdf;
 }
 

@@ -176,7 +176,7 @@ export async function postNote(
   ) {
     return;
   }
-  await odoo.call(model, 'message_post', {
+  await odoo.write(model, 'message_post', {
     ids: [recordId],
     subject: SUBJECTS[kind],
     body: textToHtml(text || PLAIN_REMINDER),

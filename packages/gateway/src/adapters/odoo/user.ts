@@ -16,6 +16,7 @@ export interface OdooUser {
   employeeId?: number;
   companyId: number;
   timeZone: string;
+  language: string;
   /** The kinds whose module is installed, and which the user may read. */
   kinds: DocumentKind[];
 }

@@ -1,5 +1,5 @@
 import {readExpenses} from '../expenses/readExpenses';
-import {AccessError, MissingError, noneIfForbidden} from '../http';
+import {MissingError, noneIfForbidden} from '../http';
 import {readLeave} from '../leave/readLeave';
 import {type DocumentKind, MODELS, type Session} from '../user';
 import {documentId, type OdooDocument, recordIdsOf} from './document';
@@ -46,23 +46,25 @@ export async function filterVisibleDocuments(session: Session, ids: string[]) {
   return visible.flat();
 }
 
-/** Of ids that gave no document, those that were deleted or are drafts, and not merely forbidden. */
-export async function filterWithdrawn({odoo, user}: Session, ids: string[]) {
-  const withdrawn: string[] = [];
+/** Of ids that gave no document, those that the user can read all the same, and those that were deleted. The rest are forbidden. */
+export async function explainMissing(session: Session, ids: string[]) {
+  const {odoo, user} = session;
+  const visible = await filterVisibleDocuments(session, ids);
+  const hidden = ids.filter(id => !visible.includes(id));
+  const deleted: string[] = [];
   for (const kind of user.kinds) {
-    for (const id of recordIdsOf(kind, ids)) {
-      const error = await odoo
+    for (const id of recordIdsOf(kind, hidden)) {
+      // Reading a deleted record gives nothing or a MissingError, and a forbidden one an AccessError.
+      await odoo
         .call(MODELS[kind], 'read', {ids: [id], fields: ['state']})
         .then(
-          () => undefined,
-          (thrown: unknown) => thrown,
+          () => deleted.push(documentId(kind, id)),
+          error =>
+            error instanceof MissingError
+              ? deleted.push(documentId(kind, id))
+              : noneIfForbidden(error),
         );
-      if (!error || error instanceof MissingError) {
-        withdrawn.push(documentId(kind, id));
-      } else if (!(error instanceof AccessError)) {
-        throw error;
-      }
     }
   }
-  return withdrawn;
+  return {visible, deleted};
 }

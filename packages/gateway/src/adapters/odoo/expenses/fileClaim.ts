@@ -6,7 +6,7 @@ import {fields} from '../Client';
 import {createOnce} from '../createOnce';
 import {MODELS, type Session} from '../user';
 import {unique} from '../values';
-import {claimNotes, expenseRequestId, findClaimLines} from './claims';
+import {claimId, claimNotes, findExpenseRequests} from './claims';
 import {readExpenses} from './readExpenses';
 
 async function readChoices({odoo, user}: Session) {
@@ -82,16 +82,15 @@ export async function fileClaim(
   payload: ExpensePayload,
   readFile: (uri: string) => Promise<FileContent>,
 ) {
-  const {odoo, user} = session;
-  const requestId = expenseRequestId(0, {title: payload.title, key});
-  const found = await findClaimLines(session, [requestId], user.employeeId);
+  const {odoo} = session;
+  const requestId = claimId(key);
+  const found =
+    (await findExpenseRequests(session, [requestId])).get(requestId) ?? [];
   if (await wasSubmitted(session, found)) {
     return requestId;
   }
   const ids =
-    found.length > 0
-      ? found.sort((one, other) => one - other)
-      : await createLines(session, key, payload);
+    found.length > 0 ? found : await createLines(session, key, payload);
   try {
     // Receipts cannot be added once it is submitted.
     const attachmentsOf = await readAttachments(session, MODELS.expense, ids);
@@ -101,14 +100,14 @@ export async function fileClaim(
         await attach(session, MODELS.expense, id, await readFile(uri));
       }
     }
-    await odoo.call(MODELS.expense, 'action_submit', {ids});
+    await odoo.write(MODELS.expense, 'action_submit', {ids});
   } catch (error) {
     if (!(error instanceof ErpRefusal)) {
       throw error;
     }
     // An earlier attempt that was still on its way may be why this one was refused.
     if (!(await wasSubmitted(session, ids))) {
-      await odoo.call(MODELS.expense, 'unlink', {ids});
+      await odoo.write(MODELS.expense, 'unlink', {ids});
       throw error;
     }
   }

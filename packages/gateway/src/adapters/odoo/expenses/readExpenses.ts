@@ -45,7 +45,7 @@ const EXPENSE = fields(
   `name state date description product_has_cost quantity total_amount_currency payment_mode
    duplicate_expense_ids can_approve approval_date create_date write_date`,
   {
-    employee_id: fields('name user_partner_id'),
+    employee_id: fields('name user_partner_id', {expense_manager_id: USER}),
     manager_id: USER,
     product_id: fields('name'),
     product_uom_id: NAMED,

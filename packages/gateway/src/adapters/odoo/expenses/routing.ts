@@ -23,7 +23,12 @@ const STATUSES = {
 
 export interface ExpenseState {
   state: keyof typeof STATUSES;
-  employee_id: {id: number; name: string; user_partner_id: Optional<number>};
+  employee_id: {
+    id: number;
+    name: string;
+    user_partner_id: Optional<number>;
+    expense_manager_id: Optional<UserRow>;
+  };
   manager_id: Optional<UserRow>;
   approval_date: Optional<string>;
   create_date: string;
@@ -101,25 +106,39 @@ export function routingOf(
   );
   const tracked =
     expense.state === 'submitted' ? [] : decisionsIn(round, subtypes);
-  const [first, ...later] =
-    tracked.length > 0 ? tracked : untrackedDecisions(expense);
+  const {user_partner_id: owner, expense_manager_id: usual} =
+    expense.employee_id;
+  const all = tracked.length > 0 ? tracked : untrackedDecisions(expense);
+  // With nobody to ask, Odoo approves it in its owner's name as it is submitted.
+  const isAutomatic =
+    tracked[0]?.action === 'approve' &&
+    tracked[0].author.id === owner &&
+    !round.some(({activityTypeId}) => activityTypeId);
+  const [first, ...later] = all.slice(isAutomatic ? 1 : 0);
   const submission = round.findLast(
     ({id, type, author}) =>
       type === 'change' &&
-      author.id === expense.employee_id.user_partner_id &&
-      id <= (first?.id ?? UNTRACKED),
+      author.id === owner &&
+      id <= (all[0]?.id ?? UNTRACKED),
   );
   const submittedAt = submission?.at ?? toInstant(expense.create_date);
 
   const managers = expense.manager_id ? [toPerson(expense.manager_id)] : [];
+  // Whoever approves becomes its manager, in place of the one who was asked.
+  const isMine =
+    managers[0]?.id === me ||
+    (first?.action === 'approve' && usual && usual.partner_id === me);
   const waiting = {
-    ...waitingStep(1, managers, managers[0]?.id === me, 'Expense Approvers'),
+    ...waitingStep(1, managers, isMine, 'Expense Approvers'),
     reachedAt: submittedAt,
   };
   const step = first ? decidedStep(waiting, first, thread) : waiting;
   const reversal =
     first?.action === 'approve' &&
     later.findLast(({action}) => action === 'reject');
+  const steps = reversal
+    ? [step, reversalStep(step, reversal, thread)]
+    : [step];
   // A refused expense that went back to draft was still refused.
   const status =
     withdrawal && tracked.at(-1)?.action === 'reject'
@@ -129,7 +148,7 @@ export function routingOf(
     status,
     submittedAt,
     withdrawnAt: status === 'withdrawn' ? withdrawal?.at : undefined,
-    steps: reversal ? [step, reversalStep(step, reversal, thread)] : [step],
+    steps: isAutomatic && !first ? [] : steps,
     decisions: decisionsIn(thread, subtypes),
   };
 }

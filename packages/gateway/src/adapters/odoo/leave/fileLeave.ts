@@ -59,7 +59,7 @@ async function createLeave(
     return id;
   } catch (error) {
     if (attachment && error instanceof ErpRefusal) {
-      await session.odoo.call('ir.attachment', 'unlink', {
+      await session.odoo.write('ir.attachment', 'unlink', {
         ids: [attachment.id],
       });
     }

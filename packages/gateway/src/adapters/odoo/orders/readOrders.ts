@@ -10,6 +10,7 @@ import {
   CURRENCY,
   type CurrencyRow,
   formatDate,
+  inZone,
   NAMED,
   type Named,
   type Optional,
@@ -81,7 +82,7 @@ function toLine(line: LineRow, currency: CurrencyRow) {
   };
 }
 
-function contentOf(order: OrderRow): OdooDocument['content'] {
+function contentOf(order: OrderRow, timeZone: string): OdooDocument['content'] {
   const currency = order.currency_id;
   const [first, ...others] = order.order_line.filter(
     line => !line.display_type,
@@ -106,7 +107,8 @@ function contentOf(order: OrderRow): OdooDocument['content'] {
       Company: order.company_id.display_name,
       Source: order.origin,
       'Expected arrival':
-        order.date_planned && formatDate(order.date_planned.slice(0, 10)),
+        order.date_planned &&
+        formatDate(inZone(order.date_planned, timeZone).toFormat('yyyy-MM-dd')),
       'Payment terms':
         order.payment_term_id && order.payment_term_id.display_name,
       Terms: htmlToText(order.note),
@@ -145,7 +147,7 @@ export async function readOrders(session: Session, ids: number[]) {
       {
         ...identify('order', order.id),
         ...routing,
-        content: contentOf(order),
+        content: contentOf(order, user.timeZone),
         attachments: attachmentsOf(order.id),
         thread,
         editedAt: order.write_date,

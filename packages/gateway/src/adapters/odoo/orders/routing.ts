@@ -21,6 +21,11 @@ export async function readOrderSubtypes({odoo}: Session) {
   ]);
   return {confirmed, approved};
 }
+interface Viewer {
+  id: number;
+  isManager: boolean;
+}
+
 type Subtypes = Awaited<ReturnType<typeof readOrderSubtypes>>;
 
 /** The latest request for approval, and the approval that it got. Undefined if none was needed. */
@@ -61,12 +66,12 @@ function latestRound(
     : undefined;
 }
 
-/** Odoo has one Cancel for both: it is a withdrawal if the requester's side pressed it. */
+/** Odoo has one Cancel for both: it is a withdrawal if the requester's side pressed it, and not as its approver. */
 function rejectionOf(
   order: OrderState,
   thread: Entry[],
   submitted: Event,
-  me: number,
+  me: Viewer,
 ) {
   const since = entriesAfter(thread, submitted);
   const changes = since.filter(({type}) => type === 'change');
@@ -78,12 +83,11 @@ function rejectionOf(
     );
   }
   const cancelled = order.state === 'cancel' ? changes.at(-1) : undefined;
-  const buyer =
-    order.user_id &&
-    order.user_id.partner_id !== me &&
-    order.user_id.partner_id;
-  return cancelled &&
-    ![submitted.author.id, buyer].includes(cancelled.author.id)
+  const requesters = [
+    submitted.author.id,
+    order.user_id && order.user_id.partner_id,
+  ].filter(id => !(me.isManager && id === me.id));
+  return cancelled && !requesters.includes(cancelled.author.id)
     ? cancelled
     : undefined;
 }
@@ -92,7 +96,7 @@ function decisionOf(
   order: OrderState,
   thread: Entry[],
   round: {submitted: Event; approved?: Event},
-  me: number,
+  me: Viewer,
 ): Decision | undefined {
   if (round.approved) {
     return {...round.approved, action: 'approve'};
@@ -128,14 +132,14 @@ export function routingOf(
   order: OrderState,
   thread: Entry[],
   subtypes: Subtypes,
-  me: {id: number; isManager: boolean},
+  me: Viewer,
 ) {
   const round = latestRound(order, thread, subtypes);
   if (!round) {
     return undefined;
   }
   const {submitted} = round;
-  const decision = decisionOf(order, thread, round, me.id);
+  const decision = decisionOf(order, thread, round, me);
   const step = {
     ...waitingStep(1, [], me.isManager, 'Purchase Administrators'),
     reachedAt: submitted.at,

@@ -90,12 +90,12 @@ export async function withdraw(session: Session, requestId: string) {
     // Until its first approval, Odoo's only way to take leave back is to delete it.
     await (leave.row.can_cancel
       ? cancelLeave(session, leave.recordId, '')
-      : odoo.call(MODELS.leave, 'unlink', {ids: [leave.recordId]}));
+      : odoo.write(MODELS.leave, 'unlink', {ids: [leave.recordId]}));
   } else if (!leave) {
     const [claim] = await findRequests(session, [requestId]);
     const ids = claim?.documents
       .filter(({status}) => status === 'pending')
       .map(({recordId}) => recordId);
-    await odoo.call(MODELS.expense, 'action_reset', {ids: ids ?? []});
+    await odoo.write(MODELS.expense, 'action_reset', {ids: ids ?? []});
   }
 }

@@ -5,16 +5,12 @@ import {
   type OdooDocument,
   recordIdsOf,
 } from '../documents/document';
+import {explainMissing, readKind} from '../documents/readDocuments';
 import {
-  filterVisibleDocuments,
-  filterWithdrawn,
-  readKind,
-} from '../documents/readDocuments';
-import {
-  expenseRequestId,
-  findClaimLines,
   findExpenseRequests,
+  groupLines,
   isClaimId,
+  searchLines,
 } from '../expenses/claims';
 import {readExpenses} from '../expenses/readExpenses';
 import {readExpenseSubtypes} from '../expenses/routing';
@@ -38,18 +34,11 @@ export async function findRequests(
     ...recordIdsOf('leave', ids),
     ...recordIdsOf('cancellation', ids),
   ]);
-  const expenseIds = [
-    ...recordIdsOf('expense', ids),
-    ...(await findClaimLines(session, ids, employeeId)),
-  ];
+  const lines = await findExpenseRequests(session, ids, employeeId);
+  const expenseIds = ids.flatMap(id => lines.get(id) ?? []);
   const [leaves, expenses] = await Promise.all([
     readKind(session, 'leave', leaveIds, readLeave),
-    readKind(
-      session,
-      'expense',
-      expenseIds.sort((one, other) => one - other),
-      readExpenses,
-    ),
+    readKind(session, 'expense', expenseIds, readExpenses),
   ]);
   const leaveRequests = leaves
     // The contract has no way to say which hours.
@@ -62,10 +51,8 @@ export async function findRequests(
       ),
     );
   const claims = ids.flatMap(id => {
-    const [first, ...others] = expenses.filter(
-      expense =>
-        expense.employeeId === employeeId &&
-        expenseRequestId(expense.recordId, expense.claim) === id,
+    const [first, ...others] = expenses.filter(({recordId}) =>
+      lines.get(id)?.includes(recordId),
     );
     return first
       ? [
@@ -88,13 +75,12 @@ export async function readRequests(
 ): Promise<Reading<ErpRequest>> {
   const found = (await findRequests(session, ids)).map(({request}) => request);
   const missing = ids.filter(id => !found.some(request => request.id === id));
-  const visible = await filterVisibleDocuments(session, missing);
-  const deletedClaims = missing.filter(isClaimId);
-  const deleted = await filterWithdrawn(
-    session,
-    missing.filter(id => !visible.includes(id)),
-  );
-  return {found, withdrawnIds: [...deleted, ...deletedClaims]};
+  const {deleted} = await explainMissing(session, missing);
+  const {kinds, employeeId} = session.user;
+  // An employee can always read their own expenses, so a claim that is not found was deleted.
+  const claims =
+    employeeId && kinds.includes('expense') ? missing.filter(isClaimId) : [];
+  return {found, withdrawnIds: [...deleted, ...claims]};
 }
 
 export async function listRequestIds(session: Session) {
@@ -110,7 +96,7 @@ export async function listRequestIds(session: Session) {
       )
     : [];
   const expenses = user.kinds.includes('expense')
-    ? await findExpenseRequests(session, [
+    ? await searchLines(session, [
         '|',
         ['state', '!=', 'draft'],
         [
@@ -125,7 +111,7 @@ export async function listRequestIds(session: Session) {
     ...leaves
       .filter(({state}) => state === 'cancel')
       .map(({id}) => cancellationId(id)),
-    ...expenses,
+    ...groupLines(expenses).keys(),
   ];
 }
 
