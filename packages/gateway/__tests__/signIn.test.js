@@ -14,6 +14,7 @@ const MARKUP = '"><script>alert(1)</script>';
 const world = withProxiedGateway({
   GATEWAY_COMPANY_NAME: `Acme ${MARKUP}`,
   GATEWAY_HELP_CONTACT: MARKUP,
+  GATEWAY_TRUSTED_PROXIES: '127.0.0.1',
 });
 
 const openPage = options => openLoginPage(world.gateway.origin, options);
@@ -128,6 +129,17 @@ test('one person’s wrong passwords stop at the gateway, before Odoo locks out 
   await world.gateway.signIn('approver');
   await world.gateway.query('update login_attempts set expire = 0');
   await world.gateway.signIn('hr');
+});
+
+test('trying one login after another locks out neither everyone nor those logins’ owners', async () => {
+  const {login} = await world.hire({days: 0});
+  const submit = await openPage({headers: {'X-Forwarded-For': '192.0.2.7'}});
+  for (const tried of [login, `${login}@example.com`]) {
+    for (let count = 0; count < 5; count++) {
+      await submit({login: tried, password: 'a guess'});
+    }
+  }
+  await expect(world.gateway.signIn(login)).resolves.toBeDefined();
 });
 
 test('signing out erases the credential and ends the session in Odoo', async () => {

@@ -4,8 +4,10 @@ import {WrongCredentials} from '../adapters/errors';
 import type {Gateway} from '../Gateway';
 
 const WINDOW_SECONDS = 15 * 60;
-/** Below the point at which an ERP locks out an address, which may be the gateway's own. */
-const WRONG_PER_LOGIN = 5;
+/** On one visit to the page, and for one login from one address. */
+const WRONG_PER_PERSON = 5;
+/** More than one person can use up, and less than makes an ERP lock out an address, which may be the gateway's. */
+const WRONG_PER_LOGIN = 9;
 /** High, because a whole office can share one address. */
 const WRONG_PER_ADDRESS = 100;
 
@@ -27,6 +29,7 @@ export function createAttemptLimits({pool, keys}: Gateway) {
       keyPrefix,
       points,
     });
+  const people = limiter('person', WRONG_PER_PERSON);
   const logins = limiter('login', WRONG_PER_LOGIN);
   const addresses = limiter('address', WRONG_PER_ADDRESS);
 
@@ -57,8 +60,18 @@ export function createAttemptLimits({pool, keys}: Gateway) {
   return {
     byAddress: <Result>(address: string, attempt: () => Promise<Result>) =>
       counted(addresses, address, attempt),
-    // Hashed, because people type passwords into the login field.
-    byLogin: <Result>(login: string, attempt: () => Promise<Result>) =>
-      counted(logins, keys.hash(foldForSearch(login)), attempt),
+    byLogin<Result>(
+      login: string,
+      {uid, address}: {uid: string; address: string},
+      attempt: () => Promise<Result>,
+    ) {
+      // Hashed, because people type passwords into the login field.
+      const key = keys.hash(foldForSearch(login));
+      return counted(people, keys.hash(uid), () =>
+        counted(people, `${key} ${address}`, () =>
+          counted(logins, key, attempt),
+        ),
+      );
+    },
   };
 }

@@ -87,7 +87,7 @@ export function createLogin(gateway: Gateway, provider: Provider) {
     if (form.step === 'password') {
       const {login = ''} = form;
       const password = typed('password');
-      const answer = await limits.byLogin(login, () =>
+      const answer = await limits.byLogin(login, {uid, address}, () =>
         adapter.signInWithPassword({login, password, address}),
       );
       return 'challenge' in answer
@@ -104,7 +104,7 @@ export function createLogin(gateway: Gateway, provider: Provider) {
     }
     const {login, challenge} = ticket;
     const code = foldForSearch(typed('code')).replace(/[\s-]/g, '');
-    const credential = await limits.byLogin(login, async () =>
+    const credential = await limits.byLogin(login, {uid, address}, async () =>
       adapter.signInWithCode?.({challenge, code, address}),
     );
     return {credential};
