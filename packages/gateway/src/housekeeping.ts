@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import {SIGN_IN_DAYS} from '@companion/server/signIn';
 import {ago, DAY, HOUR, now} from './database/time';
 import type {Gateway} from './Gateway';
@@ -33,32 +32,12 @@ async function endOldSessions(gateway: Gateway) {
   }
 }
 
-/** It keeps their withdrawn requests, of which the ERP has no copy. */
-const forgetAbsentEmployees = ({db}: Gateway) =>
-  db
-    .with('absent', query =>
-      query
-        .updateTable('accounts')
-        .set({
-          epoch: sql`default`,
-          changesCursor: null,
-          historyListedAt: null,
-        })
-        .where('lastSeenAt', '<', ago((SIGN_IN_DAYS + 1) * DAY))
-        .where('changesCursor', 'is not', null)
-        .returning('id'),
-    )
-    .deleteFrom('documents')
-    .where('accountId', 'in', eb => eb.selectFrom('absent').select('id'))
-    .where(eb => eb('list', '=', 'approvals').or('isLastCopy', '=', false))
-    .execute();
-
-/** Intents, and the uploads that a request uses, are never cleared. */
+/** Intents' keys, and the uploads that a request uses, are never cleared. */
 export async function clearOldRecords(gateway: Gateway) {
   const {db} = gateway;
   const old = ago(KEPT_DAYS * DAY);
   await endOldSessions(gateway);
-  await forgetAbsentEmployees(gateway);
+
   const queries = [
     db.deleteFrom('alerts').where('createdAt', '<', old),
     db.deleteFrom('pdfs').where('createdAt', '<', old),

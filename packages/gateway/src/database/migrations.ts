@@ -20,8 +20,7 @@ export const migrations: Record<string, Migration> = {
       changes_cursor text,
       polled_at timestamptz,
       history_listed_at timestamptz,
-      listed_rights text,
-      last_seen_at timestamptz not null default now()
+      listed_rights text
     );
 
     create table sessions (

@@ -14,6 +14,9 @@ type OptionalJson<Value> = ColumnType<
 export type IntentKind =
   'decision' | 'question' | 'message' | 'submission' | 'withdrawal';
 
+/** In place of an intent's result, once its employee has signed out. */
+export const ERASED = 'erased';
+
 export interface Tables {
   accounts: {
     id: string;
@@ -27,7 +30,6 @@ export interface Tables {
     historyListedAt: Date | null;
     /** The `rights` under which the history was listed. */
     listedRights: string | null;
-    lastSeenAt: Generated<Date>;
   };
   /** One for each sign-in. The id is that of its OAuth grant. */
   sessions: {

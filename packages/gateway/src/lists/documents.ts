@@ -1,6 +1,7 @@
 // The index's table. `refresh` and `relist` are what write to it.
 import {type Kysely, sql} from 'kysely';
 import type {ListName} from '../adapters/Adapter';
+import {SessionEnded} from '../adapters/errors';
 import type {Tables} from '../database/tables';
 import {now} from '../database/time';
 import type {Caller} from '../Gateway';
@@ -58,17 +59,33 @@ export async function latestRevision(caller: Caller, list: ListName) {
   return revision ?? 0;
 }
 
+/** Until the transaction ends, nobody else writes to this employee's index. */
+export async function lockAccount(db: Kysely<Tables>, id: string) {
+  const {indexedSince} = await db
+    .selectFrom('accounts')
+    .select('indexedSince')
+    .where('id', '=', id)
+    .forNoKeyUpdate()
+    .executeTakeFirstOrThrow();
+  // A query of its own, so that it sees a sign-out that the lock waited for.
+  const session = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('accountId', '=', id)
+    .limit(1)
+    .executeTakeFirst();
+  return {indexedSince, isSignedIn: Boolean(session)};
+}
+
 /** One writer at a time for each employee, so that revisions and alerts commit in the order of their numbers. */
 export const writeIndex = <Result>(
   caller: Caller,
   work: (writer: Caller, indexedSince: Date) => Promise<Result>,
 ) =>
   caller.db.transaction().execute(async (db: Kysely<Tables>) => {
-    const {indexedSince} = await db
-      .selectFrom('accounts')
-      .select('indexedSince')
-      .where('id', '=', caller.account.id)
-      .forNoKeyUpdate()
-      .executeTakeFirstOrThrow();
+    const {indexedSince, isSignedIn} = await lockAccount(db, caller.account.id);
+    if (!isSignedIn) {
+      throw new SessionEnded();
+    }
     return work({...caller, db}, indexedSince);
   });

@@ -1,9 +1,11 @@
 import type {Account, Credential} from '../adapters/Adapter';
-import {now} from '../database/time';
+
+import {lockAccount} from '../lists/documents';
 import type {Caller, Gateway} from '../Gateway';
+import {eraseCopies} from './eraseCopies';
 
 async function saveAccount({db}: Gateway, account: Account) {
-  const values = {profile: JSON.stringify(account), lastSeenAt: now};
+  const values = {profile: JSON.stringify(account)};
   await db
     .insertInto('accounts')
     .values({id: account.id, ...values})
@@ -63,8 +65,20 @@ export async function checkAccount(caller: Caller): Promise<Caller> {
 export async function endSession(gateway: Gateway, id: string) {
   const {db, background} = gateway;
   const caller = await openSession(gateway, id);
-  await db.deleteFrom('sessions').where('id', '=', id).execute();
-  await db.deleteFrom('tokens').where('grantId', '=', id).execute();
+  await db.transaction().execute(async transaction => {
+    const ended = await transaction
+      .deleteFrom('sessions')
+      .where('id', '=', id)
+      .returning('accountId')
+      .executeTakeFirst();
+    await transaction.deleteFrom('tokens').where('grantId', '=', id).execute();
+    if (
+      ended &&
+      !(await lockAccount(transaction, ended.accountId)).isSignedIn
+    ) {
+      await eraseCopies(transaction, ended.accountId);
+    }
+  });
   if (caller) {
     void background.run('Signing out of the ERP', () => caller.erp.signOut());
   }

@@ -87,6 +87,7 @@ const tellApprover = (
 
 export const decision: Operation<DecisionBody, Checkpoint, ErpApproval> = {
   kind: 'decision',
+  list: approvalList,
   async run(caller, attempt) {
     const {body, documentId, checkpoint: earlier} = attempt;
     const {clientId: key, action} = body;

@@ -2,9 +2,11 @@
 import {sql} from 'kysely';
 import {Refusal} from '@companion/server';
 import {ErpRefusal, SessionEnded} from '../adapters/errors';
-import type {IntentKind} from '../database/tables';
+import {ERASED, type IntentKind} from '../database/tables';
 import {fromNow} from '../database/time';
 import type {Caller} from '../Gateway';
+import type {Content, List} from '../lists/List';
+import {readFresh} from '../lists/refresh';
 import {ERP_RETRY_SECONDS, tryAgainIn} from '../tryAgain';
 
 export interface Intent<Body> {
@@ -31,8 +33,10 @@ export interface Attempt<Body, Checkpoint> {
   link(documentId: string): Promise<unknown>;
 }
 
-export interface Operation<Body, Checkpoint, Result> {
+export interface Operation<Body, Checkpoint, Result extends Content> {
   kind: IntentKind;
+  /** Where its result can be read again. */
+  list: List<Result>;
   /** Its key may be used again, so its result is not kept. */
   isRepeatable?: boolean;
   /** It may be cut off anywhere, and is then run again from the top. */
@@ -86,8 +90,8 @@ async function checkSettled({db, settings}: Caller, lockNames: string[]) {
   }
 }
 
-/** Call it under the intent's locks. Undefined if the intent is no longer there. */
-async function attempt<Body, Checkpoint, Result>(
+/** Call it under the intent's locks. Undefined if the intent is gone or finished. */
+async function attempt<Body, Checkpoint, Result extends Content>(
   caller: Caller,
   operation: Operation<Body, Checkpoint, Result>,
   key: string,
@@ -95,7 +99,7 @@ async function attempt<Body, Checkpoint, Result>(
   const row = rowOf(caller, operation.kind, key);
   const intent = await row.read();
   if (!intent || intent.result) {
-    return intent?.result as Result | undefined;
+    return undefined;
   }
   let hasWritten = intent.checkpoint !== null;
   const answered = () => row.update.set({isWriting: false}).execute();
@@ -139,7 +143,7 @@ async function attempt<Body, Checkpoint, Result>(
 }
 
 /** Carries out an intent, or gives the result that it already has. */
-export async function runOnce<Body, Checkpoint, Result>(
+export async function runOnce<Body, Checkpoint, Result extends Content>(
   caller: Caller,
   operation: Operation<Body, Checkpoint, Result>,
   {key, documentId, lockNames, body}: Intent<Body>,
@@ -151,7 +155,16 @@ export async function runOnce<Body, Checkpoint, Result>(
     if (earlier && documentId && earlier.documentId !== documentId) {
       throw new Refusal(422, 'clientIdReused', 'That id was for another item.');
     }
-    return earlier?.result as Result | null | undefined;
+    if (!earlier?.result) {
+      return undefined;
+    }
+    // The employee may have lost the right to see it since.
+    const current = await readFresh(
+      caller,
+      operation.list,
+      earlier.documentId ?? '',
+    );
+    return earlier.result === ERASED ? current : (earlier.result as Result);
   };
   const record = () =>
     db
@@ -176,6 +189,6 @@ export async function runOnce<Body, Checkpoint, Result>(
 /** Carries on with an intent, if it is still unfinished. */
 export const resume = (
   caller: Caller,
-  operation: Operation<never, never, unknown>,
+  operation: Operation<never, never, Content>,
   {key, lockNames}: Pick<Intent<unknown>, 'key' | 'lockNames'>,
 ) => caller.withLock(lockNames, () => attempt(caller, operation, key));

@@ -34,6 +34,7 @@ async function postMessage<
 
 export const question: Operation<QuestionBody, true, ErpApproval> = {
   kind: 'question',
+  list: approvalList,
   run: (caller, attempt) =>
     postMessage(caller, approvalList, attempt, 'question', item =>
       checkQuestion(asItem(caller, item), attempt.body.text),
@@ -46,6 +47,7 @@ export const requesterMessage: Operation<
   FiledRequest
 > = {
   kind: 'message',
+  list: requestList,
   run: (caller, attempt) =>
     postMessage(caller, requestList, attempt, attempt.body.kind, request =>
       checkRequesterMessage(request, attempt.body, Date.now()),

@@ -2,6 +2,7 @@ import {SessionEnded} from '../adapters/errors';
 import type {IntentKind} from '../database/tables';
 import {ago, DAY, now} from '../database/time';
 import type {Gateway} from '../Gateway';
+import type {Content} from '../lists/List';
 import {endSession, isAllowedIn, openSession} from '../signIn/sessions';
 import {decision} from './decision';
 import {type Operation, resume} from './intents';
@@ -9,7 +10,7 @@ import {question, requesterMessage} from './messages';
 import {submission} from './submission';
 import {withdrawal} from './withdrawal';
 
-const OPERATIONS: Record<IntentKind, Operation<never, never, unknown>> = {
+const OPERATIONS: Record<IntentKind, Operation<never, never, Content>> = {
   decision,
   question,
   message: requesterMessage,

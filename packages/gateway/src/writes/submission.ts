@@ -88,6 +88,7 @@ export const submissionIntent = ({account}: Caller, body: Submission) => ({
 
 export const submission: Operation<Submission, SentFiles, FiledRequest> = {
   kind: 'submission',
+  list: requestList,
   async run(caller, {documentId, body, checkpoint, write, link}) {
     if (documentId) {
       return readFresh(caller, requestList, documentId);

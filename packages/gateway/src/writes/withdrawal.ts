@@ -22,6 +22,7 @@ export async function withdrawalIntent(caller: Caller, id: string) {
 
 export const withdrawal: Operation<null, true, FiledRequest> = {
   kind: 'withdrawal',
+  list: requestList,
   // The ERP's own pages can submit a withdrawn request again.
   isRepeatable: true,
   async run(caller, {documentId, write}) {
