@@ -8,6 +8,7 @@ import {text} from 'node:stream/consumers';
 import {companySchema} from '@companion/contract';
 import {startPostgres} from '@companion/demo-odoo';
 import {resolverProblems} from '../../../scripts/resolverSettings';
+import {openLoginPage} from '../../../test/oauth';
 import {gatewayCommand, startGateway} from './support/gateway';
 
 // Only ever a name in the settings. Every connection goes to loopback.
@@ -179,6 +180,15 @@ test.each([
     expect(gateway.log()).toContain(`"ip":"${logged}"`);
   },
 );
+
+test('sign-in starts at an https address on loopback too', async () => {
+  const {origin} = await start({
+    GATEWAY_URL: 'https://localhost',
+    GATEWAY_PINS: pinsOf(cert, spare).join(),
+    GATEWAY_TRUSTED_PROXIES: '127.0.0.1',
+  });
+  await expect(openLoginPage(origin)).resolves.toBeDefined();
+});
 
 test('it outlives its database’s connections, and its health follows the database', async () => {
   const gateway = await start();

@@ -11,7 +11,7 @@ export class SettingsError extends Error {}
 
 const LOOPBACK_NAMES = ['127.0.0.1', 'localhost'];
 
-export const isLoopback = (origin: string) =>
+const isLoopback = (origin: string) =>
   LOOPBACK_NAMES.includes(new URL(origin).hostname);
 
 const isOrigin = (text: string) =>
@@ -123,7 +123,8 @@ export const pinsOf = ({GATEWAY_TLS_CERT, GATEWAY_PINS}: Address) => [
   ]),
 ];
 
-const isHttps = ({GATEWAY_URL}: Address) => GATEWAY_URL.startsWith('https:');
+export const isHttps = ({GATEWAY_URL}: Address) =>
+  GATEWAY_URL.startsWith('https:');
 
 const addressProblems = (address: Address) => [
   isHttps(address) &&

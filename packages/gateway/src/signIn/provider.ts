@@ -2,7 +2,7 @@ import {errors, type FindAccount} from 'oidc-provider';
 import {accountWithId, createProvider} from '@companion/server/signIn';
 import {ErpUnavailable, SessionEnded} from '../adapters/errors';
 import type {Gateway} from '../Gateway';
-import {isLoopback} from '../settings';
+import {isHttps} from '../settings';
 import {ERP_RETRY_SECONDS} from '../tryAgain';
 import {checkAccount, endSession, openSession} from './sessions';
 import {tokenStore} from './tokenStore';
@@ -38,7 +38,8 @@ export function createGatewayProvider(gateway: Gateway) {
   const origin = settings.GATEWAY_URL;
   return createProvider({
     origin,
-    previewOrigins: isLoopback(origin) ? [origin] : [],
+    // The preview is plain HTTP, which the settings allow on loopback only.
+    previewOrigins: isHttps(settings) ? [] : [origin],
     signingKey: keys.signingKey,
     cookieKey: keys.cookieKey,
     adapter: model => tokenStore(gateway, model),
