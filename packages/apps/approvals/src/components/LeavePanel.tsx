@@ -1,5 +1,5 @@
 import type {LeaveContext} from '@companion/contract';
-import {formatLeaveRange, formatNumber} from '@companion/core';
+import {formatLeaveRange} from '@companion/core';
 import {
   Button,
   DetailRow,
@@ -11,14 +11,9 @@ import {
 } from '@companion/ui';
 import {memo, useState} from 'react';
 import {t} from '../i18n';
+import {formatDays} from './format';
 
 const MOST_NAMES = 5;
-
-function formatDays(days: number) {
-  // An ERP's floating-point balance can be 13.999999999999998.
-  const count = Number(days.toFixed(6));
-  return t('leave.days', {count, figure: formatNumber(count)});
-}
 
 function OthersOff({absences}: {absences: LeaveContext['othersOff']}) {
   const [showsAll, setShowsAll] = useState(false);

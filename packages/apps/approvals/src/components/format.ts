@@ -1,6 +1,7 @@
 import {currentSteps, type ApprovalItem} from '@companion/contract';
 import {
   formatMoney,
+  formatNumber,
   formatTime,
   selectEmployee,
   STATUS_DISPLAY,
@@ -17,6 +18,12 @@ export const amountOf = ({
   currency,
 }: Pick<ApprovalItem, 'amount' | 'currency'>) =>
   amount ? formatMoney(amount, currency) : undefined;
+
+export function formatDays(days: number) {
+  // An ERP's floating-point figure can be 13.999999999999998.
+  const count = Number(days.toFixed(6));
+  return t('leave.days', {count, figure: formatNumber(count)});
+}
 
 /** Why the ERP did not take a decision. */
 export function selectRefusalText(state: RootState, decision: Decision) {

@@ -11,7 +11,12 @@ import {useMemo, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {CommentField} from '../components/CommentField';
 import {ACTION_DISPLAY} from '../components/DecisionButtons';
-import {BatchItems, BatchTotals, LeftOutNotice} from './BatchSummary';
+import {
+  BatchItems,
+  BatchTotals,
+  LeftOutNotice,
+  UnansweredNotice,
+} from './BatchSummary';
 import {t} from './i18n';
 import {batchComments, decideSelected, selectLeftOutReason} from './selection';
 
@@ -79,6 +84,7 @@ export function BatchSheet({action, onClose}: BatchSheetProps) {
       )}
       {hasItems && (
         <>
+          <UnansweredNotice items={items} />
           <BatchTotals items={items} />
           <CommentField action={action} value={comment} onChange={type} />
           <BatchItems items={items} />

@@ -3,10 +3,11 @@ import {
   type ApprovalItem,
   type DecisionAction,
 } from '@companion/contract';
-import {formatMoney, formatNumber} from '@companion/core';
+import {formatMoney, formatNumber, useAppSelector} from '@companion/core';
 import {Button, Column, Divider, Notice, Row, Text} from '@companion/ui';
 import {memo, useState} from 'react';
 import {View} from 'react-native';
+import {selectIsWaitingForAnswer} from '../state/questionsSlice';
 import {t} from './i18n';
 import {figureOf, titleOf} from './rowText';
 import type {LeftOutReason} from './selection';
@@ -37,6 +38,23 @@ export const LeftOutNotice = memo(({leftOut, action}: LeftOutNoticeProps) => (
     ))}
   </Notice>
 ));
+
+/** Among forty lines, the one that was questioned would go unnoticed. */
+export function UnansweredNotice({items}: {items: ApprovalItem[]}) {
+  const numbers = useAppSelector(state =>
+    items
+      .filter(({id}) => selectIsWaitingForAnswer(state, id))
+      .map(({docNumber}) => docNumber)
+      .join(', '),
+  );
+  return numbers ? (
+    <Notice
+      announced
+      icon="comment"
+      message={t('batch.unanswered', {numbers})}
+    />
+  ) : null;
+}
 
 function amountsByCurrency(items: ApprovalItem[]) {
   const amounts = new Map<string, string[]>();

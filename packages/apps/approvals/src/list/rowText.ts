@@ -1,8 +1,8 @@
 import type {ApprovalItem} from '@companion/contract';
-import {formatDay, formatNumber} from '@companion/core';
+import {formatDay} from '@companion/core';
 import type {IconName} from '@companion/ui';
 import moment from 'moment';
-import {amountOf} from '../components/format';
+import {amountOf, formatDays} from '../components/format';
 import {t} from './i18n';
 
 const CATEGORY_ICONS = new Map<ApprovalItem['category'], IconName>([
@@ -21,15 +21,9 @@ export const titleOf = ({subject, leave, docType}: ApprovalItem) =>
   subject?.trim() || leave?.leaveTypeName || docType;
 
 /** The one figure that matters: an amount, or a leave's days. */
-export function figureOf(item: ApprovalItem) {
-  const days = item.leave?.durationDays;
-  return (
-    amountOf(item) ??
-    (days === undefined
-      ? undefined
-      : t('card.days', {count: days, total: formatNumber(days)}))
-  );
-}
+export const figureOf = (item: ApprovalItem) =>
+  amountOf(item) ??
+  (item.leave ? formatDays(item.leave.durationDays) : undefined);
 
 const TWO_DAYS_AND_A_CLOCK_CHANGE = 49 * 3_600_000;
 

@@ -10,6 +10,7 @@ import {approvalDetail, historyList} from '../api/resources';
 import {saveComment} from './comments';
 import {STATUS_AFTER, type Decision, type Refusal} from './decision';
 import {selectItem} from './latestItems';
+import {markOpened} from './openedVersions';
 import {storeDecisions} from './outbox';
 import {outboxSlice, selectDecision} from './outboxSlice';
 import {decidingStep, isNewTurn, isStepOf, type Approver} from './turns';
@@ -66,6 +67,8 @@ export const recordAnswer =
     }
     if (refusal) {
       dispatch(saveComment(itemId, action, comment));
+      // One of a batch may never have been opened, and a change since must still be pointed out.
+      dispatch(markOpened(decision.item));
       dispatch(markStale('pendingApprovals'));
     }
   };

@@ -15,7 +15,7 @@ import {
   storedDecisions,
   type Decision,
 } from './decision';
-import {acceptVersions} from './openedVersions';
+import {acceptVersions, selectEarlierVersion} from './openedVersions';
 import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
 import {isAwaiting, selectProgress} from './progress';
 import {selectCanDecide} from './selectors';
@@ -109,7 +109,11 @@ export const decide =
       if (decisions.length > 0) {
         dispatch(storeDecisions(decisions));
         open.forEach(({id}) => dispatch(saveComment(id, action, '')));
-        dispatch(acceptVersions(open));
+        dispatch(
+          acceptVersions(
+            open.filter(item => selectEarlierVersion(getState(), item)),
+          ),
+        );
         onStored(decisions);
       }
     });
