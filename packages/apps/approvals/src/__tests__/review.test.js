@@ -118,6 +118,8 @@ test('a document that changes or ends on screen cannot be decided as it was', as
   await screen.findByText(/withdrawn by its requester/);
   await press('Next');
   await expectAt('2 of 2', 'DOC-2');
+  expect(screen.queryByText(/old version|withdrawn/)).toBeNull();
+  expect(queryButton('Approve')).toBeEnabled();
 });
 
 test('Undo comes back to the document with its comment, and a restart sends only what was left', async () => {

@@ -51,14 +51,16 @@ export function ReviewScreen({
 }: PropsWithChildren<ReviewScreenProps>) {
   const dispatch = useAppDispatch();
   const navigation = useNavigation();
-  const [action, setAction] = useState<ItemAction>();
   const {item} = review;
+  const [sheet, setSheet] = useState<{id?: string; action: ItemAction}>();
+  // A sheet never passes from one document to the next.
+  const action = sheet?.id === item?.id ? sheet?.action : undefined;
   const canAsk = useAppSelector(state => item && selectCanAsk(state, item));
   const openSheet = (chosen: ItemAction) => {
     hideToast();
-    setAction(chosen);
+    setSheet({id: item?.id, action: chosen});
   };
-  const closeSheet = () => setAction(undefined);
+  const closeSheet = () => setSheet(undefined);
   // In landscape, a footer would leave too little of the page.
   const isShort = useShortWindow();
   const buttons = showsDecisionButtons(review) && (

@@ -30,7 +30,9 @@ export function useReview(id: string) {
         selectLatest(state, id),
       )?.item,
   );
-  const [reviewed, setReviewed] = useState(latest);
+  const [lastShown, setLastShown] = useState(latest);
+  // A Review points the same screen at another item.
+  const reviewed = lastShown?.id === id ? lastShown : undefined;
   const isChosen = useAppSelector(
     ({openedVersions: {chosen}}) =>
       chosen?.id === id && chosen.version === latest?.version,
@@ -45,7 +47,7 @@ export function useReview(id: string) {
     !isChosen &&
     !isAwaiting(progress);
   if (latest && !hasChanged && latest !== reviewed) {
-    setReviewed(latest);
+    setLastShown(latest);
   }
   const isDecisionOutdated =
     isAwaiting(progress) && decision?.version !== latest?.version;
@@ -58,9 +60,10 @@ export function useReview(id: string) {
   const canDecide = useAppSelector(state =>
     actions.some(action => item && selectCanDecide(state, item, action)),
   );
-  const [wasOpen, setWasOpen] = useState(canDecide);
+  const [lastOpenId, setLastOpenId] = useState(canDecide && id);
+  const wasOpen = lastOpenId === id;
   if (canDecide && !wasOpen) {
-    setWasOpen(true);
+    setLastOpenId(id);
   }
 
   const earlierVersion = useAppSelector(

@@ -30,7 +30,10 @@ export function ApprovalDetail({
   return (
     <ReviewScreen review={review} isInQueue={isInQueue}>
       {item ? (
-        <ItemSections key={item.version} item={item} onRefresh={view.refresh}>
+        <ItemSections
+          key={`${id}/${item.version}`}
+          item={item}
+          onRefresh={view.refresh}>
           {fetchedAt !== undefined && (
             <StaleDataNotice
               fetchedAt={fetchedAt}

@@ -3,6 +3,7 @@ import {
   useAppSelector,
   type ScreenProps,
 } from '@companion/core';
+import {TapScope} from '@companion/ui';
 import {usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {ReviewSummary} from '../components/ReviewSummary';
@@ -43,14 +44,18 @@ export function ApprovalReviewScreen({
   if (id === undefined) {
     return <ReviewSummary />;
   }
-  return showsPdf ? (
-    <PdfViewer key={id} id={id} isInQueue />
-  ) : (
-    <ApprovalDetail
-      key={id}
-      id={id}
-      isInQueue
-      onViewPdf={() => setPrefersPdf(true)}
-    />
+  // The header and footer stay mounted, which keeps a screen reader's place and a toast's.
+  return (
+    <TapScope subject={id}>
+      {showsPdf ? (
+        <PdfViewer id={id} isInQueue />
+      ) : (
+        <ApprovalDetail
+          id={id}
+          isInQueue
+          onViewPdf={() => setPrefersPdf(true)}
+        />
+      )}
+    </TapScope>
   );
 }

@@ -28,9 +28,10 @@ export function PdfViewer({id, isInQueue}: {id: string; isInQueue?: boolean}) {
       review={review}
       isInQueue={isInQueue}
       subtitle={facts.filter(Boolean).join(' · ')}
-      actions={file && <ShareButton file={file} />}>
+      actions={file && <ShareButton key={id} file={file} />}>
       {file ? (
         <FileContent
+          key={id}
           file={file}
           onRefused={() => dispatch(markStale('pendingApprovals'))}>
           <ReviewNotices review={review} />
@@ -49,5 +50,5 @@ export function PdfViewer({id, isInQueue}: {id: string; isInQueue?: boolean}) {
 }
 
 export const PdfViewerScreen = ({route}: ScreenProps<'PdfViewer'>) => (
-  <PdfViewer id={route.params.id} />
+  <PdfViewer key={route.params.id} id={route.params.id} />
 );
