@@ -11,11 +11,15 @@ export function parseJson(text: string | undefined): unknown {
 }
 
 /** Undefined if it is missing or damaged. */
-export const readStored = <Value>(
+export function readStored<Value>(
   store: Pick<KeyValueStore, 'get'>,
   key: string,
   schema: z.ZodType<Value>,
-) => schema.safeParse(parseJson(store.get(key))).data;
+) {
+  const text = store.get(key);
+  // Most keys that are asked for are missing, and parsing nothing would build two errors.
+  return text === undefined ? text : schema.safeParse(parseJson(text)).data;
+}
 
 /** What follows the prefix in each key that has it. */
 export const keysUnder = (store: Pick<KeyValueStore, 'keys'>, prefix: string) =>

@@ -14,7 +14,7 @@ interface CardProps {
   tone: Tone;
   onPress(): void;
   onLongPress?(): void;
-  /** For a list that is worked through, where more rows on screen matter most. */
+  /** For a list that is worked through, where more rows on screen matter most. It limits its own lines. */
   dense?: boolean;
   /** While its list is selecting, a card is a checkbox. */
   checked?: boolean;
@@ -50,7 +50,11 @@ export function Card({
         checked && styles.checked,
         stripe,
       ]}>
-      <MaxLinesContext value={MAX_LINES}>{children}</MaxLinesContext>
+      {dense ? (
+        children
+      ) : (
+        <MaxLinesContext value={MAX_LINES}>{children}</MaxLinesContext>
+      )}
       {!isCheckbox && <View style={styles.chevron} />}
     </Touchable>
   );

@@ -15,6 +15,17 @@ interface SearchFieldProps {
   onChangeText(text: string): void;
 }
 
+const ClearButton = memo(
+  ({onChangeText}: Pick<SearchFieldProps, 'onChangeText'>) => (
+    <IconButton
+      icon="close"
+      tone="neutral"
+      label={t('clearSearch')}
+      onPress={() => onChangeText('')}
+    />
+  ),
+);
+
 export const SearchField = memo(({label, ...input}: SearchFieldProps) => {
   const styles = useStyles();
   const field = useFieldStyles();
@@ -34,14 +45,7 @@ export const SearchField = memo(({label, ...input}: SearchFieldProps) => {
         style={[field.text, styles.input]}
         {...input}
       />
-      {input.value !== '' && (
-        <IconButton
-          icon="close"
-          tone="neutral"
-          label={t('clearSearch')}
-          onPress={() => input.onChangeText('')}
-        />
-      )}
+      {input.value !== '' && <ClearButton onChangeText={input.onChangeText} />}
     </View>
   );
 });

@@ -90,7 +90,11 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
           )}
         </View>
         <View style={styles.line}>
-          <Text variant="small" tone="muted" style={styles.spacer}>
+          <Text
+            variant="small"
+            tone="muted"
+            numberOfLines={4}
+            style={styles.spacer}>
             {t('card.routed', {
               name: item.requesterName,
               day: formatDay(item.routedAt, now),

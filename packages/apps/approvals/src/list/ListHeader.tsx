@@ -1,8 +1,10 @@
 import {
+  erpClock,
   formatNumber,
   useAppDispatch,
   useAppSelector,
   useNow,
+  type AppThunk,
 } from '@companion/core';
 import {
   HeaderPanel,
@@ -12,7 +14,7 @@ import {
   useAnnouncement,
   useLargeText,
 } from '@companion/ui';
-import type {PropsWithChildren} from 'react';
+import {memo, type PropsWithChildren} from 'react';
 import {t as tModule} from '../i18n';
 import {startReview} from '../state/reviewQueue';
 import {t} from './i18n';
@@ -25,10 +27,15 @@ import {
 } from './selection';
 import {selectShownOpenIds} from './shownRows';
 
-function ListActions() {
+const reviewShown = (): AppThunk => (dispatch, getState) =>
+  dispatch(startReview(selectShownOpenIds(getState(), erpClock.now())));
+
+const ListActions = memo(() => {
   const dispatch = useAppDispatch();
   const now = useNow();
-  const ids = useAppSelector(state => selectShownOpenIds(state, now));
+  const hasOpen = useAppSelector(
+    state => selectShownOpenIds(state, now).length > 0,
+  );
   // Two large labels would leave the title no room.
   const isLarge = useLargeText();
   const select = () => {
@@ -36,7 +43,7 @@ function ListActions() {
     dispatch(selectNone());
   };
   return (
-    ids.length > 0 && (
+    hasOpen && (
       <>
         {isLarge ? (
           <IconButton
@@ -50,14 +57,14 @@ function ListActions() {
         <ToolbarButton
           solid
           label={t('review')}
-          onPress={() => dispatch(startReview(ids))}
+          onPress={() => dispatch(reviewShown())}
         />
       </>
     )
   );
-}
+});
 
-function SelectionActions() {
+const SelectionActions = memo(() => {
   const dispatch = useAppDispatch();
   const now = useNow();
   const hasAll = useAppSelector(
@@ -81,7 +88,7 @@ function SelectionActions() {
       />
     </>
   );
-}
+});
 
 /** The title and what can be done with the whole list. While selecting, the count takes the title's place. */
 export function ListHeader({

@@ -112,15 +112,13 @@ const selectAwaitingItems = selectItemsWhose(isAwaiting);
 /** Failures first, then overdue items from the longest overdue, then the ERP's order. */
 export const selectPendingRows = createSelector(
   [selectRefusedItems, selectOverdue, selectPendingItems, selectAwaitingItems],
-  // A decision stays in sight even when its item has left the ERP's list.
-  (refused, overdue, pending, awaiting) => [
-    ...new Map(
-      [...refused, ...overdue, ...pending, ...awaiting].map(item => [
-        item.id,
-        item,
-      ]),
-    ).values(),
-  ],
+  (refused, overdue, pending, awaiting) => {
+    const rows = new Map(
+      [...refused, ...overdue, ...pending].map(item => [item.id, item]),
+    );
+    // A decision stays in sight even when its item has left the ERP's list.
+    return [...rows.values(), ...awaiting.filter(({id}) => !rows.has(id))];
+  },
   shallowEqualResult,
 );
 
