@@ -13,7 +13,8 @@ function matchesLock() {
   const installed = packagesIn(record);
   return Object.entries(packagesIn(new URL('package-lock.json', root))).every(
     ([path, {version, optional}]) =>
-      path === '' ||
+      // The root and the workspaces are used in place, whatever their version.
+      !path.includes('node_modules/') ||
       (path in installed ? installed[path].version === version : optional),
   );
 }
