@@ -1,6 +1,6 @@
 const {chooseAccount, connect, expect, signIn, test} = require('./support');
 
-test('acceptance 1: an unknown code shows "Unknown company" and stays on Company Connect', async ({
+test('acceptance: an unknown code shows "Unknown company" and stays on Company Connect', async ({
   page,
 }) => {
   await connect(page, 'NOPE');
@@ -13,7 +13,7 @@ test('acceptance 1: an unknown code shows "Unknown company" and stays on Company
   await expect(page.getByText('Harbourline Engineering')).toBeVisible();
 });
 
-test('acceptance 2: an inactive account gets its message and no Home', async ({
+test('acceptance: an inactive account gets its message and no Home', async ({
   page,
 }) => {
   await connect(page);

@@ -3,7 +3,7 @@ const {expect, signIn, test} = require('./support');
 const notification = (page, name) =>
   page.getByRole('alert').getByRole('button', {name});
 
-test('acceptance 5: a routed document raises a notification, and tapping it opens that item', async ({
+test('acceptance: a routed document raises a notification, and tapping it opens that item', async ({
   page,
   office,
 }) => {

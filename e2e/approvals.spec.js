@@ -3,7 +3,7 @@ const {button, card, chip, expect, field, signIn, test} = require('./support');
 const drawnPage = (page, number) =>
   page.locator(`[data-drawn][aria-label="Page ${number}"]`);
 
-test('acceptance 6: a PDF draws every page, and opens again in airplane mode', async ({
+test('acceptance: a PDF draws every page, and opens again in airplane mode', async ({
   page,
   context,
   office,
@@ -36,7 +36,7 @@ test('acceptance 6: a PDF draws every page, and opens again in airplane mode', a
   ).toHaveLength(1);
 });
 
-test('acceptance 7: a rejection needs a comment, and shows it under Rejected', async ({
+test('acceptance: a rejection needs a comment, and shows it under Rejected', async ({
   page,
   office,
 }) => {
@@ -61,7 +61,7 @@ test('acceptance 7: a rejection needs a comment, and shows it under Rejected', a
   ]);
 });
 
-test('acceptance 8: an offline approval is queued, outlives a restart, and is sent on reconnect', async ({
+test('acceptance: an offline approval is queued, outlives a restart, and is sent on reconnect', async ({
   page,
   office,
   setOffline,
@@ -85,7 +85,7 @@ test('acceptance 8: an offline approval is queued, outlives a restart, and is se
   ]);
 });
 
-test('acceptance 9: a search finds only that requester, in all three tabs', async ({
+test('acceptance: a search finds only that requester, in all three tabs', async ({
   page,
   office,
 }) => {

@@ -18,7 +18,7 @@ const TIMESTAMP = /\d+ \w{3} \d{4}, \d\d:\d\d/;
 test.describe('east of the date line', () => {
   test.use({timezoneId: 'Pacific/Kiritimati'});
 
-  test('acceptance 3: a week with a holiday and a half Friday reads 3.5 working days', async ({
+  test('acceptance: a week with a holiday and a half Friday reads 3.5 working days', async ({
     page,
     office,
   }) => {
@@ -39,7 +39,7 @@ test.describe('east of the date line', () => {
 test.describe('west of the date line', () => {
   test.use({timezoneId: 'Pacific/Pago_Pago', colorScheme: 'dark'});
 
-  test('acceptance 4: three days against a balance of two warn and block Submit', async ({
+  test('acceptance: three days against a balance of two warn and block Submit', async ({
     page,
     office,
   }) => {
@@ -62,7 +62,7 @@ test.describe('west of the date line', () => {
   });
 });
 
-test('acceptance 10: a withdrawn claim shows when, and is read-only', async ({
+test('acceptance: a withdrawn claim shows when, and is read-only', async ({
   page,
   office,
 }) => {
@@ -82,7 +82,7 @@ test('acceptance 10: a withdrawn claim shows when, and is read-only', async ({
   );
 });
 
-test('acceptance 11: a draft eForm outlives a kill, and goes when deleted', async ({
+test('acceptance: a draft eForm outlives a kill, and goes when deleted', async ({
   page,
 }) => {
   await signIn(page, 'Employee');
@@ -104,7 +104,7 @@ test('acceptance 11: a draft eForm outlives a kill, and goes when deleted', asyn
   await expect(shown(page, 'No drafts')).toBeVisible();
 });
 
-test('acceptance 12: an approved leave shows who decided, when and why', async ({
+test('acceptance: an approved leave shows who decided, when and why', async ({
   page,
   office,
 }) => {

@@ -77,7 +77,7 @@ async function submitClaim(page, title, amounts) {
   await expect(event(page, 'Waiting for Amara Diallo')).toBeVisible();
 }
 
-test('acceptance 1 and 2: an unknown company, and someone who is archived in Odoo, get no further', async ({
+test('acceptance: an unknown company, and someone who is archived in Odoo, get no further', async ({
   page,
   desktop,
 }) => {
@@ -95,7 +95,7 @@ test('acceptance 1 and 2: an unknown company, and someone who is archived in Odo
   await expect(page.getByRole('tab')).toHaveCount(0);
 });
 
-test('acceptance 3: a week with a holiday and a half Friday is 3.5 days, here and in Odoo', async ({
+test('acceptance: a week with a holiday and a half Friday is 3.5 days, here and in Odoo', async ({
   page,
   desktop,
 }) => {
@@ -121,7 +121,7 @@ test('acceptance 3: a week with a holiday and a half Friday is 3.5 days, here an
   ).toMatchObject([filed]);
 });
 
-test('acceptance 4: three days against a balance of two are blocked, as Odoo would block them', async ({
+test('acceptance: three days against a balance of two are blocked, as Odoo would block them', async ({
   page,
   desktop,
 }) => {
@@ -140,7 +140,7 @@ test('acceptance 4: three days against a balance of two are blocked, as Odoo wou
   await expect(fileLeave(employee, {from, to})).rejects.toThrow(/allocation/);
 });
 
-test('acceptance 5 and 6: a confirmed order raises a notification, and its PDF opens again offline', async ({
+test('acceptance: a confirmed order raises a notification, and its PDF opens again offline', async ({
   page,
   context,
   desktop,
@@ -171,7 +171,7 @@ test('acceptance 5 and 6: a confirmed order raises a notification, and its PDF o
   await expect(drawnPage(pages)).toBeInViewport();
 });
 
-test('acceptance 7: a rejection needs a comment, which Odoo keeps under the approver’s name', async ({
+test('acceptance: a rejection needs a comment, which Odoo keeps under the approver’s name', async ({
   page,
   desktop,
 }) => {
@@ -203,7 +203,7 @@ test('acceptance 7: a rejection needs a comment, which Odoo keeps under the appr
   ]);
 });
 
-test('acceptance 8: an offline approval is queued, and reaches Odoo on reconnect', async ({
+test('acceptance: an offline approval is queued, and reaches Odoo on reconnect', async ({
   page,
   context,
   desktop,
@@ -225,7 +225,7 @@ test('acceptance 8: an offline approval is queued, and reaches Odoo on reconnect
   expect(await stateOf(buyer, ORDER, order.id)).toBe('purchase');
 });
 
-test('acceptance 9: among 40 decisions made in Odoo, a search finds one requester’s, in all three tabs', async ({
+test('acceptance: among 40 decisions made in Odoo, a search finds one requester’s, in all three tabs', async ({
   page,
   desktop,
 }) => {
@@ -250,7 +250,7 @@ test('acceptance 9: among 40 decisions made in Odoo, a search finds one requeste
   }
 });
 
-test('acceptance 10: a withdrawn claim shows when, is read-only, and is a draft again in Odoo', async ({
+test('acceptance: a withdrawn claim shows when, is read-only, and is a draft again in Odoo', async ({
   page,
   desktop,
 }) => {
@@ -271,7 +271,7 @@ test('acceptance 10: a withdrawn claim shows when, is read-only, and is a draft 
   expect(await expenses()).toMatchObject([{state: 'draft'}]);
 });
 
-test('acceptance 12: decisions made in Odoo are announced, with who, when and why', async ({
+test('acceptance: decisions made in Odoo are announced, with who, when and why', async ({
   page,
   desktop,
 }) => {
