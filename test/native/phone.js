@@ -107,6 +107,9 @@ const storage = {
       location => !skipped.some(folder => disk.isWithin(folder, location)),
     );
   },
+  /** The name of the owner's store, such as the one that ends in `-unsent`. */
+  storeEndingIn: ending =>
+    [...state.storage.stores.values()].find(({id}) => id.endsWith(ending)).id,
   /** Writes behind the app's back, into a store that it has opened before. */
   writeStore(name, key, value) {
     storeNamed(name).entries.set(key, value);

@@ -15,6 +15,7 @@ import {
 } from '../cache/staleness';
 import {connectivity} from '../device/connectivity';
 import {erpClock} from '../time/erpClock';
+import {unreadableSlice} from '../storage/unreadableSlice';
 import {createListeners} from '../utils/listeners';
 import {createProfileSlice, selectEmployee} from './profileSlice';
 import {Sequence} from './Sequence';
@@ -80,6 +81,7 @@ export function createWorkspace(
       cacheApi,
       stalenessSlice,
       profileSlice,
+      unreadableSlice,
       ...modules.flatMap(({slices = []}) => slices),
     ),
     // The development checks walk every cached row on every action.

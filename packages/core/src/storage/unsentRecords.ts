@@ -1,8 +1,11 @@
 import * as z from 'zod';
 import {ErpError} from '../network/failure';
-import type {Services} from '../session/store';
+import type {AppThunk, RootState, Services} from '../session/store';
 import {keysUnder, readStored} from './json';
 import type {Stores} from './ownerStorage';
+import {unreadableSlice} from './unreadableSlice';
+
+const {counted} = unreadableSlice.actions;
 
 /** Turns a record of one format into the next. It may throw if the record is not what it expects. */
 export type Migration = (record: unknown) => unknown;
@@ -89,20 +92,37 @@ export function defineUnsentRecords<Value>(
       ]),
     );
 
+  /** A record that cannot be read is counted, and left where it is. */
+  function load(source: HasStores) {
+    const all = ids(source);
+    const records = all.flatMap(id => read(source, id));
+    return {records, unreadable: all.length - records.length};
+  }
+
+  const remove = ({stores}: HasStores, id: string) =>
+    stores.unsent.remove(prefix + id);
+
   return {
-    /** Of every stored record, readable or not. */
-    ids,
-    /** A record that cannot be read is counted, and left where it is. */
-    load(source: HasStores) {
-      const all = ids(source);
-      const records = all.flatMap(id => read(source, id));
-      return {records, unreadable: all.length - records.length};
+    load,
+    /** The records for a slice to start with. It also sets `selectUnreadableCount`. */
+    restore: (): AppThunk<Value[]> => (dispatch, _, services) => {
+      const {records, unreadable} = load(services);
+      dispatch(counted({kind, count: unreadable}));
+      return records;
     },
+    selectUnreadableCount: (state: RootState) => state.unreadable[kind] ?? 0,
+    /** For when the user has been told of them. */
+    discardUnreadable: (): AppThunk<Promise<void>> => (dispatch, _, services) =>
+      retryIfDiskFull(services, () => {
+        ids(services)
+          .filter(id => read(services, id).length === 0)
+          .forEach(id => remove(services, id));
+        dispatch(counted({kind, count: 0}));
+      }),
     /** Synchronous, and throws if the disk is full: see `retryIfDiskFull`. */
     save: (source: HasStores, id: string, record: Value) =>
       saveAll(source, [[id, record]]),
     saveAll,
-    remove: ({stores}: HasStores, id: string) =>
-      stores.unsent.remove(prefix + id),
+    remove,
   };
 }

@@ -25,8 +25,7 @@ import {
 
 const app = setUpApp();
 const button = name => screen.getByRole('button', {name});
-const unsentStore = () =>
-  Object.keys(phone.stores()).find(name => name.endsWith('-unsent'));
+const unsentStore = () => phone.storeEndingIn('-unsent');
 
 beforeEach(async () => {
   await app.office.reset({pending: 4, history: 6});

@@ -27,8 +27,6 @@ import {
 const app = setUpApp();
 const ME = 'Maya Okafor';
 const queryButton = name => screen.queryByRole('button', {name});
-const storeNamed = ending =>
-  Object.keys(phone.stores()).find(name => name.endsWith(ending));
 const onDecide = fault => app.office.addFault({route: 'decide', ...fault});
 const NO_CONTENT = {kind: 'replace', status: 204, body: ''};
 const step = (order, approverName) => ({
@@ -75,7 +73,7 @@ test('a format 1 comment and refusal open whole', async () => {
     refusal: {cause: 'refused', detail: 'Above your limit.'},
   };
   const write = (store, key, value) =>
-    phone.writeStore(storeNamed(store), key, JSON.stringify(value));
+    phone.writeStore(phone.storeEndingIn(store), key, JSON.stringify(value));
   for (const store of ['-unsent', '-unsent-backup']) {
     write(store, `decision/${PO.id}`, {format: 1, record: refused});
   }
@@ -250,7 +248,8 @@ test('an answer that is still pending is checked again under the same id', async
   });
   await decide(PO.number);
   await screen.findByText('Approval of PO-10482 sent, not confirmed yet');
-  const stored = phone.stores()[storeNamed('-unsent')][`decision/${PO.id}`];
+  const stored =
+    phone.stores()[phone.storeEndingIn('-unsent')][`decision/${PO.id}`];
   await app.restart();
   await expectOnCard(PO.number, 'Sent, not confirmed');
   await openItem(PO.number);

@@ -139,3 +139,21 @@ test('a server that offers no messages gets no Ask', async () => {
   await press('Back');
   await findCard(PO.number);
 });
+
+test('a damaged question is reported, and kept until it is dismissed', async () => {
+  await open();
+  await setOnline(false);
+  await ask();
+  const store = phone.storeEndingIn('-unsent');
+  app.kill();
+  phone.writeStore(store, 'question/other', '{"format":1,"rec');
+  await app.launch();
+  await screen.findByText(/1 saved question is damaged/);
+  expect(phone.stores()[store]).toHaveProperty('question/other');
+
+  await press('Dismiss');
+  await waitFor(() => expect(screen.queryByText(/is damaged/)).toBeNull());
+  await app.restart();
+  await expectOnCard(PO.number, 'Waiting for an answer');
+  expect(screen.queryByText(/is damaged/)).toBeNull();
+});

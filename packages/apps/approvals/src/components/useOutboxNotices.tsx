@@ -1,16 +1,16 @@
 import {
+  DamagedRecordsNotice,
   describeFailure,
   useAppDispatch,
   useAppSelector,
-  useAsyncAction,
   useIsConnected,
 } from '@companion/core';
 import {Notice} from '@companion/ui';
 import {t} from '../i18n';
+import {storedDecisions} from '../state/decision';
 import {openFirstUndecided} from '../state/nextItem';
-import {discardUnreadable} from '../state/outbox';
 import {selectCountOf} from '../state/progress';
-import {selectFailedQuestions} from '../state/questionsSlice';
+import {selectFailedQuestions, storedQuestions} from '../state/questionsSlice';
 import {selectOpenCount} from '../state/selectors';
 import {sender} from '../state/sender';
 import {FailedQuestions} from './QuestionNotices';
@@ -18,9 +18,12 @@ import {FailedQuestions} from './QuestionNotices';
 /** What goes above the Pending list while the outbox needs explaining. Undefined otherwise. */
 export function useOutboxNotices() {
   const dispatch = useAppDispatch();
-  const {failure, run} = useAsyncAction();
   const isOnline = useIsConnected();
-  const unreadable = useAppSelector(state => state.outbox.unreadable);
+  const hasDamaged = useAppSelector(state =>
+    [storedDecisions, storedQuestions].some(
+      records => records.selectUnreadableCount(state) > 0,
+    ),
+  );
   const sendError = useAppSelector(state =>
     isOnline && selectCountOf(state, 'queued') > 0
       ? state.outbox.sendError
@@ -35,7 +38,7 @@ export function useOutboxNotices() {
   const hasFailedQuestion = useAppSelector(
     state => selectFailedQuestions(state).length > 0,
   );
-  if (!sendError && !isBacklog && unreadable === 0 && !hasFailedQuestion) {
+  if (!sendError && !isBacklog && !hasDamaged && !hasFailedQuestion) {
     return undefined;
   }
 
@@ -66,20 +69,14 @@ export function useOutboxNotices() {
           }
         />
       )}
-      {unreadable > 0 && (
-        <Notice
-          tone="danger"
-          message={
-            failure
-              ? describeFailure(failure)
-              : t('queued.unreadable', {count: unreadable})
-          }
-          action={{
-            label: t('refusal.dismiss'),
-            onPress: () => run(() => dispatch(discardUnreadable())),
-          }}
-        />
-      )}
+      <DamagedRecordsNotice
+        records={storedDecisions}
+        message={count => t('queued.unreadable', {count})}
+      />
+      <DamagedRecordsNotice
+        records={storedQuestions}
+        message={count => t('queued.unreadableQuestion', {count})}
+      />
     </>
   );
 }

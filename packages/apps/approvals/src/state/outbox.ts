@@ -21,11 +21,10 @@ import {isAwaiting, selectProgress} from './progress';
 import {selectCanDecide} from './selectors';
 import {isNewTurn} from './turns';
 
-const {loaded, stored, removed, takenBack, unreadableDiscarded} =
-  outboxSlice.actions;
+const {loaded, stored, removed, takenBack} = outboxSlice.actions;
 
 export const loadOutbox = (): AppThunk => (dispatch, _, services) => {
-  const {records, unreadable} = storedDecisions.load(services);
+  const records = dispatch(storedDecisions.restore());
   const {sequence} = services;
   // A sent decision is only still here because no stored Pending list knows of it.
   const restamp = ({syncState, answer}: Decision) =>
@@ -37,13 +36,7 @@ export const loadOutbox = (): AppThunk => (dispatch, _, services) => {
           : sequence.restore(answer.at),
     };
   dispatch(
-    loaded({
-      decisions: records.map(decision => ({
-        ...decision,
-        answer: restamp(decision),
-      })),
-      unreadable,
-    }),
+    loaded(records.map(decision => ({...decision, answer: restamp(decision)}))),
   );
 };
 
@@ -200,14 +193,3 @@ export const dismissFailure =
     });
     await dispatch(removeSettledDecisions());
   };
-
-/** Deletes the stored decisions that could not be read, once the user has been told of them. */
-export const discardUnreadable =
-  (): AppThunk<Promise<void>> => (dispatch, getState, services) =>
-    retryIfDiskFull(services, () => {
-      storedDecisions
-        .ids(services)
-        .filter(id => !selectDecision(getState(), id))
-        .forEach(id => storedDecisions.remove(services, id));
-      dispatch(unreadableDiscarded());
-    });

@@ -20,8 +20,6 @@ interface Outbox {
   stuck: string[];
   /** What the ERP has answered, and the user has not been told of. */
   unreported: Decision[];
-  /** Stored decisions that could not be read. */
-  unreadable: number;
 }
 
 declare module '@companion/core' {
@@ -35,7 +33,6 @@ const initialState: Outbox = {
   held: [],
   stuck: [],
   unreported: [],
-  unreadable: 0,
 };
 
 const without = (decisions: Decision[], ids: string[]) =>
@@ -45,10 +42,9 @@ export const outboxSlice = createSlice({
   name: 'outbox',
   initialState,
   reducers: {
-    loaded: (outbox, {payload}: PayloadAction<Partial<Outbox>>) => ({
-      ...outbox,
-      ...payload,
-    }),
+    loaded(outbox, {payload}: PayloadAction<Decision[]>) {
+      outbox.decisions = payload;
+    },
     stored(outbox, {payload}: PayloadAction<Decision[]>) {
       const ids = payload.map(({itemId}) => itemId);
       outbox.decisions = [...without(outbox.decisions, ids), ...payload];
@@ -80,9 +76,6 @@ export const outboxSlice = createSlice({
     },
     gotStuck(outbox, {payload}: PayloadAction<string>) {
       outbox.stuck = [...new Set([...outbox.stuck, payload])];
-    },
-    unreadableDiscarded(outbox) {
-      outbox.unreadable = 0;
     },
     runEnded(outbox, {payload}: PayloadAction<Decision[]>) {
       outbox.unreported = [...outbox.unreported, ...payload];

@@ -26,8 +26,8 @@ import {
 
 const {loaded, stored, removed} = questionsSlice.actions;
 
-export const loadQuestions = (): AppThunk => (dispatch, _, services) => {
-  dispatch(loaded(storedQuestions.load(services).records));
+export const loadQuestions = (): AppThunk => dispatch => {
+  dispatch(loaded(dispatch(storedQuestions.restore())));
 };
 
 // Storage first, as for decisions. Both throw if the disk is full.

@@ -46,6 +46,22 @@ describe('an answer', () => {
     await tapText('Who was at dinner?');
   }
 
+  test('that is damaged is reported, and kept until it is dismissed', async () => {
+    await openQuestion();
+    await fill('Your answer', 'Two clients');
+    const store = phone.storeEndingIn('-unsent');
+    app.kill();
+    phone.writeStore(store, 'answer/other', '{"format":1,"rec');
+    await app.launch();
+    await screen.findByText(/1 saved answer is damaged/);
+    expect(phone.stores()[store]).toHaveProperty('answer/other');
+
+    await tap('Dismiss');
+    await waitFor(() => expect(screen.queryByText(/is damaged/)).toBeNull());
+    expect(phone.stores()[store]).not.toHaveProperty('answer/other');
+    expect(phone.stores()[store]).toHaveProperty(`answer/${PENDING}`);
+  });
+
   test('outlives a kill as it is typed and as it is queued, and is posted once', async () => {
     await openQuestion();
     await fill('Your answer', '\u200b ');

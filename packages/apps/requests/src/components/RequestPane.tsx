@@ -1,5 +1,6 @@
 import type {FiledRequest, RequestKind, KnownStatus} from '@companion/contract';
 import {
+  DamagedRecordsNotice,
   ResourceList,
   rowsOf,
   useAppDispatch,
@@ -15,7 +16,8 @@ import {ALL_REQUESTS, passesFilter, requestList} from '../api/requests';
 import {t} from '../i18n';
 import {LeaveBalances} from '../kinds/leave/LeaveBalances';
 import {selectNewKinds} from '../kinds';
-import type {Draft} from '../state/storedDrafts';
+import {storedAnswers} from '../state/answersSlice';
+import {storedDrafts, type Draft} from '../state/storedDrafts';
 import {keyOfRow, newestFirst, renderRow, type ListRow} from './MyRequestCard';
 
 export type Chip = 'all' | 'draft' | KnownStatus;
@@ -44,7 +46,7 @@ function EmptyList({chip, kind}: {chip: Chip; kind?: RequestKind}) {
 }
 
 function useUnreadableNotice() {
-  const count = useAppSelector(state => state.drafts.unreadable);
+  const count = useAppSelector(storedDrafts.selectUnreadableCount);
   return (
     count > 0 && (
       <Notice tone="waiting" message={t('draft.unreadable', {count})} />
@@ -86,6 +88,8 @@ const RequestList = memo(
     view,
   }: FilterProps & {view: ResourceView<{items: FiledRequest[]}>}) => {
     const unreadableNotice = useUnreadableNotice();
+    const hasDamagedAnswer =
+      useAppSelector(storedAnswers.selectUnreadableCount) > 0;
     const offersLeave = useFeature('leave');
 
     // Until a filter has a cache entry of its own, the unfiltered list stands in.
@@ -115,14 +119,19 @@ const RequestList = memo(
     );
     const notice = partialNotice || (drafts && unreadableNotice);
     const hasBalances = offersLeave && !status && (!kind || kind === 'leave');
-    const notices = hasBalances ? (
-      <>
-        <LeaveBalances />
-        {notice}
-      </>
-    ) : (
-      notice
-    );
+    const notices =
+      hasBalances || hasDamagedAnswer ? (
+        <>
+          <DamagedRecordsNotice
+            records={storedAnswers}
+            message={count => t('answer.unreadable', {count})}
+          />
+          {hasBalances && <LeaveBalances />}
+          {notice}
+        </>
+      ) : (
+        notice
+      );
     return (
       <ResourceList<ListRow>
         aria-label={t('title')}

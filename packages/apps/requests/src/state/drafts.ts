@@ -19,10 +19,9 @@ export const storedFilesOf = ({kind, values}: Pick<Draft, 'kind' | 'values'>) =>
 
 export const loadDrafts =
   (): AppThunk<Promise<void>> => async (dispatch, getState, services) => {
-    const stored = storedDrafts.load(services);
-    dispatch(actions.loaded(stored));
+    dispatch(actions.loaded(dispatch(storedDrafts.restore())));
     // A kill can leave files behind. But a folder with no draft may belong to one that cannot be read.
-    if (stored.unreadable === 0) {
+    if (storedDrafts.selectUnreadableCount(getState()) === 0) {
       const folders = await files.list(draftPath(services)).catch(() => []);
       const strays = folders.filter(
         localId => !selectDraft(getState(), localId),

@@ -14,7 +14,6 @@ interface DraftResult {
 
 interface DraftsState {
   byId: Record<string, Draft>;
-  unreadable: number;
   /** Drafts whose latest change did not fit on the disk. */
   unstored: Record<string, true>;
   /** Drafts being submitted, with the share of their files that is uploaded. */
@@ -30,7 +29,6 @@ declare module '@companion/core' {
 
 const initialState: DraftsState = {
   byId: {},
-  unreadable: 0,
   unstored: {},
   sending: {},
   results: {},
@@ -42,14 +40,10 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState,
   reducers: {
-    loaded(
-      state,
-      {payload}: PayloadAction<{records: Draft[]; unreadable: number}>,
-    ) {
+    loaded(state, {payload}: PayloadAction<Draft[]>) {
       state.byId = Object.fromEntries(
-        payload.records.map(draft => [draft.localId, draft]),
+        payload.map(draft => [draft.localId, draft]),
       );
-      state.unreadable = payload.unreadable;
     },
     changed(state, {payload}: PayloadAction<Draft>) {
       state.byId[payload.localId] = payload;

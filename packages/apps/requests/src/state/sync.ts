@@ -52,7 +52,7 @@ const arrived = <Value>(
 export const startRequests = (): AppThunk => (dispatch, getState, services) => {
   const {onWake, watch, lifetime} = services;
   void dispatch(loadDrafts());
-  dispatch(answersSlice.actions.loaded(storedAnswers.load(services).records));
+  dispatch(answersSlice.actions.loaded(dispatch(storedAnswers.restore())));
   void pause(AFTER_START_MS, lifetime).then(() => dispatch(syncRequests()));
   // With no tags to say what changed, each screen refreshes what it shows.
   onWake(() =>
