@@ -1,10 +1,10 @@
-const {join} = require('node:path');
+const {resolve} = require('node:path');
 const {buildSync} = require('esbuild');
 
 /** Bundles a server into one file that plain Node starts quickly. */
 exports.bundleServer = (outfile, entry = 'packages/demo-erp/src/main.ts') =>
   buildSync({
-    entryPoints: [join(__dirname, '..', entry)],
+    entryPoints: [resolve(__dirname, '..', entry)],
     outfile,
     bundle: true,
     platform: 'node',
