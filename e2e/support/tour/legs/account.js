@@ -57,7 +57,7 @@ async function endedSession({page, office, see}) {
   await office.revokeRefreshTokens();
   await office.expireAccessTokens();
   await page.reload();
-  await until(page, '1 decision is not sent');
+  await until(page, '1 decision is not confirmed');
   await see('sign-in-queued');
   await press(page, 'Remove data from this phone');
   await see('remove-data');
