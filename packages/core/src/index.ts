@@ -42,6 +42,7 @@ export {
   certainlyNotApplied,
   ErpError,
   failureOf,
+  isFinalRefusal,
   type Failure,
 } from './network/failure';
 export {useAsyncAction} from './network/useAsyncAction';

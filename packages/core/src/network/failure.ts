@@ -53,3 +53,7 @@ export function certainlyNotApplied(failure: Failure) {
       return false;
   }
 }
+
+/** Whether the call was turned down in a way that sending it again cannot change. */
+export const isFinalRefusal = ({kind}: Failure) =>
+  kind === 'refused' || kind === 'notOffered';

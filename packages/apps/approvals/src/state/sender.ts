@@ -13,9 +13,9 @@ import {isQueued, type Decision} from './decision';
 import {storeDecisions} from './outbox';
 import {outboxSlice, selectDecision, selectDecisions} from './outboxSlice';
 import {selectCountOf, selectProgress} from './progress';
-import {sendQuestion} from './questions';
 import {isRefusedQuestion, type Question} from './questionsSlice';
 import {sendDecision} from './sendDecision';
+import {sendQuestion} from './sendQuestion';
 
 const {sendingBegan, sendingEnded, gotStuck, runEnded} = outboxSlice.actions;
 

@@ -3,6 +3,7 @@ import {
   connectivity,
   describeFailure,
   failureOf,
+  isFinalRefusal,
   pause,
   perSession,
   remainingRetryAfter,
@@ -74,7 +75,7 @@ export const settleAnswers =
 const handleFailure =
   (sent: UnsentAnswer, failure: Failure, attempts: Attempts): AppThunk =>
   (dispatch, getState, {lifetime}) => {
-    const isFinal = failure.kind === 'refused' || failure.kind === 'notOffered';
+    const isFinal = isFinalRefusal(failure);
     if (failure.kind === 'refused' && failure.problem.request) {
       dispatch(applyReply(failure.problem.request));
       dispatch(settleAnswers([failure.problem.request]));
