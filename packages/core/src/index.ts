@@ -64,9 +64,9 @@ export {selectEmployee, selectHasFeature} from './session/profileSlice';
 export type {AppThunk, RootState, Services} from './session/store';
 export {keysUnder, readStored, tryToStore} from './storage/json';
 export {safeName} from './storage/ownerStorage';
+export {retryIfDiskFull} from './storage/retryIfDiskFull';
 export {
   defineUnsentRecords,
-  retryIfDiskFull,
   type Migration,
   type UnsentWork,
 } from './storage/unsentRecords';

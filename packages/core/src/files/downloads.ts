@@ -3,7 +3,7 @@ import {files} from '../device/files';
 import {remainingRetryAfter} from '../network/backoff';
 import {ErpError, failureOf, type Failure} from '../network/failure';
 import {perSession} from '../session/perSession';
-import {retryIfDiskFull} from '../storage/unsentRecords';
+import {retryIfDiskFull} from '../storage/retryIfDiskFull';
 import {fetchFile} from './fetchFile';
 import {
   cacheFile,

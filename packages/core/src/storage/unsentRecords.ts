@@ -1,8 +1,8 @@
 import * as z from 'zod';
-import {ErpError} from '../network/failure';
-import type {AppThunk, RootState, Services} from '../session/store';
+import type {AppThunk, RootState} from '../session/store';
 import {keysUnder, readStored} from './json';
 import type {Stores} from './ownerStorage';
+import {retryIfDiskFull} from './retryIfDiskFull';
 import {unreadableSlice} from './unreadableSlice';
 
 const {counted} = unreadableSlice.actions;
@@ -24,33 +24,6 @@ export interface UnsentWork {
 type HasStores = {stores: Pick<Stores, 'unsent'>};
 
 const envelopeSchema = z.object({format: z.int().min(1), record: z.unknown()});
-
-/**
- * Runs a write. If the disk is full, gives up what can be fetched again: files first, then lists.
- * A write that is itself a copy leaves out `persistedCache`, so that it costs no list.
- */
-export async function retryIfDiskFull(
-  services: Pick<Services, 'freeDiskSpace'> &
-    Partial<Pick<Services, 'persistedCache'>>,
-  write: () => void | Promise<void>,
-) {
-  const waysToMakeRoom = [
-    () => services.freeDiskSpace(),
-    async () => services.persistedCache?.clear(),
-  ];
-  for (const makeRoom of [undefined, ...waysToMakeRoom]) {
-    try {
-      // The first try is not put off, so callers know that it is over when this returns.
-      if (makeRoom) {
-        await makeRoom();
-      }
-      return await write();
-    } catch {
-      // On to the next way.
-    }
-  }
-  throw new ErpError({kind: 'storageFull'});
-}
 
 /**
  * One kind of the user's unsent work: stored a record at a time, versioned, and never evicted.

@@ -7,7 +7,8 @@ import {
   openOwnerStorage,
   safeName,
 } from '../ownerStorage';
-import {defineUnsentRecords, retryIfDiskFull} from '../unsentRecords';
+import {retryIfDiskFull} from '../retryIfDiskFull';
+import {defineUnsentRecords} from '../unsentRecords';
 
 const OWNER = safeName('ACME', '7');
 
