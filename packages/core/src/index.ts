@@ -13,6 +13,7 @@ export {shallowEqualResult} from './cache/shallowEqualResult';
 export {markStale, selectStaleSince, type Topic} from './cache/staleness';
 export {useResource, type ResourceView} from './cache/useResource';
 export {DamagedRecordsNotice} from './components/DamagedRecordsNotice';
+export {FailureNotice} from './components/FailureNotice';
 export {StaleDataNotice} from './components/StaleDataNotice';
 export {LoadingOrError} from './components/LoadingOrError';
 export {ResourceList} from './components/ResourceList';

@@ -4,13 +4,13 @@ import {
   type ApprovalItem,
 } from '@companion/contract';
 import {
-  describeFailure,
+  FailureNotice,
   formatNumber,
   useAppDispatch,
   useAppSelector,
   useAsyncAction,
 } from '@companion/core';
-import {Button, Column, Notice, Sheet, Text, TextField} from '@companion/ui';
+import {Button, Column, Sheet, Text, TextField} from '@companion/ui';
 import {useCommentDraft} from '../hooks/useCommentDraft';
 import {t} from '../i18n';
 import {askQuestion, selectCanAsk} from '../state/questions';
@@ -48,9 +48,7 @@ export function AskSheet({
         />
       }>
       {isClosedElsewhere && <ClosedNotice item={item} />}
-      {failure && (
-        <Notice announced tone="danger" message={describeFailure(failure)} />
-      )}
+      <FailureNotice failure={failure} />
       <Column gap="xs">
         <TextField
           multiline

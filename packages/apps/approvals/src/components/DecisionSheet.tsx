@@ -4,12 +4,12 @@ import {
   type DecisionAction,
 } from '@companion/contract';
 import {
-  describeFailure,
+  FailureNotice,
   useAppDispatch,
   useAppSelector,
   useAsyncAction,
 } from '@companion/core';
-import {Button, Column, Notice, Sheet, Text} from '@companion/ui';
+import {Button, Column, Sheet, Text} from '@companion/ui';
 import {useCommentDraft} from '../hooks/useCommentDraft';
 import type {Review} from '../hooks/useReview';
 import {t} from '../i18n';
@@ -69,9 +69,7 @@ export function DecisionSheet({
       {hasChanged && <ChangedNotice onOpen={openNewVersion} />}
       <EarlierVersionNotice review={review} />
       {isClosedElsewhere && <ClosedNotice item={item} />}
-      {failure && (
-        <Notice announced tone="danger" message={describeFailure(failure)} />
-      )}
+      <FailureNotice failure={failure} />
       <Column gap="xs">
         {item.amount && (
           <Text variant="heading" tone="primary" maxFontSizeMultiplier={1.4}>

@@ -1,12 +1,12 @@
 import {commentProblem, type DecisionAction} from '@companion/contract';
 import {
-  describeFailure,
+  FailureNotice,
   formatNumber,
   useAppDispatch,
   useAppSelector,
   useAsyncAction,
 } from '@companion/core';
-import {Button, Notice, Sheet} from '@companion/ui';
+import {Button, Sheet} from '@companion/ui';
 import {useMemo, useState} from 'react';
 import {shallowEqual} from 'react-redux';
 import {CommentField} from '../components/CommentField';
@@ -76,9 +76,7 @@ export function BatchSheet({action, onClose}: BatchSheetProps) {
           />
         )
       }>
-      {failure && (
-        <Notice announced tone="danger" message={describeFailure(failure)} />
-      )}
+      <FailureNotice failure={failure} />
       {leftOut.length > 0 && (
         <LeftOutNotice leftOut={leftOut} action={action} />
       )}

@@ -1,5 +1,5 @@
 import {
-  describeFailure,
+  FailureNotice,
   notifier,
   useAppDispatch,
   useAppSelector,
@@ -42,9 +42,7 @@ export function AlertSettings() {
           onChange={isOn => run(() => dispatch(setWanted(kind, isOn)))}
         />
       ))}
-      {failure && (
-        <Notice announced tone="danger" message={describeFailure(failure)} />
-      )}
+      <FailureNotice failure={failure} />
       <Text variant="small" tone="muted">
         {t('settings.hint')}
       </Text>
