@@ -21,6 +21,7 @@ export {ResourceNotice, UnreadableNotice} from './components/ResourceNotice';
 export {STATUS_DISPLAY} from './components/statusDisplay';
 export {Timeline} from './components/Timeline';
 export type {TimelineEvent} from './components/timelineEvents';
+export {useSearchText} from './components/useSearchText';
 
 export {build} from './device/build';
 export {connectivity} from './device/connectivity';

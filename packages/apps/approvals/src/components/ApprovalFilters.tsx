@@ -1,14 +1,10 @@
-import {
-  MAX_SEARCH_LENGTH,
-  MIN_SEARCH_LENGTH,
-  textLength,
-  type ApprovalTab,
-} from '@companion/contract';
+import {MAX_SEARCH_LENGTH, type ApprovalTab} from '@companion/contract';
 import {
   formatNumber,
   STATUS_DISPLAY,
   useAppSelector,
   useFeature,
+  useSearchText,
 } from '@companion/core';
 import {
   Chips,
@@ -17,13 +13,11 @@ import {
   useLargeText,
   useShortWindow,
 } from '@companion/ui';
-import {memo, useCallback, useState} from 'react';
+import {memo, useCallback} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {useDebouncedCallback} from 'use-debounce';
 import {t} from '../list/i18n';
 import {selectTabCounts} from '../state/selectors';
 
-const SEARCH_DELAY_MS = 300;
 const TABS = ['pending', 'approved', 'rejected'] as const;
 
 export interface Search {
@@ -89,23 +83,8 @@ export function ApprovalFilters({
   const isShort = useShortWindow();
   const isLarge = useLargeText();
   const isWide = useFeature('wideSearch');
-  const [text, setText] = useState('');
-  const searchSoon = useDebouncedCallback(
-    (query: string) => onSearch({...search, query}),
-    SEARCH_DELAY_MS,
-  );
-
-  const type = useCallback(
-    (typed: string) => {
-      setText(typed);
-      if (textLength(typed) >= MIN_SEARCH_LENGTH) {
-        searchSoon(typed.trim());
-      } else {
-        searchSoon.cancel();
-        onSearch(undefined);
-      }
-    },
-    [searchSoon, onSearch],
+  const [text, type] = useSearchText(query =>
+    onSearch(query === undefined ? undefined : {...search, query}),
   );
   const choose = useCallback(
     (chosen: ApprovalTab) => {

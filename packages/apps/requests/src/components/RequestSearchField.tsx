@@ -1,28 +1,13 @@
-import {
-  MAX_SEARCH_LENGTH,
-  MIN_SEARCH_LENGTH,
-  textLength,
-} from '@companion/contract';
+import {MAX_SEARCH_LENGTH} from '@companion/contract';
+import {useSearchText} from '@companion/core';
 import {SearchField, useLargeText} from '@companion/ui';
-import {memo, useState} from 'react';
-import {useDebouncedCallback} from 'use-debounce';
+import {memo} from 'react';
 import {t} from '../i18n';
-
-const SEARCH_DELAY_MS = 300;
 
 /** The typed text lives here, so that a keystroke draws nothing but the field. */
 export const RequestSearchField = memo(
   ({onSearch}: {onSearch(query: string | undefined): void}) => {
-    const [text, setText] = useState('');
-    const search = useDebouncedCallback(onSearch, SEARCH_DELAY_MS);
-    function type(typed: string) {
-      const isLongEnough = textLength(typed) >= MIN_SEARCH_LENGTH;
-      setText(typed);
-      search(isLongEnough ? typed.trim() : undefined);
-      if (!isLongEnough) {
-        search.flush();
-      }
-    }
+    const [text, type] = useSearchText(onSearch);
     return (
       <SearchField
         label={t('search.label')}
