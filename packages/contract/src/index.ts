@@ -14,7 +14,7 @@ export {
   leavesOverlap,
   startsAtNoon,
 } from './rules/leaveRange';
-export type {LeaveRange, LeaveRangeProblem} from './rules/leaveRange';
+export type {LeaveRange} from './rules/leaveRange';
 export * from './rules/leaveRequest';
 export * from './rules/messages';
 export * from './rules/money';
@@ -30,11 +30,7 @@ export {
   readNumber,
   writeNumber,
 } from './rules/typedNumber';
-export type {
-  NumberProblem,
-  NumberReading,
-  Separators,
-} from './rules/typedNumber';
+export type {NumberProblem, Separators} from './rules/typedNumber';
 export {unusualDate} from './rules/unusualDate';
 export type {DateTense} from './rules/unusualDate';
 export * from './wire/alerts';

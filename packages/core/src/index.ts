@@ -6,7 +6,7 @@ export {useOfferedModules} from './app/useOfferedModules';
 export type {CachedPage} from './cache/cacheApi';
 export {defineResource, type Resource} from './cache/defineResource';
 export {newer, newest} from './cache/newest';
-export {MAX_PAGES_WITHOUT_NEW_ROWS, pagesWithoutNewRows} from './cache/paging';
+export {MAX_PAGES_WITHOUT_NEW_ROWS} from './cache/paging';
 export {storedPagesSchema} from './cache/PersistedCache';
 export {rowsOf, uniqueById} from './cache/rowsOf';
 export {shallowEqualResult} from './cache/shallowEqualResult';
@@ -79,7 +79,6 @@ export {
   formatDay,
   formatLeaveRange,
   formatTime,
-  formatTimeSince,
   formatTimestamp,
   today,
 } from './time/format';

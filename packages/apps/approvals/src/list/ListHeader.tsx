@@ -20,9 +20,9 @@ import {startReview} from '../state/reviewQueue';
 import {t} from './i18n';
 import {
   endSelection,
-  selectAllShown,
+  addShownToSelection,
   selectIsSelecting,
-  selectNone,
+  emptySelection,
   selectSelectedCount,
 } from './selection';
 import {selectShownOpenIds} from './shownRows';
@@ -40,7 +40,7 @@ const ListActions = memo(() => {
   const isLarge = useLargeText();
   const select = () => {
     hideToast();
-    dispatch(selectNone());
+    dispatch(emptySelection());
   };
   return (
     hasOpen && (
@@ -77,7 +77,7 @@ const SelectionActions = memo(() => {
       <ToolbarButton
         label={t(hasAll ? 'select.none' : 'select.all')}
         onPress={() =>
-          hasAll ? dispatch(selectNone()) : dispatch(selectAllShown())
+          hasAll ? dispatch(emptySelection()) : dispatch(addShownToSelection())
         }
       />
       <IconButton

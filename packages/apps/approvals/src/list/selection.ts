@@ -38,7 +38,7 @@ export const selectIsSelecting = (state: RootState) => state.selection !== null;
 export const selectSelectedCount = (state: RootState) =>
   state.selection?.size ?? 0;
 
-export const selectNone = () => selectionChanged(new Map());
+export const emptySelection = () => selectionChanged(new Map());
 
 /** Typed for this selection. Outside the store, so that a keystroke wakes no row. */
 export const batchComments = perSession(
@@ -61,7 +61,7 @@ export const toggleSelected =
   };
 
 /** An item that is selected already keeps the version that it was selected on. */
-export const selectAllShown = (): AppThunk => (dispatch, getState) => {
+export const addShownToSelection = (): AppThunk => (dispatch, getState) => {
   const state = getState();
   const selection = new Map(state.selection);
   for (const id of selectShownOpenIds(state, erpClock.now())) {

@@ -17,7 +17,7 @@ const LINES_ON_A_CARD = 3;
 
 // The ERP's text can be of any length, and laying out what is clamped away still costs.
 const MAX_CHARACTERS = 400;
-const shorten = (text: string) => text.slice(0, MAX_CHARACTERS);
+const truncate = (text: string) => text.slice(0, MAX_CHARACTERS);
 
 /** What a request is and where it stands. */
 export function RequestSummary({
@@ -48,18 +48,18 @@ export function RequestSummary({
           variant={large ? 'title' : 'strong'}
           numberOfLines={numberOfLines}
           style={styles.lead}>
-          {shorten(title || kind.label)}
+          {truncate(title || kind.label)}
         </Text>
         {figure ? (
           <Text variant={large ? 'heading' : 'title'} tone="primary">
-            {shorten(figure)}
+            {truncate(figure)}
           </Text>
         ) : null}
       </Row>
       <Row wrap spread>
         <IconLine
           icon={kind.icon}
-          text={shorten(line || kind.label)}
+          text={truncate(line || kind.label)}
           numberOfLines={numberOfLines}
         />
         <Badge label={displayStatus.label} tone={displayStatus.tone} />
@@ -68,19 +68,19 @@ export function RequestSummary({
         <IconLine
           key={index}
           {...look}
-          text={shorten(text)}
+          text={truncate(text)}
           numberOfLines={numberOfLines}
         />
       ))}
       {comment ? (
-        <IconLine icon="comment" text={shorten(comment)} numberOfLines={2} />
+        <IconLine icon="comment" text={truncate(comment)} numberOfLines={2} />
       ) : null}
       {reference || due ? (
         <Row wrap spread style={styles.foot}>
           {reference ? (
             <IconLine
               icon="reference"
-              text={shorten(reference)}
+              text={truncate(reference)}
               numberOfLines={numberOfLines}
             />
           ) : null}

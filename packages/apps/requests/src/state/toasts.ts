@@ -69,7 +69,7 @@ export const startToasts =
     watch(
       state => state.answers,
       (_answers, before) => {
-        for (const {requestId, isQueued} of Object.values(before)) {
+        for (const {requestId, isQueued} of before) {
           const now = selectAnswer(getState(), requestId);
           if (isQueued && now && !now.isQueued && now.sendError) {
             const message = t('answer.refused', {reason: now.sendError});
