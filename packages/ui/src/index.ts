@@ -38,6 +38,7 @@ export {announce} from './platform/announce';
 export {useBackButton} from './platform/useBackButton';
 export {isScreenReaderOn} from './platform/screenReader';
 
+export {shorten} from './shorten';
 export {TapScope} from './tapGuard';
 export type {IconName} from './theme/icons';
 export {FOOTER_TEXT_SCALE, radius, space, TOUCH_TARGET} from './theme/metrics';

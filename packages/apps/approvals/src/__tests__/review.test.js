@@ -1,4 +1,11 @@
-import {act, screen, waitFor, within} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import {View} from 'react-native';
 import {
   foreground,
   press,
@@ -153,4 +160,19 @@ test('the next decision, or leaving the app, sends a held one and ends its Undo'
   await act(async () => phone.setAppState('background'));
   expect(queryButton('Undo')).toBeNull();
   await expectApplied([one, two]);
+});
+
+test('a double tap on Skip passes one document, not two', async () => {
+  // Jest lays nothing out.
+  View.prototype.getBoundingClientRect = () => ({x: 0, y: 0});
+  await startReview([{}, {}, {}]);
+  const skipAt = timestamp =>
+    fireEvent.press(queryButton('Skip'), {
+      nativeEvent: {changedTouches: [], pageX: 0, pageY: 0, timestamp},
+    });
+  skipAt(1000);
+  skipAt(1200);
+  await expectAt('2 of 3', 'DOC-2');
+  skipAt(2000);
+  await expectAt('3 of 3', 'DOC-3');
 });

@@ -19,6 +19,7 @@ import {dueSoonOf} from '../list/rowText';
 import {sortRows} from '../list/sorting';
 import {
   applied,
+  decide,
   expectOnCard,
   expectReadyOffline,
   findCard,
@@ -122,6 +123,20 @@ test('one line counts what is ready offline, and Download all fetches the rest',
   await press('Download all');
   await screen.findByText('All 2 ready offline');
   await expectReadyOffline(PO.number);
+});
+
+test('a queued decision does not redraw the list', async () => {
+  await app.open();
+  await openItem(PO.number);
+  await waitFor(async () =>
+    expect(await app.callsTo('getApproval')).toHaveLength(1),
+  );
+  await press('Back');
+  await setOnline(false);
+  const {data} = shownList();
+  await decide(PO.number);
+  await expectOnCard(PO.number, 'Your approval');
+  expect(shownList().data === data).toBe(true);
 });
 
 test('a row marks leave and a second try', async () => {

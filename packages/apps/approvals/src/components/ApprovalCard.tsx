@@ -8,7 +8,7 @@ import {
   useNow,
   useServices,
 } from '@companion/core';
-import {Badge, Card, Icon, IconLine, space, Text} from '@companion/ui';
+import {Badge, Card, Icon, IconLine, shorten, space, Text} from '@companion/ui';
 import {memo} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {shallowEqual} from 'react-redux';
@@ -22,6 +22,9 @@ import {isRefused} from '../state/progress';
 import {GiveUpNotice} from './GiveUpNotice';
 import {RefusalNotice} from './RefusalNotice';
 import {displayStatusOf} from './displayStatus';
+
+// Shortened by itself, so that a long name cannot cut off the date.
+const MAX_NAME_LENGTH = 80;
 
 interface ApprovalCardProps {
   row: ApprovalItem;
@@ -56,6 +59,14 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
   const dueSoon = isPlain ? dueSoonOf(item, now) : undefined;
   const title = titleOf(item);
   const figure = figureOf(item);
+  const routed = (
+    <Text variant="small" tone="muted" style={styles.spacer}>
+      {t('card.routed', {
+        name: shorten(item.requesterName, MAX_NAME_LENGTH),
+        day: formatDay(item.routedAt, now),
+      })}
+    </Text>
+  );
   const toggle = () => dispatch(toggleSelected(item));
 
   return (
@@ -89,21 +100,14 @@ export const ApprovalCard = memo(({row, showStatus}: ApprovalCardProps) => {
             </Text>
           )}
         </View>
-        <View style={styles.line}>
-          <Text
-            variant="small"
-            tone="muted"
-            numberOfLines={4}
-            style={styles.spacer}>
-            {t('card.routed', {
-              name: item.requesterName,
-              day: formatDay(item.routedAt, now),
-            })}
-          </Text>
-          {(dueSoon || showStatus || !isPlain) && (
+        {dueSoon || showStatus || !isPlain ? (
+          <View style={styles.line}>
+            {routed}
             <Badge tone={status.tone} label={dueSoon ?? status.label} />
-          )}
-        </View>
+          </View>
+        ) : (
+          routed
+        )}
         {notesOf(card, employee, now).map((note, index) => (
           <IconLine key={index} {...note} numberOfLines={2} />
         ))}
