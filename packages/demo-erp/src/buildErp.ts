@@ -9,14 +9,18 @@ import {wakeAlertListeners} from './erp/alerts';
 import {type CommandName, commands} from './office/commands';
 import type {Arguments, Result} from './office/results';
 import {runCommand} from './office/runCommand';
+import type {RoutedDocument} from './erp/world';
 import {seedWorld} from './seed/seedWorld';
 
 const MAX_COMMAND_BYTES = 100_000_000;
 
-const BLANK_PDF = `%PDF-1.4
+/** Two pages, as a short document prints, and other bytes for each revision. */
+const blankPdf = ({id, revision}: RoutedDocument) => `%PDF-1.4
+% ${id}, revision ${revision}
 1 0 obj <</Type /Catalog /Pages 2 0 R>> endobj
-2 0 obj <</Type /Pages /Kids [3 0 R] /Count 1>> endobj
+2 0 obj <</Type /Pages /Kids [3 0 R 4 0 R] /Count 2>> endobj
 3 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 595 842]>> endobj
+4 0 obj <</Type /Page /Parent 2 0 R /MediaBox [0 0 595 842]>> endobj
 trailer <</Root 1 0 R>>
 %%EOF
 `;
@@ -41,7 +45,7 @@ type DirectOffice = {
  */
 export function buildErp({
   tokens,
-  print = async () => Buffer.from(BLANK_PDF),
+  print = async document => Buffer.from(blankPdf(document)),
   drawReceipt = async () => Buffer.from(BLANK_PNG, 'base64'),
   ...defaults
 }: ErpOptions) {

@@ -77,12 +77,14 @@ export function readOptions() {
       'offer only these, or "default" for what an ERP that names none offers',
       featuresIn,
     )
+    .option('--blank-files', 'serve blank PDFs and receipts, which is quicker')
     .showSuggestionAfterError(false)
     .parse()
     .opts<{
       port: number;
       latency: number;
       history: number;
+      blankFiles?: boolean;
       features?: Feature[];
       pdfs?: Defaults['documents'];
     }>();

@@ -1,6 +1,6 @@
 import type {AddressInfo} from 'node:net';
 import {Refusal, servePreview} from '@companion/server';
-import type {Defaults} from './api/erp';
+import type {Defaults, Erp} from './api/erp';
 import {buildErp} from './buildErp';
 import {createSignInService} from './signIn/signInService';
 
@@ -10,18 +10,28 @@ interface ServerOptions extends Defaults {
   port: number;
   /** The folder of the built preview. Without it only the ERP is served. */
   preview?: string;
+  blankFiles?: boolean;
 }
 
+// Loaded at the first PDF, so that the demo starts quickly.
+const drawnFiles: Pick<Erp, 'print' | 'drawReceipt'> = {
+  print: async document => (await import('./pdf/print')).print(document),
+  drawReceipt: async receipt =>
+    (await import('./pdf/receipt')).drawReceipt(receipt),
+};
+
 /** Starts the whole demo on loopback and gives its origin. */
-export async function startServer({port, preview, ...defaults}: ServerOptions) {
+export async function startServer({
+  port,
+  preview,
+  blankFiles,
+  ...defaults
+}: ServerOptions) {
   const signIn = createSignInService();
   const {app, erp} = buildErp({
     ...defaults,
     tokens: signIn.tokens,
-    // Loaded at the first PDF, so that the demo starts quickly.
-    print: async document => (await import('./pdf/print')).print(document),
-    drawReceipt: async receipt =>
-      (await import('./pdf/receipt')).drawReceipt(receipt),
+    ...(blankFiles ? {} : drawnFiles),
   });
   // A web page elsewhere could otherwise reach the controls by pointing its own name here.
   app.addHook('onRequest', async request => {

@@ -2,6 +2,7 @@ import moment from 'moment';
 import {formatAmount} from '@companion/contract';
 import {COMPANY_NAME} from '../erp/accounts';
 import type {RoutedDocument} from '../erp/world';
+import {memoize} from './memoize';
 import {BOTTOM, INK, LEFT, RIGHT, Sheet, type TextStyle, TOP} from './sheet';
 import {termsOf} from './terms';
 
@@ -9,10 +10,24 @@ const WIDTH = RIGHT - LEFT;
 const LABEL: TextStyle = {size: 8, weight: 600, color: INK.soft};
 const SOFT: TextStyle = {size: 9, color: INK.soft};
 
-function letterhead(
-  sheet: Sheet,
-  {docType, docNumber, subject}: RoutedDocument,
-) {
+/** All that shows on the pages, and nothing else. */
+const printedOf = (document: RoutedDocument) => ({
+  docType: document.docType,
+  docNumber: document.docNumber,
+  revision: document.revision,
+  subject: document.subject,
+  requesterName: document.requesterName,
+  day: moment(document.routedAt).startOf('day').toDate(),
+  fields: document.fields,
+  lines: document.lines,
+  amount: document.amount,
+  currency: document.currency,
+  steps: document.steps.map(({order, approverName}) => ({order, approverName})),
+});
+
+type Printed = ReturnType<typeof printedOf>;
+
+function letterhead(sheet: Sheet, {docType, docNumber, subject}: Printed) {
   sheet.pdf.roundedRect(LEFT, 48, 40, 40, 10).fill(INK.brand);
   sheet.write('H', LEFT + 11.5, 76.5, {size: 23, weight: 600, color: 'white'});
   sheet.write(COMPANY_NAME, LEFT + 52, 65, {size: 14, weight: 600});
@@ -27,10 +42,10 @@ function letterhead(
   );
 }
 
-function headerFields(sheet: Sheet, document: RoutedDocument, top: number) {
+function headerFields(sheet: Sheet, document: Printed, top: number) {
   const fields = [
     {label: 'Requested by', value: document.requesterName},
-    {label: 'Date', value: moment(document.routedAt).format('D MMMM YYYY')},
+    {label: 'Date', value: moment(document.day).format('D MMMM YYYY')},
     ...document.fields,
   ];
   let y = top;
@@ -57,7 +72,7 @@ function tableHead(sheet: Sheet, y: number) {
 
 function lineTable(
   sheet: Sheet,
-  {lines, amount, currency}: RoutedDocument,
+  {lines, amount, currency}: Printed,
   top: number,
 ) {
   let y = tableHead(sheet, top);
@@ -93,7 +108,7 @@ function lineTable(
 }
 
 /** It names the approvers but not their decisions, which do not make a new version. */
-function termsPage(sheet: Sheet, {docType, steps}: RoutedDocument) {
+function termsPage(sheet: Sheet, {docType, steps}: Printed) {
   const {title, clauses} = termsOf(docType);
   sheet.pdf.addPage();
   sheet.write(title, LEFT, TOP + 14, {size: 16, weight: 600});
@@ -111,7 +126,7 @@ function termsPage(sheet: Sheet, {docType, steps}: RoutedDocument) {
   });
 }
 
-function footers(sheet: Sheet, {docNumber, revision}: RoutedDocument) {
+function footers(sheet: Sheet, {docNumber, revision}: Printed) {
   const {count} = sheet.pdf.bufferedPageRange();
   for (let page = 0; page < count; page++) {
     sheet.pdf.switchToPage(page);
@@ -129,12 +144,14 @@ function footers(sheet: Sheet, {docNumber, revision}: RoutedDocument) {
   }
 }
 
-export function print(document: RoutedDocument) {
-  const {docType, docNumber, routedAt} = document;
-  const sheet = new Sheet(`${docType} ${docNumber}`, new Date(routedAt));
+const draw = memoize((document: Printed) => {
+  const {docType, docNumber, day} = document;
+  const sheet = new Sheet(`${docType} ${docNumber}`, day);
   const y = headerFields(sheet, document, letterhead(sheet, document));
   lineTable(sheet, document, y);
   termsPage(sheet, document);
   footers(sheet, document);
   return sheet.finish();
-}
+});
+
+export const print = (document: RoutedDocument) => draw(printedOf(document));

@@ -5,6 +5,7 @@ import {encodePNGToStream, make, type Context} from 'pureimage';
 import {formatAmount} from '@companion/contract';
 import type {Receipt} from '../erp/files';
 import {runsOf, type Weight} from './fonts';
+import {memoize} from './memoize';
 
 const WIDTH = 600;
 const HEIGHT = 760;
@@ -27,7 +28,7 @@ function fillOutline(pen: Context, {commands}: Path) {
 }
 
 /** A till receipt on a desk, as a PNG. */
-export async function drawReceipt({description, amount, currency}: Receipt) {
+async function draw({description, amount, currency}: Receipt) {
   const image = make(WIDTH, HEIGHT);
   const pen = image.getContext('2d');
   const fill = (colour: string, ...box: [number, number, number, number]) => {
@@ -66,3 +67,5 @@ export async function drawReceipt({description, amount, currency}: Receipt) {
   ]);
   return bytes;
 }
+
+export const drawReceipt = memoize(draw);
