@@ -5,7 +5,7 @@ const {launchOptions, PHONE} = require('./e2e/support/browser');
 module.exports = defineConfig({
   testDir: 'e2e',
   testIgnore: '**/e2e/odoo/**',
-  globalSetup: './e2e/support/globalSetup.js',
+  globalSetup: ['./e2e/support/globalSetup.js', './test/globalSetup.js'],
   fullyParallel: true,
   workers: Math.min(availableParallelism(), 3),
   forbidOnly: Boolean(process.env.CI),
