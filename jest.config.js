@@ -16,6 +16,20 @@ const NEEDS_BABEL = [
 const shared = {
   testMatch: ['**/__tests__/**/*.test.[jt]s?(x)'],
   transformIgnorePatterns: [`node_modules/(?!(${NEEDS_BABEL.join('|')})/)`],
+  // Reading a global is slow in Jest's sandbox, so each module is handed the busiest ones.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Error',
+    'JSON',
+    'Math',
+    'Number',
+    'Object',
+    'String',
+    'Symbol',
+    'Map',
+    'Set',
+    'WeakMap',
+  ],
 };
 
 module.exports = {
@@ -40,7 +54,10 @@ module.exports = {
       displayName: 'phone',
       preset: '@react-native/jest-preset',
       roots: ['src', 'test', 'packages/ui', 'packages/core', 'packages/apps'],
-      setupFiles: ['<rootDir>/test/native/install.js'],
+      setupFiles: [
+        '<rootDir>/test/lightenReact.js',
+        '<rootDir>/test/native/install.js',
+      ],
     },
   ],
 };

@@ -113,7 +113,8 @@ export function setUpApp(modules = appModules) {
   beforeAll(async () => {
     // Replies from a real server arrive when they will, not inside `act`.
     global.IS_REACT_ACT_ENVIRONMENT = false;
-    app.erp = await startDemoErp();
+    // Every test fetches files ahead, and no stand-in looks at what is drawn on them.
+    app.erp = await startDemoErp({'blank-files': true});
     app.office = app.erp.office;
   });
   beforeEach(async () => {

@@ -39,14 +39,14 @@ const bundleDemoErp = () => bundleServer('packages/demo-erp/src/main.ts');
 
 /**
  * Starts the demo ERP in a child process on a free port. Options are those of the command
- * (`history`, `latency`, `pdfs`), and `preview`, the folder of a built preview.
+ * (`history`, `latency`, `pdfs`, `blank-files`), and `preview`, the folder of a built preview.
  * An account is "Approver", "Employee" or "Inactive account".
  */
 async function startDemoErp({preview = '', ...options} = {}) {
   const sharedBundle = process.env.DEMO_ERP_BUNDLE;
   const bundle = sharedBundle ?? bundleDemoErp();
-  const flags = Object.entries({port: 0, ...options}).map(
-    ([name, value]) => `--${name}=${value}`,
+  const flags = Object.entries({port: 0, ...options}).map(([name, value]) =>
+    value === true ? `--${name}` : `--${name}=${value}`,
   );
   const child = fork(bundle, flags, {
     execArgv: [],

@@ -32,13 +32,14 @@ function refuseKey(id, hostname) {
 
 function receive(id, call, url, reply) {
   const chunks = [];
+  let length = 0;
   emit('didReceiveNetworkResponse', id, reply.statusCode, reply.headers, url);
   reply.on('error', () => fail(id));
   reply.on('data', chunk => {
     chunks.push(chunk);
+    length += chunk.length;
     if (call.incremental) {
       const total = Number(reply.headers['content-length'] ?? -1);
-      const {length} = Buffer.concat(chunks);
       emit('didReceiveNetworkDataProgress', id, length, total);
     }
   });
