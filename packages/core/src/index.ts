@@ -12,6 +12,7 @@ export {rowsOf, uniqueById} from './cache/rowsOf';
 export {shallowEqualResult} from './cache/shallowEqualResult';
 export {markStale, selectStaleSince, type Topic} from './cache/staleness';
 export {useResource, type ResourceView} from './cache/useResource';
+export {AbsenceRow} from './components/AbsenceRow';
 export {DamagedRecordsNotice} from './components/DamagedRecordsNotice';
 export {FailureNotice} from './components/FailureNotice';
 export {StaleDataNotice} from './components/StaleDataNotice';

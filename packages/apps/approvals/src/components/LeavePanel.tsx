@@ -1,14 +1,6 @@
 import type {LeaveContext} from '@companion/contract';
-import {formatLeaveRange} from '@companion/core';
-import {
-  Button,
-  DetailRow,
-  Divider,
-  IconLine,
-  Panel,
-  Row,
-  Text,
-} from '@companion/ui';
+import {AbsenceRow, formatLeaveRange} from '@companion/core';
+import {Button, DetailRow, Divider, IconLine, Panel, Text} from '@companion/ui';
 import {memo, useState} from 'react';
 import {t} from '../i18n';
 import {formatDays} from './format';
@@ -31,12 +23,7 @@ function OthersOff({absences}: {absences: LeaveContext['othersOff']}) {
       {absences
         .slice(0, showsAll ? undefined : MOST_NAMES)
         .map((one, index) => (
-          <Row key={index} accessible wrap spread>
-            <Text numberOfLines={2}>{one.name}</Text>
-            <Text variant="small" tone="muted">
-              {formatLeaveRange(one)}
-            </Text>
-          </Row>
+          <AbsenceRow key={index} absence={one} />
         ))}
       {!showsAll && absences.length > MOST_NAMES && (
         <Button

@@ -1,5 +1,5 @@
 import type {LeaveRange} from '@companion/contract';
-import {formatLeaveRange} from '@companion/core';
+import {AbsenceRow} from '@companion/core';
 import {
   Button,
   FOOTER_TEXT_SCALE,
@@ -49,12 +49,7 @@ const List = memo(({range}: OthersOffProps) => {
     <Panel title={t('team.title')}>
       {(isOpen ? absences : absences.slice(0, MOST_ROWS)).map(
         (absence, index) => (
-          <Row key={index} accessible wrap spread>
-            <Text numberOfLines={2}>{absence.name}</Text>
-            <Text variant="small" tone="muted">
-              {formatLeaveRange(absence)}
-            </Text>
-          </Row>
+          <AbsenceRow key={index} absence={absence} />
         ),
       )}
       {absences.length > MOST_ROWS && (
