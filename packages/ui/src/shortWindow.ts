@@ -21,3 +21,10 @@ const keyboardHidesFooter = () =>
 /** Whether the keyboard, in landscape, leaves room for a field or a footer but not both. */
 export const useKeyboardHidesFooter = () =>
   useSyncExternalStore(subscribe, keyboardHidesFooter);
+
+const keyboardTop = () =>
+  Keyboard.isVisible() ? Keyboard.metrics()?.screenY : undefined;
+
+/** How far down the window the keyboard begins, while it is open. */
+export const useKeyboardTop = () =>
+  useSyncExternalStore(subscribe, keyboardTop);

@@ -5,7 +5,7 @@ import {
   ScrollView,
   TextInput,
 } from 'react-native';
-import {Button, Page, Screen, Sheet} from '..';
+import {Button, Page, Screen, Sheet, showToast, Toasts} from '..';
 
 const footer = <Button label="Send" onPress={() => {}} />;
 const FRAMES = {
@@ -17,12 +17,20 @@ const FRAMES = {
   sheet: <Sheet title="Comment" onClose={() => {}} footer={footer} />,
 };
 
-const keyboard = event =>
-  act(async () => DeviceEventEmitter.emit(event, {endCoordinates: {}}));
+const keyboard = (event, endCoordinates = {}) =>
+  act(async () => DeviceEventEmitter.emit(event, {endCoordinates}));
 
 afterEach(async () => {
   await keyboard('keyboardDidHide');
   jest.restoreAllMocks();
+});
+
+test('with no footer, a toast stays above the keyboard', async () => {
+  render(<Toasts />);
+  act(() => showToast({message: 'Approved', autoHide: false}));
+  const screenY = Dimensions.get('window').height - 300;
+  await keyboard('keyboardDidShow', {screenY, height: 300});
+  expect(screen.getByTestId('toast')).toHaveStyle({marginBottom: 308});
 });
 
 describe.each(Object.entries(FRAMES))('in a %s', (_name, frame) => {

@@ -11,6 +11,7 @@ import {Button} from '../molecules/Button';
 import {announce} from '../platform/announce';
 import {createSharedValue} from '../sharedValue';
 import {shorten} from '../shorten';
+import {useKeyboardTop} from '../shortWindow';
 import type {IconName} from '../theme/icons';
 import {radius, space} from '../theme/metrics';
 import type {Tone} from '../theme/palettes';
@@ -60,7 +61,9 @@ function ToastCard({message, tone = 'success', icon, action}: ToastContent) {
   const styles = useStyles();
   const {height} = useWindowDimensions();
   const {bottom} = useSafeAreaInsets();
-  const top = footerTop.useValue();
+  const keyboardTop = useKeyboardTop();
+  // A footer has already risen above the keyboard.
+  const top = footerTop.useValue() ?? keyboardTop;
   // Not the library's offset, which is fixed when the toast is shown: the footer may change under it.
   const marginBottom = top ? height - top + space.s : bottom + ABOVE_TAB_BAR;
   useEffect(() => () => toastHeight.set(0), []);
@@ -95,15 +98,14 @@ const config: ToastConfig = {
 
 /** In the opposite palette, so that a toast is never taken for one of the cards beneath it. */
 export function Toasts() {
-  const top = footerTop.useValue();
   return (
     <InvertedTheme>
       <Toast
         config={config}
         position="bottom"
         bottomOffset={0}
-        // A footer has already risen above the keyboard.
-        avoidKeyboard={!top}
+        // The library would do it on iOS only, so the card does it.
+        avoidKeyboard={false}
       />
     </InvertedTheme>
   );
