@@ -1,8 +1,12 @@
 const {createHash, randomBytes} = require('node:crypto');
-const {attach, state} = require('../state');
+const {attach, failure, isAndroid, state} = require('../state');
 
 const {call} = attach();
 const randomText = () => randomBytes(32).toString('base64url');
+
+// What AppAuth for Android keeps for itself, less what the library takes out first.
+const RESERVED_ON_ANDROID =
+  /^(claims(_locales)?|client_id|code_challenge(_method)?|redirect_uri|response_type|scope)$/;
 
 exports.authorize = call(async config => {
   if (!config.serviceConfiguration || !config.skipCodeExchange) {
@@ -10,6 +14,12 @@ exports.authorize = call(async config => {
   }
   if (!state.login) {
     throw new Error('Call phone.onLogin before signing in.');
+  }
+  const reserved = Object.keys(config.additionalParameters ?? {}).find(name =>
+    RESERVED_ON_ANDROID.test(name),
+  );
+  if (reserved && isAndroid()) {
+    throw failure('authentication_failed', `${reserved} is not additional`);
   }
   const codeVerifier = randomText();
   const url = new URL(config.serviceConfiguration.authorizationEndpoint);

@@ -2,6 +2,7 @@ import {
   authorize as openLoginPage,
   type AppAuthError,
 } from 'react-native-app-auth';
+import {URL} from 'whatwg-url-minimum';
 import type {Authorize} from './types';
 
 // Its scheme is also in android/app/build.gradle and ios/Companion/Info.plist.
@@ -13,21 +14,33 @@ const CANCELLED = [
   /org\.openid\.appauth\.general\D*3(?!\d)/,
 ];
 
+// Android refuses these as additional parameters. Both platforms keep an endpoint's own query.
+const SENT_IN_ENDPOINT = ['claims', 'claims_locales'];
+
 export const authorize: Authorize = async settings => {
   const redirectUri = settings.redirectUri ?? REDIRECT_URI;
   const isPrivate = !settings.sharedBrowserSession;
+  const endpoint = new URL(settings.authorizationEndpoint);
+  const parameters: Record<string, string> = {prompt: 'login'};
+  for (const [name, value] of Object.entries(settings.parameters ?? {})) {
+    if (SENT_IN_ENDPOINT.includes(name)) {
+      endpoint.searchParams.set(name, value);
+    } else {
+      parameters[name] = value;
+    }
+  }
   try {
     const {authorizationCode, codeVerifier} = await openLoginPage({
       // The library's own discovery and code exchange would not be pinned.
       serviceConfiguration: {
-        authorizationEndpoint: settings.authorizationEndpoint,
+        authorizationEndpoint: endpoint.href,
         tokenEndpoint: settings.tokenEndpoint,
       },
       skipCodeExchange: true,
       clientId: settings.clientId,
       scopes: settings.scopes,
       redirectUrl: redirectUri,
-      additionalParameters: {prompt: 'login', ...settings.parameters},
+      additionalParameters: parameters,
       iosPrefersEphemeralSession: isPrivate,
       androidPrefersEphemeralSession: isPrivate,
     });

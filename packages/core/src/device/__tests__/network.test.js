@@ -37,6 +37,17 @@ describe('sign-in', () => {
     ]);
   });
 
+  test('passes a company’s `claims` on to the login page, on Android too', async () => {
+    const parameters = {claims: '{"id_token":{"acr":null}}', audience: 'erp'};
+    let asked;
+    phone.onLogin(async (_, address) => {
+      asked = Object.fromEntries(new URL(address).searchParams);
+      return {code: 'code'};
+    });
+    await startApp('android').authorize({...SETTINGS, parameters});
+    expect(asked).toMatchObject({...parameters, prompt: 'login'});
+  });
+
   test.each([
     ['cancelled', phone.loginErrors.cancelledOnAndroid],
     ['cancelled', phone.loginErrors.cancelledOnIos],
