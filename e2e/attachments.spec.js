@@ -17,6 +17,8 @@ test('a line’s receipt opens from its thumbnail, and zooms by button and by do
   await expectWidth(390);
   await button(page, 'Zoom in').click();
   await expectWidth(585);
+  // Its middle has stayed in place.
+  expect((await image.boundingBox()).x).toBeCloseTo((390 - 585) / 2, -1);
   await button(page, 'Zoom out').click();
   await expectWidth(390);
   await page.mouse.dblclick(195, 450, {delay: 30});

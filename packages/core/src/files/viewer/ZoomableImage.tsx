@@ -25,6 +25,8 @@ export function ZoomableImage({path, name, onFetchAgain}: ZoomableImageProps) {
   const styles = useStyles();
   const uri = useFileUri(path);
   const view = useRef<ReactNativeZoomableView>(null);
+  // `zoomTo` measures from the top left corner, though its comment says from the middle.
+  const middle = useRef({x: 0, y: 0});
   const [zoom, setZoom] = useState(MIN_ZOOM);
   const [isUnreadable, setUnreadable] = useState(false);
 
@@ -42,7 +44,7 @@ export function ZoomableImage({path, name, onFetchAgain}: ZoomableImageProps) {
       <View style={styles.toolbar}>
         <ZoomButtons
           zoom={zoom}
-          onZoom={to => view.current?.zoomTo(to, {x: 0, y: 0})}
+          onZoom={to => view.current?.zoomTo(to, middle.current)}
         />
       </View>
       <View style={styles.frame}>
@@ -52,7 +54,10 @@ export function ZoomableImage({path, name, onFetchAgain}: ZoomableImageProps) {
           maxZoom={MAX_ZOOM}
           zoomStep={1}
           visualTouchFeedbackEnabled={false}
-          onTransform={({zoomLevel}) => setZoom(zoomLevel)}>
+          onTransform={({zoomLevel, originalWidth, originalHeight}) => {
+            middle.current = {x: originalWidth / 2, y: originalHeight / 2};
+            setZoom(zoomLevel);
+          }}>
           {uri && (
             <Image
               accessible
