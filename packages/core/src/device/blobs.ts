@@ -1,7 +1,7 @@
 // A blob's bytes stay on the native side. Encoding or decoding a whole file in JavaScript takes Hermes seconds.
 import {Buffer} from 'buffer';
 
-/** React Native otherwise holds the bytes until JavaScript's collector, which cannot see their size, happens to run. */
+/** React Native otherwise holds the bytes until JavaScript's collector happens to run. */
 export const releaseBlob = (blob: Blob & {close?(): void}) => blob.close?.();
 
 export function readBase64(blob: Blob, start: number, end: number) {

@@ -69,12 +69,10 @@ export async function fetchFile(
   },
 ) {
   refuseIfTooLarge(file.bytes ?? 0);
-  let contentLength = 0;
   const accepted = formatOf(file) === 'pdf' ? 'application/pdf' : 'image/*';
   const blob = await client.download(file.url, accepted, {
     signal,
     onProgress(loaded, total = 0) {
-      contentLength = total;
       refuseIfTooLarge(Math.max(loaded, total));
       const expected = file.bytes || total;
       onProgress(expected > 0 ? Math.min(loaded / expected, 1) : 0);
@@ -82,7 +80,7 @@ export async function fetchFile(
   });
   try {
     refuseIfTooLarge(blob.size);
-    if (blob.size < contentLength || !(await isWholeFile(blob, file))) {
+    if (!(await isWholeFile(blob, file))) {
       throw new ErpError({kind: 'malformed'});
     }
     await store(blob);

@@ -93,7 +93,15 @@ export class ErpClient {
       },
       reply => {
         expectSuccess(reply);
-        return reply.blob ?? new Blob();
+        const {blob = new Blob(), header} = reply;
+        // Not progress's total: on Android that is the gzipped size, which for a photo can be the greater.
+        if (
+          !header('content-encoding') &&
+          blob.size < Number(header('content-length'))
+        ) {
+          throw new ErpError({kind: 'malformed'});
+        }
+        return blob;
       },
     );
   }

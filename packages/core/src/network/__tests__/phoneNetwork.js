@@ -2,6 +2,7 @@
 // takes the path it takes on a phone. Import this first: axios picks its adapter as it loads.
 const {EventEmitter} = require('node:events');
 const http = require('node:http');
+const {gunzipSync} = require('node:zlib');
 const {Platform} = require('react-native');
 const {phone} = require('../../../../../test/native/phone');
 
@@ -33,7 +34,14 @@ function refuseKey(id, hostname) {
 function receive(id, call, url, reply) {
   const chunks = [];
   let length = 0;
-  emit('didReceiveNetworkResponse', id, reply.statusCode, reply.headers, url);
+  // As Android does: it unpacks and drops both headers, but counts progress in packed bytes.
+  const headers = {...reply.headers};
+  const isPacked = headers['content-encoding'] === 'gzip';
+  if (isPacked) {
+    delete headers['content-encoding'];
+    delete headers['content-length'];
+  }
+  emit('didReceiveNetworkResponse', id, reply.statusCode, headers, url);
   reply.on('error', () => fail(id));
   reply.on('data', chunk => {
     chunks.push(chunk);
@@ -44,10 +52,10 @@ function receive(id, call, url, reply) {
     }
   });
   reply.on('end', () => {
+    const sent = Buffer.concat(chunks);
+    const bytes = isPacked ? gunzipSync(sent) : sent;
     const body =
-      call.responseType === 'blob'
-        ? new Blob(chunks)
-        : Buffer.concat(chunks).toString();
+      call.responseType === 'blob' ? new Blob([bytes]) : bytes.toString();
     emit('didReceiveNetworkData', id, body);
     emit('didCompleteNetworkResponse', id, '');
   });

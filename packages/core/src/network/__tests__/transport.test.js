@@ -6,9 +6,11 @@ import {
   network,
   setUpOtherCompany,
 } from './otherCompany';
+import {gzipSync} from 'node:zlib';
 import {routes} from '@companion/contract';
 import {phone} from '../../../../../test/native/phone';
 import {files} from '../../device/files';
+import {fetchFile} from '../../files/fetchFile';
 import {ErpError} from '../failure';
 
 const acme = setUpOtherCompany();
@@ -104,6 +106,25 @@ test('a refused download is read from its bytes', async () => {
     status: 410,
     problem,
   });
+});
+
+test('a file that gzip made longer is whole, though Android counts the longer size', async () => {
+  const packed = gzipSync(PDF);
+  expect(packed.length).toBeGreaterThan(PDF.length);
+  acme.answers['/a.pdf'] = reply =>
+    reply
+      .writeHead(200, {
+        'Content-Encoding': 'gzip',
+        'Content-Length': packed.length,
+      })
+      .end(packed);
+  const store = jest.fn();
+  await fetchFile(
+    acme.client(),
+    {url: `https://${ERP}/a.pdf`, type: 'application/pdf', bytes: PDF.length},
+    {onProgress() {}, store},
+  );
+  expect(Buffer.from(await store.mock.calls[0][0].arrayBuffer())).toEqual(PDF);
 });
 
 test('a progress listener can stop a download', async () => {
