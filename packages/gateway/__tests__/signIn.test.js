@@ -7,7 +7,7 @@ import {
   oneTimeCode,
   stateOf,
 } from './odoo/support';
-import {refusal} from './support/client';
+import {createClient, refusal} from './support/client';
 import {eventually, withProxiedGateway} from './support/proxiedGateway';
 
 const MARKUP = '"><script>alert(1)</script>';
@@ -142,6 +142,52 @@ test('trying one login after another locks out neither everyone nor those logins
   await expect(world.gateway.signIn(login)).resolves.toBeDefined();
 });
 
+test('while someone keeps Odoo locked with one login after another, a right password waits and goes first', async () => {
+  const setCooldown = seconds =>
+    world.odoo.admin.call('ir.config_parameter', 'set_param', [
+      'base.login_cooldown_duration',
+      seconds,
+    ]);
+  const tryFrom = async (address, login, password) =>
+    (await openPage({headers: {'X-Forwarded-For': address}}))({
+      login,
+      password,
+    });
+  const guess = () => tryFrom('192.0.2.8', crypto.randomUUID(), 'a guess');
+  await setCooldown(6);
+  for (let count = 0; count < 10; count++) {
+    await guess();
+  }
+  const before = callsTo('/web/session/authenticate');
+  const answered = [];
+  const guesses = [guess(), guess()].map(page =>
+    page.then(() => answered.push('guess')),
+  );
+  await eventually(() =>
+    expect(callsTo('/web/session/authenticate')).toBeGreaterThan(before),
+  );
+  const code = await tryFrom('192.0.2.9', 'employee', PASSWORD);
+  expect(answered).toEqual([]);
+  expect(await nameOf(code)).toBe('Zoë Lindqvist');
+  await Promise.all(guesses);
+  await setCooldown(60);
+});
+
+test('a right code is not called wrong once Odoo takes no more codes', async () => {
+  const {login, userId, desktop} = await world.hire({days: 0});
+  const secret = await enableTwoFactor(desktop, userId);
+  const submit = await openPage();
+  const {html} = await submit({login, password: PASSWORD});
+  const [, ticket] = /name="ticket" value="([^"]+)"/.exec(html);
+  const sendCode = periods =>
+    submit({step: 'code', ticket, code: oneTimeCode(secret, periods)});
+  for (let count = 0; count < 5; count++) {
+    await sendCode(20);
+  }
+  await world.gateway.query('update login_attempts set expire = 0');
+  expect(problemOn(await sendCode(1))).toMatch(/takes no more codes/);
+});
+
 test('signing out erases the credential and ends the session in Odoo', async () => {
   const {login} = await world.hire({days: 0});
   const phone = await world.gateway.signIn(login);
@@ -173,6 +219,87 @@ test('a refresh whose answer was lost can be repeated for a minute, and a later 
   );
   expect(await repeat()).toBe(400);
   await expect(phone.call('getProfile')).rejects.toMatchObject(refusal(401));
+});
+
+test('across two processes, a repeated refresh does not split a session, and a code used twice at once gives none', async () => {
+  const {gateway} = world;
+  const twin = await gateway.startTwin();
+  try {
+    const {tokens} = await gateway.signIn('buyer');
+    const [phone, copy] = [gateway, twin].map(({origin}) =>
+      createClient(origin, {...tokens}),
+    );
+    const answers = await Promise.all([phone.refresh(), copy.refresh()]);
+    expect(answers).toMatchObject([{status: 200}, {status: 200}]);
+    const aMinutePasses = () =>
+      gateway.query(
+        `update tokens set consumed_at = consumed_at - interval '61 s'`,
+      );
+    await aMinutePasses();
+    expect((await copy.refresh()).status).toBe(200);
+    await aMinutePasses();
+    expect((await phone.refresh()).error).toBe('invalid_grant');
+    await expect(copy.call('getProfile')).rejects.toMatchObject(refusal(401));
+
+    const code = await (await openPage())({login: 'buyer', password: PASSWORD});
+    const clients = await Promise.all(
+      [gateway, twin].map(each => each.clientFor(code)),
+    );
+    for (const client of clients) {
+      await expect(client.call('getProfile')).rejects.toMatchObject(
+        refusal(401),
+      );
+    }
+  } finally {
+    await twin.stop();
+  }
+});
+
+test('a code needs its verifier, and nothing of a sign-in is cached or framed elsewhere', async () => {
+  const {origin} = world.gateway;
+  const code = await (await openPage())({login: 'buyer', password: PASSWORD});
+  const answer = await postToProvider(origin, 'token', {
+    grant_type: 'authorization_code',
+    code: code.code,
+    code_verifier: 'x'.repeat(43),
+    redirect_uri: code.redirectUri,
+  });
+  expect((await answer.json()).error).toBe('invalid_grant');
+  expect(Object.fromEntries(answer.headers)).toMatchObject({
+    'cache-control': 'no-store',
+    pragma: 'no-cache',
+  });
+
+  const start = more =>
+    fetch(
+      `${origin}/oidc/auth?${new URLSearchParams({client_id: 'companion', response_type: 'code', scope: 'openid', redirect_uri: code.redirectUri, ...more})}`,
+      {redirect: 'manual'},
+    );
+  const challenge = method => ({
+    code_challenge: 'x'.repeat(43),
+    code_challenge_method: method,
+  });
+  for (const weak of [{}, challenge('plain')]) {
+    expect((await start(weak)).headers.get('location')).toContain(
+      'error=invalid_request',
+    );
+  }
+  const {headers} = await start(challenge('S256'));
+  const cookies = headers.getSetCookie();
+  expect(cookies).not.toEqual([]);
+  for (const cookie of cookies) {
+    expect(cookie).toMatch(/samesite=lax.*httponly/);
+  }
+  const page = await fetch(new URL(headers.get('location'), origin), {
+    headers: {cookie: cookies.map(cookie => cookie.split(';')[0]).join('; ')},
+  });
+  expect(page.status).toBe(200);
+  expect(Object.fromEntries(page.headers)).toMatchObject({
+    'cache-control': 'no-store',
+    'content-security-policy': expect.stringContaining(
+      "frame-ancestors 'self'",
+    ),
+  });
 });
 
 test('someone archived in Odoo is signed out at their next call or refresh', async () => {

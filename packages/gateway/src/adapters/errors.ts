@@ -9,8 +9,8 @@ export class SessionEnded extends Error {}
 /** The ERP said no, and nothing took effect. The employee is shown the message. */
 export class ErpRefusal extends Error {}
 
-/** A wrong login, password, code or key. */
+/** A wrong login, password, code or key. A message, if it has one, is shown instead of the page's own. */
 export class WrongCredentials extends Error {}
 
-/** The ERP takes no sign-in for now, after too many wrong ones. */
+/** The ERP takes no sign-in for now, after too many wrong ones. It did not check this one, so the gateway repeats it. */
 export class LockedOut extends Error {}

@@ -2,6 +2,7 @@ import {RateLimiterPostgres, RateLimiterRes} from 'rate-limiter-flexible';
 import {foldForSearch} from '@companion/contract';
 import {WrongCredentials} from '../adapters/errors';
 import type {Gateway} from '../Gateway';
+import {createLockoutWait} from './lockout';
 
 const WINDOW_SECONDS = 15 * 60;
 /** On one visit to the page, and for one login from one address. */
@@ -17,7 +18,7 @@ export class TooManyAttempts extends Error {
   }
 }
 
-export function createAttemptLimits({pool, keys}: Gateway) {
+export function createAttemptLimits({pool, keys, background}: Gateway) {
   const limiter = (keyPrefix: string, points: number) =>
     new RateLimiterPostgres({
       storeClient: pool,
@@ -32,6 +33,10 @@ export function createAttemptLimits({pool, keys}: Gateway) {
   const people = limiter('person', WRONG_PER_PERSON);
   const logins = limiter('login', WRONG_PER_LOGIN);
   const addresses = limiter('address', WRONG_PER_ADDRESS);
+  const waitOutLockout = createLockoutWait(
+    limiter('lockout', 1),
+    background.stopping,
+  );
 
   /** An attempt is counted before it is made, so that many at once cannot slip through. */
   async function counted<Result>(
@@ -60,16 +65,19 @@ export function createAttemptLimits({pool, keys}: Gateway) {
   return {
     byAddress: <Result>(address: string, attempt: () => Promise<Result>) =>
       counted(addresses, address, attempt),
-    byLogin<Result>(
+    /** Called inside `byAddress`, which has counted this attempt. */
+    async byLogin<Result>(
       login: string,
       {uid, address}: {uid: string; address: string},
       attempt: () => Promise<Result>,
     ) {
       // Hashed, because people type passwords into the login field.
       const key = keys.hash(foldForSearch(login));
+      const fromAddress = await addresses.get(address);
+      const hasPriority = (fromAddress?.consumedPoints ?? 0) <= 1;
       return counted(people, keys.hash(uid), () =>
         counted(people, `${key} ${address}`, () =>
-          counted(logins, key, attempt),
+          counted(logins, key, () => waitOutLockout(hasPriority, attempt)),
         ),
       );
     },

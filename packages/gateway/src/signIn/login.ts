@@ -50,7 +50,7 @@ function formIn(fields: URLSearchParams): LoginForm {
 function explain({adapter, log}: Gateway, form: LoginForm, error: unknown) {
   const answer = (status: number, problem: string) => ({form, status, problem});
   if (error instanceof WrongCredentials) {
-    return answer(400, WRONG[form.step]);
+    return answer(400, error.message || WRONG[form.step]);
   }
   if (error instanceof TooManyAttempts) {
     const minutes = Math.ceil(error.seconds / 60);
@@ -60,7 +60,7 @@ function explain({adapter, log}: Gateway, form: LoginForm, error: unknown) {
   if (error instanceof LockedOut) {
     return answer(
       429,
-      `${adapter.erpName} has paused sign-ins after too many wrong attempts. Try again in a few minutes.`,
+      `${adapter.erpName} has paused sign-ins after too many wrong attempts, which may not be yours. Try again.`,
     );
   }
   if (error instanceof ErpUnavailable) {

@@ -53,13 +53,24 @@ export function tokenStore(gateway: Gateway, model: string): Adapter {
     },
 
     async consume(id) {
+      const token = db
+        .selectFrom('tokens')
+        .select('grantId')
+        .where('idHash', '=', hashOf(id));
+      // A repeated refresh leaves two tokens. Using either uses up both, or a stolen one would go unnoticed.
       const {numUpdatedRows} = await db
         .updateTable('tokens')
         .set({consumedAt: now})
-        .where('idHash', '=', hashOf(id))
+        .where('grantId', '=', token.where('consumedAt', 'is', null))
+        .where('model', '=', model)
         .where('consumedAt', 'is', null)
         .executeTakeFirstOrThrow();
       if (!numUpdatedRows && !isRefreshToken) {
+        // Two uses at once, which the provider cannot see. As with any reuse, the first loses its tokens.
+        await endSession(
+          gateway,
+          (await token.executeTakeFirst())?.grantId ?? '',
+        );
         throw new errors.InvalidGrant('authorization code already consumed');
       }
     },

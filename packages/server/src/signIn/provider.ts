@@ -85,6 +85,8 @@ export function createProvider({
   provider.proxy = true;
   provider.use((ctx, next) => {
     Object.assign(ctx, {mountPath: '/oidc'});
+    // RFC 6749 asks for this beside the provider's own `Cache-Control`.
+    ctx.set('Pragma', 'no-cache');
     return next();
   });
   return provider;

@@ -12,6 +12,9 @@ import {
   sessionCookie,
 } from './http';
 
+const LOCKED_OUT = 'Too many login failures';
+const CODES_USED_UP = 'You reached the limit of code verifications';
+
 /** In proxy mode Odoo counts failed logins by this address, and otherwise by the gateway's. */
 const forwardedFor = (server: OdooServer, address: string) => ({
   'X-Forwarded-For': address,
@@ -39,7 +42,7 @@ export async function sendPassword(
     return {sessionId: reply.sessionId, needsCode: !uid};
   } catch (error) {
     if (error instanceof SessionEnded) {
-      throw error.message.startsWith('Too many')
+      throw error.message.startsWith(LOCKED_OUT)
         ? new LockedOut()
         : new WrongCredentials();
     }
@@ -57,6 +60,7 @@ export async function sendCode(
   const headers = {
     ...forwardedFor(server, address),
     ...sessionCookie(sessionId),
+    'Accept-Language': 'en-US',
   };
   const page = await send(server, '/web/login/totp', {headers});
   const token = /name="csrf_token" value="([^"]+)"/.exec(
@@ -70,8 +74,16 @@ export async function sendCode(
     headers,
     body: new URLSearchParams({csrf_token: token, totp_token: code}),
   });
-  if (reply.status !== 303 || !reply.sessionId) {
-    throw new WrongCredentials();
+  if (reply.status === 303 && reply.sessionId) {
+    return reply.sessionId;
   }
-  return reply.sessionId;
+  if (reply.body.includes(LOCKED_OUT)) {
+    throw new LockedOut();
+  }
+  // Odoo counts this as a failed login too, whatever the code was.
+  throw reply.body.includes(CODES_USED_UP)
+    ? new WrongCredentials(
+        'Odoo takes no more codes for your account for now. Try again in an hour.',
+      )
+    : new WrongCredentials();
 }
