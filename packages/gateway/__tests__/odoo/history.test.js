@@ -1,3 +1,4 @@
+import {Client} from 'pg';
 import {
   createOrders,
   fileLeave,
@@ -28,7 +29,7 @@ const trail = ({steps}) =>
   steps
     .map(({approverName, status}) => `${approverName.split(' ')[0]} ${status}`)
     .join(', ');
-const standing = item =>
+const statusLine = item =>
   item && `${item.status}/${item.documentStatus}: ${trail(item)}`;
 
 /** Presses buttons on the desktop, each written as "login method". */
@@ -56,6 +57,7 @@ test.each([
   [['approver button_approve'], 'approved/approved: Amara approved'],
   [['approver button_cancel'], 'rejected/rejected: Amara rejected'],
   [['admin button_cancel'], 'rejected/rejected: Administrator rejected'],
+  [['admin button_approve'], 'approved/approved: Administrator approved'],
   [['buyer button_cancel'], 'withdrawn/withdrawn: Purchase waiting'],
   [
     ['approver button_approve', 'buyer button_cancel'],
@@ -72,7 +74,7 @@ test.each([
 ])('an order after %j is %s', async (presses, expected) => {
   const [id] = await createOrders(desktops.buyer);
   await press('purchase.order', id, presses);
-  expect(standing(await read(approver, idOf('order', id)))).toBe(expected);
+  expect(statusLine(await read(approver, idOf('order', id)))).toBe(expected);
 });
 
 test('an order that needed no approval is no item', async () => {
@@ -176,7 +178,7 @@ describe('leave', () => {
       from: weekdayIn(week++, 2),
     });
     await press('hr.leave', id, presses, person.desktop);
-    expect(standing(await read(approver, idOf('leave', id)))).toBe(expected);
+    expect(statusLine(await read(approver, idOf('leave', id)))).toBe(expected);
     expect((await read(officer, idOf('leave', id)))?.status).toBe(forOfficer);
   });
 });
@@ -202,7 +204,7 @@ test.each([
   });
   await press('hr.expense', id, presses, owner);
   const item = await read(approver, idOf('expense', id));
-  expect(standing(item)).toBe(expected);
+  expect(statusLine(item)).toBe(expected);
   expect(item.steps.at(-1).comment).toBe(
     item.documentStatus === 'rejected' ? 'No: see <policy>\nPart 2' : undefined,
   );
@@ -258,8 +260,9 @@ test.each(['a password', 'an API key'])(
       );
       const expected = (await connection.readApprovals(ids)).found
         .filter(
-          ({status, steps}) =>
+          ({id, status, steps}) =>
             status === 'pending' ||
+            (id.startsWith('order') && status !== 'withdrawn') ||
             steps.some(step => step.decidedAt && step.approverId === me),
         )
         .map(({id, status, routedAt, decidedAt}) => ({
@@ -325,4 +328,61 @@ test('what was deleted counts as withdrawn, and what is forbidden does not', asy
     withdrawnIds: [idOf('leave', deleted)],
   });
   expect(await approver.filterVisible('approvals', ids)).toEqual([]);
+});
+
+test('leave by the hour is among the requests, with its hours', async () => {
+  const {login, desktop} = await world.hire({days: 0});
+  const date = weekdayIn(2, 2);
+  const recordId = await desktop.create('hr.leave', {
+    employee_id: await desktop.employeeId(),
+    holiday_status_id: await desktop.idByName(
+      'hr.leave.type',
+      'Medical appointment',
+    ),
+    request_date_from: date,
+    request_date_to: date,
+    request_hour_from: 9,
+    request_hour_to: 11,
+  });
+  const employee = await world.connect(login);
+  const ids = await employee.listRequestIds();
+  expect(ids).toEqual([idOf('leave', recordId)]);
+  expect((await employee.readRequests(ids)).found[0].payload).toMatchObject({
+    leaveTypeName: 'Medical appointment, 09:00–11:00',
+    startDate: date,
+    endDate: date,
+    durationDays: 0.25,
+  });
+});
+
+test('a quiet employee’s poll starts after old messages that they cannot see, and misses no new one', async () => {
+  const {login, desktop} = await world.hire();
+  const quiet = await world.connect(login);
+  const poll = (connection, cursor) =>
+    connection.listChanges(cursor, {thorough: false});
+  const {cursor: first} = await poll(quiet);
+  const [order] = await createOrders(desktops.buyer);
+  const {message_ids: messageIds} = await desktops.buyer.read(
+    'purchase.order',
+    order,
+    ['message_ids'],
+  );
+  const url = new URL(await world.odoo.createDatabase());
+  url.pathname = world.odoo.database;
+  const database = new Client(url.href);
+  await database.connect();
+  await database.query(
+    `update mail_message set create_date = create_date - interval '125 s'`,
+  );
+  await database.end();
+  await poll(approver);
+
+  const {cursor} = await poll(quiet, first);
+  expect(JSON.parse(cursor).floor).toBeGreaterThanOrEqual(
+    Math.min(...messageIds),
+  );
+  const leave = await fileLeave(desktop, {from: weekdayIn(4, 1)});
+  expect((await poll(quiet, cursor)).requestIds).toContain(
+    idOf('leave', leave),
+  );
 });

@@ -72,7 +72,7 @@ export interface Connection {
   ): Promise<{approvalIds: string[]; requestIds: string[]; cursor: string}>;
   /** Everything that waits for the employee. Called before each list, so it reads no content. */
   listPending(): Promise<Summary[]>;
-  /** Everything that they approved or rejected, and is not pending again. The first list waits for it. */
+  /** Everything that reads as approved or rejected for them, whoever decided it. The first list waits for it. */
   listDecided(): Promise<Summary[]>;
   /** All of the employee's own requests. */
   listRequestIds(): Promise<string[]>;

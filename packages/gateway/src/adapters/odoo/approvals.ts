@@ -17,8 +17,8 @@ const versionOf = ({requester, content, attachments}: OdooDocument) =>
     )
     .digest('base64url');
 
-/** Where the document stands for the user. Undefined if it was never theirs to decide. */
-export function ownStanding(document: OdooDocument, me: string) {
+/** The user's step, and the status that they see. Undefined if it was never theirs to decide. */
+export function statusForUser(document: OdooDocument, me: string) {
   const {steps, status, actions} = document;
   const waiting = currentStep(steps, status);
   if (waiting?.isMine && actions.length > 0) {
@@ -53,8 +53,8 @@ export async function readApprovals(
 ): Promise<Reading<ErpApproval>> {
   const {all, leaves} = await readDocuments(session, ids);
   const routed = all.flatMap(document => {
-    const standing = ownStanding(document, String(session.user.partnerId));
-    return standing ? [{document, ...standing}] : [];
+    const own = statusForUser(document, String(session.user.partnerId));
+    return own ? [{document, ...own}] : [];
   });
   const pendingIds = new Set(
     routed

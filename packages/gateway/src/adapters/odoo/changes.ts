@@ -2,6 +2,7 @@ import {fields} from './Client';
 import {documentId, recordIdsOf} from './documents/document';
 import {readKind} from './documents/readDocuments';
 import {findExpenseRequests} from './expenses/claims';
+import {raiseFloor, readLatestMessages} from './messageFloor';
 import type {Undecided} from './pending';
 import {cancellationId} from './requests/leaveRequests';
 import {MODELS, type Session} from './user';
@@ -79,11 +80,7 @@ async function readMessages(
   }));
   return {
     ...advance(window, changes, start),
-    floor: messages.reduce(
-      (highest, row) =>
-        row.create_date < start ? Math.max(highest, row.id) : highest,
-      floor,
-    ),
+    floor: Math.max(floor, raiseFloor(odoo, messages, start)),
   };
 }
 
@@ -127,15 +124,16 @@ async function readEdits(
 }
 
 async function firstCursor(session: Session): Promise<Cursor> {
-  // Any call tells Odoo's clock.
-  await session.odoo.call('res.users', 'context_get');
+  // This call also tells Odoo's clock.
+  const latest = await readLatestMessages(session.odoo);
   const window = {since: ago(session, OVERLAP_MS), seen: []};
+  const floor = raiseFloor(session.odoo, latest, window.since);
   const {window: messages} = await readMessages(session, {
     messages: window,
     edits: window,
-    floor: 0,
+    floor,
   });
-  return {messages, edits: {since: ago(session, 2000), seen: []}, floor: 0};
+  return {messages, edits: {since: ago(session, 2000), seen: []}, floor};
 }
 
 async function ownRequestsAmong(session: Session, ids: string[]) {

@@ -2,8 +2,7 @@ import type {Summary} from '../Adapter';
 import {fields} from './Client';
 import {documentId} from './documents/document';
 import {readExpenseSubtypes} from './expenses/routing';
-import {noneIfForbidden} from './http';
-import {readOrderSubtypes} from './orders/routing';
+import {listOrderDecisions} from './orders/decidedOrders';
 import {type DocumentKind, MODELS, type Session} from './user';
 import {type Optional, toInstant} from './values';
 
@@ -48,12 +47,10 @@ async function ownChanges({odoo, user}: Session, kind: DocumentKind) {
 
 function outcomeOf(
   changes: Changes | undefined,
-  approvals: Array<number | undefined>,
+  approved: number | undefined,
   isRejected: boolean,
 ): Outcome {
-  const [at] = approvals.flatMap(
-    subtype => (subtype && changes?.at[subtype]) || [],
-  );
+  const at = approved && changes?.at[approved];
   if (at) {
     return {status: 'approved', at};
   }
@@ -62,37 +59,11 @@ function outcomeOf(
     : undefined;
 }
 
-const orders: Outcomes = async session => {
-  const {confirmed, approved} = await readOrderSubtypes(session);
-  const changes = await ownChanges(session, 'order');
-  const rows = await session.odoo
-    .search<{state: string; date_approve: Optional<string>}>(
-      MODELS.order,
-      [
-        ['id', 'in', [...changes.keys()]],
-        ['state', '!=', 'to approve'],
-        // Someone else sent it for approval.
-        [
-          'message_ids',
-          'any',
-          [
-            ['subtype_id', '=', confirmed],
-            ['author_id', '!=', session.user.partnerId],
-          ],
-        ],
-      ],
-      fields('state date_approve'),
-    )
-    .catch(noneIfForbidden);
-  return rows.map(({id, state, date_approve: approvedOn}) => [
-    id,
-    outcomeOf(
-      changes.get(id),
-      [approved, confirmed],
-      state === 'cancel' && !approvedOn,
-    ),
+const orders: Outcomes = async session =>
+  (await listOrderDecisions(session)).map(({orderId, action, at}) => [
+    orderId,
+    {status: action === 'approve' ? 'approved' : 'rejected', at},
   ]);
-};
 
 const expenses: Outcomes = async session => {
   const {approved} = await readExpenseSubtypes(session);
@@ -108,7 +79,7 @@ const expenses: Outcomes = async session => {
   );
   return rows.map(({id, state}) => [
     id,
-    outcomeOf(changes.get(id), [approved], state === 'refused'),
+    outcomeOf(changes.get(id), approved, state === 'refused'),
   ]);
 };
 
@@ -148,7 +119,7 @@ const OUTCOMES: Record<DocumentKind, Outcomes> = {
   expense: expenses,
 };
 
-/** Goes by the user's own entries in Odoo's history, so it reads no document. */
+/** Goes by Odoo's history, so it reads no document's content. */
 export async function listDecided(session: Session) {
   const lists = await Promise.all(
     session.user.kinds.map(async kind =>

@@ -1,5 +1,5 @@
 import type {Summary} from '../Adapter';
-import {ownStanding} from './approvals';
+import {statusForUser} from './approvals';
 import {fields} from './Client';
 import {documentId, type OdooDocument} from './documents/document';
 import {searchExpenses} from './expenses/readExpenses';
@@ -72,9 +72,8 @@ async function undecidedOrders(session: Session): Promise<Undecided[]> {
 
 const summarise = ({user}: Session, documents: OdooDocument[]) =>
   documents.map((document): Undecided => {
-    const standing = ownStanding(document, String(user.partnerId));
-    const routedAt =
-      standing?.status === 'pending' ? standing.step.reachedAt : undefined;
+    const own = statusForUser(document, String(user.partnerId));
+    const routedAt = own?.status === 'pending' ? own.step.reachedAt : undefined;
     return {
       id: document.id,
       editedAt: document.editedAt,

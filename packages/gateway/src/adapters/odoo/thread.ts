@@ -68,6 +68,13 @@ export interface Entry extends Event {
 const messageIdOf = (kind: NoteKind, key: string, recordId: number) =>
   `<${kind}.${key}.${recordId}@companion>`;
 
+/** A search term for the notes of one kind. */
+export const hasMark = (kind: NoteKind) => [
+  'message_id',
+  '=like',
+  `<${kind}.%@companion>`,
+];
+
 function markOf(messageId: Optional<string>) {
   const [, kind, key] =
     /^<(\w+)\.(.+)\.\d+@companion>$/.exec(messageId || '') ?? [];

@@ -21,11 +21,18 @@ const formatDays = (days: number) =>
 const reasonOf = ({name, notes}: LeaveRow) =>
   [name, notes].filter(Boolean).join('\n');
 
+/** Undefined unless the leave is by the hour. */
+export function hoursOf(leave: LeaveRow) {
+  const hour = (time: string) => inZone(time, leave.tz).toFormat('HH:mm');
+  return leave.request_unit_hours
+    ? {from: hour(leave.date_from), to: hour(leave.date_to)}
+    : undefined;
+}
+
 function contentOf(leave: LeaveRow): OdooDocument['content'] {
   const {startDate, startHalf, endDate, endHalf} = rangeOf(leave);
-  const hour = (time: string) =>
-    leave.request_unit_hours && inZone(time, leave.tz).toFormat('HH:mm');
-  const moment = (date: string, part: string | false) =>
+  const hours = hoursOf(leave);
+  const moment = (date: string, part?: string) =>
     [formatDate(date), part].filter(Boolean).join(', ');
   return {
     docType: 'Leave request',
@@ -34,8 +41,8 @@ function contentOf(leave: LeaveRow): OdooDocument['content'] {
     subject: leave.holiday_status_id.name,
     fields: labelled({
       'Leave type': leave.holiday_status_id.name,
-      From: moment(startDate, startHalf ? 'afternoon' : hour(leave.date_from)),
-      To: moment(endDate, endHalf ? 'morning' : hour(leave.date_to)),
+      From: moment(startDate, startHalf ? 'afternoon' : hours?.from),
+      To: moment(endDate, endHalf ? 'morning' : hours?.to),
       Duration: leave.request_unit_hours
         ? leave.duration_display
         : formatDays(leave.number_of_days),

@@ -108,6 +108,17 @@ function decisionOf(
   return rejected && {...rejected, action: 'reject'};
 }
 
+/** How the latest request for approval was decided, if it was. */
+export function decisionOn(
+  order: OrderState,
+  thread: Entry[],
+  subtypes: Subtypes,
+  me: Viewer,
+) {
+  const round = latestRound(order, thread, subtypes);
+  return round && decisionOf(order, thread, round, me);
+}
+
 /** How earlier rounds ended. A plain change in one stands for its cancellation. */
 function earlierDecisions(
   thread: Entry[],

@@ -1,7 +1,7 @@
 import {type RequestAction, roundDays} from '@companion/contract';
 import {htmlToText} from '../html';
-import type {LeaveDocument} from '../leave/readLeave';
-import {rangeOf} from '../leave/rows';
+import {hoursOf, type LeaveDocument} from '../leave/readLeave';
+import {type LeaveRow, rangeOf} from '../leave/rows';
 import {todayIn} from '../values';
 import {followUpsOn, requestOf} from './requestOf';
 
@@ -10,6 +10,13 @@ export const cancellationId = (leaveId: number) => `cancellation-${leaveId}`;
 
 const wasCancelledByOwner = ({cancelled, requester}: LeaveDocument) =>
   cancelled?.author.id === requester.id;
+
+/** The contract has dates and days only, so the label says which hours. */
+function labelOf(row: LeaveRow) {
+  const {name} = row.holiday_status_id;
+  const hours = hoursOf(row);
+  return hours ? `${name}, ${hours.from}–${hours.to}` : name;
+}
 
 function actionsOn(leave: LeaveDocument): RequestAction[] {
   const {status, row} = leave;
@@ -41,7 +48,7 @@ export function toLeaveRequest(leave: LeaveDocument) {
     },
     payload: {
       leaveTypeId: String(row.holiday_status_id.id),
-      leaveTypeName: row.holiday_status_id.name,
+      leaveTypeName: labelOf(row),
       ...rangeOf(row),
       durationDays: roundDays(row.number_of_days),
       reason: leave.reason,
@@ -79,7 +86,7 @@ export function toCancellationRequest(leave: LeaveDocument) {
     payload: {
       leaveRequestId: leave.id,
       reason: htmlToText(reason.replaceAll('\n', '<br>')),
-      leaveTypeName: row.holiday_status_id.name,
+      leaveTypeName: labelOf(row),
       leaveStartDate: row.request_date_from,
       leaveEndDate: row.request_date_to,
       durationDays: roundDays(row.number_of_days),

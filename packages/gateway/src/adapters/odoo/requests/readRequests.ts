@@ -41,10 +41,7 @@ export async function findRequests(
     readKind(session, 'expense', expenseIds, readExpenses),
   ]);
   const leaveRequests = leaves
-    // The contract has no way to say which hours.
-    .filter(
-      leave => leave.employeeId === employeeId && !leave.row.request_unit_hours,
-    )
+    .filter(leave => leave.employeeId === employeeId)
     .flatMap(leave =>
       [toLeaveRequest(leave), toCancellationRequest(leave)].flatMap(request =>
         request ? [{request, documents: [leave] as OdooDocument[]}] : [],
@@ -88,10 +85,7 @@ export async function listRequestIds(session: Session) {
   const leaves = user.kinds.includes('leave')
     ? await odoo.search<{state: string}>(
         MODELS.leave,
-        [
-          ['employee_id', '=', user.employeeId ?? 0],
-          ['request_unit_hours', '=', false],
-        ],
+        [['employee_id', '=', user.employeeId ?? 0]],
         fields('state'),
       )
     : [];
