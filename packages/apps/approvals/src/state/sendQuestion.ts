@@ -15,15 +15,15 @@ import {removeQuestion, storeQuestion, updateQuestion} from './questions';
 import {showsQuestion, type Question} from './questionsSlice';
 
 const recordPosted =
-  (question: Question, item?: ApprovalItem): AppThunk<Promise<unknown>> =>
+  (question: Question, item: ApprovalItem): AppThunk<Promise<unknown>> =>
   (dispatch, getState) => {
     // A repeat may get its first reply again, from before a decision or an answer.
     const latest = selectItem(getState(), question.itemId);
     const isNews =
       !latest ||
       (latest.status === 'pending' && !showsQuestion(latest, question));
-    if (item && isNews) {
-      dispatch(approvalDetail.put(item.id, item));
+    if (isNews) {
+      dispatch(approvalDetail.put(item.id, clampItem(item)));
     }
     dispatch(markStale('pendingApprovals'));
     return dispatch(
@@ -44,17 +44,17 @@ const recordRefusal =
     );
   };
 
-/** Looks for it among the item's messages. Rejects if the item could not be read. */
-const wasPosted =
-  (question: Question): AppThunk<Promise<boolean>> =>
+/** The item, if its messages have the question. Rejects if it could not be read. */
+const fetchIfPosted =
+  (question: Question): AppThunk<Promise<ApprovalItem | undefined>> =>
   async (_dispatch, _getState, {client}) => {
     try {
       const params = {id: question.itemId};
       const item = await client.call(routes.getApproval, {params});
-      return showsQuestion(item, question);
+      return showsQuestion(item, question) ? item : undefined;
     } catch (error) {
       if (isFinalRefusal(failureOf(error))) {
-        return false;
+        return undefined;
       }
       throw error;
     }
@@ -80,7 +80,7 @@ export const sendQuestion =
         params: {id},
         body: {clientId, text},
       });
-      await dispatch(recordPosted(question, clampItem(item)));
+      await dispatch(recordPosted(question, item));
       return undefined;
     } catch (error) {
       const failure = failureOf(error);
@@ -90,8 +90,9 @@ export const sendQuestion =
       );
       // A repeat can be refused although the attempt before it arrived.
       const mayHaveArrived = isUnclear || (isFinal && isRepeat);
-      if (mayHaveArrived && (await dispatch(wasPosted(question)))) {
-        await dispatch(recordPosted(question));
+      const item = mayHaveArrived && (await dispatch(fetchIfPosted(question)));
+      if (item) {
+        await dispatch(recordPosted(question, item));
       } else if (isFinal) {
         await dispatch(recordRefusal(question, failure));
       } else {
