@@ -49,11 +49,14 @@ export function createSharedRuns() {
     return run as Promise<Result>;
   }
 
+  /** Waits for the run that is under way, however it ends. */
+  const settled = (key: string) => runs.get(key)?.catch(() => {});
+
   /** Shares a run that starts after this call, so that it sees all that came before. */
   async function joinNext<Result>(key: string, work: () => Promise<Result>) {
-    await runs.get(key)?.catch(() => {});
+    await settled(key);
     return join(key, work);
   }
 
-  return {join, joinNext};
+  return {join, joinNext, settled};
 }

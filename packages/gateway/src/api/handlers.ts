@@ -10,6 +10,7 @@ import {listApprovals} from '../lists/listApprovals';
 import {listRequests} from '../lists/listRequests';
 import {latestCopy, readFresh} from '../lists/refresh';
 import {asRequest, requestList} from '../lists/requestList';
+import {afterApprovals} from '../lists/sync';
 import {offered} from '../offered';
 import {checkAccount} from '../signIn/sessions';
 import {decision} from '../writes/decision';
@@ -73,8 +74,10 @@ export const handlers: Required<Handlers<Caller>> = {
   }),
 
   listLeaveTypes: ({erp}) => offered(erp.listLeaveTypes?.()),
-  getCalendar: ({erp}, {query}) =>
-    offered(erp.getCalendar?.(query.from, query.to)),
+  async getCalendar(call, {query}) {
+    await afterApprovals(call);
+    return offered(call.erp.getCalendar?.(query.from, query.to));
+  },
   listBookedLeave: async ({erp, account}) => ({
     items: hasFeature(account, 'leave')
       ? await offered(erp.listBookedLeave?.())

@@ -100,9 +100,16 @@ async function compareRequests(caller: Caller) {
   await refresh(caller, requestList, [...differing, ...aged]);
 }
 
+const runName = ({sessionId}: Caller, lists: ListName[]) =>
+  `${lists} ${sessionId}`;
+
+/** For work that is heavy on the ERP, and would hold up the list that the employee is waiting for. */
+export const afterApprovals = (caller: Caller) =>
+  caller.sharedRuns.settled(runName(caller, ['approvals']));
+
 /** Afterwards, every pending item and every request in these lists has just been checked with the ERP. */
 export const sync = (caller: Caller, ...lists: ListName[]) =>
-  caller.sharedRuns.joinNext(`${lists} ${caller.sessionId}`, async () => {
+  caller.sharedRuns.joinNext(runName(caller, lists), async () => {
     const ticket = await drawTicket(caller);
     await followChanges(caller, true);
     await Promise.all([
