@@ -1,14 +1,14 @@
 import {useContext, useEffect, useState, type PropsWithChildren} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {createSharedValue} from '../sharedValue';
+import {createLayoutStore} from '../layoutStore';
 import {useKeyboardHidesFooter} from '../shortWindow';
 import {radius, space} from '../theme/metrics';
 import {themedStyles} from '../theme/theme';
 import {ScreenFocusContext} from './Sheet';
 
 /** How far down the window the footer in front begins, so that a toast can stay above it. */
-export const footerTop = createSharedValue<number | undefined>(undefined);
+export const footerTop = createLayoutStore<number | undefined>(undefined);
 
 export function Footer({children}: PropsWithChildren) {
   const styles = useStyles();

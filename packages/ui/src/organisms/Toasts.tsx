@@ -9,7 +9,7 @@ import {Icon} from '../atoms/Icon';
 import {Text} from '../atoms/Text';
 import {Button} from '../molecules/Button';
 import {announce} from '../platform/announce';
-import {createSharedValue} from '../sharedValue';
+import {createLayoutStore} from '../layoutStore';
 import {shorten} from '../shorten';
 import {useKeyboardTop} from '../shortWindow';
 import type {IconName} from '../theme/icons';
@@ -52,7 +52,7 @@ export function showToast(content: ToastContent) {
 
 export const hideToast = () => Toast.hide();
 
-const toastHeight = createSharedValue(0);
+const toastHeight = createLayoutStore<number>(0);
 
 /** Zero while there is no toast. */
 export const useToastHeight = toastHeight.useValue;

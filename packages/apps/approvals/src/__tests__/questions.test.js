@@ -150,6 +150,11 @@ test('a damaged question is reported, and kept until it is dismissed', async () 
   await app.launch();
   await screen.findByText(/1 saved question is damaged/);
   expect(phone.stores()[store]).toHaveProperty('question/other');
+  await openTab('Profile');
+  await press('Sign out');
+  await screen.findByText(/Not confirmed: 1 damaged decision or question/);
+  await press('Cancel');
+  await openTab('Approvals');
 
   await press('Dismiss');
   await waitFor(() => expect(screen.queryByText(/is damaged/)).toBeNull());

@@ -38,13 +38,17 @@ const countByStatus = (
   }));
 
 /** The decisions and questions that the ERP has not confirmed, for Sign out and Sign In to name. */
-export const listUnsent = (source: Pick<Services, 'stores'>) => [
-  ...countByStatus(
-    'decisions',
-    storedDecisions.load(source).records.map(statusOf),
-  ),
-  ...countByStatus(
-    'questions',
-    storedQuestions.load(source).records.map(statusOfQuestion),
-  ),
-];
+export function listUnsent(source: Pick<Services, 'stores'>): UnsentWork[] {
+  const decisions = storedDecisions.load(source);
+  const questions = storedQuestions.load(source);
+  return [
+    ...countByStatus('decisions', decisions.records.map(statusOf)),
+    ...countByStatus('questions', questions.records.map(statusOfQuestion)),
+    {
+      // Nothing says whether a damaged one had been sent.
+      status: 'unconfirmed',
+      count: decisions.unreadable + questions.unreadable,
+      label: count => t('damaged', {count}),
+    },
+  ];
+}
