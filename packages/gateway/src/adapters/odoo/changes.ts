@@ -125,7 +125,7 @@ async function readEdits(
 
 async function firstCursor(session: Session): Promise<Cursor> {
   // This call also tells Odoo's clock.
-  const latest = await readLatestMessages(session.odoo);
+  const latest = await readLatestMessages(session);
   const window = {since: ago(session, OVERLAP_MS), seen: []};
   const floor = raiseFloor(session.odoo, latest, window.since);
   const {window: messages} = await readMessages(session, {

@@ -1,6 +1,7 @@
 // Odoo has no index on messages' dates, so a poll is quick only if it also names an id to start from.
 import type {Client} from './Client';
 import type {OdooServer} from './http';
+import {MODELS, type Session} from './user';
 
 interface DatedMessage {
   id: number;
@@ -11,9 +12,9 @@ interface DatedMessage {
 const floors = new WeakMap<OdooServer, DatedMessage>();
 
 /** Odoo applies the limit first, and then leaves out what the user may not read. */
-export const readLatestMessages = (odoo: Client) =>
+export const readLatestMessages = ({odoo, user}: Session) =>
   odoo.call<DatedMessage[]>('mail.message', 'search_read', {
-    domain: [],
+    domain: [['model', 'in', user.kinds.map(kind => MODELS[kind])]],
     fields: ['create_date'],
     order: 'id desc',
     limit: 200,
