@@ -90,7 +90,7 @@ const PHONES = {
 };
 
 for (const [look, {textScale, ...phone}] of Object.entries(PHONES)) {
-  test.describe(look, {tag: '@slow'}, () => {
+  test.describe(look, () => {
     test.use({...phone, contextOptions: {reducedMotion: 'reduce'}});
 
     for (const [name, walk] of Object.entries(legs)) {

@@ -24,7 +24,7 @@ function claim(buttonName) {
   return mkdirSync(mark, {recursive: true}) !== undefined;
 }
 
-test.describe('a double tap counts once', {tag: '@slow'}, () => {
+test.describe('a double tap counts once', () => {
   test.use({contextOptions: {reducedMotion: 'reduce'}});
 
   test('though Confirm arrives where Approve was', async ({context, page}) => {

@@ -57,14 +57,10 @@ test('the list says how old it is while the feed fails, and after an offline sta
 });
 
 test('an alert that cannot be read is counted, and what it may be about is fetched', async () => {
+  await spoilPolls({kind: 'rewrite', rowFields: {createdAt: 'soon'}});
   await app.open();
   await openTab('Notifications');
-  await spoilPolls({kind: 'rewrite', rowFields: {createdAt: 'soon'}});
-  await foreground();
-  await eventually(
-    async () => (await app.callsTo('pollAlerts')).length > 2,
-    true,
-  );
+  await eventually(async () => (await app.office.state()).listening, 1);
   await app.office.routeDocument();
   await screen.findByText(/^1 item could not be read/);
   await screen.findByRole('tab', {name: 'Approvals, 2'});
