@@ -26,6 +26,9 @@ function documentsIn(given: string): Defaults['documents'] {
   return files.map(file => ({
     docType: 'Document',
     docNumber: basename(file),
+    category: null,
+    supplierName: null,
+    files: [],
     subject: null,
     amount: null,
     currency: null,
