@@ -64,7 +64,9 @@ export const files: Files = {
     }),
   async toForm(part, {path, name, type}) {
     const form = new FormData();
-    form.append(part, new File([await readBlob(path)], name, {type}));
+    // React Native percent-encodes the name, and servers decode it.
+    const encoded = encodeURIComponent(name);
+    form.append(part, new File([await readBlob(path)], encoded, {type}));
     return form;
   },
 };
