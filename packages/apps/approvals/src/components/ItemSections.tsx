@@ -112,6 +112,8 @@ export function ItemSections({
       renderItem={({item: from}) => <Lines item={item} from={from} />}
       initialNumToRender={1}
       maxToRenderPerBatch={1}
+      // A panel is taller than the screen, so one each way is enough.
+      windowSize={3}
       onRefresh={onRefresh}
       ListHeaderComponent={
         <View style={styles.section}>
