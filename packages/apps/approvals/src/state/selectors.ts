@@ -109,24 +109,53 @@ const selectItemsWhose = (isWanted: (progress?: Progress) => boolean) =>
 const selectRefusedItems = selectItemsWhose(isRefused);
 const selectAwaitingItems = selectItemsWhose(isAwaiting);
 
+// These three do not depend on the outbox, so queueing a decision works none of them out again.
+const selectPendingIds = createSelector(
+  [selectPendingItems],
+  items => new Set(items.map(({id}) => id)),
+  {memoize: lruMemoize},
+);
+const selectOverdueFirst = createSelector(
+  [selectOverdue, selectPendingItems],
+  (overdue, pending) => [...new Set([...overdue, ...pending])],
+  {memoize: lruMemoize},
+);
+const selectSoonestDueFirst = createSelector(
+  [selectByDueTime, selectPendingItems],
+  (byDueTime, pending) => [
+    ...new Set([...byDueTime.map(({item}) => item), ...pending]),
+  ],
+  {memoize: lruMemoize},
+);
+
 /** Failures first, then overdue items from the longest overdue, then the ERP's order. */
 export const selectPendingRows = createSelector(
-  [selectRefusedItems, selectOverdue, selectPendingItems, selectAwaitingItems],
-  (refused, overdue, pending, awaiting) => {
-    const rows = new Map(
-      [...refused, ...overdue, ...pending].map(item => [item.id, item]),
-    );
+  [
+    selectRefusedItems,
+    selectOverdueFirst,
+    selectPendingIds,
+    selectAwaitingItems,
+  ],
+  (refused, pending, ids, awaiting) => {
+    const rows =
+      refused.length > 0
+        ? [
+            ...new Map(
+              [...refused, ...pending].map(item => [item.id, item]),
+            ).values(),
+          ]
+        : pending;
     // A decision stays in sight even when its item has left the ERP's list.
-    return [...rows.values(), ...awaiting.filter(({id}) => !rows.has(id))];
+    return rows.concat(awaiting.filter(({id}) => !ids.has(id)));
   },
   shallowEqualResult,
 );
 
 /** The items that wait for the user, and not for the network. */
 export const selectOpenIds = createSelector(
-  [selectPendingItems, selectAwaitingItems],
+  [selectPendingIds, selectAwaitingItems],
   (pending, awaiting) => {
-    const ids = new Set(pending.map(({id}) => id));
+    const ids = new Set(pending);
     awaiting.forEach(({id}) => ids.delete(id));
     return ids;
   },
@@ -135,11 +164,8 @@ export const selectOpenIds = createSelector(
 
 /** The open items: overdue first, then those due soonest, then the ERP's order. */
 export const selectMostUrgent = createSelector(
-  [selectByDueTime, selectPendingItems, selectOpenIds],
-  (byDueTime, pending, open) =>
-    [...new Set([...byDueTime.map(({item}) => item), ...pending])].filter(
-      ({id}) => open.has(id),
-    ),
+  [selectSoonestDueFirst, selectOpenIds],
+  (items, open) => items.filter(({id}) => open.has(id)),
   {memoize: lruMemoize},
 );
 
