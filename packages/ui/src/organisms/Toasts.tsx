@@ -20,6 +20,8 @@ import {footerTop} from './Footer';
 
 const ABOVE_TAB_BAR = 84;
 const MAX_MESSAGE_LENGTH = 240;
+// Sliding in, it would cross the tab bar or the footer, and take a tap that was meant for them.
+const NO_SLIDE = {type: 'timing', duration: 0} as const;
 
 interface ToastContent {
   message: string;
@@ -104,6 +106,7 @@ export function Toasts() {
         config={config}
         position="bottom"
         bottomOffset={0}
+        animationConfig={NO_SLIDE}
         // The library would do it on iOS only, so the card does it.
         avoidKeyboard={false}
       />
