@@ -84,6 +84,17 @@ export function setUpApp(modules = appModules) {
       phone.onLogin(() => app.erp.logIn(account));
       await press('Sign in');
     },
+    /** The ERP stops taking the session's tokens. The app learns of it at its next call. */
+    async revokeSession() {
+      await app.office.revokeRefreshTokens();
+      await app.office.expireAccessTokens();
+    },
+    /** The same, until the app has noticed. */
+    async endSession() {
+      await app.revokeSession();
+      await foreground();
+      await screen.findByText('Your session has ended. Sign in again.');
+    },
     /** What the ERP has been asked on one route, oldest first. */
     callsTo: async route =>
       (await app.office.log()).filter(call => call.route === route),

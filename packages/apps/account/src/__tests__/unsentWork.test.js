@@ -37,10 +37,7 @@ async function recover() {
 }
 
 async function expireSession() {
-  await app.office.revokeRefreshTokens();
-  await app.office.expireAccessTokens();
-  await foreground();
-  await screen.findByText('Your session has ended. Sign in again.');
+  await app.endSession();
   await app.office.clearFaults();
 }
 

@@ -13,8 +13,7 @@ test('decisions that met an ended session are said not to be sent, and go after 
   await setOnline(false);
   await decide(PO.number);
   await decide(INVOICE.number);
-  await app.office.revokeRefreshTokens();
-  await app.office.expireAccessTokens();
+  await app.revokeSession();
   // The session ends only after the first decision has had its 401.
   await app.office.addFault({route: 'token', kind: 'hold'});
   await setOnline(true);

@@ -24,11 +24,11 @@ import {
   PO,
   pullToRefresh,
   queryCard,
+  search,
 } from './steps';
 
 const app = setUpApp();
 const DAY = 86_400_000;
-const search = text => type('Search approvals', text);
 const shownNumbers = () => shownList().data.map(({docNumber}) => docNumber);
 const listCalls = async status =>
   (await app.callsTo('listApprovals')).filter(({url}) => url.includes(status))

@@ -21,12 +21,12 @@ import {
   openSegment,
   PO,
   pullToRefresh,
+  queryButton,
   queryCard,
 } from './steps';
 
 const app = setUpApp();
 const ME = 'Maya Okafor';
-const queryButton = name => screen.queryByRole('button', {name});
 const onDecide = fault => app.office.addFault({route: 'decide', ...fault});
 const NO_CONTENT = {kind: 'replace', status: 204, body: ''};
 const step = (order, approverName) => ({
@@ -355,8 +355,7 @@ test('a queue that goes out during a new sign-in is reported', async () => {
   await open();
   await setOnline(false);
   await decide(PO.number);
-  await app.office.expireAccessTokens();
-  await app.office.revokeRefreshTokens();
+  await app.revokeSession();
   await setOnline(true);
   await app.signIn('Approver');
   await screen.findByText('PO-10482 approved');

@@ -8,10 +8,16 @@ import {
   type,
 } from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
-import {applied, expectOnCard, findCard, openItem, PO} from './steps';
+import {
+  applied,
+  expectOnCard,
+  findCard,
+  openItem,
+  PO,
+  queryButton,
+} from './steps';
 
 const app = setUpApp();
-const queryButton = name => screen.queryByRole('button', {name});
 const posted = async () => (await app.office.ledger()).messages;
 const onAsk = fault => app.office.addFault({route: 'askQuestion', ...fault});
 

@@ -14,10 +14,9 @@ import {
   type,
 } from '../../../../../test/app';
 import {phone} from '../../../../../test/native/phone';
-import {applied, findCard} from './steps';
+import {applied, findCard, queryButton} from './steps';
 
 const app = setUpApp();
-const queryButton = name => screen.queryByRole('button', {name});
 const expectAt = async (position, number) => {
   await screen.findByText(position);
   await screen.findByRole('heading', {name: number});

@@ -9,6 +9,9 @@ import {press, type} from '../../../../../test/app';
 export const PO = {id: 'po-10482', number: 'PO-10482'};
 export const INVOICE = {id: 'inv-20931', number: 'INV-20931'};
 
+export const queryButton = name => screen.queryByRole('button', {name});
+export const search = text => type('Search approvals', text);
+
 export const cards = () => screen.queryAllByTestId('card');
 export const queryCard = text =>
   cards().find(card => within(card).queryAllByText(text).length > 0);

@@ -27,11 +27,11 @@ import {
   openItem,
   openSegment,
   PO,
+  search,
 } from './steps';
 
 const app = setUpApp();
 const shown = field => shownList().data.map(item => item[field]);
-const search = text => type('Search approvals', text);
 const tick = async number => fireEvent.press(await findCard(number));
 
 beforeEach(() => phone.setConnection({metered: true}));
