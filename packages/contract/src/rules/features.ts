@@ -1,7 +1,6 @@
-import type {Employee} from '../wire/company';
 import {DEFAULT_FEATURES, type Feature} from '../wire/features';
 
 export const hasFeature = (
-  {features}: Pick<Employee, 'features'>,
+  {features}: {features?: readonly string[] | null},
   feature: Feature,
 ) => (features ?? DEFAULT_FEATURES).some(offered => offered === feature);

@@ -94,13 +94,13 @@ function derive(schema: z.ZodType): z.ZodType {
     return z.preprocess(repair, schema);
   }
   if (isOpenEnum(schema)) {
-    const toKnown = repairText(text => text.toLowerCase());
-    const {options} = schema as z.ZodEnum;
+    const {options} = schema as z.ZodEnum<Record<string, string>>;
     return z
       .string()
       .transform(
         text =>
-          options.find(option => toKnown(option) === toKnown(text)) ?? UNKNOWN,
+          options.find(option => option.toLowerCase() === text.toLowerCase()) ??
+          UNKNOWN,
       );
   }
   if (schema instanceof z.ZodObject) {

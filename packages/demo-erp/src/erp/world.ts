@@ -30,6 +30,7 @@ export interface RoutedDocument extends Omit<
   requestId?: string;
 }
 
+/** What the ERP holds for one account. */
 export interface Desk {
   active: boolean;
   requests: Map<string, FiledRequest>;
@@ -78,5 +79,5 @@ export const nowIn = (world: World) => clockOf(world).toISOString();
 export const todayIn = (world: World) =>
   moment(clockOf(world)).format('YYYY-MM-DD');
 
-export const offers = ({features}: World, feature: Feature) =>
-  hasFeature({features: features && [...features]}, feature);
+export const offers = (world: World, feature: Feature) =>
+  hasFeature(world, feature);

@@ -8,6 +8,7 @@ import {
   type RouteName,
   routes,
   workCalendarSchema,
+  workingWeekdaysSchema,
 } from '@companion/contract';
 import {ACCOUNT_NAMES} from '../erp/accounts';
 
@@ -154,7 +155,7 @@ export const commands = {
     id: z.string(),
   }),
   setCalendar: z.strictObject({
-    workingWeekdays: z.array(z.int().min(1).max(7)).optional(),
+    workingWeekdays: workingWeekdaysSchema.optional(),
     schedules: workCalendarSchema.shape.schedules.unwrap().unwrap().optional(),
     absences: z.array(absenceSchema).optional(),
     holidays: z

@@ -13,7 +13,7 @@ import {nowIn, type World} from '../erp/world';
 import {seedWorld} from '../seed/seedWorld';
 import {landmarkDates} from '../seed/settings';
 import {type CommandName, commands, type Parsed} from './commands';
-import {documentCommands} from './documentDesk';
+import {documentCommands} from './documentCommands';
 import type {OfficeState, Result} from './results';
 
 function stateOf({world, network, run}: Erp, origin: string): OfficeState {

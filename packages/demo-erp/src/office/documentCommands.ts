@@ -1,5 +1,6 @@
 import Big from 'big.js';
 import {REASONS} from '@companion/contract';
+import {Refusal} from '@companion/server';
 import {APPROVER_NAME, COLLEAGUES} from '../erp/accounts';
 import {markChanged} from '../erp/changes';
 import {
@@ -11,7 +12,6 @@ import {
 import {postMessage} from '../erp/messages';
 import {asItem} from '../erp/presentation';
 import {advanceTrail, openTrail} from '../erp/trail';
-import {Refusal} from '@companion/server';
 import {decideStep, withdraw, workflowOfDocument} from '../erp/workflow';
 import {clockOf, nowIn, type RoutedDocument, type World} from '../erp/world';
 import {incomingDocument} from '../seed/documents';
@@ -20,12 +20,10 @@ import type {Parsed} from './commands';
 type Content = Parsed<'routeDocument'>;
 
 function rewrite(document: RoutedDocument, {pdf, files, ...content}: Content) {
-  const {amount, lines, subject, docType} = {...document, ...content};
+  const {amount, subject, docType} = {...document, ...content};
   // A total that is given without lines must still be the sum of them.
   if (content.amount !== undefined && !content.lines) {
     document.lines = amount ? [{description: subject ?? docType, amount}] : [];
-  } else {
-    document.lines = lines;
   }
   Object.assign(document, content);
   if (content.steps) {
