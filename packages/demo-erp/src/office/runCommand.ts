@@ -1,19 +1,15 @@
 import * as z from 'zod';
-import {currentStep} from '@companion/contract';
 import {found, Refusal, titleOf} from '@companion/server';
 import type {Erp} from '../api/erp';
 import {ACCOUNT_NAMES} from '../erp/accounts';
 import {wakeAlertListeners} from '../erp/alerts';
-import {statusAfter} from '../erp/documents';
-import {postMessage} from '../erp/messages';
 import {asItem} from '../erp/presentation';
-import {requestOf} from '../erp/requests';
-import {decideStep, workflowOfRequest} from '../erp/workflow';
-import {nowIn, type World} from '../erp/world';
+import {nowIn} from '../erp/world';
 import {seedWorld} from '../seed/seedWorld';
 import {landmarkDates} from '../seed/settings';
 import {type CommandName, commands, type Parsed} from './commands';
 import {documentCommands} from './documentCommands';
+import {requestCommands} from './requestCommands';
 import type {OfficeState, Result} from './results';
 
 function stateOf({world, network, run}: Erp, origin: string): OfficeState {
@@ -38,20 +34,13 @@ function stateOf({world, network, run}: Erp, origin: string): OfficeState {
   };
 }
 
-function findRequest(world: World, id: string) {
-  const account = found(
-    ACCOUNT_NAMES.find(name => world.desks[name].requests.has(id)),
-    'request',
-  );
-  return {account, request: requestOf(world, account, id)};
-}
-
 type Handlers = {[Name in CommandName]: (input: Parsed<Name>) => Result<Name>};
 
 function handlersFor(erp: Erp, origin: string): Handlers {
   const {world, network, tokens} = erp;
   return {
     ...documentCommands(world, origin),
+    ...requestCommands(world),
     state: () => stateOf(erp, origin),
     ledger: () => world.ledger,
     log: () => network.log,
@@ -63,36 +52,6 @@ function handlersFor(erp: Erp, origin: string): Handlers {
       for (const content of erp.defaults.documents ?? []) {
         documentCommands(erp.world, origin).routeDocument(content);
       }
-    },
-
-    request: ({id}) => findRequest(world, id).request,
-    decideRequest({id, action, comment, steps, rejectLines}) {
-      const {account, request} = findRequest(world, id);
-      if (rejectLines && request.kind === 'expense') {
-        request.payload.lines = request.payload.lines.map((line, index) =>
-          rejectLines.includes(index + 1)
-            ? {...line, status: 'rejected', comment}
-            : {...line, status: 'approved'},
-        );
-      }
-      const workflow = workflowOfRequest(world, account, request);
-      do {
-        decideStep(world, workflow, {status: statusAfter(action), comment});
-      } while (steps === 'all' && request.status === 'pending');
-      return request;
-    },
-    askRequester({id, text}) {
-      const {account, request} = findRequest(world, id);
-      const holder = found(
-        currentStep(request.steps, request.status),
-        'approver',
-      );
-      postMessage(world, workflowOfRequest(world, account, request), {
-        kind: 'question',
-        authorName: holder.approverName,
-        text,
-      });
-      return request;
     },
 
     setFeatures({features}) {
