@@ -178,6 +178,8 @@ describe('a bundle', () => {
     'preview/main.tsx',
     'node_modules/pdfjs-dist/build/pdf.mjs',
     'packages/demo-erp/src/index.ts',
+    'packages/gateway/src/keys.ts',
+    'packages/server/src/alerts.ts',
     'packages/core/src/device/files.web.ts',
     'test/native/phone.js',
     'packages/core/src/__tests__/a.js',

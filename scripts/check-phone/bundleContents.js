@@ -3,8 +3,8 @@ const ICON_TABLE = 'packages/ui/src/theme/icons.ts';
 const UNWANTED = {
   'Preview code':
     /^preview\/|node_modules\/(react-native-web|react-dom|pdfjs-dist|idb-keyval)\//,
-  'Demo code':
-    /^packages\/(demo-erp|erp-check)\/|node_modules\/(fastify|oidc-provider)\//,
+  'Server code':
+    /^packages\/(demo-erp|demo-odoo|erp-check|gateway|server)\/|node_modules\/(fastify|oidc-provider)\//,
   'A web twin': /^(?!node_modules\/).*\.web\.\w+$/,
   'Test code':
     /^(test|e2e|bench)\/|\/__tests__\/|node_modules\/(@testing-library|fast-check)\//,
