@@ -104,7 +104,7 @@ const PROBLEMS = {
   Refused: problem('A rule forbids it. The user reads `detail`.'),
   Failed: {
     ...problem(
-      'After 429 or 5xx a decision is retried. Other codes are final.',
+      'A decision is retried after 408, 429 or 5xx, and after any code that comes without problem details. Other refusals are final.',
     ),
     headers: {'Retry-After': {schema: {type: 'string'}}},
   },
@@ -117,28 +117,22 @@ const ANY_CALL = {
   403: answer('Forbidden'),
   default: answer('Failed'),
 };
+const ACTION_REFUSALS = {
+  404: answer('NotFound'),
+  409: answer('Conflict'),
+  422: answer('Refused'),
+};
+
 const REFUSALS: Partial<Record<contract.RouteName, object>> = {
   getApproval: {404: answer('NotFound')},
-  decide: {
-    404: answer('NotFound'),
-    409: answer('Conflict'),
-    422: answer('Refused'),
-  },
-  askQuestion: {
-    404: answer('NotFound'),
-    409: answer('Conflict'),
-    422: answer('Refused'),
-  },
+  decide: ACTION_REFUSALS,
+  askQuestion: ACTION_REFUSALS,
   listApprovalChanges: {
     410: problem(
       'The reason is `cursorExpired`. The app fetches Pending afresh.',
     ),
   },
-  postRequestMessage: {
-    404: answer('NotFound'),
-    409: answer('Conflict'),
-    422: answer('Refused'),
-  },
+  postRequestMessage: ACTION_REFUSALS,
   getRequest: {404: answer('NotFound')},
   submitRequest: {422: answer('Refused')},
   withdrawRequest: {404: answer('NotFound'), 409: answer('Conflict')},
