@@ -4,6 +4,7 @@ import {
   type FiledRequest,
   formatAmount,
   type Message,
+  partialApprovalOf,
 } from '@companion/contract';
 
 export type AlertContent = Omit<Alert, 'id' | 'createdAt'>;
@@ -47,18 +48,10 @@ export const routedAlert = ({
     : requesterName,
 });
 
-/** Where a claim's lines are decided separately, some may not have been approved with it. */
-const outcomeOf = (request: FiledRequest) =>
-  request.kind === 'expense' &&
-  request.status === 'approved' &&
-  request.payload.lines.some(({status}) => status && status !== 'approved')
-    ? 'partly approved'
-    : request.status;
-
 export const decidedAlert = (request: FiledRequest): AlertContent => ({
   kind: 'requestDecided',
   refId: request.id,
-  title: `${titleOf(request)} ${outcomeOf(request)}`,
+  title: `${titleOf(request)} ${partialApprovalOf(request) ? 'partly approved' : request.status}`,
   body: quote(request.decidedBy, request.decisionComment),
 });
 

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import {MAX_EXPENSE_LINES, MAX_TITLE_LENGTH} from '../limits';
 import type {ExpenseOptions} from '../wire/forms';
-import type {ExpensePayload} from '../wire/requests';
+import type {ExpensePayload, FiledRequest} from '../wire/requests';
 import {isCalendarDate} from './calendarDays';
 import {type AmountProblem, amountProblem, sumAmounts} from './money';
 import {textProblem} from './text';
@@ -59,4 +59,17 @@ export function expenseProblems(
   const sum = sumAmounts(claim.lines.map(({amount}) => amount));
   note('total', !Big(claim.total).eq(sum) && 'wrongTotal');
   return problems;
+}
+
+/** What was approved of a claim whose lines did not all end the same way. Undefined for any other request. */
+export function partialApprovalOf({kind, payload}: FiledRequest) {
+  if (kind !== 'expense') {
+    return undefined;
+  }
+  const {lines, currency, total} = payload;
+  const approved = lines.filter(({status}) => status === 'approved');
+  const others = lines.filter(({status}) => status && status !== 'approved');
+  return approved.length > 0 && others.length > 0
+    ? {amount: sumAmounts(approved.map(({amount}) => amount)), total, currency}
+    : undefined;
 }

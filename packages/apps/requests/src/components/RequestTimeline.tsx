@@ -1,4 +1,8 @@
-import {isCancelled, type FiledRequest} from '@companion/contract';
+import {
+  isCancelled,
+  type FiledRequest,
+  partialApprovalOf,
+} from '@companion/contract';
 import {
   formatTimestamp,
   STATUS_DISPLAY,
@@ -6,7 +10,6 @@ import {
   type TimelineEvent,
 } from '@companion/core';
 import {t} from '../i18n';
-import {partialApprovalOf} from '../kinds/expense/outcome';
 import {CANCELLED, PARTLY_APPROVED} from './displayStatus';
 
 function outcomeOf(request: FiledRequest): TimelineEvent | undefined {

@@ -3,6 +3,7 @@ import {
   isCancelled,
   openQuestion,
   type FiledRequest,
+  partialApprovalOf,
 } from '@companion/contract';
 import {
   formatDay,
@@ -12,7 +13,6 @@ import {
 } from '@companion/core';
 import type {IconName, Tone} from '@companion/ui';
 import {t} from '../i18n';
-import {partialApprovalOf} from '../kinds/expense/outcome';
 import type {UnsentAnswer} from '../state/answersSlice';
 import type {Draft} from '../state/storedDrafts';
 
