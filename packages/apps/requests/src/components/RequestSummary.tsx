@@ -1,4 +1,12 @@
-import {Badge, Column, IconLine, Panel, Row, Text} from '@companion/ui';
+import {
+  Badge,
+  Column,
+  IconLine,
+  Panel,
+  Row,
+  shorten,
+  Text,
+} from '@companion/ui';
 import {StyleSheet} from 'react-native';
 import type {Kind, Summary} from '../kinds/Kind';
 import type {DisplayStatus, dueOf} from './displayStatus';
@@ -17,7 +25,7 @@ const LINES_ON_A_CARD = 3;
 
 // The ERP's text can be of any length, and laying out what is clamped away still costs.
 const MAX_CHARACTERS = 400;
-const truncate = (text: string) => text.slice(0, MAX_CHARACTERS);
+const truncate = (text: string) => shorten(text, MAX_CHARACTERS);
 
 /** What a request is and where it stands. */
 export function RequestSummary({
