@@ -163,6 +163,13 @@ describe('in the app', () => {
         {key: 'a.b', label: 'Code', type: 'text', required: true, max: 3},
         {key: 'x[0]', label: 'Copies', type: 'number', required: true, max: 3},
         {key: 'constructor', label: 'Price', type: 'number', required: false},
+        {
+          key: 'dose',
+          label: 'Dose',
+          type: 'number',
+          required: false,
+          max: 1e-7,
+        },
         {key: 'a', label: 'Agreed', type: 'checkbox', required: true},
       ],
     });
@@ -171,15 +178,18 @@ describe('in the app', () => {
     await choose('Form', 'letter');
     await fill('Code', 'ABCD');
     await fill('Copies', '4');
+    await fill('Dose (optional)', '1');
     await fill('Price (optional)', '1,234');
     await tap('Submit');
     await sees('Use at most 3 characters. This has 4.');
     await sees('Enter at most 3.');
+    await sees('Enter at most 0.0000001.');
     await sees(/^That can be read two ways/);
     await sees('Tick this to go on.');
     expect(await app.callsTo('submitRequest')).toEqual([]);
 
     await fill('Code', ' 999 ');
+    await fill('Dose (optional)', '');
     await fill('Copies', '0');
     await fill('Price (optional)', '١٢٫٥');
     await tap('Agreed');

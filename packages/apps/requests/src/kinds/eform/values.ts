@@ -6,7 +6,7 @@ import {
   type FieldDef,
   type NumberProblem,
 } from '@companion/contract';
-import {defineResource} from '@companion/core';
+import {defineResource, formatPlainNumber} from '@companion/core';
 import * as z from 'zod';
 import {
   choiceRule,
@@ -82,9 +82,10 @@ function messageFor(field: FieldDef, typed: Answer) {
     case undefined:
       return undefined;
     case 'overMax':
+      return t('problem.overMax', {max: formatPlainNumber(max)});
     case 'wrongType':
     case 'unknownType':
-      return t(`problem.${problem}`, {max, label: field.label});
+      return t(`problem.${problem}`, {label: field.label});
   }
   switch (field.type) {
     case 'number':
