@@ -8,6 +8,8 @@ interface TimelineProps {
   steps: ApprovalStep[];
   /** Where the whole document stands. */
   status: Status;
+  /** No step is then called an approval, since the ERP does not say who rejected a line. */
+  isPartlyApproved?: boolean;
   messages?: readonly Message[] | null;
   /** A message that is still on the phone. It follows all that has happened. */
   queued?: TimelineEvent;
@@ -19,6 +21,7 @@ interface TimelineProps {
 export function Timeline({
   steps,
   status,
+  isPartlyApproved,
   messages,
   queued,
   opening,
@@ -28,6 +31,7 @@ export function Timeline({
   const trail = {
     steps,
     status,
+    isPartlyApproved,
     messages: messages ?? [],
     queued: queued ? [queued] : [],
   };

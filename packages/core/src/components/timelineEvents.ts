@@ -17,6 +17,14 @@ export interface TimelineEvent {
   comment?: string | null;
 }
 
+interface Trail {
+  steps: ApprovalStep[];
+  status: Status;
+  isPartlyApproved?: boolean;
+  messages: readonly Message[];
+  queued: TimelineEvent[];
+}
+
 const MESSAGE_DISPLAY = {
   question: {icon: 'comment', tone: 'primary'},
   answer: {icon: 'comment', tone: 'primary'},
@@ -36,16 +44,17 @@ const isDecision = (status: ApprovalStep['status']) =>
 
 function stepEvent(
   step: ApprovalStep,
-  steps: ApprovalStep[],
-  status: Status,
+  {steps, status, isPartlyApproved}: Trail,
   now: number,
 ): TimelineEvent {
   const {approverName: name, reachedAt, decidedAt, comment} = step;
   const decided = decidedAt ? formatTimestamp(decidedAt) : undefined;
   if (isDecision(step.status)) {
+    const verb =
+      isPartlyApproved && step.status === 'approved' ? 'decided' : step.status;
     return {
       ...STATUS_DISPLAY[step.status],
-      title: t(`timeline.${step.status}`, {name}),
+      title: t(`timeline.${verb}`, {name}),
       detail: decided,
       comment,
     };
@@ -90,18 +99,9 @@ function stepEvent(
   };
 }
 
-interface Trail {
-  steps: ApprovalStep[];
-  status: Status;
-  messages: readonly Message[];
-  queued: TimelineEvent[];
-}
-
 /** What has happened in the order of time, then what is queued, then the steps that are still open. */
-export function timelineEvents(
-  {steps, status, messages, queued}: Trail,
-  now: number,
-) {
+export function timelineEvents(trail: Trail, now: number) {
+  const {steps, messages, queued} = trail;
   const decisionTime = ({decidedAt}: ApprovalStep) =>
     decidedAt ? Date.parse(decidedAt) : Number.MAX_SAFE_INTEGER;
   const ordered = [...steps].sort(
@@ -131,7 +131,7 @@ export function timelineEvents(
   return [
     ...ordered.flatMap((step, position) => [
       ...before(position),
-      stepEvent(step, ordered, status, now),
+      stepEvent(step, trail, now),
     ]),
     ...before(ordered.length),
   ];

@@ -255,7 +255,8 @@ test('a claim whose lines ended differently is never plainly approved, and its r
   await sees('Partly approved');
   await sees('EUR 215.40 of EUR 254.15 approved');
   await sees('Over the limit.');
-  await seesNo('Request approved');
+  await sees('Decided by Maya Okafor');
+  await seesNo(/^Request approved|^Approved by/);
 
   await tap('Fix and resubmit');
   expect(await screen.findByLabelText('Amount, line 1')).toHaveDisplayValue(

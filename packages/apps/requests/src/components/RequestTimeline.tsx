@@ -54,6 +54,7 @@ export function RequestTimeline({request}: {request: FiledRequest}) {
     <Timeline
       steps={request.steps}
       status={request.status}
+      isPartlyApproved={Boolean(partialApprovalOf(request))}
       opening={{
         icon: 'send',
         tone: 'primary',
