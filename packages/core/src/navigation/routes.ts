@@ -15,7 +15,8 @@ export type TabRoutes = Record<
 export type Routes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   ApprovalDetail: {id: string};
-  ApprovalReview: undefined;
+  /** The screen itself sets `id`, to the document that it shows. */
+  ApprovalReview: {id?: string} | undefined;
   PdfViewer: {id: string};
   FileViewer: {file: FileSource};
   RequestDetail: {id: string};

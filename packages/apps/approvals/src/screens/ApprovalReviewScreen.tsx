@@ -3,14 +3,23 @@ import {
   useAppSelector,
   type ScreenProps,
 } from '@companion/core';
-import {TapScope} from '@companion/ui';
-import {usePreventRemove} from '@react-navigation/native';
+import {AfterPaint, TapScope, useAfterPaint} from '@companion/ui';
+import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {ReviewSummary} from '../components/ReviewSummary';
 import {selectItem} from '../state/latestItems';
 import {reviewQueueSlice} from '../state/reviewQueue';
 import {ApprovalDetail} from './ApprovalDetailScreen';
 import {PdfViewer} from './PdfViewerScreen';
+
+/** Names the document in the route, as a detail's does, so that its alerts are read. That redraws the navigator, so the document comes first. */
+function ShownDocumentParam({id}: {id?: string}) {
+  const navigation =
+    useNavigation<ScreenProps<'ApprovalReview'>['navigation']>();
+  const shownId = useAfterPaint(id);
+  useEffect(() => navigation.setParams({id: shownId}), [navigation, shownId]);
+  return null;
+}
 
 /** Review: one document after another on a single screen, then a summary. */
 export function ApprovalReviewScreen({
@@ -41,21 +50,27 @@ export function ApprovalReviewScreen({
     [dispatch],
   );
 
-  if (id === undefined) {
-    return <ReviewSummary />;
-  }
   // The header and footer stay mounted, which keeps a screen reader's place and a toast's.
   return (
-    <TapScope subject={id}>
-      {showsPdf ? (
-        <PdfViewer id={id} isInQueue />
+    <>
+      <AfterPaint>
+        <ShownDocumentParam id={id} />
+      </AfterPaint>
+      {id === undefined ? (
+        <ReviewSummary />
       ) : (
-        <ApprovalDetail
-          id={id}
-          isInQueue
-          onViewPdf={() => setPrefersPdf(true)}
-        />
+        <TapScope subject={id}>
+          {showsPdf ? (
+            <PdfViewer id={id} isInQueue />
+          ) : (
+            <ApprovalDetail
+              id={id}
+              isInQueue
+              onViewPdf={() => setPrefersPdf(true)}
+            />
+          )}
+        </TapScope>
       )}
-    </TapScope>
+    </>
   );
 }

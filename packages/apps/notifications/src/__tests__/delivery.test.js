@@ -80,6 +80,21 @@ test('opening the document from its list reads its alert and removes the notific
   await expectUnread(1);
 });
 
+test('Review reads the alert of each document as it shows it', async () => {
+  await app.office.reset({pending: 0, history: 0});
+  await app.open();
+  await openTab('Approvals');
+  await route();
+  await screen.findByRole('button', {
+    name: new RegExp((await route()).docNumber),
+  });
+  await press('Review');
+  await eventually(() => phone.notifications().length, 1);
+  await press('Approve');
+  await press('Confirm approval');
+  await eventually(phone.notifications, []);
+});
+
 describe('an alert about the request that was just submitted', () => {
   let id;
   const button = async label =>

@@ -11,6 +11,7 @@ export interface Subject {
 
 const DETAIL_OF_SCREEN: Partial<Record<string, DetailRoute>> = {
   ApprovalDetail: 'ApprovalDetail',
+  ApprovalReview: 'ApprovalDetail',
   PdfViewer: 'ApprovalDetail',
   RequestDetail: 'RequestDetail',
 };
@@ -29,7 +30,8 @@ export function subjectOnScreen(): Subject | undefined {
     ? appNavigation.getCurrentRoute()
     : undefined;
   const screen = route && DETAIL_OF_SCREEN[route.name];
-  return screen && {screen, id: (route.params as {id: string}).id};
+  const {id} = (route?.params ?? {}) as {id?: string};
+  return screen && id ? {screen, id} : undefined;
 }
 
 /** The same, unless nobody can be looking at it. */
