@@ -334,3 +334,13 @@ describe('on a German phone', () => {
     expect(field('Quantity')).toHaveDisplayValue('1,125');
   });
 });
+
+test('no day back is named when other leave follows', async () => {
+  await app.office.setCalendar({holidays: []});
+  const {payload} = await app.office.request({id: 'employee-leave-upcoming'});
+  await openLeaveForm(app);
+  await dates(daysAfter(payload.startDate, -4));
+  await sees(/^Back at work on Fri/);
+  await dates(daysAfter(payload.startDate, -3));
+  await seesNo(/^Back at work/);
+});

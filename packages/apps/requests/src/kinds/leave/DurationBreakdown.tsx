@@ -1,4 +1,9 @@
-import {chargeLeave, firstDayBack} from '@companion/contract';
+import {
+  type BookedLeave,
+  chargeLeave,
+  firstDayBack,
+  leavesOverlap,
+} from '@companion/contract';
 import {formatDate} from '@companion/core';
 import {
   Button,
@@ -40,59 +45,80 @@ function Line({what, when, cost}: CountLine) {
   );
 }
 
-const Breakdown = memo(
-  ({leaveCalculation}: {leaveCalculation: LeaveCalculation}) => {
-    const {type, count, range, calendar} = leaveCalculation;
-    // It closes by itself when the dates change, so that a tap never has to draw a year of lines.
-    const [openFor, setOpenFor] = useState<LeaveCalculation>();
-    if (count.problem) {
-      return null;
-    }
-    const runs = runsOf(count.days);
-    const isLong = runs.length > MOST_LINES;
-    const isOpen = openFor === leaveCalculation;
-    const lines =
-      isLong && !isOpen ? totalsOf(count.days) : runs.map(lineOfRun);
-    const back = count.total > 0 && firstDayBack({...range, ...calendar});
-    return (
-      <Panel title={t('count.title')}>
-        {lines.map((line, index) => (
-          <Line key={index} {...line} />
+interface BreakdownProps {
+  leaveCalculation: LeaveCalculation;
+  booked: BookedLeave[];
+}
+
+/** Undefined if its year's holidays are not known, or other leave may keep the employee away. */
+function dayBackOf({
+  leaveCalculation: {range, calendar},
+  booked,
+}: BreakdownProps) {
+  const back = firstDayBack({...range, ...calendar});
+  if (!back || !calendar.knownYears.includes(yearOf(back.date))) {
+    return undefined;
+  }
+  const halfDay = {
+    startDate: back.date,
+    startHalf: back.part === 'afternoon',
+    endDate: back.date,
+    endHalf: back.part === 'morning',
+  };
+  return booked.some(leave => leavesOverlap(leave, halfDay)) ? undefined : back;
+}
+
+const Breakdown = memo(({leaveCalculation, booked}: BreakdownProps) => {
+  const {type, count} = leaveCalculation;
+  // It closes by itself when the dates change, so that a tap never has to draw a year of lines.
+  const [openFor, setOpenFor] = useState<LeaveCalculation>();
+  if (count.problem) {
+    return null;
+  }
+  const runs = runsOf(count.days);
+  const isLong = runs.length > MOST_LINES;
+  const isOpen = openFor === leaveCalculation;
+  const lines = isLong && !isOpen ? totalsOf(count.days) : runs.map(lineOfRun);
+  const back = count.total > 0 && dayBackOf({leaveCalculation, booked});
+  return (
+    <Panel title={t('count.title')}>
+      {lines.map((line, index) => (
+        <Line key={index} {...line} />
+      ))}
+      {isLong && (
+        <Button
+          look="plain"
+          icon={isOpen ? 'up' : 'down'}
+          label={t(isOpen ? 'count.totals' : 'count.days')}
+          onPress={() => setOpenFor(isOpen ? undefined : leaveCalculation)}
+        />
+      )}
+      <Divider />
+      {type &&
+        chargeLeave(type, count.days).periods.map(period => (
+          <BalanceFigures key={period.from ?? ''} {...period} />
         ))}
-        {isLong && (
-          <Button
-            look="plain"
-            icon={isOpen ? 'up' : 'down'}
-            label={t(isOpen ? 'count.totals' : 'count.days')}
-            onPress={() => setOpenFor(isOpen ? undefined : leaveCalculation)}
-          />
-        )}
-        <Divider />
-        {type &&
-          chargeLeave(type, count.days).periods.map(period => (
-            <BalanceFigures key={period.from ?? ''} {...period} />
-          ))}
-        {back && calendar.knownYears.includes(yearOf(back.date)) && (
-          <IconLine
-            icon="returnToWork"
-            text={t(`back.${back.part}`, {
-              date: formatDate(back.date, 'ddd D MMM YYYY'),
-            })}
-          />
-        )}
-      </Panel>
-    );
-  },
-);
+      {back && (
+        <IconLine
+          icon="returnToWork"
+          text={t(`back.${back.part}`, {
+            date: formatDate(back.date, 'ddd D MMM YYYY'),
+          })}
+        />
+      )}
+    </Panel>
+  );
+});
 
 /** Which days are counted and why, what that does to the balance, and when work starts again. */
-export function DurationBreakdown({
-  leaveCalculation,
-}: {
-  leaveCalculation: LeaveCalculation;
-}) {
+export function DurationBreakdown({leaveCalculation, booked}: BreakdownProps) {
   // The duration line and the calendar answer a tap. This can follow.
-  return <Breakdown leaveCalculation={useAfterPaint(leaveCalculation)} />;
+  return (
+    <Breakdown
+      leaveCalculation={useAfterPaint(leaveCalculation)}
+      booked={booked}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -121,7 +121,7 @@ export function LeaveForm({
         </Row>
       </Panel>
       <OtherWarnings validation={validation} />
-      <DurationBreakdown leaveCalculation={leaveCalculation} />
+      <DurationBreakdown leaveCalculation={leaveCalculation} booked={booked} />
       <OthersOff range={range} />
       <ReasonAndAttachmentFields
         reason={values.reason}
