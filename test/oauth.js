@@ -51,7 +51,7 @@ async function openLoginPage(
     if (!page.next) {
       return page;
     }
-    const answer = new URL((await visit(page.next)).next).searchParams;
+    const answer = new URL(page.next).searchParams;
     if (answer.has('error')) {
       throw Object.assign(new Error(answer.get('error_description')), {
         code: answer.get('error'),

@@ -43,7 +43,7 @@ test('a wrong password is said to be wrong, and what was typed stays text', asyn
 
 test('the page works only for the browser that began the sign-in, and leads only to the app or its preview', async () => {
   const {origin} = world.gateway;
-  const stranger = await fetch(`${origin}/oidc/login/anything`, {
+  const stranger = await fetch(`${origin}/oidc/auth/anything/login`, {
     method: 'POST',
     body: `login=employee&password=${PASSWORD}`,
   });

@@ -4,6 +4,7 @@ import type Provider from 'oidc-provider';
 import {
   createProvider,
   errorPage,
+  finishLogin,
   formOf,
   forwardToProvider,
   grantLogin,
@@ -58,15 +59,16 @@ export function createSignInService() {
 
   async function plugin(app: FastifyInstance, {erp}: {erp: Erp}) {
     keepBodiesRaw(app);
-    app.get('/login/:uid', (_, reply) => sendPage(reply, LOGIN_PAGE));
-    app.post('/login/:uid', async (request, reply) => {
+    app.get('/auth/:uid/login', (_, reply) => sendPage(reply, LOGIN_PAGE));
+    app.post('/auth/:uid/login', async (request, reply) => {
       const outcome = await outcomeFor(request, erp);
-      const next = await providerFor(request)
-        .interactionResult(request.raw, reply.raw, outcome)
-        .catch(() => undefined);
-      return next
-        ? reply.redirect(next, 303)
-        : sendPage(reply.code(400), errorPage('it has expired'));
+      return finishLogin(
+        providerFor(request),
+        originOf(request),
+        request,
+        reply,
+        outcome,
+      ).catch(() => sendPage(reply.code(400), errorPage('it has expired')));
     });
 
     app.post('/token', {config: {call: 'token'}}, forward);

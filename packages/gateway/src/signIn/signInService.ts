@@ -2,6 +2,7 @@ import type {FastifyInstance} from 'fastify';
 import {errors, type default as Provider} from 'oidc-provider';
 import {
   errorPage,
+  finishLogin,
   formOf,
   forwardToProvider,
   keepBodiesRaw,
@@ -24,7 +25,7 @@ export async function signInService(
 
   app.route<{Querystring: {step?: string}}>({
     method: ['GET', 'POST'],
-    url: '/login/:uid',
+    url: '/auth/:uid/login',
     bodyLimit: MAX_FORM_BYTES,
     errorHandler(err, request, reply) {
       if (err instanceof errors.SessionNotFound) {
@@ -52,13 +53,12 @@ export async function signInService(
         const {form, status, problem} = outcome;
         return sendPage(reply.code(status), loginPage(gateway, form, problem));
       }
-      return reply.redirect(
-        await provider.interactionResult(
-          request.raw,
-          reply.raw,
-          outcome.granted,
-        ),
-        303,
+      return finishLogin(
+        provider,
+        settings.GATEWAY_URL,
+        request,
+        reply,
+        outcome.granted,
       );
     },
   });

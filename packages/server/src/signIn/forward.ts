@@ -1,6 +1,6 @@
 import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import inject, {type InjectOptions} from 'light-my-request';
-import type Provider from 'oidc-provider';
+import type {default as Provider, InteractionResults} from 'oidc-provider';
 import {SESSION_COOKIE} from './provider';
 
 /** The provider parses bodies itself. */
@@ -18,7 +18,7 @@ export const formOf = (request: FastifyRequest) =>
 export async function forwardToProvider(
   provider: Provider,
   origin: string,
-  request: FastifyRequest,
+  request: Pick<FastifyRequest, 'method' | 'url' | 'headers' | 'body'>,
   reply: FastifyReply,
 ) {
   const {host, protocol} = new URL(origin);
@@ -43,4 +43,22 @@ export async function forwardToProvider(
       cookies.filter(cookie => !cookie.startsWith(SESSION_COOKIE)),
     )
     .send(answer.rawPayload);
+}
+
+/** Answers the login form with the redirect to the app. Sending the browser back to the provider for it would cost a round trip. */
+export async function finishLogin(
+  provider: Provider,
+  origin: string,
+  request: FastifyRequest,
+  reply: FastifyReply,
+  result: InteractionResults,
+) {
+  const next = await provider.interactionResult(request.raw, reply.raw, result);
+  const resumption = {
+    method: 'GET',
+    url: new URL(next).pathname,
+    headers: {cookie: request.headers.cookie},
+    body: undefined,
+  };
+  return forwardToProvider(provider, origin, resumption, reply);
 }

@@ -60,7 +60,8 @@ export function createProvider({
       revocation: {enabled: true},
       rpInitiatedLogout: {enabled: false},
     },
-    interactions: {url: (_, {uid}) => `/oidc/login/${uid}`},
+    // Under the path of the provider's cookie, which `finishLogin` needs.
+    interactions: {url: (_, {uid}) => `/oidc/auth/${uid}/login`},
     pkce: {required: () => true},
     // By default these need `prompt=consent`, which the app does not send.
     issueRefreshToken: () => true,
