@@ -126,6 +126,21 @@ export class Client {
     return records;
   }
 
+  /** For thousands of rows, which it reads in a third of the time. A related record comes as its id. */
+  searchFlat<Row>(
+    model: string,
+    domain: Domain,
+    names: string,
+    options: Arguments = {},
+  ) {
+    return this.call<Array<Row & {id: number}>>(model, 'search_read', {
+      domain,
+      fields: names.split(' '),
+      load: null,
+      ...options,
+    });
+  }
+
   searchIds(model: string, domain: Domain) {
     return this.call<number[]>(model, 'search', {domain});
   }

@@ -19,7 +19,7 @@ type Outcomes = (
 ) => Promise<Array<[recordId: number, outcome: Outcome]>>;
 
 async function ownChanges({odoo, user}: Session, kind: DocumentKind) {
-  const messages = await odoo.search<{
+  const messages = await odoo.searchFlat<{
     res_id: number;
     create_date: string;
     subtype_id: number;
@@ -31,7 +31,7 @@ async function ownChanges({odoo, user}: Session, kind: DocumentKind) {
       ['message_type', '=', 'notification'],
       ['body', 'in', [false, '']],
     ],
-    fields('res_id create_date subtype_id'),
+    'res_id create_date subtype_id',
     {order: 'id'},
   );
   const changes = new Map<number, Changes>();

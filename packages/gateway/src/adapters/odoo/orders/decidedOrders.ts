@@ -1,13 +1,28 @@
 import {fields} from '../Client';
 import {noneIfForbidden} from '../http';
-import {hasMark, MESSAGE, type MessageRow, threadReader} from '../thread';
+import {hasMark, type MessageRow, threadReader} from '../thread';
 import {GROUPS, hasGroup, MODELS, type Session} from '../user';
-import {USER} from '../values';
+import {type Optional, USER} from '../values';
 import {decisionOn, type OrderState, readOrderSubtypes} from './routing';
 
-/** Of each order's history, only the entries that tell how it was decided. */
+interface ChangeRow extends Pick<
+  MessageRow,
+  'create_date' | 'message_type' | 'message_id' | 'subtype_id'
+> {
+  res_id: number;
+  author_id: Optional<number>;
+}
+
+/** What does not tell how an order was decided, and would double the time that Odoo takes. */
+const UNREAD = {
+  body: '',
+  mail_activity_type_id: false as const,
+  partner_ids: [],
+};
+
+/** Of each order's history, only the entries that tell how it was decided, with no names. */
 async function readChanges({odoo}: Session, orderIds: number[]) {
-  const rows = await odoo.search<MessageRow & {res_id: number}>(
+  const rows = await odoo.searchFlat<ChangeRow>(
     'mail.message',
     [
       ['model', '=', MODELS.order],
@@ -18,11 +33,15 @@ async function readChanges({odoo}: Session, orderIds: number[]) {
       ['message_type', '=', 'notification'],
       ['body', 'in', [false, '']],
     ],
-    {...MESSAGE, res_id: {}},
+    'res_id create_date author_id message_type message_id subtype_id',
   );
   const byOrder = new Map<number, MessageRow[]>();
-  for (const row of rows) {
-    byOrder.set(row.res_id, [...(byOrder.get(row.res_id) ?? []), row]);
+  for (const {res_id: orderId, author_id: id, ...row} of rows) {
+    const author = id ? {id, display_name: ''} : false;
+    byOrder.set(orderId, [
+      ...(byOrder.get(orderId) ?? []),
+      {...row, ...UNREAD, author_id: author},
+    ]);
   }
   return byOrder;
 }
