@@ -17,7 +17,7 @@ import {storeSession} from './storeSession';
 
 configure({asyncUtilTimeout: 20_000});
 
-// As long as a sign-in waits for its first lists.
+// A test may hold one of the first calls.
 const FIRST_SYNC_WAIT_MS = 2000;
 
 export const press = async (name, role = 'button') =>

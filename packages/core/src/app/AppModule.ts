@@ -42,7 +42,7 @@ export interface AppModule {
 
   /** Loads what is stored and begins any ongoing work. It runs in the background task too. */
   start?(): AppThunk;
-  /** One round of catching up: after sign-in, and in the background task. */
+  /** One round of catching up, for the background task. */
   sync?(): AppThunk<Promise<unknown>>;
   /** Fetches what one of its screens would show, so that an alert about it opens offline. */
   prefetch?: {

@@ -19,7 +19,7 @@ import {TokenManager} from './TokenManager';
 import type {Workspace} from './workspace';
 
 // Long enough to learn which tab to open on, short enough not to be a wait.
-const FIRST_SYNC_WAIT_MS = 2000;
+const FIRST_LOAD_WAIT_MS = 2000;
 
 export type SessionState =
   | {phase: 'starting' | 'broken' | 'connect'}
@@ -89,7 +89,7 @@ export class Session {
     this.saved.set('block', undefined);
 
     const active = await this.enter(employee, tokenManager);
-    await waitAtMost(FIRST_SYNC_WAIT_MS, active.sync());
+    await waitAtMost(FIRST_LOAD_WAIT_MS, active.firstLoad());
     this.show(active);
   }
 
