@@ -64,15 +64,21 @@ export async function listChanges(caller: Caller, since: string) {
 
 /**
  * Only for what the index holds, as an ERP does not say when balances or categories change.
- * There are none before the first list, so that the profile does not hold up the first sign-in.
+ * A sign-in's first profile has none, because the phone can show nothing until it has that.
  */
 export async function changeTagsOf(
   caller: Caller,
 ): Promise<ChangeTags | undefined> {
-  const {epoch, changesCursor} = await indexStateOf(caller);
-  if (!changesCursor) {
+  const {numUpdatedRows: isFirst} = await caller.db
+    .updateTable('sessions')
+    .set({hasProfile: true})
+    .where('id', '=', caller.sessionId)
+    .where('hasProfile', '=', false)
+    .executeTakeFirstOrThrow();
+  if (isFirst) {
     return undefined;
   }
+  const {epoch} = await indexStateOf(caller);
   await sync(caller, 'approvals', 'requests');
   return {
     approvals: writeCursor(epoch, await latestRevision(caller, 'approvals')),

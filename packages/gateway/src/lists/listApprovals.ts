@@ -1,9 +1,10 @@
 import {setTimeout as sleep} from 'node:timers/promises';
 import {sql} from 'kysely';
-import {type ApprovalTab, PAGE_SIZE} from '@companion/contract';
+import {type ApprovalTab, hasFeature, PAGE_SIZE} from '@companion/contract';
 import {firstPage, pageOf, readPageCursor} from '@companion/server';
 import {renderAhead} from '../files/pdfs';
-import type {Caller} from '../Gateway';
+import type {Caller, Gateway} from '../Gateway';
+import {openSession} from '../signIn/sessions';
 import {asItem} from './approvalList';
 import {changesCursorOf} from './changes';
 import {
@@ -92,4 +93,15 @@ export async function listApprovals(caller: Caller, query: Query) {
     items: items.map(item => asItem(caller, item)),
     changesCursor,
   };
+}
+
+/** Has the first page of Pending ready by the time that a phone which is signing in asks for it. */
+export function prepareFirstList(gateway: Gateway, sessionId: string) {
+  void gateway.background.run('Preparing the first list', async () => {
+    const caller = await openSession(gateway, sessionId);
+    if (caller && hasFeature(caller.account, 'approvals')) {
+      await sync(caller, 'approvals');
+      await readTab(caller, {});
+    }
+  });
 }

@@ -3,7 +3,13 @@ import type {ListName} from '../adapters/Adapter';
 import {ago, DAY, HOUR, now} from '../database/time';
 import type {Caller} from '../Gateway';
 import {approvalList} from './approvalList';
-import {drawTicket, indexStateOf, rowsIn, updateAccount} from './documents';
+import {
+  drawTicket,
+  indexStateOf,
+  rowsIn,
+  updateAccount,
+  writeIndex,
+} from './documents';
 import {BATCH_SIZE, refresh} from './refresh';
 import {markForReading, readTheRestLater, relist} from './relist';
 import {requestList} from './requestList';
@@ -36,10 +42,12 @@ async function followChanges(caller: Caller, thorough: boolean) {
       : refresh(caller, approvalList, approvalIds),
   ]);
   // Whoever else moved it meanwhile has saved their changes too.
-  await updateAccount(caller)
-    .set({changesCursor: cursor, polledAt: now})
-    .where('changesCursor', changesCursor ? '=' : 'is', changesCursor)
-    .execute();
+  await writeIndex(caller, writer =>
+    updateAccount(writer)
+      .set({changesCursor: cursor, polledAt: now})
+      .where('changesCursor', changesCursor ? '=' : 'is', changesCursor)
+      .execute(),
+  );
   return areMany;
 }
 

@@ -10,6 +10,7 @@ import {
   WrongCredentials,
 } from '../adapters/errors';
 import type {Gateway} from '../Gateway';
+import {prepareFirstList} from '../lists/listApprovals';
 import {createAttemptLimits, TooManyAttempts} from './attempts';
 import type {LoginForm} from './pages';
 import {startSession} from './sessions';
@@ -121,7 +122,9 @@ export function createLogin(gateway: Gateway, provider: Provider) {
         throw new ErpRefusal('Mobile access is off for your account.');
       }
       const granted = await grantLogin(provider, account.id);
-      await startSession(gateway, granted.consent.grantId, account, credential);
+      const {grantId} = granted.consent;
+      await startSession(gateway, grantId, account, credential);
+      prepareFirstList(gateway, grantId);
       return granted;
     } catch (error) {
       void background.run('Signing out of the ERP', () => erp.signOut());
