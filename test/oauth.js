@@ -57,7 +57,8 @@ async function openLoginPage(
         code: answer.get('error'),
       });
     }
-    return {code: answer.get('code'), codeVerifier, redirectUri};
+    const issuer = answer.get('iss');
+    return {code: answer.get('code'), issuer, codeVerifier, redirectUri};
   };
 }
 

@@ -42,5 +42,6 @@ exports.authorize = call(async config => {
   return {
     authorizationCode: answer.code,
     codeVerifier: answer.codeVerifier ?? codeVerifier,
+    additionalParameters: answer.issuer ? {iss: answer.issuer} : {},
   };
 });

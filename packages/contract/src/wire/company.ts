@@ -17,6 +17,13 @@ const signInSchema = z.object({
   authorizationEndpoint: webUrl,
   tokenEndpoint: webUrl,
   revocationEndpoint: webUrl.nullish(),
+  issuer: z
+    .string()
+    .min(1)
+    .nullish()
+    .describe(
+      'For a provider that sends `iss` with the code (RFC 9207). The app then takes no code without exactly this value.',
+    ),
   clientId: z.string().min(1),
   clientIds: z
     .object({

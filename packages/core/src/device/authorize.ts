@@ -1,6 +1,7 @@
 import {
   authorize as openLoginPage,
   type AppAuthError,
+  type AuthorizeResult,
 } from 'react-native-app-auth';
 import {URL} from 'whatwg-url-minimum';
 import type {Authorize} from './types';
@@ -17,6 +18,9 @@ const CANCELLED = [
 // Android refuses these as additional parameters. Both platforms keep an endpoint's own query.
 const SENT_IN_ENDPOINT = ['claims', 'claims_locales'];
 
+// With no code exchange, both platforms give the answer's other parameters under a name that the types lack.
+type CodeResult = AuthorizeResult & {additionalParameters?: {iss?: string}};
+
 export const authorize: Authorize = async settings => {
   const redirectUri = settings.redirectUri ?? REDIRECT_URI;
   const isPrivate = !settings.sharedBrowserSession;
@@ -30,7 +34,7 @@ export const authorize: Authorize = async settings => {
     }
   }
   try {
-    const {authorizationCode, codeVerifier} = await openLoginPage({
+    const result: CodeResult = await openLoginPage({
       // The library's own discovery and code exchange would not be pinned.
       serviceConfiguration: {
         authorizationEndpoint: endpoint.href,
@@ -44,6 +48,7 @@ export const authorize: Authorize = async settings => {
       iosPrefersEphemeralSession: isPrivate,
       androidPrefersEphemeralSession: isPrivate,
     });
+    const {authorizationCode, codeVerifier, additionalParameters} = result;
     if (!authorizationCode || !codeVerifier) {
       throw new Error('The login page returned no authorization code.');
     }
@@ -52,6 +57,7 @@ export const authorize: Authorize = async settings => {
       code: authorizationCode,
       codeVerifier,
       redirectUri,
+      issuer: additionalParameters?.iss,
     };
   } catch (error) {
     const {code, message} = error as AppAuthError;

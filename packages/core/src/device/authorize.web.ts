@@ -90,5 +90,6 @@ export const authorize: Authorize = async settings => {
   if (!code) {
     throw new Error(`The login page answered "${answer.get('error')}".`);
   }
-  return {outcome: 'granted', code, codeVerifier, redirectUri};
+  const issuer = answer.get('iss') ?? undefined;
+  return {outcome: 'granted', code, codeVerifier, redirectUri, issuer};
 };

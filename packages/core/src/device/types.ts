@@ -45,6 +45,8 @@ export type Authorization =
       code: string;
       codeVerifier: string;
       redirectUri: string;
+      /** The answer's `iss`, which not every provider sends. */
+      issuer?: string;
     }
   | {outcome: 'cancelled'}
   // The provider's `access_denied`, with its own words if it gave any.

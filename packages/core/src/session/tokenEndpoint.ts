@@ -18,6 +18,10 @@ export type Tokens = z.infer<typeof tokensSchema>;
 
 const grantSchema = z.object({
   access_token: z.string().min(1),
+  token_type: z
+    .string()
+    .regex(/^bearer$/i)
+    .nullish(),
   refresh_token: z.string().nullish(),
   expires_in: z.coerce.number().positive().optional().catch(undefined),
 });
@@ -67,22 +71,27 @@ async function requestTokens(
   const granted = readReply(reply, grantSchema);
   return {
     accessToken: granted.access_token,
-    refreshToken: granted.refresh_token ?? grant.refresh_token,
+    refreshToken: granted.refresh_token || grant.refresh_token,
     expiresAt: granted.expires_in && Date.now() + granted.expires_in * 1000,
   };
 }
 
-export const redeemCode = (
+export async function redeemCode(
   transport: Transport,
   settings: SignInSettings,
   granted: Extract<Authorization, {outcome: 'granted'}>,
-) =>
-  requestTokens(transport, settings, {
+) {
+  // One company's login page could pass the browser on to another's, to be sent that one's code.
+  if (settings.issuer && granted.issuer !== settings.issuer) {
+    throw new ErpError({kind: 'signedOut'});
+  }
+  return requestTokens(transport, settings, {
     grant_type: 'authorization_code',
     code: granted.code,
     code_verifier: granted.codeVerifier,
     redirect_uri: granted.redirectUri,
   });
+}
 
 export async function refreshTokens(
   transport: Transport,

@@ -56,6 +56,41 @@ test.each([
   expect(acme.session.getState().phase).toBe('signIn');
 });
 
+test.each([
+  ['https://login.acme.test', 'https://login.acme.test', 'signedIn', 1],
+  ['https://login.acme.test', 'https://login.other.test', 'signIn', 0],
+  ['https://login.acme.test', undefined, 'signIn', 0],
+  [undefined, 'https://login.acme.test', 'signedIn', 1],
+])(
+  'with the issuer %s in the record, a code from %s leads to %s',
+  async (issuer, answeredBy, phase, codesSent) => {
+    await connect({issuer});
+    phone.onLogin(async () => ({code: 'code', issuer: answeredBy}));
+    await failureOf(acme.session.signIn());
+    expect(acme.session.getState().phase).toBe(phase);
+    expect(acme.callsTo('/token')).toHaveLength(codesSent);
+  },
+);
+
+test.each([
+  ['bearer', 'signedIn'],
+  ['DPoP', 'signIn'],
+])('a token of the type %s leads to %s', async (type, phase) => {
+  await connect();
+  acme.validToken = 'token';
+  acme.answers['/token'] = json({access_token: 'token', token_type: type});
+  await failureOf(acme.session.signIn());
+  expect(acme.session.getState().phase).toBe(phase);
+});
+
+test('an empty refresh token in an answer does not replace the one in use', async () => {
+  await acme.open();
+  acme.validToken = 'next';
+  acme.answers['/token'] = json({access_token: 'next', refresh_token: ''});
+  await acme.getProfile();
+  expect(Object.values(phone.keychain()).join()).toContain('refresh-1');
+});
+
 test('an expired code is not server trouble', async () => {
   await connect();
   acme.answers['/token'] = json({error: 'invalid_code'}, 403);
