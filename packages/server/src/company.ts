@@ -3,6 +3,8 @@ import {createHash, type KeyObject} from 'node:crypto';
 export const CLIENT_ID = 'companion';
 export const SCOPES = ['openid', 'offline_access'];
 
+export const issuerAt = (origin: string) => `${origin}/oidc`;
+
 /** The addresses in the record of a company whose API is at /api, and whose sign-in service is at /oidc. */
 export const companyAt = (origin: string, pins: string[] = []) => ({
   apiBaseUrl: `${origin}/api`,

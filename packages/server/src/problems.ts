@@ -3,6 +3,14 @@ import type {FastifyError, FastifyInstance, FastifyReply} from 'fastify';
 import type {Problem} from '@companion/contract';
 import {Refusal} from './refusal';
 
+/** RFC 6750's challenge. It names no error for a call that had no token. */
+function bearerChallenge({request}: FastifyReply, status: number) {
+  const error = status === 401 ? 'invalid_token' : 'insufficient_scope';
+  return /^Bearer /i.test(request.headers.authorization ?? '')
+    ? `Bearer realm="api", error="${error}"`
+    : 'Bearer realm="api"';
+}
+
 export function sendProblem(reply: FastifyReply, refusal: Refusal) {
   const {status, reason, message, current} = refusal;
   const problem: Problem = {
@@ -15,8 +23,8 @@ export function sendProblem(reply: FastifyReply, refusal: Refusal) {
   if (refusal.retryAfter !== undefined) {
     reply.header('Retry-After', refusal.retryAfter);
   }
-  if (status === 401) {
-    reply.header('WWW-Authenticate', 'Bearer error="invalid_token"');
+  if (status === 401 || status === 403) {
+    reply.header('WWW-Authenticate', bearerChallenge(reply, status));
   }
   return reply.code(status).type('application/problem+json').send(problem);
 }

@@ -65,7 +65,7 @@ export async function serveContract<Caller extends object>(
   app.decorateRequest('caller');
   app.addHook('onRequest', async request => {
     const [, bearer] =
-      /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
+      /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '') ?? [];
     const caller = bearer && (await authenticate(bearer, request));
     if (!caller) {
       throw new Refusal(401, 'unauthorized', 'Sign in again.');

@@ -1,5 +1,5 @@
 import escapeHtml from 'escape-html';
-import {page} from '@companion/server/signIn';
+import {page, SIGN_IN_DAYS} from '@companion/server/signIn';
 import type {Gateway} from '../Gateway';
 
 export type LoginForm =
@@ -68,6 +68,9 @@ function partsOf({adapter}: Gateway, form: LoginForm) {
   }
 }
 
+const accessLine = ({adapter}: Gateway) =>
+  `<p class="help">The Approvals app will be able to act as you in ${escapeHtml(adapter.erpName)} for up to ${SIGN_IN_DAYS} days, or until you sign out.</p>`;
+
 const helpLine = ({settings: {GATEWAY_HELP_CONTACT: contact}}: Gateway) =>
   contact ? `<p class="help">Help: ${escapeHtml(contact)}</p>` : '';
 
@@ -78,7 +81,7 @@ export function loginPage(gateway: Gateway, form: LoginForm, problem?: string) {
     gateway.settings.GATEWAY_COMPANY_NAME,
     `<p>${intro}</p>
 <form method="post">${alert}<input type="hidden" name="step" value="${form.step}">${fields}<button>Sign in</button></form>
-${other}${helpLine(gateway)}`,
+${other}${accessLine(gateway)}${helpLine(gateway)}`,
     STYLE,
   );
 }

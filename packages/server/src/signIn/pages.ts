@@ -24,19 +24,20 @@ export const page = (
 <link rel="icon" href="data:,"><title>${escapeHtml(heading)}</title><style>${STYLE}${style}</style>
 <main>${LOGO}<h1>${escapeHtml(heading)}</h1>${body}</main></html>`;
 
+export const troublePage = (text: string) =>
+  page('Sign-in did not work', `<p>${escapeHtml(text)}</p>`);
+
 export const errorPage = (cause: string) =>
-  page(
-    'Sign-in did not work',
-    `<p>Close this page and sign in again (${escapeHtml(cause)}).</p>`,
-  );
+  troublePage(`Close this page and sign in again (${cause}).`);
+
+export const PAGE_HEADERS = {
+  'Content-Type': 'text/html; charset=utf-8',
+  'Cache-Control': 'no-store',
+  'Referrer-Policy': 'no-referrer',
+  'Content-Security-Policy':
+    "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'self'",
+  'X-Frame-Options': 'SAMEORIGIN',
+};
 
 export const sendPage = (reply: FastifyReply, html: string) =>
-  reply
-    .type('text/html; charset=utf-8')
-    .header('Cache-Control', 'no-store')
-    .header('Referrer-Policy', 'no-referrer')
-    .header(
-      'Content-Security-Policy',
-      "default-src 'none'; style-src 'unsafe-inline'; img-src data:; frame-ancestors 'self'",
-    )
-    .send(html);
+  reply.headers(PAGE_HEADERS).send(html);

@@ -1,7 +1,7 @@
 import type {KeyObject} from 'node:crypto';
-import Provider, {type Configuration} from 'oidc-provider';
-import {CLIENT_ID, SCOPES} from '../company';
-import {errorPage} from './pages';
+import Provider, {type Configuration, errors} from 'oidc-provider';
+import {CLIENT_ID, issuerAt, SCOPES} from '../company';
+import {errorPage, PAGE_HEADERS} from './pages';
 
 const MINUTE = 60;
 export const SIGN_IN_DAYS = 30;
@@ -26,6 +26,10 @@ export const accountWithId = (accountId: string) => ({
   claims: () => ({sub: accountId}),
 });
 
+/** A browser on loopback may listen on any port. */
+const withoutLoopbackPort = (uri: string) =>
+  uri.replace(/^(http:\/\/[^/]+):\d+\//, '$1/');
+
 /** A standard OpenID Connect provider under /oidc, whose one client is the app. */
 export function createProvider({
   origin,
@@ -35,7 +39,7 @@ export function createProvider({
   adapter,
   findAccount = (_, accountId) => accountWithId(accountId),
 }: ProviderSettings) {
-  const provider = new Provider(`${origin}/oidc`, {
+  const provider = new Provider(issuerAt(origin), {
     adapter,
     findAccount,
     clients: [
@@ -52,6 +56,16 @@ export function createProvider({
       },
     ],
     responseTypes: ['code'],
+    clientAuthMethods: ['none'],
+    discovery: {revocation_endpoint_auth_methods_supported: ['none']},
+    extraParams: {
+      // The provider would answer `access_denied`, and only after the password.
+      scope(_, scope) {
+        if (!scope?.split(' ').includes('openid')) {
+          throw new errors.InvalidScope('openid is required', 'openid');
+        }
+      },
+    },
     jwks: {keys: [signingKey.export({format: 'jwk'})]},
     cookies: {keys: [cookieKey], names: {session: SESSION_COOKIE}},
     features: {
@@ -69,7 +83,7 @@ export function createProvider({
     rotateRefreshToken: true,
     clientBasedCORS: (_, caller) => previewOrigins.includes(caller),
     renderError(ctx, {error, error_description: description}) {
-      ctx.type = 'html';
+      ctx.set(PAGE_HEADERS);
       ctx.body = errorPage(description ?? error);
     },
     ttl: {
@@ -82,6 +96,12 @@ export function createProvider({
       RefreshToken: SIGN_IN_SECONDS,
     },
   });
+  // RFC 9700 asks for equal strings, and the provider compares parsed addresses.
+  provider.Client.prototype.redirectUriAllowed = function (uri) {
+    return (this.redirectUris ?? [])
+      .map(withoutLoopbackPort)
+      .includes(withoutLoopbackPort(uri));
+  };
   // `forwardToProvider` sets the forwarded headers itself.
   provider.proxy = true;
   provider.use((ctx, next) => {
