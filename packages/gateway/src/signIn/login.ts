@@ -11,7 +11,8 @@ import {
 } from '../adapters/errors';
 import type {Gateway} from '../Gateway';
 import {prepareFirstList} from '../lists/listApprovals';
-import {createAttemptLimits, TooManyAttempts} from './attempts';
+import {createAttemptLimits} from './attempts';
+import {TooManyAttempts} from './limiter';
 import type {LoginForm} from './pages';
 import {startSession} from './sessions';
 
@@ -54,9 +55,7 @@ function explain({adapter, log}: Gateway, form: LoginForm, error: unknown) {
     return answer(400, error.message || WRONG[form.step]);
   }
   if (error instanceof TooManyAttempts) {
-    const minutes = Math.ceil(error.seconds / 60);
-    const wait = minutes === 1 ? 'a minute' : `${minutes} minutes`;
-    return answer(429, `Too many wrong attempts. Try again in ${wait}.`);
+    return answer(429, `Too many wrong attempts. ${error.advice}`);
   }
   if (error instanceof LockedOut) {
     return answer(

@@ -1,4 +1,4 @@
-import type {FastifyInstance} from 'fastify';
+import type {FastifyInstance, FastifyReply, FastifyRequest} from 'fastify';
 import {errors, type default as Provider} from 'oidc-provider';
 import {
   errorPage,
@@ -11,6 +11,7 @@ import {
 import type {Gateway} from '../Gateway';
 import {createLogin} from './login';
 import {accessOffPage, loginPage} from './pages';
+import {createVisitLimit} from './visits';
 
 const MAX_FORM_BYTES = 16_000;
 
@@ -21,6 +22,7 @@ export async function signInService(
 ) {
   const {settings} = gateway;
   const logIn = createLogin(gateway, provider);
+  const visitLimit = createVisitLimit(gateway);
   keepBodiesRaw(app);
 
   app.route<{Querystring: {step?: string}}>({
@@ -53,6 +55,7 @@ export async function signInService(
         const {form, status, problem} = outcome;
         return sendPage(reply.code(status), loginPage(gateway, form, problem));
       }
+      await visitLimit.giveBack(request);
       return finishLogin(
         provider,
         settings.GATEWAY_URL,
@@ -63,7 +66,11 @@ export async function signInService(
     },
   });
 
-  app.all('/*', {bodyLimit: MAX_FORM_BYTES}, (request, reply) =>
-    forwardToProvider(provider, settings.GATEWAY_URL, request, reply),
-  );
+  const forward = (request: FastifyRequest, reply: FastifyReply) =>
+    forwardToProvider(provider, settings.GATEWAY_URL, request, reply);
+  const options = {bodyLimit: MAX_FORM_BYTES};
+  app.post('/token', options, forward);
+  app.post('/token/revocation', options, forward);
+  // All the rest counts as a visit, since the provider takes many spellings of `/auth`.
+  app.all('/*', {...options, preHandler: visitLimit.check}, forward);
 }
