@@ -10,6 +10,7 @@ const UNWANTED = {
     /^(test|e2e|bench)\/|\/__tests__\/|node_modules\/(@testing-library|fast-check)\//,
   'A moment locale': /node_modules\/moment\/(.*\/)?(locale\/|[^/]*locales)/,
   'A zod locale': /zod\/v4\/locales\/(?!en\.js)/,
+  'All of lodash': /node_modules\/lodash\/lodash\.js/,
   'A second Redux Toolkit': /toolkit\/dist\/cjs\//,
   'A whole icon set':
     /node_modules\/(bootstrap-icons|@iconify-json|@iconify\/json)\//,

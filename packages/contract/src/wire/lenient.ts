@@ -103,12 +103,15 @@ function derive(schema: z.ZodType): z.ZodType {
           UNKNOWN,
       );
   }
+  // These two are built when first read, since a start reads few of them.
   if (schema instanceof z.ZodObject) {
-    const {object, addLists} = lenientObject(schema);
-    return z.preprocess(addLists, object);
+    return z.lazy(() => {
+      const {object, addLists} = lenientObject(schema);
+      return z.preprocess(addLists, object);
+    });
   }
   if (schema instanceof z.ZodDiscriminatedUnion) {
-    return lenientUnion(schema);
+    return z.lazy(() => lenientUnion(schema));
   }
   if (schema instanceof z.ZodArray) {
     return z.preprocess(

@@ -3,6 +3,7 @@ import {
   PLAIN_SEPARATORS,
   type Separators,
 } from '@companion/contract';
+import {lruMemoize} from '@reduxjs/toolkit';
 import weekData from 'cldr-core/supplemental/weekData.json';
 import {AppState} from 'react-native';
 import {readRegionSettings} from '../device/regionSettings';
@@ -15,7 +16,7 @@ const FIRST_DAYS: Partial<Record<string, string>> =
 const SAMPLE_DATE = new Date(2033, 10, 22);
 const SAMPLE_PARTS = {D: '22', M: '11', Y: '33'};
 
-function dateOrderOf({language, country}: RegionSettings) {
+const dateOrderOf = lruMemoize(({language, country}: RegionSettings) => {
   const locale = [language, country, 'u-ca-gregory-nu-latn'];
   const sample = SAMPLE_DATE.toLocaleDateString(
     locale.filter(Boolean).join('-'),
@@ -27,7 +28,7 @@ function dateOrderOf({language, country}: RegionSettings) {
     .map(([letter]) => letter)
     .join('');
   return DATE_ORDERS.find(known => known === order);
-}
+});
 
 /** The app writes Latin digits, which the Arabic separators do not go with. */
 function separatorsOf(settings: RegionSettings): Separators {
@@ -42,7 +43,10 @@ function readRegion(): Region {
   const settings = readRegionSettings();
   return {
     firstWeekday: WEEKDAYS.indexOf(FIRST_DAYS[settings.country] ?? 'mon'),
-    dateOrder: dateOrderOf(settings),
+    // `Intl` is slow to start, and only a typed date needs it.
+    get dateOrder() {
+      return dateOrderOf(settings);
+    },
     separators: separatorsOf(settings),
     uses24HourClock: settings.uses24HourClock,
   };
