@@ -55,7 +55,7 @@ const REPAIRS = new Map<object, Repair>([
 function lenientObject(schema: z.ZodObject) {
   const fields = Object.entries(schema.shape);
   const object = z.object(
-    Object.fromEntries(fields.map(([name, field]) => [name, lenient(field)])),
+    Object.fromEntries(fields.map(([name, field]) => [name, readerOf(field)])),
   );
   const lists = fields.filter(([, field]) => field instanceof z.ZodArray);
   const missingLists = Object.fromEntries(lists.map(([name]) => [name, null]));
@@ -103,22 +103,19 @@ function derive(schema: z.ZodType): z.ZodType {
           UNKNOWN,
       );
   }
-  // These two are built when first read, since a start reads few of them.
   if (schema instanceof z.ZodObject) {
-    return z.lazy(() => {
-      const {object, addLists} = lenientObject(schema);
-      return z.preprocess(addLists, object);
-    });
+    const {object, addLists} = lenientObject(schema);
+    return z.preprocess(addLists, object);
   }
   if (schema instanceof z.ZodDiscriminatedUnion) {
-    return z.lazy(() => lenientUnion(schema));
+    return lenientUnion(schema);
   }
   if (schema instanceof z.ZodArray) {
     return z.preprocess(
       list => (list === null ? [] : list),
       schema.clone({
         ...schema.def,
-        element: lenient(schema.element as z.ZodType),
+        element: readerOf(schema.element as z.ZodType),
       }),
     );
   }
@@ -126,12 +123,12 @@ function derive(schema: z.ZodType): z.ZodType {
     return z
       .preprocess(
         value => (value === '' && !schema.safeParse('').success ? null : value),
-        lenient(schema.unwrap() as z.ZodType),
+        readerOf(schema.unwrap() as z.ZodType),
       )
       .optional();
   }
   if (schema instanceof z.ZodNullable) {
-    return lenient(schema.unwrap() as z.ZodType).nullable();
+    return readerOf(schema.unwrap() as z.ZodType).nullable();
   }
   if (schema instanceof z.ZodNumber) {
     return z.preprocess(toNumber, schema);
@@ -141,14 +138,25 @@ function derive(schema: z.ZodType): z.ZodType {
     : schema;
 }
 
-const derived = new WeakMap<z.ZodType, z.ZodType>();
+const readers = new WeakMap<z.ZodType, z.ZodType>();
+
+function readerOf(schema: z.ZodType) {
+  const reader = readers.get(schema) ?? derive(schema);
+  readers.set(schema, reader);
+  return reader;
+}
 
 /**
  * The schema as the app reads it: it also takes what breaks the contract but has only one meaning,
  * such as an offset without a colon or a number for an id. It never guesses.
  */
-export function lenient<Value>(schema: z.ZodType<Value>) {
-  const reader = derived.get(schema) ?? derive(schema);
-  derived.set(schema, reader);
-  return reader as z.ZodType<Value>;
-}
+export const lenient = <Value>(schema: z.ZodType<Value>) =>
+  z.transform((value: unknown, context) => {
+    // What keeps the contract needs no reader, which is slow to build.
+    const strict = schema.safeParse(value);
+    const {data, error} = strict.success
+      ? strict
+      : readerOf(schema).safeParse(value);
+    error?.issues.forEach(issue => context.addIssue({...issue}));
+    return data as Value;
+  });

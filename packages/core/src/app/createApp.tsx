@@ -6,7 +6,7 @@ import {
   ThemeProvider,
   Toasts,
 } from '@companion/ui';
-import {useEffect} from 'react';
+import {useLayoutEffect} from 'react';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -29,7 +29,8 @@ function CurrentPhase() {
   const authScreens = session.modules.find(
     module => module.authScreens,
   )?.authScreens;
-  useEffect(() => {
+  // Before the first frame, which would otherwise hold it up.
+  useLayoutEffect(() => {
     void session.start();
   }, [session]);
 

@@ -24,7 +24,7 @@ export function defineTranslations<Sentences extends Record<string, string>>(
   namespace: string,
   {en}: {en: Sentences},
 ) {
-  i18next.addResourceBundle('en', namespace, en);
+  i18next.addResourceBundle('en', namespace, en, true, true, {skipCopy: true});
   const cache = new Map<string, string>();
   return (
     key: Singular<keyof Sentences & string>,
