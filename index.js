@@ -1,6 +1,6 @@
 import {AppRegistry} from 'react-native';
 import {name} from './app.json';
-import {App, listenInBackground} from './src/App';
+import {listenInBackground, startApp} from './src/App';
 
-AppRegistry.registerComponent(name, () => App);
+AppRegistry.registerComponent(name, startApp);
 listenInBackground();

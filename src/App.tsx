@@ -14,4 +14,4 @@ export const modules = [
   accountModule(version),
 ];
 
-export const {App, listenInBackground} = createApp(resolver, modules);
+export const {startApp, listenInBackground} = createApp(resolver, modules);

@@ -58,7 +58,8 @@ export function setUpApp(modules = appModules) {
     /** Starts the app from what the phone has stored. */
     async launch(resolver) {
       create(resolver);
-      render(<running.App />);
+      const App = running.startApp();
+      render(<App />);
       await act(running.session.start);
     },
     /** Ends the app with no chance to tidy up. */

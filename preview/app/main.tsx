@@ -1,7 +1,7 @@
 import './forgetEarlierRun';
 import {AppRegistry} from 'react-native';
 import {enableScreens} from 'react-native-screens';
-import {App} from '../../src/App';
+import {startApp} from '../../src/App';
 
 // As on a phone, a tab that is not in front is out of reach.
 enableScreens();
@@ -16,5 +16,5 @@ function dropStrayCaret() {
 }
 addEventListener('click', () => setTimeout(dropStrayCaret, 100), true);
 
-AppRegistry.registerComponent('App', () => App);
+AppRegistry.registerComponent('App', startApp);
 AppRegistry.runApplication('App', {rootTag: document.getElementById('root')});

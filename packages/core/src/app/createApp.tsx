@@ -6,7 +6,6 @@ import {
   ThemeProvider,
   Toasts,
 } from '@companion/ui';
-import {useLayoutEffect} from 'react';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
@@ -29,10 +28,6 @@ function CurrentPhase() {
   const authScreens = session.modules.find(
     module => module.authScreens,
   )?.authScreens;
-  // Before the first frame, which would otherwise hold it up.
-  useLayoutEffect(() => {
-    void session.start();
-  }, [session]);
 
   switch (state.phase) {
     case 'starting':
@@ -83,6 +78,12 @@ export function createApp(resolver: Resolver, modules: AppModule[]) {
     );
   }
 
+  /** For `AppRegistry`. The stored session is read while React sets up, not after a blank frame. */
+  function startApp() {
+    void session.start();
+    return App;
+  }
+
   /** The system can start the app with no screen, so this is called from the entry file. */
   function listenInBackground() {
     notifier.listenInBackground();
@@ -92,5 +93,5 @@ export function createApp(resolver: Resolver, modules: AppModule[]) {
     });
   }
 
-  return {App, listenInBackground, session};
+  return {App, startApp, listenInBackground, session};
 }
