@@ -1,9 +1,9 @@
 // A real Glewlwyd on loopback, set up as docs/sign-in.md describes.
+import getPort from 'get-port';
 import {execFileSync, spawn} from 'node:child_process';
 import {generateKeyPairSync} from 'node:crypto';
 import {once} from 'node:events';
 import * as fs from 'node:fs';
-import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {setTimeout as sleep} from 'node:timers/promises';
@@ -27,14 +27,6 @@ const env = {
     .flatMap(folder => fs.readdirSync(folder).map(name => join(folder, name)))
     .join(':'),
 };
-
-async function freePort() {
-  const server = createServer().listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  const {port} = server.address();
-  await once(server.close(), 'close');
-  return port;
-}
 
 function writeConfig(folder, origin, port) {
   const database = join(folder, 'glewlwyd.db');
@@ -165,7 +157,7 @@ async function waitUntilUp(origin, child) {
 
 export async function startGlewlwyd(redirectUris) {
   const folder = fs.mkdtempSync(join(tmpdir(), 'glewlwyd-'));
-  const port = await freePort();
+  const port = await getPort({host: '127.0.0.1'});
   const origin = `http://127.0.0.1:${port}`;
   const child = spawn(
     join(ROOT, 'usr/bin/glewlwyd'),

@@ -176,10 +176,6 @@ const documents = {
   setNextPhoto({name = 'IMG_0001.jpg', bytes = [], errorCode}) {
     state.nextPhoto = {name, bytes: Buffer.from(bytes), errorCode};
   },
-  /** What opens any PDF that has `/Encrypt`. It is 'secret' on a new phone. */
-  setPdfPassword(password) {
-    state.pdfPassword = password;
-  },
   /** `[{name, type, bytes}]` */
   shared: () => state.shared,
 };

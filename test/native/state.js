@@ -31,7 +31,6 @@ const newPhone = () => ({
   logins: [],
   nextDocument: undefined,
   nextPhoto: undefined,
-  pdfPassword: 'secret',
   shared: [],
   permission: 'undecided',
   answerToPrompt: 'granted',

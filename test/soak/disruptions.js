@@ -44,10 +44,7 @@ function damageStore(which, wholeEntries) {
     Object.keys(stores).find(name => name.endsWith(ending));
   const copies = [named('-unsent'), named('-unsent-backup')];
   const [one, other] = copies.map(name => stores[name]?.revision);
-  const name = pick(
-    [named('-cache') ?? named('-copies'), ...(one === other ? copies : [])],
-    which,
-  );
+  const name = pick([named('-cache'), ...(one === other ? copies : [])], which);
   if (name) {
     phone.damageStore(name, wholeEntries % 4);
   }

@@ -2,7 +2,9 @@ const {inflateSync} = require('node:zlib');
 const React = require('react');
 const {View} = require('react-native');
 const {readUri} = require('../disk');
-const {state} = require('../state');
+
+/** What opens any PDF that has `/Encrypt`. */
+const PASSWORD = 'secret';
 
 /** Page objects may sit in compressed object streams. */
 function countPages(text) {
@@ -17,7 +19,7 @@ function countPages(text) {
 function load({source, password}) {
   const text = readUri(source.uri)?.toString('latin1') ?? '';
   const whole = text.slice(0, 1024).includes('%PDF-') && text.includes('%%EOF');
-  if (whole && text.includes('/Encrypt') && password !== state.pdfPassword) {
+  if (whole && text.includes('/Encrypt') && password !== PASSWORD) {
     throw new Error('Password required or incorrect password.');
   }
   const pageCount = whole ? countPages(text) : 0;
