@@ -35,9 +35,10 @@ export function TapScope({
   return <ScopeContext value={scope}>{children}</ScopeContext>;
 }
 
-let last:
-  | (Tap & {control: Control; positions: Map<Control, Position | undefined>})
-  | undefined;
+type Positions = Map<Control, Position | undefined>;
+
+let atPressIn: Positions = new Map();
+let last: (Tap & {control: Control; positions: Positions}) | undefined;
 
 const distance = (one: Position, other: Position) =>
   Math.hypot(one.x - other.x, one.y - other.y);
@@ -75,17 +76,18 @@ export function useTapGuard(meaning?: string) {
     };
   }, [controls, control]);
 
+  // While the finger is down, so that its lifting does not wait for this.
+  function measure() {
+    atPressIn = new Map([...controls].map(each => [each, each.position()]));
+  }
+
   function accepts(event?: GestureResponderEvent) {
     const tap = event && tapOf(event);
     if (tap && isStray(tap, control)) {
       return false;
     }
-    last = tap && {
-      ...tap,
-      control,
-      positions: new Map([...controls].map(each => [each, each.position()])),
-    };
+    last = tap && {...tap, control, positions: atPressIn};
     return true;
   }
-  return {ref, accepts};
+  return {ref, measure, accepts};
 }

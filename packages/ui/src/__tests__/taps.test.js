@@ -14,6 +14,7 @@ const button = name => screen.getByRole('button', {name});
 
 function tap(name, {after = 200, y = 0} = {}) {
   clock += after;
+  fireEvent(button(name), 'pressIn');
   fireEvent.press(button(name), {
     nativeEvent: {changedTouches: [], pageX: 0, pageY: y, timestamp: clock},
   });

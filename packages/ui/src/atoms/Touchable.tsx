@@ -9,7 +9,10 @@ import {
 import {useTapGuard} from '../tapGuard';
 import {TOUCH_TARGET} from '../theme/metrics';
 
-interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+interface TouchableProps extends Omit<
+  PressableProps,
+  'style' | 'onPress' | 'onPressIn'
+> {
   onPress(): void;
   /** What a press does, where that can change under the finger, as from Edit to Submit. */
   meaning?: string;
@@ -18,12 +21,13 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** What every control is made of: large enough for a thumb, dimmed while pressed, and deaf to a stray second tap. */
 export function Touchable({style, meaning, onPress, ...props}: TouchableProps) {
-  const {ref, accepts} = useTapGuard(meaning);
+  const {ref, measure, accepts} = useTapGuard(meaning);
   return (
     <Pressable
       ref={ref}
       role="button"
       {...props}
+      onPressIn={measure}
       onPress={event => accepts(event) && onPress()}
       // Without this, VoiceOver presses by faking a touch.
       onAccessibilityTap={props.disabled ? undefined : () => onPress()}

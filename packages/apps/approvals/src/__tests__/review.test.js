@@ -165,10 +165,12 @@ test('a double tap on Skip passes one document, not two', async () => {
   // Jest lays nothing out.
   View.prototype.getBoundingClientRect = () => ({x: 0, y: 0});
   await startReview([{}, {}, {}]);
-  const skipAt = timestamp =>
+  function skipAt(timestamp) {
+    fireEvent(queryButton('Skip'), 'pressIn');
     fireEvent.press(queryButton('Skip'), {
       nativeEvent: {changedTouches: [], pageX: 0, pageY: 0, timestamp},
     });
+  }
   skipAt(1000);
   skipAt(1200);
   await expectAt('2 of 3', 'DOC-2');
