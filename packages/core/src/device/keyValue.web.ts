@@ -1,3 +1,4 @@
+import {keysUnder} from '../storage/json';
 import type {
   DeleteKeyValueStore,
   IsKeyValueStoreDamaged,
@@ -7,16 +8,29 @@ import type {
 
 const ROOT = 'companion-store/';
 
+// As on a phone, listing one store does not go through the keys of all the others.
+const keysByStore = new Map<string, Set<string>>();
+addEventListener('storage', () => keysByStore.clear());
+
 export const openKeyValueStore: OpenKeyValueStore = async name => {
   const prefix = `${ROOT}${encodeURIComponent(name)}/`;
-  const remove = (key: string) => localStorage.removeItem(prefix + key);
-  const keys = () =>
-    Object.keys(localStorage)
-      .filter(key => key.startsWith(prefix))
-      .map(key => key.slice(prefix.length));
+  function keys() {
+    const known =
+      keysByStore.get(name) ??
+      new Set(keysUnder({keys: () => Object.keys(localStorage)}, prefix));
+    keysByStore.set(name, known);
+    return [...known];
+  }
+  function remove(key: string) {
+    localStorage.removeItem(prefix + key);
+    keysByStore.get(name)?.delete(key);
+  }
   return {
     get: key => localStorage.getItem(prefix + key) ?? undefined,
-    set: (key, value) => localStorage.setItem(prefix + key, value),
+    set(key, value) {
+      localStorage.setItem(prefix + key, value);
+      keysByStore.get(name)?.add(key);
+    },
     remove,
     keys,
     clear: () => keys().forEach(remove),
