@@ -23,6 +23,7 @@ export function leaveRequestProblem(
     reason: string;
     hasAttachment: boolean;
   },
+  charge = chargeLeave(type, count.days),
 ): LeaveRequestProblem | undefined {
   if (count.problem) {
     return count.problem;
@@ -33,10 +34,7 @@ export function leaveRequestProblem(
   if (count.total === 0) {
     return 'noWorkingDays';
   }
-  if (
-    !type.allowsNegativeBalance &&
-    chargeLeave(type, count.days).problem === 'overBalance'
-  ) {
+  if (!type.allowsNegativeBalance && charge.problem === 'overBalance') {
     return 'overBalance';
   }
   if (type.requiresAttachment && !request.hasAttachment) {

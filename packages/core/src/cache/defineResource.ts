@@ -49,6 +49,8 @@ interface RefetchOptions {
   force?: boolean;
   /** The user asked, so it is never put off. */
   byUser?: boolean;
+  /** Forces it if the copy was fetched longer ago than this, whatever the change tags say. */
+  olderThanMs?: number;
 }
 
 const {page: endpoint} = cacheApi.endpoints;
@@ -201,13 +203,15 @@ export function defineResource<Value extends object, Arg = void>({
   const refetchIfStale =
     (
       arg: Arg,
-      {byUser, force = byUser}: RefetchOptions = {},
+      {byUser, force = byUser, olderThanMs = Infinity}: RefetchOptions = {},
     ): AppThunk<Promise<Failure | undefined>> =>
     async (dispatch, getState, {sequence}) => {
       dispatch(restore(arg));
-      const isStale =
-        askedAtOf(selectPages(getState(), arg)) <
-        dispatch(freshFrom(arg, false));
+      const pages = selectPages(getState(), arg);
+      force ||= pages?.some(
+        ({fetchedAt}) => erpClock.now() - fetchedAt > olderThanMs,
+      );
+      const isStale = askedAtOf(pages) < dispatch(freshFrom(arg, false));
       if (!force && !isStale) {
         await dispatch(changeCheck).latest;
       }

@@ -90,11 +90,9 @@ export function validateLeave(
   if (!type || !charge) {
     return {isBlocked: true, blocker: t('blocked.type'), warnings};
   }
-  const problem = leaveRequestProblem(type, count, {
-    ...range,
-    reason: values.reason,
-    hasAttachment: Boolean(values.attachment),
-  });
+  const {reason, attachment} = values;
+  const request = {...range, reason, hasAttachment: Boolean(attachment)};
+  const problem = leaveRequestProblem(type, count, request, charge);
   const blocker =
     problem === 'overBalance'
       ? t('warning.overBalance', shortfallOf(charge))

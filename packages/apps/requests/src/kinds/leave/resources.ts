@@ -1,5 +1,5 @@
 import {routes} from '@companion/contract';
-import {defineResource, erpClock, today, type AppThunk} from '@companion/core';
+import {defineResource, today, type AppThunk} from '@companion/core';
 import {bookedLeave} from '../../api/bookedLeave';
 
 const MINUTE_MS = 60_000;
@@ -40,26 +40,16 @@ export const yearAbsences = defineResource({
   maxAgeMs: HALF_A_DAY_MS,
 });
 
-/** What the form needs for this year and the next. A copy older than `maxAgeMs` is fetched again. */
+/** What the form needs for this year and the next. */
 export const fetchCalendars =
-  (maxAgeMs = Infinity): AppThunk<Promise<unknown>> =>
+  (olderThanMs?: number): AppThunk<Promise<unknown>> =>
   dispatch => {
     const thisYear = yearOf(today());
-    const isOld = (pages?: {fetchedAt: number}[]) =>
-      pages?.some(({fetchedAt}) => erpClock.now() - fetchedAt > maxAgeMs);
     return Promise.all([
       dispatch(bookedLeave.refetchIfStale()),
       ...[thisYear, thisYear + 1].flatMap(year => [
-        dispatch(
-          yearCalendar.refetchIfStale(year, {
-            force: isOld(dispatch(yearCalendar.peek(year))),
-          }),
-        ),
-        dispatch(
-          yearAbsences.refetchIfStale(year, {
-            force: isOld(dispatch(yearAbsences.peek(year))),
-          }),
-        ),
+        dispatch(yearCalendar.refetchIfStale(year, {olderThanMs})),
+        dispatch(yearAbsences.refetchIfStale(year, {olderThanMs})),
       ]),
     ]);
   };
