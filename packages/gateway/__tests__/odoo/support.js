@@ -1,4 +1,5 @@
 import {createHmac, randomUUID} from 'node:crypto';
+import {Client} from 'pg';
 import {
   addEmployee,
   allocateLeave,
@@ -56,6 +57,29 @@ export function withOdoo(options) {
   });
   return world;
 }
+
+/** Runs statements on Odoo's PostgreSQL, in one of its databases. */
+export async function runSql(odoo, database, ...statements) {
+  const url = new URL(await odoo.createDatabase());
+  url.pathname = database;
+  const client = new Client(url.href);
+  await client.connect();
+  try {
+    for (const statement of statements) {
+      await client.query(statement);
+    }
+  } finally {
+    await client.end();
+  }
+}
+
+/** Makes every message too old to be news, as Odoo's clock cannot be moved. */
+export const ageMessages = odoo =>
+  runSql(
+    odoo,
+    odoo.database,
+    `update mail_message set create_date = create_date - interval '125 s'`,
+  );
 
 /** Answers Odoo's request to confirm the password, and gives what the action then returns. */
 async function confirmIdentity(desktop, dialog) {

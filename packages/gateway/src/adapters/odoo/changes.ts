@@ -2,14 +2,24 @@ import {fields} from './Client';
 import {documentId, recordIdsOf} from './documents/document';
 import {readKind} from './documents/readDocuments';
 import {findExpenseRequests} from './expenses/claims';
-import {raiseFloor, readLatestMessages} from './messageFloor';
-import type {Undecided} from './pending';
+import {
+  type Floor,
+  higherOf,
+  isFloorLost,
+  raiseFloor,
+  readLatestMessages,
+} from './messageFloor';
+import {listUndecided, type Undecided} from './pending';
 import {cancellationId} from './requests/leaveRequests';
+import {listRequestIds} from './requests/readRequests';
 import {MODELS, type Session} from './user';
 import {toOdooTime, unique} from './values';
 
 /** Odoo dates a write at the start of its transaction, so it can appear this much later. */
 const OVERLAP_MS = 120_000;
+
+/** A poll checks its floor this often, and a thorough look always. */
+const FLOOR_CHECK_MS = 120_000;
 
 /** Whatever is dated `since` or later, and was not `seen`, is new. */
 interface Window {
@@ -20,8 +30,8 @@ interface Window {
 interface Cursor {
   messages: Window;
   edits: Window;
-  /** No message up to this id is new. Odoo has no index on their dates. */
-  floor: number;
+  floor?: Floor;
+  floorCheckedAt: number;
 }
 
 interface Change {
@@ -54,10 +64,7 @@ function documentOf({user}: Session, model: string, recordId: number) {
 }
 
 /** Every step of a document leaves a message, so one call covers all three models. */
-async function readMessages(
-  session: Session,
-  {floor, messages: window}: Cursor,
-) {
+async function readMessages(session: Session, window: Window, floor?: Floor) {
   const {odoo, user} = session;
   const messages = await odoo.search<{
     model: string;
@@ -67,7 +74,7 @@ async function readMessages(
     'mail.message',
     [
       ['model', 'in', user.kinds.map(kind => MODELS[kind])],
-      ['id', '>', floor],
+      ['id', '>', floor?.id ?? 0],
       ['create_date', '>=', window.since],
     ],
     fields('model res_id create_date'),
@@ -76,11 +83,11 @@ async function readMessages(
   const changes = messages.map(row => ({
     documentId: documentOf(session, row.model, row.res_id),
     at: row.create_date,
-    key: String(row.id),
+    key: `${row.id} ${row.create_date}`,
   }));
   return {
     ...advance(window, changes, start),
-    floor: Math.max(floor, raiseFloor(odoo, messages, start)),
+    floor: higherOf(floor, raiseFloor(odoo, messages, start)),
   };
 }
 
@@ -128,12 +135,24 @@ async function firstCursor(session: Session): Promise<Cursor> {
   const latest = await readLatestMessages(session);
   const window = {since: ago(session, OVERLAP_MS), seen: []};
   const floor = raiseFloor(session.odoo, latest, window.since);
-  const {window: messages} = await readMessages(session, {
-    messages: window,
-    edits: window,
-    floor,
-  });
-  return {messages, edits: {since: ago(session, 2000), seen: []}, floor};
+  const {window: messages} = await readMessages(session, window, floor);
+  const edits = {since: ago(session, 2000), seen: []};
+  return {messages, edits, floor, floorCheckedAt: Date.now()};
+}
+
+/** A backup may have been restored, which changes documents and leaves no message. */
+async function startAgain(session: Session, lost: Floor) {
+  const cursor = await firstCursor(session);
+  const [messages, undecided, requestIds] = await Promise.all([
+    readMessages(session, {since: lost.create_date, seen: []}),
+    listUndecided(session),
+    listRequestIds(session),
+  ]);
+  return {
+    approvalIds: unique([...messages.ids, ...undecided.map(({id}) => id)]),
+    requestIds,
+    cursor: JSON.stringify(cursor),
+  };
 }
 
 async function ownRequestsAmong(session: Session, ids: string[]) {
@@ -170,16 +189,24 @@ export async function listChanges(
     };
   }
   const cursor: Cursor = JSON.parse(given);
-  const [messages, edits] = await Promise.all([
-    readMessages(session, cursor),
+  const {floor} = cursor;
+  const now = Date.now();
+  const checksFloor = undecided || now - cursor.floorCheckedAt > FLOOR_CHECK_MS;
+  const [messages, edits, isLost] = await Promise.all([
+    readMessages(session, cursor.messages, floor),
     undecided?.then(documents => readEdits(session, cursor.edits, documents)),
+    floor && checksFloor && isFloorLost(session.odoo, floor),
   ]);
+  if (floor && isLost) {
+    return startAgain(session, floor);
+  }
   const ids = unique([...messages.ids, ...(edits?.ids ?? [])]);
 
   const next: Cursor = {
     messages: messages.window,
     edits: edits?.window ?? cursor.edits,
     floor: messages.floor,
+    floorCheckedAt: checksFloor ? now : cursor.floorCheckedAt,
   };
   return {
     approvalIds: ids,
