@@ -127,17 +127,11 @@ export class Client {
   }
 
   /** For thousands of rows, which it reads in a third of the time. A related record comes as its id. */
-  searchFlat<Row>(
-    model: string,
-    domain: Domain,
-    names: string,
-    options: Arguments = {},
-  ) {
-    return this.call<Array<Row & {id: number}>>(model, 'search_read', {
+  searchFlat<Row>(model: string, domain: Domain, names: string[]) {
+    return this.call<Row[]>(model, 'search_read', {
       domain,
-      fields: names.split(' '),
+      fields: names,
       load: null,
-      ...options,
     });
   }
 

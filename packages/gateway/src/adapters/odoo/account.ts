@@ -97,6 +97,7 @@ export async function readAccount(
     kinds: (['order', 'leave', 'expense'] as const).filter(
       kind => usable[kind],
     ),
+    isLeaveOfficer: await groups.isIn(GROUPS.leaveOfficer),
   };
   const roles = await Promise.all(
     [GROUPS.purchaseManager, GROUPS.leaveApprover, GROUPS.expenseApprover].map(

@@ -17,8 +17,13 @@ const versionOf = ({requester, content, attachments}: OdooDocument) =>
     )
     .digest('base64url');
 
+export type Routing = Pick<
+  OdooDocument,
+  'steps' | 'status' | 'actions' | 'submittedAt' | 'withdrawnAt'
+>;
+
 /** The user's step, and the status that they see. Undefined if it was never theirs to decide. */
-export function statusForUser(document: OdooDocument, me: string) {
+export function statusForUser(document: Routing, me: string) {
   const {steps, status, actions} = document;
   const waiting = currentStep(steps, status);
   if (waiting?.isMine && actions.length > 0) {

@@ -19,6 +19,7 @@ export interface OdooUser {
   language: string;
   /** The kinds whose module is installed, and which the user may read. */
   kinds: DocumentKind[];
+  isLeaveOfficer: boolean;
 }
 
 export interface Session {
@@ -30,6 +31,7 @@ export const GROUPS = {
   purchaseUser: 'purchase.group_purchase_user',
   purchaseManager: 'purchase.group_purchase_manager',
   leaveApprover: 'hr_holidays.group_hr_holidays_responsible',
+  leaveOfficer: 'hr_holidays.group_hr_holidays_user',
   expenseApprover: 'hr_expense.group_hr_expense_team_approver',
 };
 

@@ -18,10 +18,14 @@ import {
   type Named,
   type Optional,
   toDecimal,
-  USER,
 } from '../values';
 import {type Claim, parseClaim} from './claims';
-import {type ExpenseState, readExpenseSubtypes, routingOf} from './routing';
+import {
+  EXPENSE_STATE,
+  type ExpenseState,
+  readExpenseSubtypes,
+  routingOf,
+} from './routing';
 
 interface ExpenseRow extends ExpenseState {
   id: number;
@@ -41,19 +45,20 @@ interface ExpenseRow extends ExpenseState {
   message_ids: MessageRow[];
 }
 
-const EXPENSE = fields(
-  `name state date description product_has_cost quantity total_amount_currency payment_mode
-   duplicate_expense_ids can_approve approval_date create_date write_date`,
-  {
-    employee_id: fields('name user_partner_id', {expense_manager_id: USER}),
-    manager_id: USER,
-    product_id: fields('name'),
-    product_uom_id: NAMED,
-    currency_id: CURRENCY,
-    activity_ids: ACTIVITY,
-    message_ids: MESSAGE,
-  },
-);
+const EXPENSE = {
+  ...EXPENSE_STATE,
+  ...fields(
+    `name date description product_has_cost quantity total_amount_currency payment_mode
+     duplicate_expense_ids can_approve`,
+    {
+      product_id: fields('name'),
+      product_uom_id: NAMED,
+      currency_id: CURRENCY,
+      activity_ids: ACTIVITY,
+      message_ids: MESSAGE,
+    },
+  ),
+};
 
 export interface ExpenseDocument extends OdooDocument {
   claim?: Claim;

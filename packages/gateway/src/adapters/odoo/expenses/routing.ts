@@ -1,3 +1,4 @@
+import {fields} from '../Client';
 import {
   type Decision,
   decidedStep,
@@ -9,7 +10,13 @@ import {htmlToText} from '../html';
 import {builtInId} from '../references';
 import {entriesAfter, type Entry} from '../thread';
 import type {Session} from '../user';
-import {type Optional, toInstant, toPerson, type UserRow} from '../values';
+import {
+  type Optional,
+  toInstant,
+  toPerson,
+  USER,
+  type UserRow,
+} from '../values';
 
 const STATUSES = {
   draft: 'withdrawn',
@@ -34,6 +41,14 @@ export interface ExpenseState {
   create_date: string;
   write_date: string;
 }
+
+export const EXPENSE_STATE = fields(
+  'state approval_date create_date write_date',
+  {
+    employee_id: fields('name user_partner_id', {expense_manager_id: USER}),
+    manager_id: USER,
+  },
+);
 
 export async function readExpenseSubtypes({odoo}: Session) {
   const [reset, approved] = await Promise.all([

@@ -1,12 +1,11 @@
-import {type ItemAction, roundDays} from '@companion/contract';
+import {roundDays} from '@companion/contract';
 import {type AttachmentsOf, readAttachments} from '../attachments';
 import type {Domain} from '../Client';
 import {identify, labelled, type OdooDocument} from '../documents/document';
-import {builtInId} from '../references';
 import {type Event, threadReader} from '../thread';
 import {MODELS, type Session} from '../user';
 import {formatDate, inZone} from '../values';
-import {routingOf} from './routing';
+import {readActivityTypes, routingOf} from './routing';
 import {LEAVE, type LeaveRow, rangeOf} from './rows';
 
 export interface LeaveDocument extends OdooDocument {
@@ -52,31 +51,22 @@ function contentOf(leave: LeaveRow): OdooDocument['content'] {
   };
 }
 
-function actionsOn(leave: LeaveRow): ItemAction[] {
-  // `can_approve` is the first of two steps, and `can_validate` the last.
-  if (!leave.can_approve && !leave.can_validate) {
-    return [];
-  }
-  return leave.can_refuse ? ['approve', 'reject', 'ask'] : ['approve', 'ask'];
-}
-
 export async function searchLeave(
   session: Session,
   domain: Domain,
   attachmentsOf: AttachmentsOf = () => [],
 ) {
   const {odoo, user} = session;
-  const [rows, threadOf, first, second] = await Promise.all([
+  const [rows, threadOf, types] = await Promise.all([
     odoo.search<LeaveRow>(MODELS.leave, domain, LEAVE),
     threadReader(session),
-    builtInId(odoo, 'hr_holidays.mail_act_leave_approval'),
-    builtInId(odoo, 'hr_holidays.mail_act_leave_second_approval'),
+    readActivityTypes(session),
   ]);
   return rows.map((row): LeaveDocument => {
     const thread = threadOf(row.message_ids);
     return {
       ...identify('leave', row.id),
-      ...routingOf(row, thread, {first, second}, user),
+      ...routingOf(row, thread, types, user),
       requester: {
         id: row.employee_id.user_partner_id || 0,
         name: row.employee_id.name,
@@ -86,7 +76,6 @@ export async function searchLeave(
       attachments: attachmentsOf(row.id),
       thread,
       editedAt: row.write_date,
-      actions: actionsOn(row),
       row,
       reason: reasonOf(row),
     };

@@ -1,3 +1,4 @@
+import type {ItemAction} from '@companion/contract';
 import {assignmentOf} from '../documents/activities';
 import {
   type Decision,
@@ -7,10 +8,11 @@ import {
   UNTRACKED,
   waitingStep,
 } from '../documents/document';
+import {builtInId} from '../references';
 import {entriesAfter, type Entry, type Event} from '../thread';
-import type {OdooUser} from '../user';
+import type {OdooUser, Session} from '../user';
 import {type Person, toInstant, toPerson} from '../values';
-import type {LeaveRow} from './rows';
+import type {LeaveState} from './rows';
 
 /** The states that a decision leads to, in the only order in which they can follow one another. */
 const DECIDED = ['validate1', 'validate', 'refuse'] as const;
@@ -21,10 +23,14 @@ interface Change extends Event {
   to?: DecidedState;
 }
 
-export interface ActivityTypes {
-  first?: number;
-  second?: number;
+export async function readActivityTypes({odoo}: Session) {
+  const [first, second] = await Promise.all([
+    builtInId(odoo, 'hr_holidays.mail_act_leave_approval'),
+    builtInId(odoo, 'hr_holidays.mail_act_leave_second_approval'),
+  ]);
+  return {first, second};
 }
+type ActivityTypes = Awaited<ReturnType<typeof readActivityTypes>>;
 
 /** Tells each decision by its subtype, or by what Odoo posts along with it. */
 function changesIn(thread: Entry[], types: ActivityTypes): Change[] {
@@ -51,7 +57,7 @@ function changesIn(thread: Entry[], types: ActivityTypes): Change[] {
 }
 
 /** Stands in for the history that an imported leave lacks. */
-function untrackedChange(leave: LeaveRow): Change {
+function untrackedChange(leave: LeaveState): Change {
   const approver = leave.second_approver_id || leave.first_approver_id;
   return {
     id: UNTRACKED,
@@ -63,7 +69,7 @@ function untrackedChange(leave: LeaveRow): Change {
 }
 
 /** The decisions that led to a state, and when the leave last began to wait before them. */
-function replay(leave: LeaveRow, changes: Change[], state?: DecidedState) {
+function replay(leave: LeaveState, changes: Change[], state?: DecidedState) {
   const decisions: Partial<Record<DecidedState, Change>> = {};
   const earlier = [...changes];
   if (state) {
@@ -79,7 +85,7 @@ function replay(leave: LeaveRow, changes: Change[], state?: DecidedState) {
   return {decisions, submittedAt: returned?.at ?? toInstant(leave.create_date)};
 }
 
-function plannedSteps(leave: LeaveRow, types: ActivityTypes, user: OdooUser) {
+function plannedSteps(leave: LeaveState, types: ActivityTypes, user: OdooUser) {
   const manager = leave.employee_id.leave_manager_id;
   const managers = manager ? [toPerson(manager)] : [];
   const officers = leave.holiday_status_id.responsible_ids.map(toPerson);
@@ -100,11 +106,11 @@ function plannedSteps(leave: LeaveRow, types: ActivityTypes, user: OdooUser) {
         [...responsible, ...assignees].map(person => [person.id, person]),
       ).values(),
     ];
-    // With nobody named, it waits for whoever Odoo lets decide it.
+    // With nobody named, it waits for every officer.
     const isMine =
       holders.length > 0
         ? holders.some(({id}) => id === user.partnerId)
-        : leave.can_validate;
+        : user.isLeaveOfficer;
     return waitingStep(index + 1, holders, isMine, 'Time Off Officers');
   });
 }
@@ -114,6 +120,14 @@ const toDecision = (change: Change): Decision => ({
   action: change.to === 'refuse' ? 'reject' : 'approve',
 });
 
+function actionsOn(leave: LeaveState): ItemAction[] {
+  // `can_approve` is the first of two steps, and `can_validate` the last.
+  if (!leave.can_approve && !leave.can_validate) {
+    return [];
+  }
+  return leave.can_refuse ? ['approve', 'reject', 'ask'] : ['approve', 'ask'];
+}
+
 const STATUSES = {
   validate1: 'pending',
   validate: 'approved',
@@ -121,7 +135,7 @@ const STATUSES = {
 } as const;
 
 export function routingOf(
-  leave: LeaveRow,
+  leave: LeaveState,
   thread: Entry[],
   types: ActivityTypes,
   user: OdooUser,
@@ -173,6 +187,7 @@ export function routingOf(
       user.timeZone,
     ).dueAt,
     steps,
+    actions: actionsOn(leave),
     decisions: [
       ...changes.filter(({to}) => to).map(toDecision),
       ...[first, approval, refusal].flatMap(each => each ?? []),

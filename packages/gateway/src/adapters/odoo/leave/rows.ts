@@ -35,45 +35,56 @@ interface EmployeeRow {
 }
 const EMPLOYEE = 'name user_partner_id';
 
-export interface LeaveRow extends RangeRow {
+/** With its history, enough to tell its way through approval. */
+export interface LeaveState {
   id: number;
-  name: Optional<string>;
-  notes: Optional<string>;
   state: 'confirm' | 'validate1' | 'validate' | 'refuse' | 'cancel';
   validation_type: 'no_validation' | 'manager' | 'hr' | 'both';
   employee_id: EmployeeRow & {
     id: number;
     leave_manager_id: Optional<UserRow & {id: number}>;
   };
-  department_id: Optional<number>;
   holiday_status_id: {id: number; name: string; responsible_ids: UserRow[]};
-  request_unit_hours: boolean;
-  number_of_days: number;
-  duration_display: string;
-  date_from: string;
-  date_to: string;
-  tz: string;
   first_approver_id: Optional<EmployeeRow>;
   second_approver_id: Optional<EmployeeRow>;
   can_approve: boolean;
   can_validate: boolean;
   can_refuse: boolean;
-  can_cancel: boolean;
   create_date: string;
   write_date: string;
   activity_ids: ActivityRow[];
-  message_ids: MessageRow[];
 }
 
-export const LEAVE = fields(
-  `${RANGE} name notes state validation_type department_id request_unit_hours number_of_days duration_display
-   date_from date_to tz can_approve can_validate can_refuse can_cancel create_date write_date`,
+export const LEAVE_STATE = fields(
+  'state validation_type can_approve can_validate can_refuse create_date write_date',
   {
     employee_id: fields(EMPLOYEE, {leave_manager_id: USER}),
     holiday_status_id: fields('name', {responsible_ids: USER}),
     first_approver_id: fields(EMPLOYEE),
     second_approver_id: fields(EMPLOYEE),
     activity_ids: ACTIVITY,
-    message_ids: MESSAGE,
   },
 );
+
+export interface LeaveRow extends LeaveState, RangeRow {
+  name: Optional<string>;
+  notes: Optional<string>;
+  department_id: Optional<number>;
+  request_unit_hours: boolean;
+  number_of_days: number;
+  duration_display: string;
+  date_from: string;
+  date_to: string;
+  tz: string;
+  can_cancel: boolean;
+  message_ids: MessageRow[];
+}
+
+export const LEAVE = {
+  ...LEAVE_STATE,
+  ...fields(
+    `${RANGE} name notes department_id request_unit_hours number_of_days duration_display
+     date_from date_to tz can_cancel`,
+    {message_ids: MESSAGE},
+  ),
+};
