@@ -146,3 +146,15 @@ describe('documents that were routed while the app was closed', () => {
     expect(await selectedTab('Requests')).toBeVisible();
   });
 });
+
+test('a sign-in opens Home before any list, and an approver with nothing to approve ends on Requests', async () => {
+  await app.office.reset({pending: 0, history: 0, features: null});
+  await app.office.addFault({route: 'listApprovals', kind: 'hold'});
+  await app.openBySigningIn();
+  await selectedTab(/^Approvals/);
+  await waitFor(async () =>
+    expect(await app.callsTo('listApprovals')).toHaveLength(1),
+  );
+  await app.office.release();
+  await selectedTab(/^Requests/);
+});

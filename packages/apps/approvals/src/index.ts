@@ -35,7 +35,7 @@ export const approvalsModule: AppModule = {
             selectDecisions(getState()).some(
               decision => isQueued(decision) || isShownAsFailed(decision),
             )
-          : employee.isApprover,
+          : employee.isApprover && 'maybe',
     firstLoad: () => dispatch => dispatch(pendingLoader).refresh(),
   },
   screens: {

@@ -18,9 +18,9 @@ export interface ModuleTab {
   icon: IconName;
   component: ComponentType;
   selectCount?(state: RootState): number;
-  /** Home opens on the first tab that says yes. */
-  isInitialTab?(): AppThunk<boolean>;
-  /** Resolves once the ERP has answered in this run. If the tab said no, it is then asked again. */
+  /** Home opens on the first tab that says yes, or maybe. */
+  isInitialTab?(): AppThunk<boolean | 'maybe'>;
+  /** Resolves once the ERP has answered in this run. Unless the tab said yes, it is then asked again. */
   firstLoad?(): AppThunk<Promise<unknown>>;
 }
 

@@ -9,9 +9,14 @@ const LATEST_SWITCH_MS = 10_000;
 /** Picks a tab from what the phone knows, and once more when the ERP has answered, unless the user has acted. */
 export function useInitialTab(tabs: ModuleTab[]) {
   const dispatch = useAppDispatch();
-  const saysYes = ({isInitialTab}: ModuleTab) =>
+  const answerOf = ({isInitialTab}: ModuleTab) =>
     isInitialTab && dispatch(isInitialTab());
-  const [initial, setInitial] = useState(() => tabs.find(saysYes) ?? tabs[0]);
+  const [initial, setInitial] = useState(() => tabs.find(answerOf) ?? tabs[0]);
+  const [awaited] = useState(() =>
+    tabs
+      .filter(tab => answerOf(tab) !== true)
+      .flatMap(({firstLoad}) => firstLoad ?? []),
+  );
   const isSettled = useRef(false);
   const settle = () => {
     isSettled.current = true;
@@ -24,13 +29,13 @@ export function useInitialTab(tabs: ModuleTab[]) {
         settle();
       }
     });
-    const passedOver = tabs.slice(0, initial && tabs.indexOf(initial));
-    passedOver.forEach(async tab => {
-      await (tab.firstLoad && dispatch(tab.firstLoad()));
-      if (!isSettled.current && saysYes(tab)) {
+    awaited.forEach(async firstLoad => {
+      await dispatch(firstLoad());
+      const next = tabs.find(answerOf);
+      if (!isSettled.current && next && next !== initial) {
         settle();
-        setInitial(tab);
-        appNavigation.navigate('Home', {screen: tab.name});
+        setInitial(next);
+        appNavigation.navigate('Home', {screen: next.name});
       }
     });
     return () => {

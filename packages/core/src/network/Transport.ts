@@ -63,6 +63,7 @@ const REPLY_TOO_LARGE: Failure = {
 // XHR would otherwise send cookies, and on Android keep a disk cache that outlives sign-out.
 const http = axios.create({
   withCredentials: false,
+  withXSRFToken: false,
   headers: {
     Accept: 'application/json, application/problem+json',
     'Cache-Control': 'no-store',

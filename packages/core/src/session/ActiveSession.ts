@@ -63,16 +63,6 @@ export class ActiveSession {
     this.inputs.modules.forEach(({start}) => start && dispatch(start()));
   }
 
-  /** Resolves once the tabs can tell which of them Home should open on. */
-  async firstLoad() {
-    const {dispatch} = this.workspace;
-    await Promise.allSettled(
-      this.inputs.modules.map(
-        ({tab}) => tab?.firstLoad && dispatch(tab.firstLoad()),
-      ),
-    );
-  }
-
   async sync() {
     const {dispatch} = this.workspace;
     await Promise.allSettled(

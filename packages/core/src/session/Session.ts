@@ -8,7 +8,7 @@ import {
   safeName,
 } from '../storage/ownerStorage';
 import {erpClock, type ClockReading} from '../time/erpClock';
-import {waitAtMost} from '../time/waitAtMost';
+import {pause} from '../time/pause';
 import {createListeners} from '../utils/listeners';
 import {ActiveSession} from './ActiveSession';
 import {CompanyConnection, type Resolver} from './CompanyConnection';
@@ -17,9 +17,6 @@ import {openSavedSession, type SavedSession} from './savedSession';
 import {readSignedOutData} from './signedOutData';
 import {TokenManager} from './TokenManager';
 import type {Workspace} from './workspace';
-
-// Long enough to learn which tab to open on, short enough not to be a wait.
-const FIRST_LOAD_WAIT_MS = 2000;
 
 export type SessionState =
   | {phase: 'starting' | 'broken' | 'connect'}
@@ -89,7 +86,8 @@ export class Session {
     this.saved.set('block', undefined);
 
     const active = await this.enter(employee, tokenManager);
-    await waitAtMost(FIRST_LOAD_WAIT_MS, active.firstLoad());
+    // The first calls leave now, and travel while Home is drawn.
+    await pause(0);
     this.show(active);
   }
 

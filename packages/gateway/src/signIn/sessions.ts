@@ -1,3 +1,4 @@
+import {isDeepStrictEqual} from 'node:util';
 import type {Account, Credential} from '../adapters/Adapter';
 
 import {lockAccount} from '../lists/documents';
@@ -57,7 +58,10 @@ export async function openSession(
 /** Asks the ERP who the employee is now, and whether they are still in the group. */
 export async function checkAccount(caller: Caller): Promise<Caller> {
   const account = await caller.erp.readAccount(caller.settings.GATEWAY_GROUP);
-  await saveAccount(caller, account);
+  // Saving waits for whoever is writing this employee's index.
+  if (!isDeepStrictEqual(account, caller.account)) {
+    await saveAccount(caller, account);
+  }
   return {...caller, account};
 }
 

@@ -106,6 +106,7 @@ test('a resolver that hangs does not hold up the login page', async () => {
   const signingIn = acme.session.signIn();
   await asked;
   jest.advanceTimersByTime(1500);
+  jest.useRealTimers();
   await signingIn;
   expect(acme.session.getState().phase).toBe('signedIn');
 });
