@@ -33,13 +33,12 @@ test('the first list is prepared during the sign-in, and still has what was rout
   await signOutWithNothingLeft(phone);
 });
 
-test('neither the profile nor another process waits for the preparation', async () => {
+test('neither the tokens, with the profile, nor another process wait for the preparation', async () => {
   const twin = await world.gateway.startTwin();
   const held = world.proxy.hold('after', path => path.endsWith('has_group'));
   const phone = await world.gateway.signIn('approver');
   const release = await held;
 
-  expect(await phone.call('getProfile')).toMatchObject({isApprover: true});
   const first = await phone.through(twin).call('listApprovals');
   const [item] = first.items;
   await phone.through(twin).decide(item, 'approve');
@@ -51,7 +50,10 @@ test('neither the profile nor another process waits for the preparation', async 
     pending: first.counts.pending - 1,
     approved: first.counts.approved + 1,
   });
-  expect((await phone.call('getProfile')).changeTags).toBeDefined();
+  expect(await phone.call('getProfile')).toEqual({
+    ...phone.tokens.companion_profile,
+    changeTags: expect.anything(),
+  });
   await signOutWithNothingLeft(phone);
   await twin.stop();
 });

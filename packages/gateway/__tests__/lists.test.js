@@ -20,10 +20,6 @@ beforeAll(async () => {
     world.gateway.signIn('employee'),
     world.odoo.as('buyer'),
   ]);
-  // As the app does. Only later profiles have tags.
-  await Promise.all(
-    [approver, employee].map(phone => phone.call('getProfile')),
-  );
 });
 
 async function hire(person) {

@@ -34,14 +34,16 @@ export async function logIn(
     return undefined;
   }
 
-  const tokenManager = new TokenManager(
-    connection,
-    await redeemCode(connection.transport, settings, authorization),
+  const granted = await redeemCode(
+    connection.transport,
+    settings,
+    authorization,
   );
+  const tokenManager = new TokenManager(connection, granted.tokens);
   try {
-    const employee = await tokenManager
-      .client(options)
-      .call(routes.getProfile, {});
+    const employee =
+      granted.employee ??
+      (await tokenManager.client(options).call(routes.getProfile, {}));
     return {tokenManager, employee};
   } catch (error) {
     void tokenManager.revoke();

@@ -1,4 +1,8 @@
-import type {SignInSettings} from '@companion/contract';
+import {
+  employeeSchema,
+  lenient,
+  type SignInSettings,
+} from '@companion/contract';
 import * as z from 'zod';
 import {build} from '../device/build';
 import type {Authorization} from '../device/types';
@@ -24,6 +28,7 @@ const grantSchema = z.object({
     .nullish(),
   refresh_token: z.string().nullish(),
   expires_in: z.coerce.number().positive().optional().catch(undefined),
+  companion_profile: lenient(employeeSchema).optional().catch(undefined),
 });
 const deadGrantSchema = z.object({
   error: z.enum(['invalid_grant', 'invalid_code']),
@@ -59,7 +64,7 @@ async function requestTokens(
   transport: Transport,
   settings: SignInSettings,
   grant: Record<string, string>,
-): Promise<Tokens> {
+) {
   const reply = await post(transport, settings.tokenEndpoint, settings, grant);
   if (isRefusal(reply)) {
     throw new ErpError({kind: 'signedOut'});
@@ -69,13 +74,15 @@ async function requestTokens(
     throw new ErpError({kind: 'busy'});
   }
   const granted = readReply(reply, grantSchema);
-  return {
+  const tokens: Tokens = {
     accessToken: granted.access_token,
     refreshToken: granted.refresh_token || grant.refresh_token,
     expiresAt: granted.expires_in && Date.now() + granted.expires_in * 1000,
   };
+  return {tokens, employee: granted.companion_profile};
 }
 
+/** A provider that knows the employee's profile may send it along, which saves a round trip. */
 export async function redeemCode(
   transport: Transport,
   settings: SignInSettings,
@@ -101,10 +108,11 @@ export async function refreshTokens(
   if (!refreshToken) {
     throw new ErpError({kind: 'signedOut'});
   }
-  return requestTokens(transport, settings, {
+  const {tokens} = await requestTokens(transport, settings, {
     grant_type: 'refresh_token',
     refresh_token: refreshToken,
   });
+  return tokens;
 }
 
 export async function revokeTokens(

@@ -9,7 +9,8 @@ import type {Caller, Gateway} from '../Gateway';
 import {endSession} from '../signIn/sessions';
 import {ERP_RETRY_SECONDS, tryAgainIn} from '../tryAgain';
 import {authenticate} from './authenticate';
-import {featuresOf, handlers} from './handlers';
+import {handlers} from './handlers';
+import {featuresOf} from './profile';
 
 /** PostgreSQL's codes for a null character, and for a time that is none. */
 const UNREADABLE_INPUT = ['22021', '22007', '22008'];

@@ -1,6 +1,5 @@
-import {type Feature, hasFeature} from '@companion/contract';
+import {hasFeature} from '@companion/contract';
 import {type Handlers, readUpload} from '@companion/server';
-import type {Account} from '../adapters/Adapter';
 import {saveUpload} from '../files/uploads';
 import type {Caller} from '../Gateway';
 import {waitForAlerts} from '../lists/alerts';
@@ -19,24 +18,13 @@ import {question, requesterMessage} from '../writes/messages';
 import {submission, submissionIntent} from '../writes/submission';
 import {withdrawal, withdrawalIntent} from '../writes/withdrawal';
 import {checkAccess} from './authenticate';
-
-/** The adapter's, and those that the gateway gives any ERP. */
-export const featuresOf = (account: Account): Feature[] => [
-  ...account.features,
-  ...(hasFeature(account, 'approvals')
-    ? (['approvalChanges', 'wideSearch'] as const)
-    : []),
-  'alerts',
-  'requestSearch',
-  'decodedFileNames',
-];
+import {profileOf} from './profile';
 
 export const handlers: Required<Handlers<Caller>> = {
   async getProfile(call) {
     const caller = checkAccess(await checkAccount(call));
     return {
-      ...caller.account,
-      features: featuresOf(caller.account),
+      ...profileOf(caller.account),
       changeTags: await changeTagsOf(caller),
     };
   },

@@ -27,7 +27,6 @@ export const migrations: Record<string, Migration> = {
       id text primary key,
       account_id text not null references accounts,
       encrypted_credential text not null,
-      has_profile boolean not null default false,
       created_at timestamptz not null default now()
     );
     create index on sessions (account_id);

@@ -36,8 +36,6 @@ export interface Tables {
     id: string;
     accountId: string;
     encryptedCredential: string;
-    /** Whether the phone has asked who is signed in. */
-    hasProfile: Generated<boolean>;
     createdAt: Generated<Date>;
   };
   /** oidc-provider's records. */

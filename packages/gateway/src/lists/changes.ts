@@ -62,22 +62,8 @@ export async function listChanges(caller: Caller, since: string) {
   };
 }
 
-/**
- * Only for what the index holds, as an ERP does not say when balances or categories change.
- * A sign-in's first profile has none, because the phone can show nothing until it has that.
- */
-export async function changeTagsOf(
-  caller: Caller,
-): Promise<ChangeTags | undefined> {
-  const {numUpdatedRows: isFirst} = await caller.db
-    .updateTable('sessions')
-    .set({hasProfile: true})
-    .where('id', '=', caller.sessionId)
-    .where('hasProfile', '=', false)
-    .executeTakeFirstOrThrow();
-  if (isFirst) {
-    return undefined;
-  }
+/** Only for what the index holds, as an ERP does not say when balances or categories change. */
+export async function changeTagsOf(caller: Caller): Promise<ChangeTags> {
   const {epoch} = await indexStateOf(caller);
   await sync(caller, 'approvals', 'requests');
   return {

@@ -1,4 +1,5 @@
 import {
+  EMPLOYEE,
   failureOf,
   json,
   setUpOtherCompany,
@@ -123,3 +124,22 @@ test('a profile that was asked for before a block does not lift it', async () =>
   await early;
   expect(acme.session.getState().block).toBe('mobileDisabled');
 });
+
+test.each([
+  [{...EMPLOYEE, displayName: 'Sent along'}, 'Sent along', 0],
+  [{displayName: 'No id'}, EMPLOYEE.displayName, 1],
+])(
+  'tokens that come with the profile %j sign in %s',
+  async (profile, name, calls) => {
+    await connect();
+    acme.validToken = 'token';
+    acme.answers['/token'] = json({
+      access_token: 'token',
+      companion_profile: profile,
+    });
+    await acme.session.signIn();
+    const {employee} = acme.session.getState().workspace.services;
+    expect(employee.displayName).toBe(name);
+    expect(acme.callsTo('/api/me')).toHaveLength(calls);
+  },
+);
