@@ -8,6 +8,7 @@ import {
   readExpenseSubtypes,
   routingOf as routingOfExpense,
 } from './expenses/routing';
+import {searchLeave} from './leave/readLeave';
 import {readActivityTypes, routingOf as routingOfLeave} from './leave/routing';
 import {LEAVE_STATE, type LeaveState} from './leave/rows';
 import {listDecidedOrders} from './orders/decidedOrders';
@@ -39,32 +40,34 @@ async function listDecidedLeave(session: Session) {
     [officers, '=', false],
     [manager, '=', false],
   ];
-  const [leaves, types] = await Promise.all([
+  const involvesUser = anyOf(
+    changedByUser(session),
+    ['first_approver_id', '=', user.employeeId ?? 0],
+    ['second_approver_id', '=', user.employeeId ?? 0],
+    [manager, '=', user.id],
+    [officers, 'in', [user.id]],
+    ...(user.isLeaveOfficer ? unnamed : []),
+  );
+  const [ended, halfway, types] = await Promise.all([
     odoo.search<LeaveState>(
       MODELS.leave,
-      [
-        ['state', '!=', 'confirm'],
-        ...anyOf(
-          changedByUser(session),
-          ['first_approver_id', '=', user.employeeId ?? 0],
-          ['second_approver_id', '=', user.employeeId ?? 0],
-          [manager, '=', user.id],
-          [officers, 'in', [user.id]],
-          ...(user.isLeaveOfficer ? unnamed : []),
-        ),
-      ],
+      [['state', 'not in', ['confirm', 'validate1']], ...involvesUser],
       LEAVE_STATE,
     ),
+    // In full, since the second step may be the user's too.
+    searchLeave(session, [['state', '=', 'validate1'], ...involvesUser]),
     readActivityTypes(session),
   ]);
-  const changesOf = await readChanges(session, MODELS.leave, leaves);
-  return leaves.flatMap(leave =>
-    summarise(
-      session,
-      documentId('leave', leave.id),
-      routingOfLeave(leave, changesOf(leave.id), types, user),
+  const changesOf = await readChanges(session, MODELS.leave, ended);
+  return [
+    ...halfway.flatMap(leave => summarise(session, leave.id, leave)),
+    ...ended.flatMap(leave =>
+      summarise(session, documentId('leave', leave.id), {
+        ...routingOfLeave(leave, changesOf(leave.id), types, user),
+        actions: [],
+      }),
     ),
-  );
+  ];
 }
 
 async function listDecidedExpenses(session: Session) {
@@ -99,7 +102,7 @@ const LISTS: Record<DocumentKind, (session: Session) => Promise<Summary[]>> = {
   expense: listDecidedExpenses,
 };
 
-/** By the same routing as an item's, from Odoo's history. It reads no document's content. */
+/** By the same routing as an item's, from Odoo's history. It reads the content of none that has ended. */
 export const listDecided = async (session: Session) =>
   (
     await Promise.all(session.user.kinds.map(kind => LISTS[kind](session)))

@@ -1,4 +1,4 @@
-import {roundDays} from '@companion/contract';
+import {type ItemAction, roundDays} from '@companion/contract';
 import {type AttachmentsOf, readAttachments} from '../attachments';
 import type {Domain} from '../Client';
 import {identify, labelled, type OdooDocument} from '../documents/document';
@@ -51,6 +51,14 @@ function contentOf(leave: LeaveRow): OdooDocument['content'] {
   };
 }
 
+function actionsOn(leave: LeaveRow): ItemAction[] {
+  // `can_approve` is the first of two steps, and `can_validate` the last.
+  if (!leave.can_approve && !leave.can_validate) {
+    return [];
+  }
+  return leave.can_refuse ? ['approve', 'reject', 'ask'] : ['approve', 'ask'];
+}
+
 export async function searchLeave(
   session: Session,
   domain: Domain,
@@ -76,6 +84,7 @@ export async function searchLeave(
       attachments: attachmentsOf(row.id),
       thread,
       editedAt: row.write_date,
+      actions: actionsOn(row),
       row,
       reason: reasonOf(row),
     };

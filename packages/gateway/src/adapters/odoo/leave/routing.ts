@@ -1,4 +1,3 @@
-import type {ItemAction} from '@companion/contract';
 import {assignmentOf} from '../documents/activities';
 import {
   type Decision,
@@ -120,14 +119,6 @@ const toDecision = (change: Change): Decision => ({
   action: change.to === 'refuse' ? 'reject' : 'approve',
 });
 
-function actionsOn(leave: LeaveState): ItemAction[] {
-  // `can_approve` is the first of two steps, and `can_validate` the last.
-  if (!leave.can_approve && !leave.can_validate) {
-    return [];
-  }
-  return leave.can_refuse ? ['approve', 'reject', 'ask'] : ['approve', 'ask'];
-}
-
 const STATUSES = {
   validate1: 'pending',
   validate: 'approved',
@@ -187,7 +178,6 @@ export function routingOf(
       user.timeZone,
     ).dueAt,
     steps,
-    actions: actionsOn(leave),
     decisions: [
       ...changes.filter(({to}) => to).map(toDecision),
       ...[first, approval, refusal].flatMap(each => each ?? []),

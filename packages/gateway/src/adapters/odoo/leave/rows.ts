@@ -47,16 +47,13 @@ export interface LeaveState {
   holiday_status_id: {id: number; name: string; responsible_ids: UserRow[]};
   first_approver_id: Optional<EmployeeRow>;
   second_approver_id: Optional<EmployeeRow>;
-  can_approve: boolean;
-  can_validate: boolean;
-  can_refuse: boolean;
   create_date: string;
   write_date: string;
   activity_ids: ActivityRow[];
 }
 
 export const LEAVE_STATE = fields(
-  'state validation_type can_approve can_validate can_refuse create_date write_date',
+  'state validation_type create_date write_date',
   {
     employee_id: fields(EMPLOYEE, {leave_manager_id: USER}),
     holiday_status_id: fields('name', {responsible_ids: USER}),
@@ -76,6 +73,9 @@ export interface LeaveRow extends LeaveState, RangeRow {
   date_from: string;
   date_to: string;
   tz: string;
+  can_approve: boolean;
+  can_validate: boolean;
+  can_refuse: boolean;
   can_cancel: boolean;
   message_ids: MessageRow[];
 }
@@ -84,7 +84,7 @@ export const LEAVE = {
   ...LEAVE_STATE,
   ...fields(
     `${RANGE} name notes department_id request_unit_hours number_of_days duration_display
-     date_from date_to tz can_cancel`,
+     date_from date_to tz can_approve can_validate can_refuse can_cancel`,
     {message_ids: MESSAGE},
   ),
 };
