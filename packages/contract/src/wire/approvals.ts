@@ -64,6 +64,12 @@ const leaveContextSchema = z.object({
     .array(absenceSchema)
     .nullish()
     .describe('The requester’s team on those days. Null when not known.'),
+  repeatedFields: z
+    .array(z.string())
+    .nullish()
+    .describe(
+      'The labels of `fields` that only repeat this, for older apps. They are not shown beside it.',
+    ),
 });
 export type LeaveContext = z.infer<typeof leaveContextSchema>;
 

@@ -66,6 +66,7 @@ function contentOf(desk: Desk, {kind, payload}: FiledRequest) {
           startHalf: payload.startHalf,
           endDate: payload.endDate,
           endHalf: payload.endHalf,
+          repeatedFields: ['Leave type', 'From', 'To', 'Working days'],
         },
         fields: fieldsOf({
           'Leave type': payload.leaveTypeName,

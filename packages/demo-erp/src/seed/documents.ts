@@ -127,6 +127,7 @@ const colleaguesLeave = () => ({
       durationDays: 10,
       balanceBefore: 30,
       balanceAfter: 20,
+      repeatedFields: ['Leave type', 'From', 'To'],
     },
     lines: [],
     fields: fieldsOf({

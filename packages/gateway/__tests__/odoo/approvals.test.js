@@ -101,6 +101,11 @@ test('one inbox holds orders, leave and expenses, with lines, files and Odoo’s
     balanceBefore: 23,
     balanceAfter: 18,
   });
+  const {repeatedFields} = leave.leave;
+  expect(repeatedFields).toEqual(['Leave type', 'From', 'To', 'Duration']);
+  expect(leave.fields.map(({label}) => label)).toEqual(
+    expect.arrayContaining(repeatedFields),
+  );
   expect(leave.leave.othersOff).toEqual([
     {
       name: 'Bruno Costa',

@@ -56,6 +56,22 @@ test('leave shows its balance and who else is off, and unknown never reads as no
   expect(screen.queryByText(/^Nobody else/)).toBeNull();
 });
 
+test('leave gives its dates once, with their half days', async () => {
+  await open({
+    docNumber: 'LV-1',
+    leave: {...leave, endHalf: true, repeatedFields: ['To']},
+    fields: [
+      {label: 'To', value: '5 Mar 2031, morning'},
+      {label: 'Reason', value: 'A wedding'},
+    ],
+  });
+  await openItem(/LV-1/);
+  await screen.findByText('A wedding');
+  screen.getByText('3 – 5 Mar 2031');
+  screen.getByText('Until noon');
+  expect(screen.queryByText(/morning|From noon/)).toBeNull();
+});
+
 test('a second try gives the earlier reason, and each line its own outcome', async () => {
   await open({
     docNumber: 'EXP-2',

@@ -42,16 +42,20 @@ const Lines = memo(({item, from}: {item: ApprovalItem; from: number}) => {
   );
 });
 
-const Fields = memo(
-  ({item: {fields}}: {item: ApprovalItem}) =>
+const Fields = memo(({item}: {item: ApprovalItem}) => {
+  const fields = item.fields.filter(
+    ({label}) => !item.leave?.repeatedFields?.includes(label),
+  );
+  return (
     fields.length > 0 && (
       <Panel title={t('detail.fields')}>
         {fields.map((field, index) => (
           <DetailRow key={index} {...field} />
         ))}
       </Panel>
-    ),
-);
+    )
+  );
+});
 
 const Routing = memo(({item}: {item: ApprovalItem}) => {
   const {id, steps, documentStatus, messages} = item;

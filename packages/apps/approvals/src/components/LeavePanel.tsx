@@ -41,9 +41,17 @@ function OthersOff({absences}: {absences: LeaveContext['othersOff']}) {
 export const LeavePanel = memo(({leave}: {leave: LeaveContext}) => {
   const {leaveTypeName, durationDays, balanceBefore, balanceAfter} = leave;
   const isOverdrawn = Number(balanceAfter?.toFixed(6)) < 0;
+  // The dates of a single day already name its half.
+  const isRange = leave.startDate !== leave.endDate;
   return (
     <Panel title={leaveTypeName}>
       <DetailRow label={t('leave.dates')} value={formatLeaveRange(leave)} />
+      {isRange && leave.startHalf && (
+        <DetailRow label={t('leave.firstDay')} value={t('leave.fromNoon')} />
+      )}
+      {isRange && leave.endHalf && (
+        <DetailRow label={t('leave.lastDay')} value={t('leave.untilNoon')} />
+      )}
       <DetailRow label={t('leave.length')} value={formatDays(durationDays)} />
       {typeof balanceBefore === 'number' && (
         <DetailRow

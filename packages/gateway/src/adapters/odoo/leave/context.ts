@@ -2,6 +2,7 @@ import {type LeaveContext, roundDays} from '@companion/contract';
 import type {Session} from '../user';
 import {readTeamAbsences, type TeamMember} from './absences';
 import {daysLeft, readAllocations, validBetween} from './allocations';
+import {REPEATED_FIELDS} from './readLeave';
 import {type LeaveRow, rangeOf} from './rows';
 
 const memberOf = ({
@@ -17,6 +18,7 @@ export const leaveSummary = (leave: LeaveRow): LeaveContext => ({
   leaveTypeName: leave.holiday_status_id.name,
   ...rangeOf(leave),
   durationDays: roundDays(leave.number_of_days),
+  repeatedFields: REPEATED_FIELDS,
 });
 
 /** What an approver needs beside each of these pending leaves, by its record id. */

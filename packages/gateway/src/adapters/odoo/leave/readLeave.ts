@@ -51,6 +51,9 @@ function contentOf(leave: LeaveRow): OdooDocument['content'] {
   };
 }
 
+/** Of the fields above, those that a leave's summary says too. */
+export const REPEATED_FIELDS = ['Leave type', 'From', 'To', 'Duration'];
+
 function actionsOn(leave: LeaveRow): ItemAction[] {
   // `can_approve` is the first of two steps, and `can_validate` the last.
   if (!leave.can_approve && !leave.can_validate) {
