@@ -11,7 +11,7 @@ async function triage({page, office, see}) {
   await signIn(page);
   await until(page, 'Download all');
   await see('approvals-not-downloaded');
-  await press(page, 'Sort: Overdue first');
+  await press(page, 'Sort: Overdue');
   await see('sort-sheet');
   await chip(page, 'Largest').click();
   await chip(page, 'Leave request').click();

@@ -75,7 +75,7 @@ test('a type and a sort work offline, outlast a restart, and bound Review', asyn
   await app.open();
   await setOnline(false);
   await press('Supplier invoice 3', 'radio');
-  await press('Sort: Overdue first');
+  await press('Sort: Overdue');
   await press(/^Smallest/, 'radio');
   await app.restart();
   await screen.findByRole('radio', {name: 'Supplier invoice 3', checked: true});
