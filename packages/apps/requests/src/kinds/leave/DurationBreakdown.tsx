@@ -5,15 +5,7 @@ import {
   leavesOverlap,
 } from '@companion/contract';
 import {formatDate} from '@companion/core';
-import {
-  Button,
-  Divider,
-  IconLine,
-  Panel,
-  Row,
-  Text,
-  useAfterPaint,
-} from '@companion/ui';
+import {Button, Divider, IconLine, Panel, Row, Text} from '@companion/ui';
 import {memo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {BalanceFigures} from './BalanceFigures';
@@ -68,58 +60,51 @@ function dayBackOf({
   return booked.some(leave => leavesOverlap(leave, halfDay)) ? undefined : back;
 }
 
-const Breakdown = memo(({leaveCalculation, booked}: BreakdownProps) => {
-  const {type, count} = leaveCalculation;
-  // It closes by itself when the dates change, so that a tap never has to draw a year of lines.
-  const [openFor, setOpenFor] = useState<LeaveCalculation>();
-  if (count.problem) {
-    return null;
-  }
-  const runs = runsOf(count.days);
-  const isLong = runs.length > MOST_LINES;
-  const isOpen = openFor === leaveCalculation;
-  const lines = isLong && !isOpen ? totalsOf(count.days) : runs.map(lineOfRun);
-  const back = count.total > 0 && dayBackOf({leaveCalculation, booked});
-  return (
-    <Panel title={t('count.title')}>
-      {lines.map((line, index) => (
-        <Line key={index} {...line} />
-      ))}
-      {isLong && (
-        <Button
-          look="plain"
-          icon={isOpen ? 'up' : 'down'}
-          label={t(isOpen ? 'count.totals' : 'count.days')}
-          onPress={() => setOpenFor(isOpen ? undefined : leaveCalculation)}
-        />
-      )}
-      <Divider />
-      {type &&
-        chargeLeave(type, count.days).periods.map(period => (
-          <BalanceFigures key={period.from ?? ''} {...period} />
-        ))}
-      {back && (
-        <IconLine
-          icon="returnToWork"
-          text={t(`back.${back.part}`, {
-            date: formatDate(back.date, 'ddd D MMM YYYY'),
-          })}
-        />
-      )}
-    </Panel>
-  );
-});
-
 /** Which days are counted and why, what that does to the balance, and when work starts again. */
-export function DurationBreakdown({leaveCalculation, booked}: BreakdownProps) {
-  // The duration line and the calendar answer a tap. This can follow.
-  return (
-    <Breakdown
-      leaveCalculation={useAfterPaint(leaveCalculation)}
-      booked={booked}
-    />
-  );
-}
+export const DurationBreakdown = memo(
+  ({leaveCalculation, booked}: BreakdownProps) => {
+    const {type, count} = leaveCalculation;
+    // It closes by itself when the dates change, so that a tap never has to draw a year of lines.
+    const [openFor, setOpenFor] = useState<LeaveCalculation>();
+    if (count.problem) {
+      return null;
+    }
+    const runs = runsOf(count.days);
+    const isLong = runs.length > MOST_LINES;
+    const isOpen = openFor === leaveCalculation;
+    const lines =
+      isLong && !isOpen ? totalsOf(count.days) : runs.map(lineOfRun);
+    const back = count.total > 0 && dayBackOf({leaveCalculation, booked});
+    return (
+      <Panel title={t('count.title')}>
+        {lines.map((line, index) => (
+          <Line key={index} {...line} />
+        ))}
+        {isLong && (
+          <Button
+            look="plain"
+            icon={isOpen ? 'up' : 'down'}
+            label={t(isOpen ? 'count.totals' : 'count.days')}
+            onPress={() => setOpenFor(isOpen ? undefined : leaveCalculation)}
+          />
+        )}
+        <Divider />
+        {type &&
+          chargeLeave(type, count.days).periods.map(period => (
+            <BalanceFigures key={period.from ?? ''} {...period} />
+          ))}
+        {back && (
+          <IconLine
+            icon="returnToWork"
+            text={t(`back.${back.part}`, {
+              date: formatDate(back.date, 'ddd D MMM YYYY'),
+            })}
+          />
+        )}
+      </Panel>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   words: {flexGrow: 1, flexShrink: 1, flexBasis: 170},

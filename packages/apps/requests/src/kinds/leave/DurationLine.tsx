@@ -1,12 +1,12 @@
 import {formatDateRange} from '@companion/core';
 import {Column, FOOTER_TEXT_SCALE, Text, useAnnouncement} from '@companion/ui';
+import type {PropsWithChildren} from 'react';
 import {StyleSheet} from 'react-native';
 import {FooterNote} from '../../forms/FooterNote';
 import type {LeaveValidation} from './leaveValidation';
 import {dayCount, formatDays, formatFreeDays} from './formatDays';
 import {t} from './i18n';
 import type {LeaveCalculation} from './leaveCalculation';
-import {OthersOffLine} from './OthersOff';
 
 function durationOf({count, isEstimate}: LeaveCalculation) {
   if (count.total === 0) {
@@ -40,12 +40,13 @@ export function DurationLine({
   leaveCalculation,
   validation,
   changeNote,
-}: {
+  children,
+}: PropsWithChildren<{
   leaveCalculation: LeaveCalculation;
   validation: LeaveValidation;
   /** What the form has just changed by itself. */
   changeNote: string | undefined;
-}) {
+}>) {
   const {problem, total} = leaveCalculation.count;
   const {blocker, warnings} = validation;
   const duration = problem ? undefined : durationOf(leaveCalculation);
@@ -76,7 +77,7 @@ export function DurationLine({
         </Text>
       )}
       {changeNote ? <FooterNote tone="neutral" text={changeNote} /> : null}
-      <OthersOffLine range={leaveCalculation.range} />
+      {children}
     </Column>
   );
 }

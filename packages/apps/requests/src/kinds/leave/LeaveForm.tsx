@@ -12,7 +12,7 @@ import {DurationLine} from './DurationLine';
 import {ReasonAndAttachmentFields} from './ReasonAndAttachmentFields';
 import {LeaveCalendar} from './LeaveCalendar';
 import {LeaveTypeSelect} from './LeaveTypeSelect';
-import {OthersOff} from './OthersOff';
+import {OthersOff, OthersOffLine} from './OthersOff';
 import {refreshCalendars} from './resources';
 import {UnavailableTypes, type LeaveTypeList} from './UnavailableTypes';
 import {useDroppedHalfNote} from './useDroppedHalfNote';
@@ -65,9 +65,13 @@ export function LeaveForm({
     () => [bookedView, firstView, lastView],
     [bookedView, firstView, lastView],
   );
-  const {range, count} = leaveCalculation;
-  const {startDate, endDate} = range;
-  const validation = validateLeave(leaveCalculation, values, problems, booked);
+  const {startDate, endDate} = leaveCalculation.range;
+  const validation = useMemo(
+    () => validateLeave(leaveCalculation, values, problems, booked),
+    [leaveCalculation, values, problems, booked],
+  );
+  // The range and the count answer a tap. What explains them can follow.
+  const explained = useAfterPaint(leaveCalculation);
   const droppedHalfNote = useDroppedHalfNote(form, leaveCalculation);
   const pick = useCallback(
     (date: string) => change(current => withTappedDay(current, date)),
@@ -83,14 +87,15 @@ export function LeaveForm({
         <DurationLine
           leaveCalculation={leaveCalculation}
           validation={validation}
-          changeNote={droppedHalfNote}
-        />
+          changeNote={droppedHalfNote}>
+          <OthersOffLine range={explained.range} />
+        </DurationLine>
       }>
       <Panel>
         <LeaveTypeSelect
           types={types}
           value={values.leaveTypeId}
-          days={count.days}
+          days={explained.count.days}
           change={change}
         />
         <UnavailableTypes unavailable={unavailable} />
@@ -121,8 +126,8 @@ export function LeaveForm({
         </Row>
       </Panel>
       <OtherWarnings validation={validation} />
-      <DurationBreakdown leaveCalculation={leaveCalculation} booked={booked} />
-      <OthersOff range={range} />
+      <DurationBreakdown leaveCalculation={explained} booked={booked} />
+      <OthersOff range={explained.range} />
       <ReasonAndAttachmentFields
         reason={values.reason}
         reasonError={problems.reason?.message}

@@ -1,6 +1,6 @@
 import {chargeLeave, type LeaveDay, type LeaveType} from '@companion/contract';
 import {today} from '@companion/core';
-import {Select, useAfterPaint} from '@companion/ui';
+import {Select} from '@companion/ui';
 import {memo} from 'react';
 import {formatTypeBalance} from './formatDays';
 import {t} from './i18n';
@@ -21,7 +21,7 @@ function labelOf(type: LeaveType, days: LeaveDay[]) {
   return formatTypeBalance(type.name, period?.lessPending.before ?? null);
 }
 
-const TypeSelect = memo(
+export const LeaveTypeSelect = memo(
   ({types, value, days, change}: LeaveTypeSelectProps) => (
     <Select
       label={t('type')}
@@ -34,7 +34,3 @@ const TypeSelect = memo(
     />
   ),
 );
-
-export function LeaveTypeSelect(props: LeaveTypeSelectProps) {
-  return <TypeSelect {...props} days={useAfterPaint(props.days)} />;
-}

@@ -8,7 +8,6 @@ import {
   Panel,
   Row,
   Text,
-  useAfterPaint,
 } from '@companion/ui';
 import {memo, useState} from 'react';
 import {t} from './i18n';
@@ -20,7 +19,8 @@ interface OthersOffProps {
   range: LeaveRange;
 }
 
-const Line = memo(({range}: OthersOffProps) => {
+/** The names alone, for under the count. */
+export const OthersOffLine = memo(({range}: OthersOffProps) => {
   const absences = useAbsences(range)?.absences ?? [];
   return absences.length > 0 ? (
     <Row>
@@ -36,7 +36,8 @@ const Line = memo(({range}: OthersOffProps) => {
   ) : null;
 });
 
-const List = memo(({range}: OthersOffProps) => {
+/** Each colleague who is off during the leave, and when. */
+export const OthersOff = memo(({range}: OthersOffProps) => {
   const team = useAbsences(range);
   // It closes by itself when the dates change, so that a tap never has to draw a whole team.
   const [openFor, setOpenFor] = useState<LeaveRange>();
@@ -75,15 +76,3 @@ const List = memo(({range}: OthersOffProps) => {
     </Panel>
   );
 });
-
-// The count answers a tap. Both of these can follow.
-
-/** The names alone, for under the count. */
-export function OthersOffLine({range}: OthersOffProps) {
-  return <Line range={useAfterPaint(range)} />;
-}
-
-/** Each colleague who is off during the leave, and when. */
-export function OthersOff({range}: OthersOffProps) {
-  return <List range={useAfterPaint(range)} />;
-}
