@@ -73,7 +73,7 @@ async function play(options, steps, tally) {
   try {
     await run.launch();
     await run.session.connect('DEMO');
-    await run.session.signIn();
+    await run.finish(run.session.signIn());
     for (const {step, one, other, turns} of steps) {
       const {name, act} = pick(choices, step);
       told.push(`${name}(${one}, ${other})`);
