@@ -56,3 +56,28 @@ test('after a backup is restored, the lists go back with it and later changes ar
     {kind: 'requestDecided', refId: idOf('leave', later)},
   ]);
 });
+
+test('when the newest message is merely deleted, nothing is missed and a quiet employee’s polls stay short', async () => {
+  const {odoo} = world;
+  const [person, other] = [await world.hire(), await world.hire()];
+  const approver = await world.connect('approver');
+  const quiet = await world.connect(person.login);
+  const look = (connection, {cursor} = {}) =>
+    connection.listChanges(cursor, {thorough: true});
+  const floorOf = ({cursor}) => JSON.parse(cursor).floor;
+  await createOrders(await odoo.as('buyer'));
+  const deleted = await fileLeave(other.desktop, {from: weekdayIn(12, 2)});
+  await ageMessages(odoo);
+  const ofApprover = await look(approver);
+  const ofQuiet = await look(quiet);
+  expect(floorOf(ofQuiet)).toEqual(floorOf(ofApprover));
+
+  await other.desktop.call('hr.leave', 'unlink', [[deleted]]);
+  const filed = await fileLeave(person.desktop, {from: weekdayIn(12, 2)});
+  const first = await look(approver, ofApprover);
+  const second = await look(quiet, ofQuiet);
+  expect(first.approvalIds).toContain(idOf('leave', filed));
+  expect(second.requestIds).toEqual([idOf('leave', filed)]);
+  expect(floorOf(first).id).toBeLessThan(floorOf(ofApprover).id);
+  expect(floorOf(second)).toEqual(floorOf(first));
+});

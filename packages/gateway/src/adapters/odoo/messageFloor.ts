@@ -35,9 +35,8 @@ export function raiseFloor({server}: Client, messages: Floor[], start: string) {
 export const higherOf = (one?: Floor, other?: Floor) =>
   (other?.id ?? 0) > (one?.id ?? 0) ? other : one;
 
-/** Restoring a backup takes messages away, and Odoo gives their ids to new ones. */
-export async function isFloorLost(odoo: Client, floor: Floor) {
-  const isLost = await odoo
+const isGone = (odoo: Client, floor: Floor) =>
+  odoo
     .call<Floor[]>('mail.message', 'read', {
       ids: [floor.id],
       fields: ['create_date'],
@@ -52,7 +51,13 @@ export async function isFloorLost(odoo: Client, floor: Floor) {
         throw error;
       },
     );
-  if (isLost) {
+
+/** Restoring a backup takes messages away, and Odoo gives their ids to new ones. */
+export async function isFloorLost(odoo: Client, floor: Floor) {
+  const isLost = await isGone(odoo, floor);
+  // Someone who noticed earlier may have found a new one, which a quiet employee could not find again.
+  const shared = floors.get(odoo.server);
+  if (isLost && shared && (await isGone(odoo, shared))) {
     floors.delete(odoo.server);
   }
   return isLost;
