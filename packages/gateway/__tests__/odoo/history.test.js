@@ -168,7 +168,7 @@ describe('leave', () => {
     [
       'Unpaid',
       ['hr action_approve'],
-      'approved/approved: Amara skipped, Hana approved',
+      'approved/approved: Time skipped, Hana approved',
       'approved',
     ],
     [
@@ -348,6 +348,37 @@ test('what was deleted counts as withdrawn, and what is forbidden does not', asy
     withdrawnIds: [idOf('leave', deleted)],
   });
   expect(await approver.filterVisible('approvals', ids)).toEqual([]);
+});
+
+test('a new approver gets an employee’s earlier items and is named in none, and the old one loses them', async () => {
+  const before = await world.hire({manager: undefined, days: 0});
+  const after = await world.hire({name: 'Nadia Rahman', days: 0});
+  const {employeeId, desktop} = await world.hire({manager: before.login});
+  const ids = [];
+  for (const [index, [type, decider]] of [
+    ['Annual leave', before.desktop],
+    ['Unpaid leave', desktops.hr],
+  ].entries()) {
+    const id = await fileLeave(desktop, {type, from: weekdayIn(5 + index, 2)});
+    await decider.call('hr.leave', 'action_approve', [[id]]);
+    ids.push(idOf('leave', id));
+  }
+  const expense = await submitExpense(desktop, {name: 'Taxi', amount: 12});
+  await before.desktop.call('hr.expense', 'action_approve', [[expense]]);
+  ids.push(idOf('expense', expense));
+  await desktops.admin.write('hr.employee', employeeId, {
+    leave_manager_id: after.userId,
+    expense_manager_id: after.userId,
+  });
+
+  const successor = await world.connect(after.login);
+  const listed = await successor.listDecided();
+  expect(listed.map(({id}) => id).sort()).toEqual(ids.sort());
+  const {found} = await successor.readApprovals(ids);
+  const steps = found.flatMap(item => item.steps);
+  expect(steps).toHaveLength(4);
+  expect(steps.map(step => step.approverName)).not.toContain('Nadia Rahman');
+  expect(await (await world.connect(before.login)).listDecided()).toEqual([]);
 });
 
 test('leave by the hour is among the requests, with its hours', async () => {

@@ -114,6 +114,13 @@ function plannedSteps(leave: LeaveState, types: ActivityTypes, user: OdooUser) {
   });
 }
 
+/** Named by its role, since today's approver may not be the one who was passed over. */
+const SKIPPED = {
+  status: 'skipped',
+  approverName: 'Time Off Approver',
+  approverId: null,
+} as const;
+
 const toDecision = (change: Change): Decision => ({
   ...change,
   action: change.to === 'refuse' ? 'reject' : 'approve',
@@ -159,7 +166,7 @@ export function routingOf(
     if (outcome) {
       return decidedStep(step, outcome, thread);
     }
-    return isFirstSkipped ? {...step, status: 'skipped'} : step;
+    return isFirstSkipped ? {...step, ...SKIPPED} : step;
   });
   if (approval && refusal) {
     const last = steps.at(-1) ?? waitingStep(0, [], false, '');
