@@ -54,6 +54,13 @@ test('leave shows its balance and who else is off, and unknown never reads as no
   await openItem(/LV-3/);
   await screen.findByText('Who else is off is not known');
   expect(screen.queryByText(/^Nobody else/)).toBeNull();
+
+  await press('Approve');
+  await press('Confirm approval');
+  await press(/^Approved/, 'radio');
+  await openItem(/LV-3/);
+  await screen.findByText('3 – 5 Mar 2031');
+  expect(screen.queryByText(/else is off/)).toBeNull();
 });
 
 test('leave gives its dates once, with their half days', async () => {

@@ -122,7 +122,12 @@ export function ItemSections({
       ListHeaderComponent={
         <View style={styles.section}>
           {children}
-          {item.leave && <LeavePanel leave={item.leave} />}
+          {item.leave && (
+            <LeavePanel
+              leave={item.leave}
+              isPending={item.status === 'pending'}
+            />
+          )}
           <Fields item={item} />
           {isPainted && <ItemAttachments item={item} />}
         </View>

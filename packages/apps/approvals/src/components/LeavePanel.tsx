@@ -37,8 +37,13 @@ function OthersOff({absences}: {absences: LeaveContext['othersOff']}) {
   );
 }
 
+interface LeavePanelProps {
+  leave: LeaveContext;
+  isPending: boolean;
+}
+
 /** What an approver weighs a leave against: the requester's balance, and who else is away. */
-export const LeavePanel = memo(({leave}: {leave: LeaveContext}) => {
+export const LeavePanel = memo(({leave, isPending}: LeavePanelProps) => {
   const {leaveTypeName, durationDays, balanceBefore, balanceAfter} = leave;
   const isOverdrawn = Number(balanceAfter?.toFixed(6)) < 0;
   // The dates of a single day already name its half.
@@ -65,8 +70,13 @@ export const LeavePanel = memo(({leave}: {leave: LeaveContext}) => {
       {isOverdrawn && (
         <IconLine icon="alert" tone="danger" text={t('leave.overdrawn')} />
       )}
-      <Divider />
-      <OthersOff absences={leave.othersOff} />
+      {/* Not knowing is worth a warning only before the decision. */}
+      {(leave.othersOff || isPending) && (
+        <>
+          <Divider />
+          <OthersOff absences={leave.othersOff} />
+        </>
+      )}
     </Panel>
   );
 });
