@@ -14,6 +14,7 @@ import {
   expectSuccess,
   readNoReply,
   readReply,
+  timeOf,
   type WithUnreadable,
 } from './readReply';
 import {routeUrl, type RouteParts} from './routeUrl';
@@ -112,9 +113,7 @@ export class ErpClient {
     }
     const value = readReply(reply, route.reply);
     // Only now is it certain that the ERP answered, and not a portal with a clock of its own.
-    const ageMs = (Number(reply.header('age')) || 0) * 1000;
-    const time = Date.parse(reply.header('date') ?? '') + ageMs;
-    this.connection.onErpTime?.({time, url});
+    this.connection.onErpTime?.({time: timeOf(reply), url});
     return value;
   }
 

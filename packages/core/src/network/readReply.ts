@@ -47,6 +47,10 @@ function failureIn({status, header, text}: HttpResponse): Failure {
     : {kind: 'refused', status, problem};
 }
 
+/** The time now by the server's clock, or NaN if it gave none. */
+export const timeOf = ({header}: HttpResponse) =>
+  Date.parse(header('date') ?? '') + (Number(header('age')) || 0) * 1000;
+
 export function expectSuccess(reply: HttpResponse) {
   if (reply.status < 200 || reply.status > 299) {
     throw new ErpError(failureIn(reply));

@@ -40,10 +40,15 @@ export async function logIn(
     authorization,
   );
   const tokenManager = new TokenManager(connection, granted.tokens);
+  if (granted.employee) {
+    // It answered for the ERP, and the first list needs the ERP's time to say what is overdue.
+    options.onErpTime?.({time: granted.time, url: settings.tokenEndpoint});
+    return {tokenManager, employee: granted.employee};
+  }
   try {
-    const employee =
-      granted.employee ??
-      (await tokenManager.client(options).call(routes.getProfile, {}));
+    const employee = await tokenManager
+      .client(options)
+      .call(routes.getProfile, {});
     return {tokenManager, employee};
   } catch (error) {
     void tokenManager.revoke();

@@ -7,7 +7,7 @@ import * as z from 'zod';
 import {build} from '../device/build';
 import type {Authorization} from '../device/types';
 import {ErpError} from '../network/failure';
-import {readReply} from '../network/readReply';
+import {readReply, timeOf} from '../network/readReply';
 import {formEncode} from '../network/routeUrl';
 import type {HttpResponse, Transport} from '../network/Transport';
 import {parseJson} from '../storage/json';
@@ -79,7 +79,7 @@ async function requestTokens(
     refreshToken: granted.refresh_token || grant.refresh_token,
     expiresAt: granted.expires_in && Date.now() + granted.expires_in * 1000,
   };
-  return {tokens, employee: granted.companion_profile};
+  return {tokens, employee: granted.companion_profile, time: timeOf(reply)};
 }
 
 /** A provider that knows the employee's profile may send it along, which saves a round trip. */

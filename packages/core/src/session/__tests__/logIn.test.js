@@ -1,9 +1,11 @@
+import {routes} from '@companion/contract';
 import {
   EMPLOYEE,
   failureOf,
   json,
   setUpOtherCompany,
 } from '../../network/__tests__/otherCompany';
+import {erpClock} from '../../time/erpClock';
 import {phone} from '../../../../../test/native/phone';
 
 const acme = setUpOtherCompany();
@@ -141,5 +143,28 @@ test.each([
     const {employee} = acme.session.getState().workspace.services;
     expect(employee.displayName).toBe(name);
     expect(acme.callsTo('/api/me')).toHaveLength(calls);
+  },
+);
+
+test.each([
+  ['comes with the tokens', EMPLOYEE],
+  ['is asked for', undefined],
+])(
+  'a phone that is two days ahead has the ERP’s time for its first reply, when the profile %s',
+  async (_, profile) => {
+    const erpTime = Date.now() - 2 * 86_400_000;
+    const dated = body => reply =>
+      json(body)(reply.setHeader('Date', new Date(erpTime).toUTCString()));
+    await connect();
+    acme.validToken = 'token';
+    acme.answers['/token'] = dated({
+      access_token: 'token',
+      companion_profile: profile,
+    });
+    acme.answers['/api/me'] = dated(EMPLOYEE);
+    acme.answers['/api/leave-types'] = dated({items: []});
+    await acme.session.signIn();
+    await acme.client().call(routes.listLeaveTypes, {});
+    expect(Math.abs(erpClock.now() - erpTime)).toBeLessThan(60_000);
   },
 );
