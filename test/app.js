@@ -99,7 +99,7 @@ export function setUpApp(modules = appModules) {
     /** What the ERP has been asked on one route, oldest first. */
     callsTo: async route =>
       (await app.office.log()).filter(call => call.route === route),
-    /** Starts on Home, signed in and with the first lists fetched. */
+    /** Starts on Home, signed in and with the first lists fetched, as after a background task. */
     async open(account = 'Approver') {
       await storeSession(app.erp, account);
       create();

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   alertSchema,
   approvalItemSchema,
@@ -104,4 +105,32 @@ test.each([
 test('another reply is not taken for an empty list or an empty week', () => {
   expect(read(routes.listLeaveTypes.reply, {error: 'x'})).toBeUndefined();
   expect(read(workCalendarSchema, {holidays: []})).toBeUndefined();
+});
+
+test('a row reads the same alone as beside one that breaks the contract', () => {
+  const blankOr = (...values) => fc.constantFrom(null, '', ...values);
+  const changes = fc.record(
+    {
+      docNumber: blankOr(' 7 ', 7),
+      amount: blankOr('0.10', '-3', 12.5, '1,250'),
+      currency: blankOr('KWD', 'eur'),
+      dueAt: blankOr('2027-03-01T09:30:00.123Z', '2027-03-01T09:30Z'),
+      status: blankOr('approved', 'APPROVED', 'unknown', 'onHold'),
+      pdfBytes: blankOr(0, '12'),
+      attachments: blankOr([]),
+      lines: blankOr([]),
+      fromALaterVersion: blankOr(1),
+    },
+    {requiredKeys: []},
+  );
+  const counts = {pending: 2, approved: 0, rejected: 0};
+  const firstOf = (...items) =>
+    read(approvalPageSchema, {items, total: 2, counts})?.items[0];
+  fc.assert(
+    fc.property(changes, changed => {
+      const row = {...item, ...changed};
+      expect(firstOf(row, {...item, id: 8})).toStrictEqual(firstOf(row));
+    }),
+    {seed: 20270106, numRuns: 500},
+  );
 });
