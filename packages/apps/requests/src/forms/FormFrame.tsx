@@ -8,7 +8,7 @@ import {
   useLargeText,
   useShortWindow,
 } from '@companion/ui';
-import type {PropsWithChildren, ReactNode, Ref} from 'react';
+import {memo, type PropsWithChildren, type ReactNode, type Ref} from 'react';
 import {StyleSheet, View, type ScrollView} from 'react-native';
 import {t} from '../i18n';
 import {selectDraft} from '../state/draftsSlice';
@@ -27,7 +27,14 @@ interface FormFrameProps<Values> {
   /** What it shows besides its kind's `setup`. They share one "Last updated". */
   views?: ResourceView<unknown>[];
   pageRef?: Ref<ScrollView>;
+  /** The fields stay as they were last drawn, while the footer goes on. */
+  isPageFrozen?: boolean;
 }
+
+const Freeze = memo(
+  ({children}: PropsWithChildren<{freeze?: boolean}>) => children,
+  (_, {freeze = false}) => freeze,
+);
 
 /** The field may be far out of sight, so the footer names it. */
 function sentenceOf(problems: Problems) {
@@ -45,6 +52,7 @@ export function FormFrame<Values>({
   isBlocked,
   views,
   pageRef,
+  isPageFrozen,
   children,
 }: PropsWithChildren<FormFrameProps<Values>>) {
   const {localId} = form;
@@ -96,21 +104,23 @@ export function FormFrame<Values>({
           <RejectionNotice isPinned rejection={rejection} />
         </View>
       )}
-      <Page ref={pageRef}>
-        {rejection && !pinsRejection && (
-          <RejectionNotice rejection={rejection} />
-        )}
-        {submitError ? (
-          <Notice
-            announced
-            tone="danger"
-            message={t('submit.failed', {reason: submitError})}
-          />
-        ) : null}
-        <SetupNotice also={views} />
-        {children}
-        {isLargeText && saveButton}
-      </Page>
+      <Freeze freeze={isPageFrozen}>
+        <Page ref={pageRef}>
+          {rejection && !pinsRejection && (
+            <RejectionNotice rejection={rejection} />
+          )}
+          {submitError ? (
+            <Notice
+              announced
+              tone="danger"
+              message={t('submit.failed', {reason: submitError})}
+            />
+          ) : null}
+          <SetupNotice also={views} />
+          {children}
+          {isLargeText && saveButton}
+        </Page>
+      </Freeze>
     </Screen>
   );
 }

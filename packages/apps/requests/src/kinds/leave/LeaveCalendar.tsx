@@ -1,41 +1,30 @@
 import type {Absence, BookedLeave, LeaveType} from '@companion/contract';
 import {today, useResource} from '@companion/core';
 import {Text} from '@companion/ui';
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo} from 'react';
 import {View} from 'react-native';
-import {
-  CalendarRange,
-  MonthCalendar,
-} from '../../components/calendar/MonthCalendar';
-import {datesOf, monthOf} from '../../components/calendar/months';
+import {MonthCalendar} from '../../components/calendar/MonthCalendar';
+import {datesOf} from '../../components/calendar/months';
 import {CalendarLegend} from './CalendarLegend';
 import {notesOf, restOn} from './dayNotes';
 import {t} from './i18n';
 import {joinCalendars} from './joinCalendars';
-import type {Dates} from './leaveCalculation';
 import {yearCalendar, yearOf} from './resources';
 import {useAbsences} from './useAbsences';
 
 const NOBODY: Absence[] = [];
 
 interface LeaveCalendarProps {
+  month: string;
+  onMonthChange(month: string): void;
   type: LeaveType | undefined;
   booked: BookedLeave[];
   onPick(date: string): void;
 }
 
 /** A month with the employee's schedule, holidays and own leave, and how many others are off. */
-const MonthWithNotes = memo(
-  ({
-    month,
-    onMonthChange,
-    type,
-    booked,
-    onPick,
-  }: LeaveCalendarProps & {
-    month: string;
-    onMonthChange(month: string): void;
-  }) => {
+export const LeaveCalendar = memo(
+  ({month, onMonthChange, type, booked, onPick}: LeaveCalendarProps) => {
     const [thisYear, shownYear] = [yearOf(today()), yearOf(month)];
     const current = useResource(yearCalendar, thisYear).value;
     const shown = useResource(yearCalendar, shownYear).value;
@@ -89,29 +78,6 @@ const MonthWithNotes = memo(
           </Text>
         )}
       </View>
-    );
-  },
-);
-
-export const LeaveCalendar = memo(
-  ({startDate, endDate, ...props}: LeaveCalendarProps & Dates) => {
-    const [month, setMonth] = useState(() => monthOf(startDate || today()));
-    // It turns to a date that is typed. One that is tapped is in view already.
-    const [seen, setSeen] = useState({startDate, endDate});
-    if (seen.startDate !== startDate || seen.endDate !== endDate) {
-      setSeen({startDate, endDate});
-      const changed = seen.startDate === startDate ? endDate : startDate;
-      if (changed) {
-        setMonth(monthOf(changed));
-      }
-    }
-
-    return (
-      <CalendarRange
-        first={startDate}
-        last={endDate < startDate ? undefined : endDate}>
-        <MonthWithNotes {...props} month={month} onMonthChange={setMonth} />
-      </CalendarRange>
     );
   },
 );

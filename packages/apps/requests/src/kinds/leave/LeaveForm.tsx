@@ -4,9 +4,10 @@ import {Notice, Panel, Row, useAfterPaint} from '@companion/ui';
 import {useCallback, useEffect, useMemo} from 'react';
 import {StyleSheet} from 'react-native';
 import {bookedLeave} from '../../api/bookedLeave';
+import {CalendarRange} from '../../components/calendar/MonthCalendar';
 import {FormFrame} from '../../forms/FormFrame';
 import type {FormProps} from '../Kind';
-import {validateLeave, type LeaveValidation} from './leaveValidation';
+import {validateLeave} from './leaveValidation';
 import {DurationBreakdown} from './DurationBreakdown';
 import {DurationLine} from './DurationLine';
 import {ReasonAndAttachmentFields} from './ReasonAndAttachmentFields';
@@ -19,9 +20,13 @@ import {useDroppedHalfNote} from './useDroppedHalfNote';
 import {RangeEnd} from './RangeEnd';
 import {readDates} from './leaveCalculation';
 import {useLeaveCalculation} from './useLeaveCalculation';
+import {useShownMonth} from './useShownMonth';
 import type {LeaveValues} from './values';
 
 const NO_LEAVE: BookedLeave[] = [];
+
+/** Values that a tap on the calendar gave. */
+const fromTaps = new WeakSet<LeaveValues>();
 
 /** A tap chooses one day, and a tap on a later one stretches it. Any other tap starts again. */
 function withTappedDay(values: LeaveValues, date: string): LeaveValues {
@@ -31,16 +36,6 @@ function withTappedDay(values: LeaveValues, date: string): LeaveValues {
   return isOpenEnded && date > startDate
     ? {...values, end: date, endHalf: false}
     : {...values, start: date, end: date, startHalf: false, endHalf: false};
-}
-
-/** Those that the footer has no room for. They are drawn with the explanation that they head. */
-function OtherWarnings({validation}: {validation: LeaveValidation}) {
-  const {blocker, warnings} = useAfterPaint(validation);
-  return warnings
-    .slice(blocker ? 0 : 1)
-    .map(warning => (
-      <Notice key={warning} announced tone="waiting" message={warning} />
-    ));
 }
 
 export function LeaveForm({
@@ -66,77 +61,89 @@ export function LeaveForm({
     [bookedView, firstView, lastView],
   );
   const {startDate, endDate} = leaveCalculation.range;
-  const validation = useMemo(
-    () => validateLeave(leaveCalculation, values, problems, booked),
-    [leaveCalculation, values, problems, booked],
-  );
-  // The range and the count answer a tap. What explains them can follow.
+  const [month, setMonth] = useShownMonth(leaveCalculation.range);
+  const validation = validateLeave(leaveCalculation, values, problems, booked);
+  // The range and the footer answer a tap, and the page follows. Typed text cannot wait, so then only what explains the count does.
   const explained = useAfterPaint(leaveCalculation);
+  const isPageFrozen = fromTaps.has(values) && explained !== leaveCalculation;
   const droppedHalfNote = useDroppedHalfNote(form, leaveCalculation);
   const pick = useCallback(
-    (date: string) => change(current => withTappedDay(current, date)),
+    (date: string) =>
+      change(current => {
+        const next = withTappedDay(current, date);
+        fromTaps.add(next);
+        return next;
+      }),
     [change],
   );
 
   return (
-    <FormFrame
-      form={form}
-      views={views}
-      isBlocked={validation.isBlocked}
-      footerSummary={
-        <DurationLine
-          leaveCalculation={leaveCalculation}
-          validation={validation}
-          changeNote={droppedHalfNote}>
-          <OthersOffLine range={explained.range} />
-        </DurationLine>
-      }>
-      <Panel>
-        <LeaveTypeSelect
-          types={types}
-          value={values.leaveTypeId}
-          days={explained.count.days}
+    <CalendarRange
+      first={startDate}
+      last={endDate < startDate ? undefined : endDate}>
+      <FormFrame
+        isPageFrozen={isPageFrozen}
+        form={form}
+        views={views}
+        isBlocked={validation.isBlocked}
+        footerSummary={
+          <DurationLine
+            leaveCalculation={leaveCalculation}
+            validation={validation}
+            changeNote={droppedHalfNote}>
+            <OthersOffLine range={explained.range} />
+          </DurationLine>
+        }>
+        <Panel>
+          <LeaveTypeSelect
+            types={types}
+            value={values.leaveTypeId}
+            days={explained.count.days}
+            change={change}
+          />
+          <UnavailableTypes unavailable={unavailable} />
+          <LeaveCalendar
+            month={month}
+            onMonthChange={setMonth}
+            type={type}
+            booked={booked}
+            onPick={pick}
+          />
+          <Row wrap gap="m" style={styles.ends}>
+            {(['start', 'end'] as const).map(end => (
+              <RangeEnd
+                key={end}
+                end={end}
+                text={values[end]}
+                error={form.errorOf(end)}
+                isHalf={
+                  type?.allowsHalfDay
+                    ? leaveCalculation.range[`${end}Half`]
+                    : undefined
+                }
+                canHalve={leaveCalculation.canHalve[end]}
+                change={change}
+                touch={touch}
+              />
+            ))}
+          </Row>
+        </Panel>
+        {/* Those that the footer has no room for. */}
+        {validation.warnings.slice(validation.blocker ? 0 : 1).map(warning => (
+          <Notice key={warning} announced tone="waiting" message={warning} />
+        ))}
+        <DurationBreakdown leaveCalculation={explained} booked={booked} />
+        <OthersOff range={explained.range} />
+        <ReasonAndAttachmentFields
+          reason={values.reason}
+          reasonError={problems.reason?.message}
+          attachment={values.attachment}
+          needsAttachment={type?.requiresAttachment}
           change={change}
+          attachFile={attachFile}
         />
-        <UnavailableTypes unavailable={unavailable} />
-        <LeaveCalendar
-          startDate={startDate}
-          endDate={endDate}
-          type={type}
-          booked={booked}
-          onPick={pick}
-        />
-        <Row wrap gap="m" style={styles.ends}>
-          {(['start', 'end'] as const).map(end => (
-            <RangeEnd
-              key={end}
-              end={end}
-              text={values[end]}
-              error={form.errorOf(end)}
-              isHalf={
-                type?.allowsHalfDay
-                  ? leaveCalculation.range[`${end}Half`]
-                  : undefined
-              }
-              canHalve={leaveCalculation.canHalve[end]}
-              change={change}
-              touch={touch}
-            />
-          ))}
-        </Row>
-      </Panel>
-      <OtherWarnings validation={validation} />
-      <DurationBreakdown leaveCalculation={explained} booked={booked} />
-      <OthersOff range={explained.range} />
-      <ReasonAndAttachmentFields
-        reason={values.reason}
-        reasonError={problems.reason?.message}
-        attachment={values.attachment}
-        needsAttachment={type?.requiresAttachment}
-        change={change}
-        attachFile={attachFile}
-      />
-    </FormFrame>
+      </FormFrame>
+    </CalendarRange>
   );
 }
 
