@@ -62,7 +62,10 @@ export function LeaveForm({
   );
   const {startDate, endDate} = leaveCalculation.range;
   const [month, setMonth] = useShownMonth(leaveCalculation.range);
-  const validation = validateLeave(leaveCalculation, values, problems, booked);
+  const validation = useMemo(
+    () => validateLeave(leaveCalculation, values, problems, booked),
+    [leaveCalculation, values, problems, booked],
+  );
   // The range and the footer answer a tap, and the page follows. Typed text cannot wait, so then only what explains the count does.
   const explained = useAfterPaint(leaveCalculation);
   const isPageFrozen = fromTaps.has(values) && explained !== leaveCalculation;
