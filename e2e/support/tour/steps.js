@@ -17,7 +17,10 @@ async function open(page, text) {
   const row = card(page, text).first();
   await card(page, '').first().waitFor();
   for (let steps = 0; !(await row.isVisible()) && steps < 50; steps++) {
-    await card(page, '').last().scrollIntoViewIfNeeded();
+    // Playwright's own scroll waits first, and fails if the list unmounts that row meanwhile.
+    await card(page, '')
+      .last()
+      .evaluate(last => last.scrollIntoView({block: 'center'}));
     await page.waitForTimeout(100);
   }
   await row.click();
