@@ -32,7 +32,7 @@ function doesToastCoverFooter() {
   );
 }
 
-/** In the page: text that runs off the screen, out of its own box, or over other text. */
+/** In the page: text that runs off the screen, out of its own box or over other text, and titles broken inside a word. */
 function findMisfits() {
   const front = document.querySelector('[aria-modal=true]') ?? document.body;
   const texts = [
@@ -56,6 +56,13 @@ function findMisfits() {
   const overlap = (one, other) =>
     Math.min(one.right, other.right) - Math.max(one.left, other.left) > 2 &&
     Math.min(one.bottom, other.bottom) - Math.max(one.top, other.top) > 2;
+  const breaksInWord = ({firstChild: node}) =>
+    [...(node.data ?? '').matchAll(/\p{L}+/gu)].some(({0: word, index}) => {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      return new Set([...range.getClientRects()].map(({top}) => top)).size > 1;
+    });
 
   return placed.flatMap(({text, box, scroller}, index) => {
     const isOffScreen =
@@ -73,6 +80,7 @@ function findMisfits() {
     return [
       isOffScreen && 'off screen',
       isCut && 'cut',
+      text.matches('h1') && breaksInWord(text) && 'broken in a word',
       covered && `over "${covered.text.textContent}"`,
     ]
       .filter(Boolean)

@@ -35,7 +35,8 @@ export function HeaderPanel({
             role="heading"
             variant={onBack ? 'title' : 'heading'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}>
+            // A tab's title starts larger, and must still fit beside its actions.
+            maxFontSizeMultiplier={onBack ? 1.4 : 1.25}>
             {title}
           </Text>
           {subtitle ? (
