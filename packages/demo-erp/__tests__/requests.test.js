@@ -155,6 +155,16 @@ test('forms and claims are refused in words that name the field', async () => {
   ).toMatchObject({detail: 'Claim total is not the sum of its lines.'});
 });
 
+test.each([
+  ['', {description: 'Travel', detail: 'Mon 2 Mar 2026'}],
+  ['Taxi', {description: 'Taxi', detail: 'Travel · Mon 2 Mar 2026'}],
+])('a line described as %j names its category once', async (typed, shown) => {
+  const payload = claim('5.00');
+  Object.assign(payload.lines[0], {date: '2026-03-02', description: typed});
+  const request = await employee.submit('expense', payload);
+  expect(itemFor(request).lines).toMatchObject([shown]);
+});
+
 test('an upload is stored once, within its limit', async () => {
   const id = randomUUID();
   const {uri} = await upload(id, 2_000_001);

@@ -127,7 +127,9 @@ function contentOf(desk: Desk, {kind, payload}: FiledRequest) {
         }),
         lines: payload.lines.map(line => ({
           description: line.description || line.category,
-          detail: `${line.category} · ${dayInWords(line.date)}`,
+          detail: line.description
+            ? `${line.category} · ${dayInWords(line.date)}`
+            : dayInWords(line.date),
           amount: line.amount,
           attachmentId: fileAt(desk, line.receiptUri)?.id,
           receiptMissing: !line.receiptUri,
